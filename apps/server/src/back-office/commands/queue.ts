@@ -1,0 +1,3 @@
+import type { AddCommands } from '../office';
+
+export const queueCommands: AddCommands = () => undefined;

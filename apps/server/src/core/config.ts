@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { UsageError } from './errors';
+
+const setting = (hint: string) => z.string({ error: `is not set (${hint})` });
+
+const listenSettings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+});
+
+const serverSettings = listenSettings.extend({
+  DATABASE_URL: setting("the bank's PostgreSQL connection string"),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  SIGNING_KEY: setting('make one with: openssl rand -base64 48').min(32, 'must have at least 32 characters'),
+});
+
+export type Environment = Record<string, string | undefined>;
+export type Config = z.output<typeof serverSettings>;
+
+/** Reads settings from the environment, where an empty value counts as unset. */
+export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Environment): z.output<Schema> {
+  const parsed = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  if (parsed.success) return parsed.data;
+  throw new UsageError(
+    parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'),
+  );
+}
+
+export const readConfig = (env: Environment): Config => readSettings(serverSettings, env);

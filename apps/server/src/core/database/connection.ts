@@ -1,0 +1,53 @@
+import type { Day } from '@bank/contract/days';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+import type { Tables } from './tables';
+
+/** The pool or an open transaction. */
+export type Database = Kysely<Tables>;
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+/** Days stay text, instants become ISO text, and counts become numbers. Money is text already. */
+function wireTypes() {
+  const { DATE, TIMESTAMPTZ, INT8 } = pg.types.builtins;
+  const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(DATE, (text) => text);
+  types.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+  types.setTypeParser(INT8, Number);
+  return types;
+}
+
+export function openPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, ...config });
+  // A lost connection also fails its query, which reports it. Unheard, the event would end the process.
+  const ignore = () => undefined;
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
+export function openDatabase(connectionString: string, poolSize = 2): Database {
+  // Compiling a plan costs far more than any of our queries takes to run.
+  const pool = openPool({ connectionString, max: poolSize, types: wireTypes(), options: '-c jit=off' });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Joins the transaction that `db` is already in, or starts one. */
+export function inTransaction<Result>(
+  db: Database,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.isTransaction ? work(db) : db.transaction().execute(work);
+}
+
+export async function selectValue<Value>(db: Database, value: RawBuilder<Value>): Promise<Value> {
+  return (await db.selectNoFrom(value.as('value')).executeTakeFirstOrThrow()).value as Value;
+}
+
+export const bankNow = sql<string>`bank_now()`;
+
+export const bankToday = (db: Database): Promise<Day> => selectValue(db, sql<Day>`bank_today()`);

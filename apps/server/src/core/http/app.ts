@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_JSON_BYTES } from '@bank/contract/limits';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Config } from '../config';
+import { notFound } from '../errors';
+import { answerError } from './error-answers';
+import { serveOpenApi } from './openapi';
+
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+export interface LogStream {
+  write: (line: string) => void;
+}
+
+/** The HTTP server with everything that all routes share, and none of the routes. */
+export async function createApp(config: Config, logStream?: LogStream): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: config.LOG_LEVEL, stream: logStream },
+    // The stock line holds the query string, and so the words that a user searched for.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+    return503OnClosing: false,
+    genReqId: ({ headers: { 'x-request-id': given } }) =>
+      typeof given === 'string' && /^[\w-]{1,64}$/.test(given) ? given : randomUUID(),
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(notFound('Endpoint'), request, reply));
+
+  // Many clients name JSON as the type of a request that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : void parseJson(request, body, done),
+  );
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-request-id': request.id });
+    done();
+  });
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
+    done();
+  });
+
+  const local = ["'self'", 'blob:', 'data:'];
+  const directives = { imgSrc: local, connectSrc: local, frameSrc: local, upgradeInsecureRequests: null };
+  await app.register(helmet, { contentSecurityPolicy: { directives } });
+  await app.register(multipart);
+  await serveOpenApi(app);
+  return app;
+}

@@ -1,0 +1,88 @@
+import { isPublicEndpoint, PLATFORMS } from '@bank/contract/access';
+import { errorBody, id } from '@bank/contract/wire/common';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Services } from '../services';
+import { createOnce, readIdempotencyKey } from './idempotency';
+import { limitAnonymous } from './rate-limit';
+import type { AnyCall, Caller, ClientInfo, Download, Route } from './routes';
+import { readUploads } from './uploads';
+
+export type Authenticate = (request: FastifyRequest) => Promise<Caller>;
+
+export function clientInfo({ headers }: FastifyRequest): ClientInfo {
+  const version = headers['x-app-version'];
+  return {
+    platform: PLATFORMS.find((platform) => platform === headers['x-app-platform']) ?? null,
+    appVersion: typeof version === 'string' && /^[\w.+-]{1,64}$/.test(version) ? version : null,
+  };
+}
+
+function sendDownload(reply: FastifyReply, { type, content, fileName }: Download) {
+  if (fileName)
+    reply.header('content-disposition', `attachment; filename="${fileName.replace(/[^\w .-]/g, '_')}"`);
+  return reply.type(type).send(content);
+}
+
+function responseSchemas({ endpoint: { response, download, creates } }: Route) {
+  const binary = { schema: z.string().meta({ format: 'binary' }) };
+  if (response) return { [creates ? 201 : 200]: response };
+  if (download) return { 200: { content: Object.fromEntries(download.map((type) => [type, binary])) } };
+  return { 204: z.undefined() };
+}
+
+/** Adds one row of the endpoint table to the server: who may call it, its validation, and its answer. */
+export function mount(
+  app: FastifyInstance,
+  route: Route,
+  services: Services,
+  authenticate: Authenticate,
+): void {
+  const { name, endpoint, handler } = route;
+  const [method = '', url = ''] = name.split(' ');
+  const isPublic = isPublicEndpoint(name);
+  const paramNames = url.match(/(?<=:)\w+/g) ?? [];
+  const callers = new WeakMap<FastifyRequest, Caller>();
+
+  app.route({
+    method,
+    url,
+    config: { endpoint },
+    schema: {
+      summary: endpoint.summary,
+      security: isPublic ? [] : [{ accessToken: [] }],
+      ...(paramNames.length > 0 && {
+        params: z.object(Object.fromEntries(paramNames.map((param) => [param, id]))),
+      }),
+      ...(endpoint.query && { querystring: endpoint.query }),
+      ...(endpoint.body && !endpoint.files && { body: endpoint.body }),
+      response: { ...responseSchemas(route), default: errorBody },
+    },
+    // Before the body is read, so that a stranger's upload costs nothing.
+    onRequest: async (request) => {
+      if (!isPublic) callers.set(request, await authenticate(request));
+      else if (method === 'POST') await limitAnonymous(services, request.ip);
+    },
+    handler: async (request, reply) => {
+      const { params, query } = request;
+      const input = endpoint.files
+        ? await readUploads(request, endpoint)
+        : { body: request.body, uploads: {} };
+      const call = {
+        ...services,
+        ...callers.get(request),
+        ...input,
+        params,
+        query,
+        client: clientInfo(request),
+      };
+      if (typeof handler !== 'function') {
+        const key = readIdempotencyKey(request, endpoint);
+        return reply.code(201).send(await createOnce(route, handler, call as AnyCall, key));
+      }
+      const answer = await handler(call as AnyCall);
+      if (endpoint.download) return sendDownload(reply, answer as Download);
+      return endpoint.response ? answer : reply.code(204).send();
+    },
+  });
+}

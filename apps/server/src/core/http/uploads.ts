@@ -1,0 +1,49 @@
+import { MAX_IMAGE_BYTES } from '@bank/contract/limits';
+import type { Endpoint } from '@bank/contract/wire/endpoint';
+import type { FastifyRequest } from 'fastify';
+import { errorCode, HttpError, malformed } from '../errors';
+import { describeIssue } from './error-answers';
+
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+const tooLarge = () =>
+  new HttpError(413, {
+    code: 'image_too_large',
+    message: `An image can be at most ${MAX_IMAGE_BYTES / 2 ** 20} MB`,
+  });
+
+/** Reads a multipart request: its files into memory, and its other fields through the endpoint's schema. */
+export async function readUploads(request: FastifyRequest, { files = [], body }: Endpoint) {
+  if (!request.isMultipart()) {
+    throw new HttpError(415, {
+      code: 'unsupported_type',
+      message: 'Send this request as multipart/form-data',
+    });
+  }
+  if (Number(request.headers['content-length']) > files.length * MAX_IMAGE_BYTES + FORM_OVERHEAD_BYTES)
+    throw tooLarge();
+
+  const fields = new Map<string, unknown>();
+  const received = new Map<string, Buffer>();
+  const limits = { fileSize: MAX_IMAGE_BYTES, files: files.length, fields: 20, fieldSize: 1024 };
+  try {
+    for await (const part of request.parts({ limits })) {
+      if (part.type === 'file') received.set(part.fieldname, await part.toBuffer());
+      else fields.set(part.fieldname, part.value);
+    }
+  } catch (error) {
+    if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
+    throw malformed(`The upload is incomplete, or has other files than: ${files.join(', ')}`);
+  }
+
+  const parsed = body?.safeParse(Object.fromEntries(fields));
+  const issue = parsed?.error?.issues[0];
+  if (issue) throw describeIssue(issue.path.join('.'), issue.message);
+  const uploads = files.map((field) => {
+    const bytes = received.get(field);
+    if (!bytes)
+      throw new HttpError(422, { code: 'image_missing', message: `The ${field} image is required`, field });
+    return [field, bytes] as const;
+  });
+  return { body: parsed?.data, uploads: Object.fromEntries(uploads) };
+}

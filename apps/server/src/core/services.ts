@@ -1,0 +1,17 @@
+import type { DemoUser } from '@bank/contract/wire/session';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Config, Environment } from './config';
+import type { Database } from './database/connection';
+import type { FileStore } from './files/store';
+
+/** What routes and jobs work with. */
+export interface Services {
+  config: Config;
+  /** For a feature's own settings, read through `readSettings`. */
+  env: Environment;
+  db: Database;
+  files: FileStore;
+  log: FastifyBaseLogger;
+  /** Empty outside the sandbox. */
+  demoUsers: DemoUser[];
+}

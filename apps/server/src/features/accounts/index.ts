@@ -1,0 +1,18 @@
+import { accountEndpoints } from '@bank/contract/wire/accounts';
+import { wholeList } from '../../core/database/paging';
+import type { Feature } from '../../core/feature';
+import { routes } from '../../core/http/routes';
+import { addOutsideAccount, deleteOutsideAccount, editOutsideAccount } from './outside-accounts';
+import { readAccount, selectAccounts } from './queries';
+
+export const accounts: Feature = {
+  routes: routes(accountEndpoints, {
+    'GET /accounts': async ({ db, userId }) => wholeList(await selectAccounts(db, userId).execute()),
+    'POST /accounts': {
+      create: ({ db, userId, body }) => addOutsideAccount(db, userId, body),
+      read: ({ db, userId }, id) => readAccount(db, userId, id),
+    },
+    'PATCH /accounts/:id': ({ db, userId, params, body }) => editOutsideAccount(db, userId, params.id, body),
+    'DELETE /accounts/:id': ({ db, userId, params }) => deleteOutsideAccount(db, userId, params.id),
+  }),
+};

@@ -1,0 +1,118 @@
+import { checkOutsideAccount, NOT_OUTSIDE_ACCOUNT, tidyLast4 } from '@bank/contract/accounts';
+import { tidy } from '@bank/contract/text';
+import type { Account, OutsideAccountFields } from '@bank/contract/wire/accounts';
+import { sql } from 'kysely';
+import { inTransaction, type Database } from '../../core/database/connection';
+import { enforce } from '../../core/errors';
+import { readAccount } from './queries';
+
+/** Holds the account until the transaction ends, so that changes to its balance take turns. */
+export async function lockOutsideAccount(db: Database, userId: string, id: string): Promise<Account> {
+  const account = await readAccount(db, userId, id, { lock: true });
+  enforce(account.isExternal ? undefined : NOT_OUTSIDE_ACCOUNT);
+  return account;
+}
+
+/** An existing institution keeps its spelling, unless it is `respelled`. */
+async function institutionNamed(
+  db: Database,
+  userId: string,
+  typed: string,
+  respelled: string | null = null,
+) {
+  const name = tidy(typed);
+  const { id } = await db
+    .insertInto('institutions')
+    .values({ userId, name })
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'nameKey']).doUpdateSet({
+        name: sql`case when institutions.id = ${respelled} then excluded.name else institutions.name end`,
+      }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+async function dropInstitutionIfUnused(db: Database, id: string): Promise<void> {
+  // Taken first, so that the check below sees an account that is being added at this moment.
+  await db.selectFrom('institutions').select('id').where('id', '=', id).forUpdate().execute();
+  const accounts = db
+    .selectFrom('accounts')
+    .select('id')
+    .where('institutionId', '=', id)
+    .where('isExternal', '=', true);
+  await db
+    .deleteFrom('institutions')
+    .where('id', '=', id)
+    .where((eb) => eb.not(eb.exists(accounts)))
+    .execute();
+}
+
+const enteredBalance = (balance: string, day: string | undefined) => ({
+  currentBalance: balance,
+  availableBalance: balance,
+  balanceAsOf: day ?? sql<string>`bank_today()`,
+});
+
+export async function addOutsideAccount(
+  db: Database,
+  userId: string,
+  fields: OutsideAccountFields,
+): Promise<string> {
+  enforce(checkOutsideAccount(fields));
+  const { id } = await db
+    .insertInto('accounts')
+    .values({
+      userId,
+      institutionId: await institutionNamed(db, userId, fields.institutionName),
+      nickname: tidy(fields.nickname),
+      type: fields.type,
+      last4: tidyLast4(fields.last4),
+      isExternal: true,
+      ...enteredBalance(fields.currentBalance, fields.balanceAsOf),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export function editOutsideAccount(
+  db: Database,
+  userId: string,
+  id: string,
+  fields: Partial<OutsideAccountFields>,
+) {
+  return inTransaction(db, async (db) => {
+    const before = await lockOutsideAccount(db, userId, id);
+    enforce(checkOutsideAccount(fields));
+    const { institutionName, nickname, type, last4, currentBalance, balanceAsOf } = fields;
+    if (currentBalance !== undefined) {
+      // A balance entered now takes in every transaction entered before it.
+      await db
+        .updateTable('transactions')
+        .set({ alreadyCounted: true })
+        .where((eb) => eb.and({ accountId: id, alreadyCounted: false }))
+        .execute();
+    }
+    const institutionId = institutionName
+      ? await institutionNamed(db, userId, institutionName, before.institutionId)
+      : before.institutionId;
+    await db
+      .updateTable('accounts')
+      .set({ institutionId, type, nickname: nickname && tidy(nickname), last4: last4 && tidyLast4(last4) })
+      .set(currentBalance === undefined ? { balanceAsOf } : enteredBalance(currentBalance, balanceAsOf))
+      .where('id', '=', id)
+      .execute();
+    if (institutionId !== before.institutionId) await dropInstitutionIfUnused(db, before.institutionId);
+    return readAccount(db, userId, id);
+  });
+}
+
+export function deleteOutsideAccount(db: Database, userId: string, id: string): Promise<void> {
+  return inTransaction(db, async (db) => {
+    const { institutionId } = await lockOutsideAccount(db, userId, id);
+    await db.deleteFrom('accounts').where('id', '=', id).execute();
+    await dropInstitutionIfUnused(db, institutionId);
+  });
+}

@@ -1,0 +1,43 @@
+import type { Account } from '@bank/contract/wire/accounts';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/connection';
+import { notFound } from '../../core/errors';
+
+/** A user's accounts as the API shows them: the bank's first, each side in the order opened. */
+export const selectAccounts = (db: Database, userId: string) =>
+  db
+    .selectFrom('accounts')
+    .innerJoin('institutions as i', 'i.id', 'accounts.institutionId')
+    .select(['accounts.id', 'accounts.userId', 'institutionId', 'nickname', 'type', 'last4', 'currency'])
+    .select(['availableBalance', 'currentBalance', 'isExternal', 'balanceAsOf', 'updatedAt'])
+    .select(
+      sql<
+        Account['institution']
+      >`json_build_object('id', i.id, 'name', i.name, 'isHomeBank', i.is_home_bank)`.as('institution'),
+    )
+    .where('accounts.userId', '=', userId)
+    .orderBy('isExternal')
+    .orderBy('seq');
+
+/** With `lock`, the account's row is held until the transaction ends. */
+export function readAccount(
+  db: Database,
+  userId: string,
+  id: string,
+  { lock = false } = {},
+): Promise<Account> {
+  return selectAccounts(db, userId)
+    .where('accounts.id', '=', id)
+    .$if(lock, (query) => query.forNoKeyUpdate('accounts'))
+    .executeTakeFirstOrThrow(() => notFound('Account'));
+}
+
+export async function bankName(db: Database): Promise<string> {
+  return (
+    await db
+      .selectFrom('institutions')
+      .select('name')
+      .where('isHomeBank', '=', true)
+      .executeTakeFirstOrThrow()
+  ).name;
+}

@@ -1,0 +1,42 @@
+import type { Feature } from '../core/feature';
+import { accounts } from './accounts';
+import { alerts } from './alerts';
+import { attachments } from './attachments';
+import { bulkTags } from './bulk-tags';
+import { cards } from './cards';
+import { deposits } from './deposits';
+import { exportFiles } from './exports';
+import { locations } from './locations';
+import { movements } from './movements';
+import { notes } from './notes';
+import { payees } from './payees';
+import { session } from './session';
+import { statements } from './statements';
+import { tagRules } from './tag-rules';
+import { tags } from './tags';
+import { totals } from './totals';
+import { transactions } from './transactions';
+import { updateGate } from './update-gate';
+import { upkeep } from './upkeep';
+
+export const features: Feature[] = [
+  upkeep,
+  updateGate,
+  session,
+  accounts,
+  transactions,
+  tags,
+  notes,
+  attachments,
+  bulkTags,
+  tagRules,
+  totals,
+  exportFiles,
+  payees,
+  movements,
+  deposits,
+  cards,
+  alerts,
+  statements,
+  locations,
+];

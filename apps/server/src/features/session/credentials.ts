@@ -1,0 +1,47 @@
+import { tidy } from '@bank/contract/text';
+import { sql } from 'kysely';
+import { inTransaction, type Database } from '../../core/database/connection';
+import { clearFailures } from './lockout';
+import { hashPassword, newOtpSecret } from './secrets';
+
+export const selectCredentials = (db: Database) =>
+  db
+    .selectFrom('credentials')
+    .innerJoin('users', 'users.id', 'credentials.userId')
+    .select(['userId', 'username', 'passwordHash', 'otpSecret', 'locked', 'enrolled', 'authSubject']);
+
+export const findCredentials = (db: Database, username: string) =>
+  selectCredentials(db)
+    .where('usernameKey', '=', sql<string>`name_key(${tidy(username)})`)
+    .executeTakeFirst();
+
+export type Credentials = NonNullable<Awaited<ReturnType<typeof findCredentials>>>;
+
+interface NewUser {
+  username: string;
+  password: string;
+  displayName?: string;
+  mailingAddress?: string;
+  enrolled?: boolean;
+  otp?: boolean;
+  locked?: boolean;
+}
+
+/** Returns the new user's id. */
+export async function addUser(
+  db: Database,
+  { username, password, otp, locked, ...profile }: NewUser,
+): Promise<string> {
+  const passwordHash = await hashPassword(password);
+  return inTransaction(db, async (db) => {
+    const user = db.insertInto('users').values({ ...profile, displayName: profile.displayName ?? username });
+    const { id } = await user.returning('id').executeTakeFirstOrThrow();
+    const otpSecret = otp ? newOtpSecret() : null;
+    await db
+      .insertInto('credentials')
+      .values({ userId: id, username, passwordHash, otpSecret, locked })
+      .execute();
+    await clearFailures(db, username);
+    return id;
+  });
+}

@@ -1,0 +1,50 @@
+import type { TagLabel, Transaction, TransactionDetail } from '@bank/contract/wire/transactions';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/connection';
+import { notFound } from '../../core/errors';
+
+/** Selects a row of `transactions` as the API shows it. */
+export const rowColumns = [
+  'transactions.id',
+  'transactions.accountId',
+  'transactions.postedAt',
+  'transactions.amount',
+  'transactions.description',
+  'transactions.status',
+  'transactions.note',
+  'transactions.noteVersion',
+  'transactions.isManual',
+  'transactions.alreadyCounted',
+  'transactions.isTransfer',
+  'transactions.isReversed',
+  'transactions.reversalOf',
+  sql<TagLabel[]>`(
+    select coalesce(json_agg(json_build_object('id', tags.id, 'name', name, 'color', color) order by name_key), '[]')
+    from transaction_tags join tags on tags.id = tag_id where transaction_id = transactions.id)`.as('tags'),
+  sql<number>`(select count(*) from attachments where transaction_id = transactions.id)`.as(
+    'attachmentCount',
+  ),
+] as const;
+
+export function readTransaction(db: Database, userId: string, id: string): Promise<Transaction> {
+  return db
+    .selectFrom('transactions')
+    .select(rowColumns)
+    .where((eb) => eb.and({ id, userId }))
+    .executeTakeFirstOrThrow(() => notFound('Transaction'));
+}
+
+export async function readTransactionDetail(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<TransactionDetail> {
+  const row = await readTransaction(db, userId, id);
+  const attachments = await db
+    .selectFrom('attachments')
+    .select(['id', 'transactionId', 'kind', 'createdAt'])
+    .where('transactionId', '=', id)
+    .orderBy('createdAt')
+    .execute();
+  return { ...row, attachments, attachmentCount: attachments.length };
+}

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { migrate } from '../src/core/database/migrate';
+import { startServer } from '../src/server';
+import { createDatabase, useBank } from './support/bank';
+
+const outside = {
+  institutionName: 'Lakeside',
+  nickname: 'Fund',
+  type: 'savings',
+  last4: '1234',
+  currentBalance: '500',
+};
+
+describe('idempotency', () => {
+  const bank = useBank();
+  const key = () => ({ 'idempotency-key': randomUUID() });
+
+  test('parallel repeats create one row, and later ones show it as it is now', async () => {
+    const [user, headers] = [await bank.customer(), key()];
+    const answers = await Promise.all(
+      Array.from({ length: 15 }, () => user.post('/accounts', outside, headers)),
+    );
+    const { id } = answers[0].body;
+    expect(answers.map(({ status, body }) => [status, body.id])).toEqual(Array(15).fill([201, id]));
+    await user.patch(`/accounts/${id}`, { nickname: 'Renamed' });
+    expect(await user.post('/accounts', outside, headers)).toMatchObject({
+      status: 201,
+      body: { id, nickname: 'Renamed' },
+    });
+    await user.delete(`/accounts/${id}`);
+    expect((await user.post('/accounts', outside, headers)).status).toBe(404);
+    expect((await user.get('/accounts')).body.items).toEqual([]);
+  });
+
+  test('bodies compare by their fields, not their order or spelling', async () => {
+    const [user, headers] = [await bank.customer(), key()];
+    const { id } = (await user.post('/accounts', outside, headers)).body;
+    const reordered = Object.fromEntries(Object.entries({ ...outside, currentBalance: '500.00' }).reverse());
+    expect((await user.post('/accounts', reordered, headers)).body.id).toBe(id);
+    expect(await user.post('/accounts', { ...outside, last4: '9999' }, headers)).toMatchObject({
+      status: 422,
+      body: { code: 'idempotency_mismatch' },
+    });
+  });
+
+  test("a rule's refusal settles the key, and a key belongs to one user", async () => {
+    const [user, other, headers] = [await bank.customer(), await bank.customer(), key()];
+    for (let repeat = 0; repeat < 2; repeat++) {
+      expect((await user.post('/accounts', { ...outside, last4: '12' }, headers)).body.code).toBe(
+        'last4_invalid',
+      );
+    }
+    expect((await user.post('/accounts', outside, headers)).body.code).toBe('idempotency_mismatch');
+    expect((await other.post('/accounts', outside, headers)).status).toBe(201);
+  });
+});
+
+describe('errors and logs', () => {
+  const bank = useBank();
+
+  test.each([
+    ['{"nickname":', 400, 'not valid JSON'],
+    ['[]', 400, 'JSON object'],
+    [{ ...outside, nickname: undefined }, 400, 'nickname is required'],
+    [{ ...outside, nickname: 'a\0b' }, 400, 'nickname holds a character'],
+    [{ ...outside, currentBalance: 4.35 }, 400, 'currentBalance must be a decimal string'],
+    [{ ...outside, currentBalance: '1.250' }, 400, 'at most 2 decimals'],
+    [{ ...outside, nickname: 'x'.repeat(41) }, 422, 'at most 40 characters'],
+  ])('%j gets %i and names the cause', async (body, status, cause) => {
+    const answer = await (await bank.customer()).post('/accounts', body, { 'x-request-id': 'trace-1' });
+    expect(answer).toMatchObject({
+      status,
+      body: { message: expect.stringContaining(cause), requestId: 'trace-1' },
+    });
+    expect(answer.headers.get('cache-control')).toBe('no-store');
+  });
+
+  test('a body over 1 MB is refused', async () => {
+    expect(
+      (await bank.http.post('/auth/login', { username: 'x'.repeat(2 ** 20), password: '' })).status,
+    ).toBe(413);
+  });
+
+  test('a balance past what the column holds is refused, and nothing changes', async () => {
+    const user = await bank.customer();
+    const { id } = (await user.post('/accounts', { ...outside, currentBalance: '999999999999.99' })).body;
+    const row = { postedAt: '2099-01-01', amount: '1', description: 'One more' };
+    expect((await user.post(`/accounts/${id}/transactions`, row)).body.code).toBe('amount_too_large');
+    expect((await user.get('/transactions')).body.items).toEqual([]);
+  });
+
+  test('logs hold no password, token, search or amount, even when a query fails', async () => {
+    const user = await bank.customer();
+    await user.get('/transactions?q=hush-hush');
+    await bank.sql('alter table accounts add constraint trap check (current_balance <> 7654.32)');
+    expect((await user.post('/accounts', { ...outside, currentBalance: '7654.32' })).status).toBe(500);
+    const logged = bank.logs.join('');
+    expect(logged).toContain('request failed');
+    for (const secret of [user.password, user.accessToken, user.refreshToken, 'hush-hush', '7654.32']) {
+      expect(logged).not.toContain(secret);
+    }
+  });
+});
+
+describe('the rate limit', () => {
+  const bank = useBank({ RATE_LIMIT_PER_MINUTE: '5' });
+
+  test('holds per user and per minute', async () => {
+    await bank.setNow('2027-01-04T10:00:10Z');
+    const [user, other] = [await bank.customer(), await bank.customer()];
+    const answers = await Promise.all(Array.from({ length: 7 }, () => user.get('/me')));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 200, 429, 429]);
+    expect((await other.get('/me')).status).toBe(200);
+    await bank.setNow('2027-01-04T10:01:00Z');
+    expect((await user.get('/me')).status).toBe(200);
+  });
+});
+
+describe('starting', () => {
+  test('two migrations at once both succeed', async () => {
+    const url = await createDatabase('template0');
+    await expect(Promise.all([migrate(url), migrate(url)])).resolves.toHaveLength(2);
+  });
+
+  test('a production server names the settings that it lacks', async () => {
+    await expect(startServer({})).rejects.toThrow(/DATABASE_URL: is not set[^]*SIGNING_KEY: is not set/);
+  });
+});

@@ -1,0 +1,28 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { migrate } from '../../src/core/database/migrate';
+import { startCluster } from '../../src/sandbox/postgres/cluster';
+
+/** One private cluster for the run, with a migrated template that each test file copies. */
+export default async function setup(project) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'bank-test-'));
+  const cluster = await startCluster(dataDir);
+  const tearDown = async () => {
+    await cluster.stop();
+    for (const folder of [cluster.home, dataDir]) rmSync(folder, { recursive: true, force: true });
+  };
+  try {
+    const admin = new pg.Client(cluster.url);
+    await admin.connect();
+    await admin.query('create database migrated');
+    await admin.end();
+    await migrate(cluster.url.replace(/postgres$/, 'migrated'));
+  } catch (error) {
+    await tearDown();
+    throw error;
+  }
+  project.provide('cluster', { url: cluster.url, programs: cluster.programs });
+  return tearDown;
+}

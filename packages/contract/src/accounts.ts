@@ -1,0 +1,37 @@
+import { refusal, type Refusal } from './refusal';
+import { checkLine } from './text';
+
+export const ACCOUNT_TYPES = ['checking', 'savings', 'credit', 'loan'] as const;
+export type AccountType = (typeof ACCOUNT_TYPES)[number];
+
+/** Cash accounts make up the total. On the others a negative balance is money owed. */
+export const isCashType = (type: AccountType): boolean => type === 'checking' || type === 'savings';
+
+export const checkInstitutionName = (name: string) =>
+  checkLine(name, { field: 'institutionName', label: 'Institution name', limit: 60 });
+
+export const checkNickname = (name: string) =>
+  checkLine(name, { field: 'nickname', label: 'Nickname', limit: 40 });
+
+/** The digits of a last-4 entry, without the spaces and mask that people copy along with them. */
+export const tidyLast4 = (typed: string): string => typed.normalize('NFKC').replace(/[\s*•·.x-]/gi, '');
+
+export function checkLast4(typed: string): Refusal | undefined {
+  if (/^\d{4}$/.test(tidyLast4(typed))) return undefined;
+  return refusal('last4_invalid', 'Enter the last 4 digits of the account number', 'last4');
+}
+
+/** Checks the fields that are present, so it serves both creating and editing. */
+export function checkOutsideAccount(fields: { institutionName?: string; nickname?: string; last4?: string }) {
+  const { institutionName, nickname, last4 } = fields;
+  return (
+    (institutionName === undefined ? undefined : checkInstitutionName(institutionName)) ??
+    (nickname === undefined ? undefined : checkNickname(nickname)) ??
+    (last4 === undefined ? undefined : checkLast4(last4))
+  );
+}
+
+export const NOT_OUTSIDE_ACCOUNT = refusal(
+  'not_outside_account',
+  'Only outside accounts can be changed by hand',
+);

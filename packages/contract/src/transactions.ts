@@ -1,0 +1,40 @@
+import type { Day } from './days';
+import { toCents, type Cents } from './money';
+import { refusal, type Refusal } from './refusal';
+import { matchesSearch, searchWords } from './search';
+import { checkLine } from './text';
+import type { Transaction, TransactionFilter } from './wire/transactions';
+
+export const checkDescription = (description: string) =>
+  checkLine(description, { field: 'description', label: 'Description', limit: 140 });
+
+export function checkManualAmount(amount: Cents): Refusal | undefined {
+  return amount === 0 ? refusal('amount_zero', 'Enter an amount other than 0', 'amount') : undefined;
+}
+
+/** Checks the fields that are present, so it serves both creating and editing. */
+export function checkManualTransaction({ amount, description }: { amount?: string; description?: string }) {
+  return (
+    (amount === undefined ? undefined : checkManualAmount(toCents(amount))) ??
+    (description === undefined ? undefined : checkDescription(description))
+  );
+}
+
+/** History from before the balance was entered is taken to be part of that balance. */
+export const countedByDefault = (postedAt: Day, balanceAsOf: Day | null): boolean =>
+  balanceAsOf !== null && postedAt < balanceAsOf;
+
+/** The server's list filter as a predicate, for rows held on the phone. */
+export function transactionMatcher(filter: TransactionFilter): (row: Transaction) => boolean {
+  const words = searchWords(filter.q ?? '');
+  const agrees = (wanted: boolean | undefined, actual: boolean) => wanted === undefined || wanted === actual;
+  return (row) =>
+    (filter.accountId === undefined || row.accountId === filter.accountId) &&
+    (filter.from === undefined || row.postedAt >= filter.from) &&
+    (filter.to === undefined || row.postedAt <= filter.to) &&
+    agrees(filter.untagged, row.tags.length === 0) &&
+    agrees(filter.hasNote, row.note !== null) &&
+    agrees(filter.hasPhoto, row.attachmentCount > 0) &&
+    (filter.tagId ?? []).every((id) => row.tags.some((tag) => tag.id === id)) &&
+    matchesSearch(row, words);
+}

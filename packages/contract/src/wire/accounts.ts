@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { ACCOUNT_TYPES } from '../accounts';
+import { day, id, instant, listOf, money, text } from './common';
+import type { EndpointTable } from './endpoint';
+
+const account = z.object({
+  id,
+  userId: id,
+  institutionId: id,
+  institution: z.object({ id, name: z.string(), isHomeBank: z.boolean() }),
+  nickname: z.string(),
+  type: z.enum(ACCOUNT_TYPES),
+  last4: z.string(),
+  availableBalance: money,
+  currentBalance: money,
+  currency: z.string(),
+  isExternal: z.boolean(),
+  balanceAsOf: day.nullable().describe('Outside accounts: the day on which the balance was last entered'),
+  updatedAt: instant,
+});
+export type Account = z.output<typeof account>;
+
+const outsideAccount = z.object({
+  institutionName: text,
+  nickname: text,
+  type: z.enum(ACCOUNT_TYPES),
+  last4: text,
+  currentBalance: money.describe('Negative for money owed'),
+  balanceAsOf: day.optional(),
+});
+export type OutsideAccountFields = z.output<typeof outsideAccount>;
+
+export const accountEndpoints = {
+  'GET /accounts': { summary: 'Every account, at the bank and outside it', response: listOf(account) },
+  'POST /accounts': {
+    summary: 'Add an outside account',
+    body: outsideAccount,
+    response: account,
+    creates: { key: 'optional' },
+  },
+  'PATCH /accounts/:id': {
+    summary: 'Edit an outside account',
+    body: outsideAccount.partial(),
+    response: account,
+  },
+  'DELETE /accounts/:id': { summary: 'Delete an outside account with its transactions' },
+} as const satisfies EndpointTable;

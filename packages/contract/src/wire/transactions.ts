@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { ATTACHMENT_KINDS } from '../attachments';
+import { MAX_QUERY_LENGTH } from '../search';
+import { TAG_COLORS } from '../tags';
+import { day, id, instant, listOf, money, pageQuery, text } from './common';
+import type { EndpointTable } from './endpoint';
+
+const MAX_FILTER_TAGS = 20;
+
+export const tagLabel = z.object({ id, name: z.string(), color: z.enum(TAG_COLORS) });
+export type TagLabel = z.output<typeof tagLabel>;
+
+export const attachment = z.object({
+  id,
+  transactionId: id,
+  kind: z.enum(ATTACHMENT_KINDS),
+  createdAt: instant,
+});
+export type Attachment = z.output<typeof attachment>;
+
+export const transaction = z.object({
+  id,
+  accountId: id,
+  postedAt: day,
+  amount: money,
+  description: z.string(),
+  status: z.enum(['pending', 'posted']),
+  note: z.string().nullable(),
+  noteVersion: z.number(),
+  isManual: z.boolean(),
+  alreadyCounted: z.boolean(),
+  isTransfer: z.boolean(),
+  isReversed: z.boolean(),
+  reversalOf: id.nullable(),
+  tags: z.array(tagLabel),
+  attachmentCount: z.number(),
+});
+export type Transaction = z.output<typeof transaction>;
+
+const transactionDetail = transaction.extend({ attachments: z.array(attachment) });
+export type TransactionDetail = z.output<typeof transactionDetail>;
+
+/** A boolean in JSON, `true` or `false` in a query string. */
+const flag = z.union([z.boolean(), z.stringbool()], 'must be true or false');
+
+export const transactionFilter = z.object({
+  accountId: id.optional(),
+  q: text.max(MAX_QUERY_LENGTH).optional(),
+  tagId: z
+    .preprocess((ids) => (typeof ids === 'string' ? [ids] : ids), z.array(id).max(MAX_FILTER_TAGS))
+    .optional(),
+  untagged: flag.optional(),
+  hasNote: flag.optional(),
+  hasPhoto: flag.optional(),
+  from: day.optional(),
+  to: day.optional(),
+});
+export type TransactionFilter = z.output<typeof transactionFilter>;
+
+const listQuery = transactionFilter.extend(pageQuery.shape);
+
+const manualTransaction = z.object({
+  postedAt: day,
+  amount: money.describe('Negative for money out'),
+  description: text,
+  alreadyCounted: z.boolean().optional().describe('True leaves the balance alone'),
+});
+export type ManualTransactionFields = z.output<typeof manualTransaction>;
+
+export const transactionEndpoints = {
+  'GET /transactions': {
+    summary: 'Transactions of all accounts, newest first',
+    query: listQuery,
+    response: listOf(transaction),
+  },
+  'GET /accounts/:id/transactions': {
+    summary: 'Transactions of one account, newest first',
+    query: listQuery.omit({ accountId: true }),
+    response: listOf(transaction),
+  },
+  'GET /transactions/:id': { summary: 'One transaction with its photos', response: transactionDetail },
+  'POST /accounts/:id/transactions': {
+    summary: 'Add a manual transaction to an outside account',
+    body: manualTransaction,
+    response: transaction,
+    creates: { key: 'optional' },
+  },
+  'PATCH /transactions/:id': {
+    summary: 'Edit a manual transaction',
+    body: manualTransaction.partial(),
+    response: transaction,
+  },
+  'DELETE /transactions/:id': { summary: 'Delete a manual transaction' },
+} as const satisfies EndpointTable;
