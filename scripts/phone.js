@@ -4,5 +4,8 @@ import { installDependencies } from './lib/targets.js';
 
 await main(async () => {
   await installDependencies();
-  await run('expo', ['start', '--dev-client', ...process.argv.slice(2)], { cwd: mobileDir });
+  await run('expo', ['start', '--dev-client', ...process.argv.slice(2)], {
+    cwd: mobileDir,
+    env: { APP_ENV: 'development' },
+  });
 });

@@ -64,7 +64,11 @@ export function buildBrowserApp() {
   };
   return refresh(target, (output) =>
     publishByRename(output, (draft) =>
-      run('expo', ['export', '--platform', 'web', '--output-dir', draft], { cwd: mobileDir, quiet: true }),
+      run('expo', ['export', '--platform', 'web', '--output-dir', draft], {
+        cwd: mobileDir,
+        env: { APP_ENV: 'browser' },
+        quiet: true,
+      }),
     ),
   );
 }

@@ -38,3 +38,7 @@ export function transactionMatcher(filter: TransactionFilter): (row: Transaction
     (filter.tagId ?? []).every((id) => row.tags.some((tag) => tag.id === id)) &&
     matchesSearch(row, words);
 }
+
+/** Sorting is stable, so rows of one day keep the order that the bank gave them. */
+export const newestFirst = (a: Transaction, b: Transaction): number =>
+  a.postedAt === b.postedAt ? 0 : a.postedAt < b.postedAt ? 1 : -1;

@@ -1,0 +1,35 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/feedback/CrashBoundary';
+import { AppFrame } from './components/layout/AppFrame';
+import { PrivacyCover } from './components/lock/PrivacyCover';
+import { watchConnectivity } from './core/api/connectivity-watch';
+import { i18n } from './core/i18n/i18n';
+import { queryClient } from './core/query/query-client';
+import { SessionGate } from './navigation/SessionGate';
+import { UpdateGate } from './navigation/UpdateGate';
+
+export function App() {
+  useEffect(watchConnectivity, []);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <QueryClientProvider client={queryClient}>
+            <AppFrame>
+              <CrashBoundary>
+                <UpdateGate>
+                  <SessionGate />
+                </UpdateGate>
+              </CrashBoundary>
+              <PrivacyCover />
+            </AppFrame>
+          </QueryClientProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatMoney } from '@bank/contract/money';
+import type { Account } from '@bank/contract/wire/accounts';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../core/i18n/dates';
+import { shownBalanceOf, type InstitutionGroup } from '../../features/accounts/domain/overview';
+import { Money } from '../kit/Money';
+import { Row } from '../kit/Row';
+import { RowGroup } from '../kit/RowGroup';
+import { Text } from '../kit/Text';
+import { ACCOUNT_LOOKS, maskedNumber } from './account-looks';
+
+function AccountRow({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { amount, meaning } = shownBalanceOf(account);
+  const type = t(`accounts.types.${account.type}`);
+  const entered = account.balanceAsOf && t('accounts.enteredOn', { day: formatDay(account.balanceAsOf) });
+  const spoken = [
+    account.nickname,
+    type,
+    t('accounts.ending', account),
+    formatMoney(amount),
+    t(`accounts.${meaning}`),
+    entered,
+  ];
+  return (
+    <Row
+      {...ACCOUNT_LOOKS[account.type]}
+      title={account.nickname}
+      detail={[`${type} ${maskedNumber(account)}`, entered].filter(Boolean).join('\n')}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Account', { accountId: account.id })}
+      trailing={
+        <View style={styles.balance}>
+          <Money amount={amount} ink={meaning === 'overdrawn' ? 'error' : 'main'} />
+          <Text variant="caption" ink="third">
+            {t(`accounts.${meaning}`)}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+export function InstitutionCard({ institution, accounts }: InstitutionGroup) {
+  return (
+    <RowGroup caption={institution.name}>
+      {accounts.map((account) => (
+        <AccountRow key={account.id} account={account} />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ balance: { alignItems: 'flex-end', gap: 2 } });

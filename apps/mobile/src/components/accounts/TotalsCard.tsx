@@ -1,0 +1,70 @@
+import type { Cents } from '@bank/contract/money';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatInstant } from '../../core/i18n/dates';
+import type { Totals } from '../../features/accounts/domain/overview';
+import { space } from '../../theme/tokens';
+import { Card } from '../kit/Card';
+import { IconTile } from '../kit/IconTile';
+import { Money } from '../kit/Money';
+import { Text } from '../kit/Text';
+import { ACCOUNT_LOOKS } from './account-looks';
+
+function Debt({
+  type,
+  label,
+  amount,
+}: {
+  type: 'credit' | 'loan';
+  label: string;
+  amount: Cents | undefined;
+}) {
+  if (amount === undefined) return null;
+  return (
+    <View accessible style={styles.debt}>
+      <IconTile name={ACCOUNT_LOOKS[type].icon} tone={ACCOUNT_LOOKS[type].tone} size={30} round />
+      <View>
+        <Text variant="caption" ink="second">
+          {label}
+        </Text>
+        <Money amount={amount} />
+      </View>
+    </View>
+  );
+}
+
+export function TotalsCard({ totals, updatedAt }: { totals: Totals; updatedAt: number | undefined }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View accessible style={styles.total}>
+        <Text variant="label" ink="second">
+          {t('accounts.totalCash')}
+        </Text>
+        <Money
+          variant="hero"
+          amount={totals.cash}
+          ink={totals.cash < 0 ? 'error' : 'main'}
+          maxFontSizeMultiplier={1.3}
+        />
+        {updatedAt !== undefined && (
+          <Text variant="caption" ink="third">
+            {t('accounts.lastRefreshed', { time: formatInstant(updatedAt) })}
+          </Text>
+        )}
+      </View>
+      {(totals.creditOwed ?? totals.loansOwed) !== undefined && (
+        <View style={styles.debts}>
+          <Debt type="credit" label={t('accounts.creditOwed')} amount={totals.creditOwed} />
+          <Debt type="loan" label={t('accounts.loansOwed')} amount={totals.loansOwed} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { gap: 2 },
+  debts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  debt: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
+});

@@ -1,0 +1,1 @@
+export const UnsentMark = (_props: { transactionId: string }) => null;

@@ -1,0 +1,3 @@
+import type { ReactNode } from 'react';
+
+export const CrashBoundary = ({ children }: { children: ReactNode }) => children;

@@ -1,0 +1,77 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { errorMessage } from '../../core/i18n/messages';
+import { shadow, space } from '../../theme/tokens';
+import { Button } from '../kit/Button';
+import { useSurface } from '../kit/Card';
+import { IconTile } from '../kit/IconTile';
+import { Text } from '../kit/Text';
+
+interface Message {
+  title: string;
+  detail?: string;
+  failed?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function toast(message: Message): void {
+  Toast.show({
+    type: 'card',
+    props: message,
+    visibilityTime: message.action || message.failed ? 7000 : 2500,
+  });
+  AccessibilityInfo.announceForAccessibility(message.title);
+}
+
+export const toastError = (error: unknown) => toast({ title: errorMessage(error), failed: true });
+
+function ToastCard({ title, detail, failed, action }: Message) {
+  const act = () => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return (
+    <View role="status" style={[styles.card, useSurface()]}>
+      <IconTile
+        name={failed ? 'alert-circle-outline' : 'checkmark'}
+        tone={failed ? 'error' : 'accent'}
+        size={38}
+      />
+      <View style={styles.words}>
+        <Text variant="row">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" ink="second">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && <Button compact variant="link" label={action.label} onPress={act} />}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where a screen reader would still find it.
+const config: ToastConfig = {
+  card: ({ props, isVisible }) => isVisible && <ToastCard {...(props as Message)} />,
+  success: () => null,
+};
+
+/** Just under the header, so that Back stays within reach. */
+export function ToastHost() {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + 68} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'stretch',
+    marginHorizontal: space.gutter,
+    borderRadius: 18,
+    padding: space.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    ...shadow.raised,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,6 @@
+import { Image } from 'react-native';
+import tile from '../../../assets/splash.png';
+
+export function BrandMark({ size }: { size: number }) {
+  return <Image source={tile} aria-hidden style={{ width: size, height: size }} />;
+}

@@ -1,0 +1,53 @@
+import { toCents } from '@bank/contract/money';
+import type { Transaction } from '@bank/contract/wire/transactions';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../core/i18n/dates';
+import { useAccount } from '../../features/accounts/application/accounts';
+import { radius, space } from '../../theme/tokens';
+import { accountTitle } from '../accounts/account-looks';
+import { Card } from '../kit/Card';
+import { IconTile } from '../kit/IconTile';
+import { Money } from '../kit/Money';
+import { Pill } from '../kit/Pill';
+import { Text } from '../kit/Text';
+import { STATUS_TONES, statusOf, tileOf } from './transaction-looks';
+
+/** Kept short, so that tags, note and photos are within reach without scrolling. */
+export function TransactionFacts({ row }: { row: Transaction }) {
+  const { t } = useTranslation();
+  const account = useAccount(row.accountId);
+  const status = statusOf(row);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.top}>
+        <IconTile {...tileOf(row)} size={48} round />
+        <View style={styles.words}>
+          <Money signed variant="figure" amount={toCents(row.amount)} maxFontSizeMultiplier={1.4} />
+          <Text variant="strong" selectable>
+            {row.description}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.facts}>
+        <Pill label={t(`transactions.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        <Text variant="detail" ink="second">
+          {formatDay(row.postedAt)}
+        </Text>
+        {account && (
+          <Text variant="detail" ink="second" style={styles.account}>
+            {accountTitle(account)}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.sheet },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  words: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: space.xs },
+  account: { flexShrink: 1 },
+});

@@ -1,0 +1,84 @@
+import { toCents } from '@bank/contract/money';
+import type { Transaction } from '@bank/contract/wire/transactions';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../core/i18n/dates';
+import { radius, shadow, space } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { UnsentMark } from '../drafts/UnsentMark';
+import { useSurface } from '../kit/Card';
+import { IconTile } from '../kit/IconTile';
+import { Money } from '../kit/Money';
+import { Pill } from '../kit/Pill';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
+import { STATUS_TONES, statusOf, tileOf } from './transaction-looks';
+
+interface Props {
+  row: Transaction;
+  /** The search that the row matched. */
+  query?: string;
+  /** Shown in a list that spans accounts. */
+  accountName?: string;
+  /** Undefined unless the list is selecting rows. */
+  selected?: boolean;
+  onPress: (row: Transaction) => void;
+  onLongPress?: (row: Transaction) => void;
+}
+
+export const TransactionRow = memo(function TransactionRow({
+  row,
+  accountName,
+  selected,
+  onPress,
+  onLongPress,
+}: Props) {
+  const { t } = useTranslation();
+  const { accent } = useColors();
+  const status = statusOf(row);
+  const selectable = selected !== undefined;
+  const selectionTile = {
+    name: selected ? 'checkmark' : 'ellipse-outline',
+    tone: selected ? 'accent' : 'neutral',
+  } as const;
+  return (
+    <Tappable
+      role={selectable ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      onPress={() => onPress(row)}
+      onLongPress={onLongPress && (() => onLongPress(row))}
+      style={[styles.row, useSurface(), selected && { borderColor: accent }]}
+    >
+      <IconTile {...(selectable ? selectionTile : tileOf(row))} round />
+      <View style={styles.words}>
+        <Text numberOfLines={2}>{row.description}</Text>
+        <View style={styles.details}>
+          <Text variant="detail" ink="second">
+            {[formatDay(row.postedAt), accountName].filter(Boolean).join(' · ')}
+          </Text>
+          {status !== 'posted' && (
+            <Pill label={t(`transactions.statuses.${status}`)} tone={STATUS_TONES[status]} />
+          )}
+          <UnsentMark transactionId={row.id} />
+        </View>
+      </View>
+      <Money signed amount={toCents(row.amount)} />
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    borderRadius: radius.field,
+    paddingHorizontal: space.m,
+    paddingVertical: 10,
+    marginBottom: space.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    ...shadow.row,
+  },
+  words: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+});

@@ -1,0 +1,44 @@
+import { accounts } from './accounts';
+import { alerts } from './alerts';
+import { cards } from './cards';
+import { common, refusals } from './common';
+import { crash } from './crash';
+import { deposits } from './deposits';
+import { drafts } from './drafts';
+import { files } from './files';
+import { history } from './history';
+import { locations } from './locations';
+import { lock } from './lock';
+import { more } from './more';
+import { movements } from './movements';
+import { notes } from './notes';
+import { photos } from './photos';
+import { session } from './session';
+import { statements } from './statements';
+import { tags } from './tags';
+import { transactions } from './transactions';
+import { updateGate } from './update-gate';
+
+export const en = {
+  accounts,
+  alerts,
+  cards,
+  common,
+  crash,
+  deposits,
+  drafts,
+  files,
+  history,
+  locations,
+  lock,
+  more,
+  movements,
+  notes,
+  photos,
+  session,
+  statements,
+  tags,
+  transactions,
+  updateGate,
+  refusals,
+} as const;

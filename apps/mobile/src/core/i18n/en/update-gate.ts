@@ -1,0 +1,1 @@
+export const updateGate = {} as const;

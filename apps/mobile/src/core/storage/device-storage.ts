@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pack, unpack, type Entry } from './entry';
+
+/** Belongs to the phone, not the user: stored in the clear, and kept through sign-out. */
+export function deviceEntry<Value>(name: string, version = 1): Entry<Value> {
+  const key = `device:${name}`;
+  return {
+    async read() {
+      const text = await AsyncStorage.getItem(key);
+      return text === null ? undefined : unpack<Value>(version, text);
+    },
+    write: (value) => AsyncStorage.setItem(key, pack(version, value)),
+    remove: () => AsyncStorage.removeItem(key),
+  };
+}

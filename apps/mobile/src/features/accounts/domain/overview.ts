@@ -1,0 +1,50 @@
+import { isCashType, type AccountType } from '@bank/contract/accounts';
+import { magnitude, negate, sum, toCents, type Cents } from '@bank/contract/money';
+import type { Account } from '@bank/contract/wire/accounts';
+
+export interface Totals {
+  cash: Cents;
+  /** Undefined when the user has no account of that type. */
+  creditOwed: Cents | undefined;
+  loansOwed: Cents | undefined;
+}
+
+export function totalsOf(accounts: Account[]): Totals {
+  const balances = (wanted: (type: AccountType) => boolean) =>
+    accounts.filter(({ type }) => wanted(type)).map(({ availableBalance }) => toCents(availableBalance));
+  const owedOn = (owing: AccountType) => {
+    const owed = balances((type) => type === owing);
+    return owed.length > 0 ? negate(sum(owed)) : undefined;
+  };
+  return { cash: sum(balances(isCashType)), creditOwed: owedOn('credit'), loansOwed: owedOn('loan') };
+}
+
+export interface InstitutionGroup {
+  institution: Account['institution'];
+  accounts: Account[];
+}
+
+/** In the order of the list, which has the bank's own accounts first. */
+export function byInstitution(accounts: Account[]): InstitutionGroup[] {
+  const groups = new Map<string, InstitutionGroup>();
+  for (const account of accounts) {
+    const group = groups.get(account.institutionId) ?? { institution: account.institution, accounts: [] };
+    group.accounts.push(account);
+    groups.set(account.institutionId, group);
+  }
+  return [...groups.values()];
+}
+
+export interface ShownBalance {
+  amount: Cents;
+  meaning: 'available' | 'overdrawn' | 'owed' | 'inCredit';
+}
+
+/** Debt is stored as a negative balance, and shown as a positive amount owed. */
+export function shownBalance(type: AccountType, balance: Cents): ShownBalance {
+  if (isCashType(type)) return { amount: balance, meaning: balance < 0 ? 'overdrawn' : 'available' };
+  return { amount: magnitude(balance), meaning: balance > 0 ? 'inCredit' : 'owed' };
+}
+
+export const shownBalanceOf = ({ type, availableBalance }: Account) =>
+  shownBalance(type, toCents(availableBalance));

@@ -1,0 +1,1 @@
+export const useIsLocked = (): boolean => false;

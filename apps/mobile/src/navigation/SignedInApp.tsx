@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType } from 'react';
+import { ToastHost } from '../components/feedback/toast';
+import { OverlayHost } from '../components/overlays/Overlay';
+import { useKeepRecentSaved } from '../features/transactions/application/recent';
+import { useColors, useIsDark } from '../theme/useColors';
+import { PushListener } from './PushListener';
+import type { StackRoutes } from './routes';
+import { stackScreens } from './stack-screens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** A component of its own, so that its refreshes re-render nothing. */
+function BackgroundWork() {
+  useKeepRecentSaved();
+  return <PushListener />;
+}
+
+/** Everything that can show account data, sheets and toasts included, so that the lock hides it as one. */
+export function SignedInApp() {
+  const { page } = useColors();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: page } }), [base, page]);
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {Object.entries(stackScreens).map(([name, load]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackRoutes}
+              getComponent={load as () => ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </OverlayHost>
+      <ToastHost />
+      <BackgroundWork />
+    </NavigationContainer>
+  );
+}

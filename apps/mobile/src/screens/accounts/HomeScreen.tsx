@@ -1,0 +1,51 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { HomeHeader } from '../../components/accounts/HomeHeader';
+import { InstitutionCard } from '../../components/accounts/InstitutionCard';
+import { QuickActions } from '../../components/accounts/QuickActions';
+import { TotalsCard } from '../../components/accounts/TotalsCard';
+import { UnsentNotice } from '../../components/drafts/UnsentNotice';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineNotice } from '../../components/feedback/Notice';
+import { NotLoaded } from '../../components/feedback/NotLoaded';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { Button } from '../../components/kit/Button';
+import { Screen } from '../../components/layout/Screen';
+import { MovementNotices } from '../../components/movements/MovementNotices';
+import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
+import { refreshEverything, refreshStale } from '../../core/query/query-client';
+import { useAccounts } from '../../features/accounts/application/accounts';
+import { byInstitution, totalsOf } from '../../features/accounts/domain/overview';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const accounts = useAccounts();
+  const { items, updatedAt } = accounts;
+  useFocusEffect(refreshStale);
+  return (
+    <Screen header={<HomeHeader onRefresh={refreshEverything} />} onRefresh={refreshEverything}>
+      <OfflineBanner inset updatedAt={updatedAt} />
+      <UpdateNotice />
+      <UnsentNotice />
+      <MovementNotices />
+      {!items && <NotLoaded {...accounts} />}
+      {items?.length === 0 && (
+        <EmptyState icon="wallet-outline" title={t('accounts.emptyTitle')} body={t('accounts.emptyBody')} />
+      )}
+      {items && items.length > 0 && <TotalsCard totals={totalsOf(items)} updatedAt={updatedAt} />}
+      <QuickActions />
+      {byInstitution(items ?? []).map((group) => (
+        <InstitutionCard key={group.institution.id} {...group} />
+      ))}
+      <OfflineNotice />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('accounts.addOutside')}
+        needsConnection
+        onPress={() => navigation.navigate('OutsideAccount', {})}
+      />
+    </Screen>
+  );
+}

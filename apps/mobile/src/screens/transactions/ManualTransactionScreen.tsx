@@ -1,0 +1,106 @@
+import type { Account } from '@bank/contract/wire/accounts';
+import type { Transaction } from '@bank/contract/wire/transactions';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { toast } from '../../components/feedback/toast';
+import { DayField } from '../../components/inputs/DayField';
+import { Segmented } from '../../components/inputs/Segmented';
+import { SubmitButton } from '../../components/inputs/SubmitButton';
+import { SwitchRow } from '../../components/inputs/SwitchRow';
+import { AmountField, TextField } from '../../components/inputs/TextField';
+import { Card } from '../../components/kit/Card';
+import { FactRow } from '../../components/kit/FactRow';
+import { Money } from '../../components/kit/Money';
+import { RowGroup } from '../../components/kit/RowGroup';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { DeleteButton } from '../../components/overlays/DeleteButton';
+import { DiscardGuard } from '../../components/overlays/DiscardGuard';
+import { useAccount } from '../../features/accounts/application/accounts';
+import { shownBalance } from '../../features/accounts/domain/overview';
+import { findRow } from '../../features/transactions/application/row-cache';
+import {
+  deleteManualTransaction,
+  useManualTransactionForm,
+} from '../../features/transactions/application/useManualTransactionForm';
+import type { ScreenProps } from '../../navigation/routes';
+
+function Form({ account, row }: { account: Account; row: Transaction | undefined }) {
+  const { t } = useTranslation();
+  const [saved, setSaved] = useState(false);
+  const [deleted, setDeleted] = useState(false);
+  const { form, submit, alreadyCounted, newBalance } = useManualTransactionForm(account, row, () => {
+    toast({ title: t('transactions.saved') });
+    setSaved(true);
+  });
+  const { control, formState, setValue } = form;
+  const direction = useWatch({ control, name: 'direction' });
+  const preview = shownBalance(account.type, newBalance);
+  const remove = async (id: string) => {
+    await deleteManualTransaction(id);
+    toast({ title: t('transactions.deleted') });
+    setDeleted(true);
+  };
+  return (
+    <>
+      <Segmented
+        label={t('transactions.direction')}
+        value={direction}
+        onChange={(value) => setValue('direction', value, { shouldDirty: true })}
+        choices={[
+          { value: 'out', label: t('transactions.moneyOut'), icon: 'arrow-up' },
+          { value: 'in', label: t('transactions.moneyIn'), icon: 'arrow-down' },
+        ]}
+      />
+      <Card>
+        <AmountField control={control} name="amount" label={t('transactions.amount')} />
+        <TextField control={control} name="description" label={t('transactions.description')} />
+        <DayField control={control} name="postedAt" label={t('transactions.date')} />
+      </Card>
+      <RowGroup>
+        <SwitchRow
+          title={t('transactions.alreadyCounted')}
+          detail={t('transactions.alreadyCountedHint')}
+          value={alreadyCounted}
+          onChange={(value) => setValue('alreadyCounted', value, { shouldDirty: true })}
+        />
+        <FactRow label={t(preview.meaning === 'owed' ? 'transactions.newOwed' : 'transactions.newBalance')}>
+          <Money variant="strong" amount={preview.amount} />
+        </FactRow>
+      </RowGroup>
+      <SubmitButton control={control} label={t('common.save')} onPress={submit} />
+      {row && (
+        <DeleteButton
+          label={t('transactions.delete')}
+          question={t('transactions.deleteTitle')}
+          consequence={t('transactions.deleteBody')}
+          onDelete={() => remove(row.id)}
+        />
+      )}
+      {/* A deleted transaction's own screen, under this one, goes too. */}
+      <DiscardGuard dirty={formState.isDirty} saved={saved || deleted} screensToLeave={deleted ? 2 : 1} />
+    </>
+  );
+}
+
+export function ManualTransactionScreen({ route }: ScreenProps<'ManualTransaction'>) {
+  const { t } = useTranslation();
+  const { accountId, transactionId } = route.params;
+  const account = useAccount(accountId);
+  const [row] = useState(() => (transactionId ? findRow(transactionId) : undefined));
+  return (
+    <Screen header={<Header title={t(transactionId ? 'transactions.edit' : 'transactions.add')} />}>
+      {account && (row || !transactionId) ? (
+        <Form account={account} row={row} />
+      ) : (
+        <EmptyState
+          icon="receipt-outline"
+          tone="neutral"
+          title={t(account ? 'transactions.gone' : 'accounts.gone')}
+        />
+      )}
+    </Screen>
+  );
+}

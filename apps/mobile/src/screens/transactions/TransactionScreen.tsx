@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { NotLoaded } from '../../components/feedback/NotLoaded';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { IconButton } from '../../components/kit/IconButton';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { NoteSection } from '../../components/notes/NoteSection';
+import { PhotosSection } from '../../components/photos/PhotosSection';
+import { RuleOffer } from '../../components/tag-rules/RuleOffer';
+import { TagsSection } from '../../components/tags/TagsSection';
+import { TransactionFacts } from '../../components/transactions/TransactionFacts';
+import { hasCode } from '../../core/api/api-error';
+import { useTransaction } from '../../features/transactions/application/useTransaction';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function TransactionScreen({ route, navigation }: ScreenProps<'Transaction'>) {
+  const { t } = useTranslation();
+  const { transactionId } = route.params;
+  const state = useTransaction(transactionId);
+  const gone = hasCode(state.error, 'not_found');
+  const row = gone ? undefined : state.row;
+  const edit = row?.isManual && (
+    <IconButton
+      icon="create-outline"
+      label={t('transactions.edit')}
+      onPress={() => navigation.navigate('ManualTransaction', { accountId: row.accountId, transactionId })}
+    />
+  );
+  const header = (
+    <>
+      <Header title={t('transactions.title')} actions={edit} />
+      <OfflineBanner updatedAt={state.updatedAt} />
+    </>
+  );
+  return (
+    <Screen header={header} onRefresh={state.refresh}>
+      {gone && <EmptyState icon="receipt-outline" tone="neutral" title={t('transactions.gone')} />}
+      {!gone && !row && <NotLoaded {...state} />}
+      {row && (
+        <>
+          <TransactionFacts row={row} />
+          <TagsSection row={row} />
+          <RuleOffer row={row} />
+          <NoteSection row={row} />
+          <PhotosSection row={row} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** The real one draws nothing until its font has loaded. */
+export default () => null;

@@ -1,0 +1,28 @@
+import { AppState, BackHandler } from 'react-native';
+import { deviceState } from './device-state';
+
+const lifecycle = deviceState('lifecycle', () => ({ listeners: [], backListeners: [] }));
+
+function subscribe(list, item) {
+  lifecycle[list].push(item);
+  return { remove: () => (lifecycle[list] = lifecycle[list].filter((other) => other !== item)) };
+}
+
+/** A new process: in the foreground, with nothing listening. */
+export function startLifecycle() {
+  Object.assign(lifecycle, { listeners: [], backListeners: [] });
+  AppState.currentState = 'active';
+  AppState.addEventListener = (type, listener) => subscribe('listeners', { type, listener });
+  BackHandler.addEventListener = (_type, listener) => subscribe('backListeners', listener);
+}
+
+/** One of `active`, `inactive` and `background`, or Android's `blur` and `focus`. */
+export function emitAppState(event) {
+  const type = ['blur', 'focus'].includes(event) ? event : 'change';
+  if (type === 'change') AppState.currentState = event;
+  for (const subscription of [...lifecycle.listeners])
+    if (subscription.type === type) subscription.listener(event);
+}
+
+/** Android's Back. False means that nothing took it, so the app goes to the background. */
+export const emitBack = () => [...lifecycle.backListeners].reverse().some((listener) => listener());

@@ -1,0 +1,80 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+import sharp from 'sharp';
+
+const LARGE = { width: 390, height: 844 };
+const SMALL = { width: 320, height: 568 };
+const GAP = 16;
+
+/** Two frames: one for React to hear of the change, one to draw it. */
+const settle = (page) =>
+  page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+
+async function accessViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
+  );
+}
+
+/** Text that runs off the side of the screen, outside any strip that scrolls sideways. */
+const clippedText = (page) =>
+  page.evaluate(() => {
+    const scrollsSideways = (element) =>
+      element !== null &&
+      (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+    return [...document.querySelectorAll('[dir=auto], input')]
+      .filter(
+        (element) =>
+          element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]'),
+      )
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
+      })
+      .map((element) => element.textContent);
+  });
+
+/** All the looks side by side in one picture, and the first two on their own. */
+async function savePictures(folder, name, looks) {
+  mkdirSync(join(folder, 'single'), { recursive: true });
+  let left = 0;
+  const placed = looks.map(({ picture, size }) => ({
+    input: picture,
+    top: 0,
+    left: (left += size.width + GAP) - size.width - GAP,
+  }));
+  const create = { width: left - GAP, height: LARGE.height, channels: 3, background: '#888' };
+  await sharp({ create })
+    .composite(placed)
+    .toFile(join(folder, `${name}.png`));
+  for (const { picture, colorScheme } of looks.slice(0, 2))
+    await sharp(picture).toFile(join(folder, 'single', `${name}-${colorScheme}.png`));
+}
+
+export async function inspect(page, name) {
+  const folder = process.env.SCREENSHOTS;
+  const looks = [
+    { size: LARGE, colorScheme: 'light', check: accessViolations },
+    { size: LARGE, colorScheme: 'dark', check: accessViolations },
+    { size: SMALL, colorScheme: 'dark' },
+    { size: SMALL, colorScheme: 'light', check: clippedText },
+  ].filter(({ check }) => check || folder);
+  for (const look of looks) {
+    await page.setViewportSize(look.size);
+    await page.emulateMedia({ colorScheme: look.colorScheme });
+    await settle(page);
+    // Polled, since a sheet or toast may still be moving in.
+    if (look.check)
+      await expect.soft
+        .poll(() => look.check(page), { message: `${name}, ${look.colorScheme}`, timeout: 4000 })
+        .toEqual([]);
+    if (folder) look.picture = await page.screenshot();
+  }
+  await page.setViewportSize(LARGE);
+  await settle(page);
+  if (folder) await savePictures(folder, name, looks);
+}

@@ -1,0 +1,43 @@
+// Every check, from a fresh clone. Name layers to run only those: npm test -- lint server
+import { spawnSync } from 'node:child_process';
+import { findChromium } from './lib/chromium.js';
+import { main, mobileDir, run } from './lib/shell.js';
+import { buildEverything, installDependencies } from './lib/targets.js';
+
+function installChromium() {
+  if (findChromium()) return;
+  const sudo = process.getuid?.() === 0 ? '' : `sudo ${process.stdin.isTTY ? '' : '-n '}`;
+  const line = `${sudo}apt-get update -qq && ${sudo}env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq chromium`;
+  spawnSync(line, { shell: true, stdio: 'inherit' });
+  if (!findChromium()) throw new Error('Install Chromium or Chrome, or set CHROMIUM to its path');
+}
+
+/** @type {Record<string, () => Promise<unknown>>} */
+const layers = {
+  lint: () =>
+    Promise.all([
+      run('eslint', ['--max-warnings=0', '.']),
+      run('prettier', ['--check', '--log-level=warn', '.']),
+    ]),
+  types: () => Promise.all([run('tsc', ['-p', '.']), run('tsc', ['-p', 'apps/mobile'])]),
+  server: () => run('vitest', ['run', '--project=rules', '--project=server']),
+  app: () => run('jest', [], { cwd: mobileDir }),
+  native: () => run('vitest', ['run', '--project=native']),
+  browser: async () => {
+    installChromium();
+    await buildEverything();
+    await run('playwright', ['test']);
+  },
+};
+
+await main(async () => {
+  await installDependencies();
+  for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(layers)) {
+    const layer = layers[name];
+    if (!layer) throw new Error(`The layers are: ${Object.keys(layers).join(', ')}`);
+    const started = Date.now();
+    console.log(`\n== ${name}`);
+    await layer();
+    console.log(`== ${name} passed in ${Math.round((Date.now() - started) / 1000)} s`);
+  }
+});
