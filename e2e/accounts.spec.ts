@@ -34,7 +34,7 @@ test('manual transactions move an outside balance, and can be edited and deleted
     currentBalance: '-100',
   });
   await app.signIn(user);
-  await app.tap(/^Visa.*\$100\.00, Owed/);
+  await app.tap(/^Visa.*\$100\.00 Owed/);
   await app.inspect('account-empty');
   await app.tap('Add transaction');
   await app.fill({ Amount: '12,50', Description: 'Flowers' });

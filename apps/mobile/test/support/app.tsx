@@ -1,4 +1,4 @@
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../src/core/api/fake/fake-client';
 import { emitAppState, emitBack, startLifecycle } from './app-state';
 import { finishFirstSignIn, unlock } from './lock';
@@ -64,7 +64,7 @@ afterEach(() => disconnect?.());
 
 /** A cold start. The phone's storage and the fake bank are as the last run left them. */
 export async function launch(api) {
-  cleanup();
+  await cleanupAsync();
   disconnect?.();
   jest.resetModules();
   startLifecycle();

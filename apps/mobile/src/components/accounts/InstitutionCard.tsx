@@ -1,4 +1,3 @@
-import { formatMoney } from '@bank/contract/money';
 import type { Account } from '@bank/contract/wire/accounts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -17,20 +16,11 @@ function AccountRow({ account }: { account: Account }) {
   const { amount, meaning } = shownBalanceOf(account);
   const type = t(`accounts.types.${account.type}`);
   const entered = account.balanceAsOf && t('accounts.enteredOn', { day: formatDay(account.balanceAsOf) });
-  const spoken = [
-    account.nickname,
-    type,
-    t('accounts.ending', account),
-    formatMoney(amount),
-    t(`accounts.${meaning}`),
-    entered,
-  ];
   return (
     <Row
       {...ACCOUNT_LOOKS[account.type]}
       title={account.nickname}
       detail={[`${type} ${maskedNumber(account)}`, entered].filter(Boolean).join('\n')}
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Account', { accountId: account.id })}
       trailing={
         <View style={styles.balance}>

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, shadow } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { useSurface } from '../kit/Card';
@@ -17,6 +17,9 @@ const ICONS = {
   Cards: 'card',
   More: 'grid',
 } as const;
+
+/** Below this width the longest label needs more than a fifth of the dock. */
+const ROOM_FOR_EQUAL_TABS = 370;
 
 function useKeyboardShown(): boolean {
   const [shown, setShown] = useState(false);
@@ -35,6 +38,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { page, accent } = useColors();
   const surface = useSurface();
+  const { width } = useWindowDimensions();
   if (useKeyboardShown()) return null;
   return (
     <View style={[styles.foot, { paddingBottom: Math.max(insets.bottom, 10) }]}>
@@ -52,7 +56,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps) {
               aria-label={label}
               aria-selected={active}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, width >= ROOM_FOR_EQUAL_TABS && styles.equal]}
             >
               {name === 'Deposit' ? (
                 <View style={[styles.raised, { backgroundColor: accent, borderColor: page }]}>
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     paddingBottom: 13,
     gap: 4,
   },
+  equal: { flexBasis: 0 },
   raised: {
     width: 60,
     height: 60,

@@ -8,7 +8,6 @@ export const accounts = {
   emptyTitle: 'No accounts yet',
   emptyBody: 'Accounts that you open with us appear here. You can also add ones you hold elsewhere.',
   types: { checking: 'Checking', savings: 'Savings', credit: 'Credit', loan: 'Loan' },
-  ending: 'ending in {{last4}}',
   available: 'Available',
   owed: 'Owed',
   inCredit: 'In credit',

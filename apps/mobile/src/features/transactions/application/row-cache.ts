@@ -69,14 +69,12 @@ export function findRow(id: string): Transaction | undefined {
 /** For a change that can add, remove or reorder rows. The offline copy follows in the background. */
 export function refreshTransactions(): Promise<void> {
   for (const query of queryClient.getQueryCache().findAll(recentQueries)) {
-    void queryClient
-      .cancelQueries({ queryKey: query.queryKey })
-      .then(() =>
-        queryClient.prefetchQuery({
-          ...listOptions(recentList(accountOfRecentKey(query.queryKey))),
-          staleTime: 0,
-        }),
-      );
+    void queryClient.cancelQueries({ queryKey: query.queryKey }).then(() =>
+      queryClient.prefetchQuery({
+        ...listOptions(recentList(accountOfRecentKey(query.queryKey))),
+        staleTime: 0,
+      }),
+    );
   }
   return queryClient.invalidateQueries({ queryKey: transactionKeys.all });
 }
