@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { findChromium } from './lib/chromium.js';
 import { main, mobileDir, run } from './lib/shell.js';
-import { buildEverything, installDependencies } from './lib/targets.js';
+import { buildEverything, buildServer, installDependencies } from './lib/targets.js';
 
 function installChromium() {
   if (findChromium()) return;
@@ -30,11 +30,22 @@ const layers = {
   },
 };
 
+/**
+ * Slower checks for a release, which run only when named.
+ * @type {typeof layers}
+ */
+const releaseLayers = {
+  'several-servers': () =>
+    buildServer().then(() => run('vitest', ['run', '--project=server'], { env: { SEVERAL_SERVERS: '1' } })),
+  faults: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'faults'])),
+  package: () => run('vitest', ['run', '--project=release', 'package']),
+};
+
 await main(async () => {
   await installDependencies();
   for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(layers)) {
-    const layer = layers[name];
-    if (!layer) throw new Error(`The layers are: ${Object.keys(layers).join(', ')}`);
+    const layer = layers[name] ?? releaseLayers[name];
+    if (!layer) throw new Error(`The layers are: ${Object.keys({ ...layers, ...releaseLayers }).join(', ')}`);
     const started = Date.now();
     console.log(`\n== ${name}`);
     await layer();

@@ -1,4 +1,5 @@
-import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
+import { setTimeout as pause } from 'node:timers/promises';
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import { openPool } from './database/connection';
 import { loggable } from './errors';
 import type { Services } from './services';
@@ -14,9 +15,9 @@ export interface Job {
 export const silentQueueLogger = new Logger(() => () => undefined);
 
 const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
-/** Starts working the queue, and returns the function that drains and stops it. */
-export async function startJobs(jobs: Record<string, Job>, services: Services): Promise<() => Promise<void>> {
+function runnerOptions(jobs: Record<string, Job>, services: Services): RunnerOptions {
   const task =
     (name: string, job: Job): Task =>
     (payload) =>
@@ -24,21 +25,49 @@ export async function startJobs(jobs: Record<string, Job>, services: Services): 
         services.log.error({ job: name, error: loggable(error) }, 'job failed');
         throw error;
       });
-  const scheduled = Object.entries(jobs).flatMap(([name, { schedule }]) =>
-    schedule ? [{ task: name, match: schedule }] : [],
-  );
-  const pgPool = openPool({ connectionString: services.config.DATABASE_URL, max: CONCURRENCY });
-  const runner = await run({
-    pgPool,
+  const entries = Object.entries(jobs);
+  return {
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     logger: silentQueueLogger,
-    taskList: Object.fromEntries(Object.entries(jobs).map(([name, job]) => [name, task(name, job)])),
-    parsedCronItems: parseCronItems(scheduled),
-  });
-  await Promise.all(scheduled.map(({ task }) => runner.addJob(task, {}, { jobKey: task })));
+    taskList: Object.fromEntries(entries.map(([name, job]) => [name, task(name, job)])),
+    // A scheduled job's next run is its retry.
+    parsedCronItems: parseCronItems(
+      entries.flatMap(([task, { schedule }]) =>
+        schedule ? [{ task, match: schedule, options: { maxAttempts: 1 } }] : [],
+      ),
+    ),
+  };
+}
+
+/** Starts working the queue, and returns the function that drains and stops it. */
+export async function startJobs(jobs: Record<string, Job>, services: Services): Promise<() => Promise<void>> {
+  const pgPool = openPool({ connectionString: services.config.DATABASE_URL, max: CONCURRENCY });
+  const start = async () => {
+    for (const [name, { schedule }] of Object.entries(jobs)) {
+      if (schedule) await pgPool.query('select graphile_worker.add_job($1, job_key := $1)', [name]);
+    }
+    return run({ ...runnerOptions(jobs, services), pgPool });
+  };
+  let runner = await start();
+  let stopping = false;
+
+  // The runner gives up when it loses the database at a bad moment, and the jobs must outlive that.
+  const supervised = (async () => {
+    for (;;) {
+      await runner.promise.catch(() => undefined);
+      if (stopping) return;
+      services.log.warn('restarting the job runner');
+      await pause(RESTART_DELAY_MS);
+      runner = await start().catch(() => runner);
+      if (stopping) await runner.stop().catch(() => undefined);
+    }
+  })();
+
   return async () => {
-    await runner.stop();
+    stopping = true;
+    await runner.stop().catch(() => undefined);
+    await supervised;
     await pgPool.end();
   };
 }

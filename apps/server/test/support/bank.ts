@@ -6,7 +6,9 @@ import { afterAll, beforeAll, expect, inject } from 'vitest';
 import { openDatabase, openPool } from '../../src/core/database/connection';
 import { markAsSandbox } from '../../src/sandbox/marker';
 import { startServer } from '../../src/server';
+import { objectPaths, objectStoreSettings } from './object-store';
 import { operator } from './operator';
+import { startCommand } from './process';
 
 /** A new database in the run's cluster. */
 export async function createDatabase(template = 'migrated') {
@@ -18,15 +20,36 @@ export async function createDatabase(template = 'migrated') {
   return url.replace(/postgres$/, name);
 }
 
+/** Two `serve` processes, which take requests in turn. */
+async function startTwoServers(env, log) {
+  const servers = await Promise.all([1, 2].map(() => startCommand('serve', env, { onOutput: log })));
+  let turn = 0;
+  return {
+    get url() {
+      return servers[turn++ % 2].url;
+    },
+    stop: () => Promise.all(servers.map(({ stop }) => stop())),
+  };
+}
+
+export const filesUnder = (folder) =>
+  (existsSync(folder) ? readdirSync(folder, { recursive: true, withFileTypes: true }) : [])
+    .filter((entry) => entry.isFile())
+    .map((entry) => relative(folder, join(entry.parentPath, entry.name)));
+
 /**
  * A real server on its own database and file folder, for the tests of one file or `describe`.
+ * Under SEVERAL_SERVERS it is two processes on an S3-compatible store instead.
  * `settings` adds to its environment; give a function for values that are known only once tests start.
  */
 export function useBank(settings = {}) {
   const logs = [];
   let env, pool, server, scratch;
   const start = async () => {
-    server = await startServer(env, { logStream: { write: (line) => logs.push(line) } });
+    const write = (line) => logs.push(line);
+    server = await (inject('cluster').bucket
+      ? startTwoServers(env, write)
+      : startServer(env, { logStream: { write } }));
   };
 
   beforeAll(async () => {
@@ -34,6 +57,7 @@ export function useBank(settings = {}) {
     env = {
       DATABASE_URL: await createDatabase(),
       FILES_DIR: join(scratch, 'files'),
+      ...(inject('cluster').bucket && objectStoreSettings(inject('cluster').bucket, randomUUID())),
       SIGNING_KEY: randomUUID(),
       PORT: '0',
       RATE_LIMIT_PER_MINUTE: '0',
@@ -76,11 +100,6 @@ export function useBank(settings = {}) {
       await this.jobsDone();
     },
     /** The path of every file in the store. */
-    storedFiles: async () =>
-      existsSync(env.FILES_DIR)
-        ? readdirSync(env.FILES_DIR, { recursive: true, withFileTypes: true })
-            .filter((entry) => entry.isFile())
-            .map((entry) => relative(env.FILES_DIR, join(entry.parentPath, entry.name)))
-        : [],
+    storedFiles: async () => (env.S3_URL ? objectPaths(env) : filesUnder(env.FILES_DIR)),
   };
 }

@@ -12,13 +12,19 @@ import { operator } from './operator';
 const BUILT_COMMAND = join(root, 'dist/server/cli.js');
 
 /** Runs `sandbox` or `serve` from a build, and resolves once it says that it is ready. */
-export async function startCommand(name, env, command = BUILT_COMMAND) {
-  const child = spawn(process.execPath, [command, name], { env: { PATH: process.env.PATH, ...env } });
+export async function startCommand(
+  name,
+  env,
+  { command = BUILT_COMMAND, under = [], onOutput = () => {} } = {},
+) {
+  const [program, ...args] = [...under, process.execPath, command, name];
+  const child = spawn(program, args, { env: { PATH: process.env.PATH, ...env } });
   const exited = once(child, 'exit');
   let output = '';
   const url = await new Promise((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => {
+        onOutput(String(chunk));
         output = (output + chunk).slice(-20_000);
         const ready = /^Ready: (\S+)\n/m.exec(output);
         if (ready) resolve(ready[1]);
@@ -39,7 +45,7 @@ export async function startSandbox(settings = {}, command?) {
   const env = { DATA_DIR: dataDir, PORT: String(await freePort()), ...settings };
   let running, pool;
   const start = async () => {
-    running = await startCommand('sandbox', env, command);
+    running = await startCommand('sandbox', env, { command });
     pool = openPool({ connectionString: runningSandboxSettings(env).DATABASE_URL });
   };
   const stop = (signal?) => pool.end().then(() => running.stop(signal));

@@ -21,6 +21,7 @@ export function Text({ variant = 'body', ink = 'main', centered, style, ...rest 
   const color = useInk(ink);
   return (
     <NativeText
+      aria-level={rest.role === 'heading' ? 1 : undefined}
       {...rest}
       style={[typeScale[variant], { color }, centered && { textAlign: 'center' }, style]}
     />

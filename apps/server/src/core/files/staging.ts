@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../database/connection';
-import { HttpError } from '../errors';
 import type { FileStore } from './store';
 
 /**
@@ -28,10 +27,7 @@ export async function withStagedFiles<Result>(storage: Storage, work: (stage: St
       .insertInto('looseFiles')
       .values({ path, deleteAfter: sql`now() + interval '15 minutes'` })
       .execute();
-    await files.write(path, bytes).catch((cause: unknown) => {
-      const message = 'The bank cannot store files right now. Nothing was saved, so try again later';
-      throw Object.assign(new HttpError(503, { code: 'storage_unavailable', message }), { cause });
-    });
+    await files.write(path, bytes);
   };
   try {
     return await work(async (folder, extension, bytes) => {

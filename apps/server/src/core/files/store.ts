@@ -1,7 +1,9 @@
 import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { readSettings, type Environment } from '../config';
+import { HttpError } from '../errors';
 import { folderStore } from './folder-store';
+import { s3Settings, s3Store } from './s3-store';
 
 /** Paths are made by the server, never from a user's text. */
 export interface FileStore {
@@ -13,10 +15,23 @@ export interface FileStore {
   remove: (path: string) => Promise<void>;
 }
 
-const storeSettings = z.object({
-  FILES_DIR: z.string({ error: 'is not set (the folder for photos, checks and statements)' }),
-});
+const folderSettings = z.object({ FILES_DIR: z.string().default('files') });
+
+const unavailable = (message: string) => (cause: unknown) => {
+  throw Object.assign(new HttpError(503, { code: 'storage_unavailable', message }), { cause });
+};
 
 export function openFileStore(env: Environment): FileStore {
-  return folderStore(readSettings(storeSettings, env).FILES_DIR);
+  const store = env.S3_URL
+    ? s3Store(readSettings(s3Settings, env))
+    : folderStore(readSettings(folderSettings, env).FILES_DIR);
+  return {
+    ...store,
+    write: (path, bytes) =>
+      store
+        .write(path, bytes)
+        .catch(unavailable('The bank cannot store files right now. Nothing was saved, so try again later')),
+    read: (path) =>
+      store.read(path).catch(unavailable('The bank cannot read its files right now. Try again later')),
+  };
 }

@@ -13,6 +13,16 @@ export const upkeep: Feature = {
   }),
   jobs: {
     sweep_files: { schedule: '* * * * *', run: sweepFiles },
+    // The queue by itself would leave a killed server's jobs locked for four hours.
+    free_abandoned_jobs: {
+      schedule: '* * * * *',
+      run: async ({ db }) => {
+        await sql`select graphile_worker.force_unlock_workers(array(
+          select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'))`.execute(
+          db,
+        );
+      },
+    },
     drop_expired_keys: {
       schedule: '17 * * * *',
       run: async ({ db }) => {

@@ -1,0 +1,75 @@
+import { CACHE_BUDGET_BYTES, readSavedList, saveList } from '../../src/core/storage/list-cache';
+import { userEntry } from '../../src/core/storage/user-storage';
+import { createVault } from '../../src/core/storage/vault';
+import { wipeUserStorage } from '../../src/core/storage/wipe';
+import { darkColors, lightColors } from '../../src/theme/colors';
+import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
+
+describe('the offline cache', () => {
+  const listOf = (year, noteLength) => ({
+    savedAt: 1,
+    datedBy: 'postedAt',
+    items: Array.from({ length: 500 }, (_, index) => ({
+      postedAt: `${year}-${999 - index}`,
+      note: 'é'.repeat(noteLength),
+    })),
+  });
+  const lengthOf = async (name) => (await readSavedList(name)).items.length;
+
+  beforeEach(async () => {
+    await wipeUserStorage();
+    await createVault();
+  });
+
+  test('stays within its budget by dropping the oldest rows, and leaves drafts alone', async () => {
+    await userEntry('draft').write('keep me');
+    await saveList('accounts', { savedAt: 1, items: [{ id: 'undated' }] });
+    for (const year of [2026, 2020, 2025, 2024]) await saveList(`${year}`, listOf(year, 900));
+    const stored = [...asyncStorage.items].filter(([key]) => key.includes('cache:'));
+    expect(stored.reduce((total, [, value]) => total + value.length, 0)).toBeLessThanOrEqual(
+      CACHE_BUDGET_BYTES,
+    );
+    expect(await Promise.all(['accounts', '2026', '2025', '2024'].map(lengthOf))).toEqual([1, 500, 500, 500]);
+    const oldest = await readSavedList('2020');
+    expect([oldest.trimmed, oldest.items[0].postedAt]).toEqual([true, '2020-999']);
+    expect(await userEntry('draft').read()).toBe('keep me');
+  });
+
+  test('never writes an entry that Android could not read back', async () => {
+    await saveList('wordy', listOf(2026, 2000));
+    expect(await lengthOf('wordy')).toBeGreaterThan(250);
+  });
+
+  test('a damaged entry is a miss', async () => {
+    asyncStorage.items.set('user:cache:accounts', 'AAAA');
+    expect(await readSavedList('accounts')).toBeUndefined();
+  });
+});
+
+describe.each([
+  ['light', lightColors],
+  ['dark', darkColors],
+])('the %s palette', (_name, colors) => {
+  const luminance = (hex) =>
+    [0.2126, 0.7152, 0.0722].reduce((total, weight, index) => {
+      const channel = parseInt(hex.slice(1 + index * 2, 3 + index * 2), 16) / 255;
+      return total + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
+    }, 0);
+  const contrast = (pair) => {
+    const [darker, lighter] = pair.map(luminance).sort((a, b) => a - b);
+    return (lighter + 0.05) / (darker + 0.05);
+  };
+
+  test('has text at 4.5:1 and field outlines at 3:1', () => {
+    const tones = Object.values(colors.tones);
+    const inks = [colors.text, colors.secondText, colors.thirdText, ...tones.map(({ text }) => text)];
+    const pairs = [
+      ...inks.flatMap((ink) => [colors.page, colors.card, colors.field].map((ground) => [ink, ground])),
+      ...tones.map(({ text, tint }) => [text, tint]),
+      [colors.onAccent, colors.accent],
+      [colors.onOffline, colors.offline],
+    ];
+    expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
+    expect(contrast([colors.fieldOutline, colors.card])).toBeGreaterThanOrEqual(3);
+  });
+});
