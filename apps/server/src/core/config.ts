@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { z } from 'zod';
 import { UsageError } from './errors';
 
@@ -30,3 +31,5 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Envi
 }
 
 export const readConfig = (env: Environment): Config => readSettings(serverSettings, env);
+
+export const dataDirOf = (env: Environment): string => resolve(env.DATA_DIR || '.data');

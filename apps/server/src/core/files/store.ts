@@ -1,6 +1,6 @@
+import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { z } from 'zod';
-import { readSettings, type Environment } from '../config';
+import { dataDirOf, readSettings, type Environment } from '../config';
 import { HttpError } from '../errors';
 import { folderStore } from './folder-store';
 import { s3Settings, s3Store } from './s3-store';
@@ -15,8 +15,6 @@ export interface FileStore {
   remove: (path: string) => Promise<void>;
 }
 
-const folderSettings = z.object({ FILES_DIR: z.string().default('files') });
-
 const unavailable = (message: string) => (cause: unknown) => {
   throw Object.assign(new HttpError(503, { code: 'storage_unavailable', message }), { cause });
 };
@@ -24,7 +22,7 @@ const unavailable = (message: string) => (cause: unknown) => {
 export function openFileStore(env: Environment): FileStore {
   const store = env.S3_URL
     ? s3Store(readSettings(s3Settings, env))
-    : folderStore(readSettings(folderSettings, env).FILES_DIR);
+    : folderStore(env.FILES_DIR || join(dataDirOf(env), 'files'));
   return {
     ...store,
     write: (path, bytes) =>
