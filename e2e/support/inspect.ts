@@ -38,6 +38,27 @@ const clippedText = (page) =>
       .map((element) => element.textContent);
   });
 
+/** A phone's 200% text, with the lower ceilings that the app sets on its dock, headings and large figures. */
+const enlargeText = (page) =>
+  page.evaluateHandle(() => {
+    const texts = [...document.querySelectorAll('[dir=auto], input')].map((element) => {
+      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+      const fixed = element.closest('[role=tablist]') || fontFamily.includes('ionicons');
+      const scale = fixed ? 1 : parseFloat(fontSize) >= 22 ? 1.3 : element.matches('h1') ? 1.5 : 2;
+      const enlarged = {
+        fontSize: `${parseFloat(fontSize) * scale}px`,
+        lineHeight: `${parseFloat(lineHeight) * scale}px`,
+      };
+      return {
+        element,
+        enlarged,
+        before: { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight },
+      };
+    });
+    for (const { element, enlarged } of texts) Object.assign(element.style, enlarged);
+    return () => texts.forEach(({ element, before }) => Object.assign(element.style, before));
+  });
+
 /** All the looks side by side in one picture, and the first two on their own. */
 async function savePictures(folder, name, looks) {
   mkdirSync(join(folder, 'single'), { recursive: true });
@@ -60,6 +81,7 @@ export async function inspect(page, name) {
   const looks = [
     { size: LARGE, colorScheme: 'light', check: accessViolations },
     { size: LARGE, colorScheme: 'dark', check: accessViolations },
+    { size: LARGE, colorScheme: 'light', largeText: true, check: clippedText },
     { size: SMALL, colorScheme: 'dark' },
     { size: SMALL, colorScheme: 'light', check: clippedText },
   ].filter(({ check }) => check || folder);
@@ -67,12 +89,17 @@ export async function inspect(page, name) {
     await page.setViewportSize(look.size);
     await page.emulateMedia({ colorScheme: look.colorScheme });
     await settle(page);
+    const restoreText = look.largeText && (await enlargeText(page));
     // Polled, since a sheet or toast may still be moving in.
     if (look.check)
       await expect.soft
-        .poll(() => look.check(page), { message: `${name}, ${look.colorScheme}`, timeout: 4000 })
+        .poll(() => look.check(page), {
+          message: `${name}, ${look.largeText ? 'large text' : look.colorScheme}`,
+          timeout: 4000,
+        })
         .toEqual([]);
     if (folder) look.picture = await page.screenshot();
+    if (restoreText) await restoreText.evaluate((restore) => restore());
   }
   await page.setViewportSize(LARGE);
   await settle(page);

@@ -21,12 +21,7 @@ export function AccountHero({ account }: { account: Account }) {
         <Text variant="label" ink="second">
           {t(`accounts.${meaning}`)}
         </Text>
-        <Money
-          variant="hero"
-          amount={amount}
-          ink={meaning === 'overdrawn' ? 'error' : 'main'}
-          maxFontSizeMultiplier={1.3}
-        />
+        <Money variant="hero" amount={amount} ink={meaning === 'overdrawn' ? 'error' : 'main'} />
         {account.currentBalance !== account.availableBalance && (
           <Text variant="detail" ink="second">
             {t(`accounts.beforePending.${posted.meaning}`, { amount: formatMoney(posted.amount) })}

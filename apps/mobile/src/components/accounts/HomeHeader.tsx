@@ -14,7 +14,13 @@ export function HomeHeader({ onRefresh }: { onRefresh: () => Promise<unknown> })
   const { t } = useTranslation();
   const name = useProfile()?.displayName;
   return (
-    <View style={[useSurface(), styles.panel, { paddingTop: useSafeAreaInsets().top + space.m }]}>
+    <View
+      style={[
+        useSurface(),
+        styles.panel,
+        { borderTopWidth: 0, paddingTop: useSafeAreaInsets().top + space.m },
+      ]}
+    >
       <BrandMark size={46} />
       <View style={styles.words}>
         <Text variant="caption" ink="second" numberOfLines={1} maxFontSizeMultiplier={1.5}>
@@ -35,7 +41,6 @@ const styles = StyleSheet.create({
     marginHorizontal: space.gutter,
     paddingHorizontal: 14,
     paddingBottom: 14,
-    borderTopWidth: 0,
     borderBottomLeftRadius: 28,
     borderBottomRightRadius: 28,
     flexDirection: 'row',

@@ -41,12 +41,7 @@ export function TotalsCard({ totals, updatedAt }: { totals: Totals; updatedAt: n
         <Text variant="label" ink="second">
           {t('accounts.totalCash')}
         </Text>
-        <Money
-          variant="hero"
-          amount={totals.cash}
-          ink={totals.cash < 0 ? 'error' : 'main'}
-          maxFontSizeMultiplier={1.3}
-        />
+        <Money variant="hero" amount={totals.cash} ink={totals.cash < 0 ? 'error' : 'main'} />
         {updatedAt !== undefined && (
           <Text variant="caption" ink="third">
             {t('accounts.lastRefreshed', { time: formatInstant(updatedAt) })}

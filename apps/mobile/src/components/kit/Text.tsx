@@ -22,6 +22,8 @@ export function Text({ variant = 'body', ink = 'main', centered, style, ...rest 
   return (
     <NativeText
       aria-level={rest.role === 'heading' ? 1 : undefined}
+      // Large type is readable already, and at full scale a balance would not fit on a line.
+      maxFontSizeMultiplier={typeScale[variant].fontSize >= typeScale.title.fontSize ? 1.3 : undefined}
       {...rest}
       style={[typeScale[variant], { color }, centered && { textAlign: 'center' }, style]}
     />

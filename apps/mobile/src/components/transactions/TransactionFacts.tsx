@@ -23,7 +23,7 @@ export function TransactionFacts({ row }: { row: Transaction }) {
       <View style={styles.top}>
         <IconTile {...tileOf(row)} size={48} round />
         <View style={styles.words}>
-          <Money signed variant="figure" amount={toCents(row.amount)} maxFontSizeMultiplier={1.4} />
+          <Money signed variant="figure" amount={toCents(row.amount)} />
           <Text variant="strong" selectable>
             {row.description}
           </Text>
