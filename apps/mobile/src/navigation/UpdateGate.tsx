@@ -1,3 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useVerdict, watchPolicy } from '../features/update-gate/application/watch';
 
-export const UpdateGate = ({ children }: { children: ReactNode }) => children;
+export function UpdateGate({ children }: { children: ReactNode }) {
+  useEffect(watchPolicy, []);
+  return useVerdict() === 'open' ? children : null;
+}

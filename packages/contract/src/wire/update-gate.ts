@@ -1,3 +1,27 @@
+import { z } from 'zod';
+import { instant } from './common';
 import type { EndpointTable } from './endpoint';
 
-export const updateGateEndpoints = {} as const satisfies EndpointTable;
+const version = z.string().meta({ description: 'Semver, such as 3.37.0' });
+
+const appConfig = z.object({
+  minVersion: version,
+  latestVersion: version.nullable(),
+  upcoming: z.object({ minVersion: version, from: instant }).nullable(),
+  message: z.string().nullable(),
+  storeUrl: z.string().nullable(),
+  minOsVersion: z.string().meta({ description: 'An iOS version, or an Android API level' }).nullable(),
+  bankName: z.string(),
+  supportPhone: z.string().nullable(),
+  supportUrl: z.string().nullable(),
+  timeZone: z.string(),
+  now: instant,
+});
+export type AppConfig = z.output<typeof appConfig>;
+
+export const updateGateEndpoints = {
+  'GET /config': {
+    summary: "The update policy for the caller's X-App-Platform, and the bank's contact details and clock",
+    response: appConfig,
+  },
+} as const satisfies EndpointTable;

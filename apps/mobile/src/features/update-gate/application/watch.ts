@@ -1,0 +1,71 @@
+import { isBelowMinimum } from '@bank/contract/versions';
+import { AppState } from 'react-native';
+import { onApiError } from '../../../core/api/api';
+import { onReconnect } from '../../../core/api/connectivity';
+import { appInfo } from '../../../core/config/app-info';
+import { checkPolicy, noteRefusal, restorePolicy, usePolicyStore } from './policy';
+
+const PATIENCE_MS = 2000;
+const RECHECK_MS = 5000;
+
+export type Verdict = 'undecided' | 'blocked' | 'open';
+
+function verdictOf({ decided, policy }: ReturnType<typeof usePolicyStore.getState>): Verdict {
+  if (!decided) return 'undecided';
+  return isBelowMinimum(appInfo.version, policy.minVersion) ? 'blocked' : 'open';
+}
+
+export const useVerdict = (): Verdict => usePolicyStore(verdictOf);
+
+/** Keeps the policy current for as long as the app runs. */
+export function watchPolicy(): () => void {
+  const deadlines = new Set<ReturnType<typeof setTimeout>>();
+  let underWay = 0;
+  let unanswered = false;
+  let wasAway = false;
+
+  async function check() {
+    underWay++;
+    unanswered = !(await checkPolicy());
+    underWay--;
+  }
+
+  /** Runs `next` once `work` is over, or has taken too long to wait for. */
+  function afterAtMostAMoment(work: Promise<void>, next: () => void) {
+    const finish = () => {
+      clearTimeout(deadline);
+      if (deadlines.delete(deadline)) next();
+    };
+    const deadline = setTimeout(finish, PATIENCE_MS);
+    deadlines.add(deadline);
+    void work.then(finish);
+  }
+
+  afterAtMostAMoment(restorePolicy().then(check), () => usePolicyStore.setState({ decided: true }));
+
+  // The 426 may be a late one from before a rollback, so it counts only if the bank cannot be asked.
+  const stopHearingRefusals = onApiError(({ status, body }) => {
+    if (status !== 426) return;
+    const enforce = noteRefusal(body.minVersion);
+    afterAtMostAMoment(check(), enforce);
+  });
+  const stopHearingReconnects = onReconnect(() => void check());
+  // Face ID and system dialogs pass through `inactive` only, and are no return.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && wasAway) void check();
+    if (state !== 'inactive') wasAway = state === 'background';
+  });
+  const timer = setInterval(() => {
+    const waiting = unanswered || verdictOf(usePolicyStore.getState()) === 'blocked';
+    if (waiting && underWay === 0 && AppState.currentState !== 'background') void check();
+  }, RECHECK_MS);
+
+  return () => {
+    stopHearingRefusals();
+    stopHearingReconnects();
+    appState.remove();
+    clearInterval(timer);
+    for (const deadline of deadlines) clearTimeout(deadline);
+    deadlines.clear();
+  };
+}
