@@ -1,3 +1,59 @@
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/connection';
+import { depositColumns } from '../../features/deposits/deposits';
+import { movementColumns } from '../../features/movements/queries';
 import type { AddCommands } from '../office';
+import { asTable } from '../table';
 
-export const queueCommands: AddCommands = () => undefined;
+interface WaitingOrder {
+  id: string;
+  cardId: string;
+  reason: string;
+  status: 'requested';
+  createdAt: string;
+}
+
+/** Each kind oldest first, with `detail` for the operator's table. */
+async function waitingItems(db: Database) {
+  const movements = await db
+    .selectFrom('moneyMovements')
+    .select(movementColumns)
+    .where('status', '=', 'processing')
+    .orderBy('seq')
+    .execute();
+  const deposits = await db
+    .selectFrom('deposits')
+    .select(depositColumns)
+    .where('status', 'in', ['submitted', 'under_review'])
+    .orderBy('seq')
+    .execute();
+  const { rows: orders } = await sql<WaitingOrder>`
+    select id, card_id, reason, status, created_at from card_orders where status = 'requested' order by created_at
+  `.execute(db);
+  return [
+    ...movements.map((row) => {
+      const { name, accountRef, phone, email } = row.payee ?? { name: `account ${row.toAccountId}` };
+      const recipient = [name, accountRef, phone, email].filter(Boolean).join(', ');
+      return { type: 'movement', ...row, detail: `${row.kind} of ${row.amount} to ${recipient}` };
+    }),
+    ...deposits.map((row) => ({
+      type: 'deposit',
+      ...row,
+      detail: `${row.amount} to account ${row.accountId}`,
+    })),
+    ...orders.map((row) => ({ type: 'card-order', ...row, detail: `card ${row.cardId}, ${row.reason}` })),
+  ];
+}
+
+export const queueCommands: AddCommands = (bank, office) => {
+  bank
+    .command('queue')
+    .description('list the movements, deposits and card orders that wait for the bank')
+    .action(async () => {
+      const items = await waitingItems(office.db);
+      office.print(
+        items,
+        asTable(items.map(({ type, id, status, detail }) => ({ type, id, status, detail }))),
+      );
+    });
+};

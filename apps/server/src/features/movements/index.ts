@@ -1,5 +1,20 @@
 import { movementEndpoints } from '@bank/contract/wire/movements';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
+import { startDueMovements } from './due';
+import { addMovement, cancelMovement, markFailureSeen } from './movements';
+import { listMovements, readMovement } from './queries';
 
-export const movements: Feature = { routes: routes(movementEndpoints, {}) };
+export const movements: Feature = {
+  routes: routes(movementEndpoints, {
+    'GET /movements': ({ db, userId, query }) => listMovements(db, userId, query),
+    'GET /movements/:id': ({ db, userId, params }) => readMovement(db, userId, params.id),
+    'POST /movements': {
+      create: ({ db, userId, body, idempotencyKey }) => addMovement(db, userId, body, idempotencyKey),
+      read: ({ db, userId }, id) => readMovement(db, userId, id),
+    },
+    'POST /movements/:id/cancel': ({ db, userId, params }) => cancelMovement(db, userId, params.id),
+    'POST /movements/:id/seen': ({ db, userId, params }) => markFailureSeen(db, userId, params.id),
+  }),
+  jobs: { start_due_movements: { schedule: '* * * * *', run: startDueMovements } },
+};
