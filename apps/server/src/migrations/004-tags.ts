@@ -7,6 +7,8 @@ create table tags (
   search_text text collate "C" not null generated always as (search_fold(name)) stored,
   color text not null default 'orange'
     check (color in ('orange', 'green', 'blue', 'purple', 'pink', 'teal', 'amber', 'grey')),
+  -- When the user last put it on a transaction by hand.
+  last_used_at timestamptz,
   unique (user_id, name_key)
 );
 
@@ -15,5 +17,4 @@ create table transaction_tags (
   tag_id uuid not null references tags on delete cascade,
   primary key (transaction_id, tag_id)
 );
-create index on transaction_tags (tag_id);
 `;

@@ -19,7 +19,7 @@ export const rowColumns = [
   'transactions.isReversed',
   'transactions.reversalOf',
   sql<TagLabel[]>`(
-    select coalesce(json_agg(json_build_object('id', tags.id, 'name', name, 'color', color) order by name_key), '[]')
+    select coalesce(json_agg(json_build_object('id', tags.id, 'name', name, 'color', color) order by tags.search_text, name_key collate "C"), '[]')
     from transaction_tags join tags on tags.id = tag_id where transaction_id = transactions.id)`.as('tags'),
   sql<number>`(select count(*) from attachments where transaction_id = transactions.id)`.as(
     'attachmentCount',
