@@ -1,5 +1,31 @@
 import { attachmentEndpoints } from '@bank/contract/wire/attachments';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
+import { openPhoto, stagePhoto } from './files';
+import {
+  addAttachment,
+  deleteAttachment,
+  markAttachment,
+  readAttachment,
+  requireTransaction,
+} from './queries';
 
-export const attachments: Feature = { routes: routes(attachmentEndpoints, {}) };
+export const attachments: Feature = {
+  routes: routes(attachmentEndpoints, {
+    'POST /transactions/:id/attachments': {
+      stageFiles: async ({ db, userId, params, uploads }, stage) => {
+        // First, so that no image is decoded for a transaction that is not the caller's.
+        await requireTransaction(db, userId, params.id);
+        return stagePhoto(stage, uploads.file);
+      },
+      create: ({ db, userId, params, body }, { storagePath = '', thumbnailPath = '' }) =>
+        addAttachment(db, userId, { transactionId: params.id, kind: body.kind, storagePath, thumbnailPath }),
+      read: ({ db, userId }, id) => readAttachment(db, userId, id),
+    },
+    'GET /attachments/:id/file': async ({ db, files, userId, params, query }) =>
+      openPhoto(files, await readAttachment(db, userId, params.id), query.size),
+    'PATCH /attachments/:id': ({ db, userId, params, body }) =>
+      body.kind ? markAttachment(db, userId, params.id, body.kind) : readAttachment(db, userId, params.id),
+    'DELETE /attachments/:id': ({ db, userId, params }) => deleteAttachment(db, userId, params.id),
+  }),
+};
