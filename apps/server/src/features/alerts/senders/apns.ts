@@ -1,0 +1,46 @@
+import apn from '@parse/node-apn';
+import { PUSH_LIFETIME_SECONDS, SEND_TIMEOUT_MS, type Outcome, type Sender } from './sender';
+
+export interface ApnsSettings {
+  token: { key: string; keyId: string; teamId: string };
+  topic: string;
+  url: URL;
+  ca?: string;
+}
+
+function outcomeOf({ status, response }: apn.ResponseFailure): Outcome {
+  const detail = [status, response?.reason].filter(Boolean).join(' ') || 'no answer';
+  if (status === 410 || response?.reason === 'BadDeviceToken') return { result: 'dead', detail };
+  // A 403 is about our own key, which the bank can mend while the push waits.
+  const isFinal = [400, 404, 405, 413].includes(status ?? 0) && response?.reason !== 'IdleTimeout';
+  return { result: isFinal ? 'refused' : 'retry', detail };
+}
+
+export function apnsSender({ token, topic, url, ca }: ApnsSettings): Sender {
+  const provider = new apn.Provider({
+    token,
+    address: url.hostname,
+    port: Number(url.port || 443),
+    ...(ca && { ca: [ca] }),
+    requestTimeout: SEND_TIMEOUT_MS,
+    // The library would retry at once; the job backs off instead.
+    connectionRetryLimit: 0,
+  });
+  return {
+    async send(deviceToken, { id, accountId, title, body }) {
+      // The app is handed only what is under a top-level `body`.
+      const notification = Object.assign(new apn.Notification(), {
+        topic,
+        collapseId: id,
+        pushType: 'alert',
+        expiry: Math.floor(Date.now() / 1000) + PUSH_LIFETIME_SECONDS,
+        alert: { title, body },
+        sound: 'default',
+        payload: { body: { accountId } },
+      });
+      const [failure] = (await provider.send(notification, encodeURIComponent(deviceToken))).failed;
+      return failure ? outcomeOf(failure) : { result: 'sent' };
+    },
+    close: () => new Promise((resolve) => void provider.shutdown(resolve)),
+  };
+}

@@ -1,0 +1,15 @@
+import { isCashType, type AccountType } from './accounts';
+import type { Cents } from './money';
+import { refusal, type Refusal } from './refusal';
+
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+
+/** The app creates this Android channel, and the server names it in each push. */
+export const ALERT_CHANNEL = 'alerts';
+
+/** Zero warns of an overdraft. Only a debt, whose balance is negative, takes a threshold below that. */
+export function checkThreshold(threshold: Cents, type: AccountType): Refusal | undefined {
+  if (threshold >= 0 || !isCashType(type)) return undefined;
+  return refusal('threshold_negative', 'Enter an amount of 0.00 or more', 'threshold');
+}
