@@ -12,7 +12,7 @@ const VERSION = new RegExp(
 export const isVersion = (value: unknown): value is string =>
   typeof value === 'string' && value.length <= MAX_VERSION_LENGTH && VERSION.test(value);
 
-/** An iOS version such as `16.4`, or an Android API level such as `26`. */
+/** As the phone's settings show it: iOS `16.4`, Android `10`. */
 export const isOsVersion = (value: unknown): value is string =>
   typeof value === 'string' && /^[0-9]{1,3}(\.[0-9]{1,3}){0,2}$/.test(value);
 

@@ -40,8 +40,7 @@ create table app_platforms (
   latest_version semver,
   min_os_version text check (min_os_version ~ '^[0-9]{1,3}(\.[0-9]{1,3}){0,2}$'),
   store_url https_url,
-  constraint schedule_needs_version_and_date check ((scheduled_min_version is null) = (scheduled_from is null)),
-  constraint android_takes_an_api_level check (platform <> 'android' or min_os_version ~ '^[2-9][0-9]$')
+  constraint schedule_needs_version_and_date check ((scheduled_min_version is null) = (scheduled_from is null))
 );
 insert into app_platforms (platform) values ('ios'), ('android'), ('web');
 

@@ -10,7 +10,7 @@ const appConfig = z.object({
   upcoming: z.object({ minVersion: version, from: instant }).nullable(),
   message: z.string().nullable(),
   storeUrl: z.string().nullable(),
-  minOsVersion: z.string().meta({ description: 'An iOS version, or an Android API level' }).nullable(),
+  minOsVersion: z.string().meta({ description: 'Of iOS or Android, such as 16.4' }).nullable(),
   bankName: z.string(),
   supportPhone: z.string().nullable(),
   supportUrl: z.string().nullable(),

@@ -1,1 +1,37 @@
-export const updateGate = {} as const;
+export const updateGate = {
+  title: 'Update required',
+  message: 'This version of the {{name}} app is no longer supported. Update it to continue.',
+  installed: 'Installed version',
+  required: 'Required version',
+  openStore: {
+    ios: 'Update in the App Store',
+    android: 'Update in Google Play',
+    web: 'Update in the app store',
+  },
+  update: 'Update',
+  storeFailed: 'The store did not open. Open it yourself and search for {{name}}.',
+  checkAgain: 'Check again',
+  nothingLost: 'Updating keeps your sign-in, your passcode and your drafts.',
+  stillRequired: 'Checked just now. The update is still required.',
+  unreachable: 'The bank could not be reached. Check your connection and try again.',
+  oldSystem: {
+    title: 'This phone cannot run the new version',
+    detail:
+      'The new version needs {{system}} {{needs}} or later, and this phone has {{system}} {{has}}. Look for a system update in Settings.',
+    call: 'If there is none, call the bank on {{phone}}.',
+  },
+  otherWays: 'Other ways to bank',
+  call: 'Call the bank',
+  website: "Visit the bank's website",
+  linkFailed: 'That did not open on this device. Use the number or address above.',
+  retiring: {
+    later: 'This version stops working on {{day}}',
+    today: 'This version stops working today',
+    overdue: 'This version was due to stop working on {{day}}',
+  },
+  daysLeft_one: '{{count}} day left.',
+  daysLeft_other: '{{count}} days left.',
+  retiringDetail: 'Update to {{version}} or later to keep using the app.',
+  available: 'Version {{version}} is available',
+  notNow: 'Not now',
+} as const;

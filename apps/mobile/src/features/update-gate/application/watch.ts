@@ -22,6 +22,7 @@ export function watchPolicy(): () => void {
   const deadlines = new Set<ReturnType<typeof setTimeout>>();
   let underWay = 0;
   let unanswered = false;
+  let confirming = false;
   let wasAway = false;
 
   async function check() {
@@ -45,9 +46,13 @@ export function watchPolicy(): () => void {
 
   // The 426 may be a late one from before a rollback, so it counts only if the bank cannot be asked.
   const stopHearingRefusals = onApiError(({ status, body }) => {
-    if (status !== 426) return;
+    if (status !== 426 || confirming) return;
+    confirming = true;
     const enforce = noteRefusal(body.minVersion);
-    afterAtMostAMoment(check(), enforce);
+    afterAtMostAMoment(check(), () => {
+      confirming = false;
+      enforce();
+    });
   });
   const stopHearingReconnects = onReconnect(() => void check());
   // Face ID and system dialogs pass through `inactive` only, and are no return.

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { appInfo } from '../../core/config/app-info';
+import { useOpenStore } from '../../features/update-gate/application/updating';
+import { Button } from '../kit/Button';
+import { Text } from '../kit/Text';
+
+export function StoreButton({ compact }: { compact?: boolean }) {
+  const { t } = useTranslation();
+  const { open, failed } = useOpenStore();
+  return (
+    <>
+      <Button
+        compact={compact}
+        label={t(compact ? 'updateGate.update' : `updateGate.openStore.${appInfo.platform}`)}
+        onPress={open}
+      />
+      {failed && (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="detail"
+          ink={compact ? 'main' : 'error'}
+          centered={!compact}
+          style={styles.failure}
+        >
+          {t('updateGate.storeFailed', { name: appInfo.bankName })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ failure: { width: '100%' } });

@@ -1,0 +1,3 @@
+import type { CrashService } from './crash-service';
+
+export const openCrashService = (): CrashService | undefined => undefined;

@@ -1,0 +1,70 @@
+import { cpSync, mkdirSync, mkdtempSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+import { mobileDir, root, run } from '../../../../scripts/lib/shell.js';
+
+/** Every setting is given, so that none comes from the shell or from a developer's .env file. */
+export const RELEASE = {
+  EXPO_NO_DOTENV: '1',
+  APP_ENV: '',
+  API_URL: 'https://bank.example',
+  BANK_NAME: '',
+  IOS_BUNDLE_ID: '',
+  ANDROID_PACKAGE: '',
+  BUILD_NUMBER: '',
+  IOS_APP_STORE_ID: '',
+  ANDROID_MAPS_API_KEY: '',
+};
+
+/** A copy of the app's configuration, under the root so that it finds the packages. Nothing is ever built in it. */
+export function scratchProject({ version, files = {} }) {
+  mkdirSync(join(root, '.cache'), { recursive: true });
+  const dir = mkdtempSync(join(root, '.cache/native-'));
+  for (const name of ['app.config.ts', 'react-native.config.js', 'index.ts', 'assets']) {
+    cpSync(join(mobileDir, name), join(dir, name), { recursive: true });
+  }
+  symlinkSync(join(mobileDir, 'node_modules'), join(dir, 'node_modules'));
+  const manifest = JSON.parse(readFileSync(join(mobileDir, 'package.json'), 'utf8'));
+  for (const [name, text] of Object.entries({
+    ...files,
+    'package.json': JSON.stringify({ ...manifest, version }),
+  })) {
+    writeFileSync(join(dir, name), text);
+  }
+  const tool = (program, args, settings) =>
+    run(program, args, { cwd: dir, env: { ...RELEASE, ...settings }, quiet: true });
+  const json = async (output) => JSON.parse(/^\{.*\}$/m.exec(await output)[0]);
+  return {
+    dir,
+    /** What expo-constants gives the app. */
+    config: (settings?) => json(tool('expo', ['config', '--json', '--type', 'public'], settings)),
+    prebuild: (settings?) => tool('expo', ['prebuild', '--no-install'], settings),
+    /** The React Native libraries that a build would link. */
+    async linked(platform) {
+      const { dependencies } = await json(
+        tool('expo-modules-autolinking', ['react-native-config', '--json', '--platform', platform]),
+      );
+      return Object.keys(dependencies);
+    },
+  };
+}
+
+export async function readGenerated(dir) {
+  const text = (path) => readFileSync(join(dir, path), 'utf8');
+  const parse = (path) => (plist.default ?? plist).parse(text(path));
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(dir, 'android/app/src/main/AndroidManifest.xml'),
+  );
+  const [application] = manifest.application;
+  return {
+    text,
+    manifest,
+    application,
+    metaData: Object.fromEntries(
+      application['meta-data'].map(({ $ }) => [$['android:name'], $['android:value']]),
+    ),
+    info: parse('ios/MarigoldBank/Info.plist'),
+    entitlements: parse('ios/MarigoldBank/MarigoldBank.entitlements'),
+  };
+}
