@@ -1,17 +1,64 @@
+import { searchWords } from '@bank/contract/search';
 import { day, type List, type PageQuery } from '@bank/contract/wire/common';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../core/database/connection';
 import { keysetPage } from '../../core/database/paging';
+import type { TransactionsTable } from '../../core/database/tables';
 import { readAccount } from '../accounts/queries';
-import { matching } from './matching';
+import { candidates } from './candidates';
+import { inScope, passing, type Condition } from './matching';
 import { rowColumns } from './rows';
+import { lookUpWords } from './search-index';
+
+/** A filter that one row in this many passes fills its page from the latest rows, before an index would. */
+const ROWS_READ_PER_MATCH = 25;
 
 const newestFirst = {
   key: z.tuple([day, z.int()]),
   keyOf: (row: Transaction & { seq: number }): [string, number] => [row.postedAt, row.seq],
 };
+
+const inOrder = sql`order by posted_at desc, seq desc`;
+
+/** Reads the latest rows when that fills the page, and otherwise only the rows that the indexes name. */
+async function findRows(
+  db: Database,
+  userId: string,
+  filter: TransactionFilter,
+  pastCursor: Condition,
+  count: number,
+) {
+  const latest = sql`select * from transactions where ${inScope(userId, filter)} and ${pastCursor} ${inOrder}`;
+  const firstPassing = (rows: RawBuilder<unknown>, order = inOrder) =>
+    db
+      .selectFrom(
+        sql<TransactionsTable>`(select transactions.* from ${rows}
+          where ${passing(userId, filter, { rowByRow: true })} ${order} limit ${count})`.as('transactions'),
+      )
+      .select([...rowColumns, 'seq'])
+      .orderBy('postedAt', 'desc')
+      .orderBy('seq', 'desc')
+      .execute();
+
+  const words = searchWords(filter.q ?? '');
+  if (words.length > 0 || filter.untagged === false) {
+    const rows = await firstPassing(sql`(${latest} limit ${count * ROWS_READ_PER_MATCH}) transactions`);
+    if (rows.length === count) return rows;
+  }
+  const entries = await lookUpWords(db, userId, words);
+  if (entries.some(({ keys, tagIds }) => keys?.length === 0 && tagIds.length === 0)) return [];
+  const places = candidates(userId, filter, entries, pastCursor);
+  // `offset 0` fixes the plan: walk in order and stop at a full page, whatever the statistics say.
+  if (!places) return firstPassing(sql`(${latest} offset 0) transactions`);
+  return firstPassing(
+    sql`(select * from (${places}) places ${inOrder} offset 0) place,
+      lateral (select * from transactions
+        where ${inScope(userId, filter)} and posted_at = place.posted_at and seq = place.seq offset 0) transactions`,
+    sql`order by place.posted_at desc, place.seq desc`,
+  );
+}
 
 export async function listTransactions(
   db: Database,
@@ -19,15 +66,13 @@ export async function listTransactions(
   query: TransactionFilter & PageQuery,
 ): Promise<List<Transaction>> {
   const page = await keysetPage(query, newestFirst, (after, count) =>
-    db
-      .selectFrom('transactions')
-      .select([...rowColumns, 'seq'])
-      .where(matching(userId, query))
-      .where(after ? sql<boolean>`(posted_at, seq) < (${after[0]}, ${after[1]})` : sql.lit(true))
-      .orderBy('postedAt', 'desc')
-      .orderBy('seq', 'desc')
-      .limit(count)
-      .execute(),
+    findRows(
+      db,
+      userId,
+      query,
+      after ? sql`(posted_at, seq) < (${after[0]}, ${after[1]})` : sql`true`,
+      count,
+    ),
   );
   // Any row proves that the account is the user's, so only an empty page needs the look-up.
   if (page.items.length === 0 && query.accountId) await readAccount(db, userId, query.accountId);

@@ -1,0 +1,58 @@
+import type { TransactionFilter } from '@bank/contract/wire/transactions';
+import { sql, type RawBuilder } from 'kysely';
+import { allOf, type Condition } from './matching';
+import { rowsWithKeys, type WordEntry } from './search-index';
+
+/** A query for the `(posted_at, seq)` of rows. */
+type Places = RawBuilder<unknown>;
+
+const joined = (sets: Places[], operator: 'union' | 'intersect'): Places =>
+  sql.join(
+    sets.map((set) => sql`(${set})`),
+    sql.raw(` ${operator} `),
+  );
+
+/**
+ * The places of the rows that may pass a filter, from indexes alone; undefined when no index narrows it.
+ * It can hold too many and never too few, since the caller checks each row.
+ */
+export function candidates(
+  userId: string,
+  filter: TransactionFilter,
+  words: WordEntry[],
+  pastCursor: Condition,
+): Places | undefined {
+  const { accountId, from, to, tagId = [], untagged, hasPhoto } = filter;
+  const placesIn = (table: RawBuilder<unknown>, condition?: Condition): Places =>
+    sql`select distinct posted_at, seq from ${table} entries where ${allOf([
+      condition,
+      pastCursor,
+      accountId && sql`account_id = ${accountId}`,
+      from && sql`posted_at >= ${from}`,
+      to && sql`posted_at <= ${to}`,
+    ])}`;
+  const linked = (condition: Condition) => placesIn(sql`transaction_tags`, condition);
+  const holding = (keySets: string[][]) =>
+    placesIn(rowsWithKeys(keySets.map((keys) => sql`${keys}::bigint[]`)));
+
+  const narrow = words.flatMap(({ keys, tagIds }) => (keys ? [{ keys, tagIds }] : []));
+  // Words that name no tag go to the index together, which intersects them without reading a row.
+  const textOnly = narrow.filter(({ tagIds }) => tagIds.length === 0).map(({ keys }) => keys);
+  const sets = [
+    ...(textOnly.length > 0 ? [holding(textOnly)] : []),
+    ...narrow
+      .filter(({ tagIds }) => tagIds.length > 0)
+      .map(({ keys, tagIds }) =>
+        joined([holding([keys, ...textOnly]), linked(sql`tag_id = any(${tagIds})`)], 'union'),
+      ),
+    ...tagId.map((id) => linked(sql`tag_id = ${id}`)),
+  ];
+  if (hasPhoto) {
+    const owned = sql<boolean>`account_id in (select id from accounts where user_id = ${userId})`;
+    sets.push(placesIn(sql`attachments`, accountId ? undefined : owned));
+  }
+  if (untagged === false && sets.length === 0) {
+    sets.push(linked(sql`tag_id = any(array(select id from tags where user_id = ${userId}))`));
+  }
+  return sets.length > 0 ? joined(sets, 'intersect') : undefined;
+}

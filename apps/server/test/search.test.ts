@@ -1,0 +1,270 @@
+import { foldForSearch } from '@bank/contract/search';
+import { merchantOf } from '@bank/contract/tags';
+import { nameKey, tidy } from '@bank/contract/text';
+import { transactionMatcher } from '@bank/contract/transactions';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { describe, expect, test } from 'vitest';
+import { openDatabase } from '../src/core/database/connection';
+import { matching } from '../src/features/transactions/matching';
+import { useBank } from './support/bank';
+
+const bank = useBank();
+const SEED = 20_260_611;
+
+const queryString = (filter) =>
+  new URLSearchParams(
+    Object.entries(filter).flatMap(([name, value]) => [value ?? []].flat().map((one) => [name, String(one)])),
+  );
+
+async function everyPage(user, filter) {
+  const rows = [];
+  let cursor;
+  do {
+    const { status, body } = await user.get(`/transactions?${queryString({ ...filter, cursor })}`);
+    expect(status, JSON.stringify(body)).toBe(200);
+    rows.push(...body.items);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return rows;
+}
+
+const found = async (user, q, more = {}) =>
+  (await everyPage(user, { q, ...more })).map((row) => row.description);
+
+async function customerWith(...descriptions) {
+  const user = await bank.customer({ checking: '0' });
+  const rows = [];
+  for (const description of descriptions) rows.push(await bank.post(user.checking, '-4.35', description));
+  return { user, rows };
+}
+
+const addPhotoRow = (transactionId) =>
+  bank.sql(
+    `with paths as (insert into loose_files select gen_random_uuid(), now() + interval '1 hour'
+       from generate_series(1, 2) returning path)
+     insert into attachments (transaction_id, kind, storage_path, thumbnail_path)
+     select $1, 'receipt', min(path), max(path) from paths`,
+    transactionId,
+  );
+
+describe('search', () => {
+  test('ignores case, accents and curly quotes beyond ASCII', async () => {
+    const { user } = await customerWith('ÉCOLE NORD', 'Nonna’s Straße', 'Other');
+    for (const q of ['école', 'ecole', 'NORD cole']) expect(await found(user, q)).toEqual(['ÉCOLE NORD']);
+    expect(await found(user, "nonna's strasse")).toEqual(['Nonna’s Straße']);
+  });
+
+  test('takes no character as a wildcard', async () => {
+    const { user } = await customerWith('50% off', '500 off', 'a_b', 'axb', 'c\\d');
+    expect(await found(user, '50%')).toEqual(['50% off']);
+    expect(await found(user, 'a_b')).toEqual(['a_b']);
+    expect(await found(user, '\\')).toEqual(['c\\d']);
+  });
+
+  test('gives a row once when two of its tags match', async () => {
+    const { user, rows } = await customerWith('Trip shop');
+    for (const name of ['Trip 2025', 'Road trip'])
+      await user.post(`/transactions/${rows[0].id}/tags`, { name });
+    expect(await found(user, 'trip')).toEqual(['Trip shop']);
+  });
+
+  test("never finds another customer's rows, by word or by tag id", async () => {
+    const { user, rows } = await customerWith('Secret clinic');
+    const { tags } = (await user.post(`/transactions/${rows[0].id}/tags`, { name: 'Private' })).body;
+    await addPhotoRow(rows[0].id);
+    const { user: other } = await customerWith('Bakery');
+    for (const filter of [{ q: 'clinic' }, { q: 'private' }, { tagId: tags[0].id }, { hasPhoto: true }]) {
+      expect(await everyPage(other, filter)).toEqual([]);
+      expect(
+        (await other.get(`/accounts/${user.checking.id}/transactions?${queryString(filter)}`)).status,
+      ).toBe(404);
+    }
+  });
+
+  test('a pending row keeps its tag, note and photo when it posts with another amount, day and name', async () => {
+    const user = await bank.customer({ checking: '0' });
+    const { id } = await bank.post(user.checking, '-50.00', 'HOLD 17', '--pending', '--date', '2024-03-01');
+    const { tags } = (await user.post(`/transactions/${id}/tags`, { name: 'Dining' })).body;
+    await bank.sql("update transactions set note = 'With Ana' where id = $1", id);
+    await addPhotoRow(id);
+    await bank.cli('settle', id, '--amount=-60.00', '--description', 'Saffron');
+    await bank.sql("update transactions set posted_at = '2024-03-04' where id = $1", id);
+    const row = { id, amount: '-60.00', status: 'posted', note: 'With Ana', tags, attachmentCount: 1 };
+    for (const filter of [{ q: 'dining ana saffron 60' }, { tagId: tags[0].id }, { hasPhoto: true }]) {
+      expect(await everyPage(user, { ...filter, from: '2024-03-02' })).toMatchObject([row]);
+    }
+    expect(await found(user, 'hold')).toEqual([]);
+  });
+
+  test('a word in more terms than the index takes is still found in every row', async () => {
+    const user = await bank.customer({ checking: '0' });
+    await bank.sql(
+      `insert into transactions (account_id, amount, description)
+       select $1, -1, case when n <= 450 then 'ref' || n else 'plain' end from generate_series(1, 3100) n`,
+      user.checking.id,
+    );
+    expect(await found(user, 'ref', { limit: 100 })).toHaveLength(450);
+  });
+
+  test('the words of a deleted note leave the index, unless another row holds them', async () => {
+    const { user, rows } = await customerWith('One', 'Two');
+    const setNote = (row, note) => bank.sql('update transactions set note = $2 where id = $1', row.id, note);
+    await setNote(rows[0], 'biopsy followup');
+    await setNote(rows[1], 'followup');
+    await setNote(rows[0], null);
+    await bank.runJob('forget_dropped_terms');
+    const terms = await bank.sql("select term from search_terms where term in ('biopsy', 'followup')");
+    expect(terms).toEqual([{ term: 'followup' }]);
+    expect(await found(user, 'followup')).toEqual(['Two']);
+  });
+
+  test('a word that is being written again is not forgotten meanwhile', async () => {
+    const { user, rows } = await customerWith('One');
+    for (const note of ['walrus', null])
+      await bank.sql('update transactions set note = $2 where id = $1', rows[0].id, note);
+    const writer = await bank.pool().connect();
+    await writer.query('begin');
+    await writer.query("update transactions set note = 'walrus' where id = $1", [rows[0].id]);
+    await bank.runJob('forget_dropped_terms');
+    await writer.query('commit');
+    writer.release();
+    expect(await found(user, 'walrus')).toEqual(['One']);
+  });
+});
+
+const PIECES = [
+  ...[
+    'cafe',
+    'Café',
+    'CAFÉ',
+    'e\u0301',
+    'Straße',
+    'STRASSE',
+    'ΟΔΟΣ',
+    'οδος',
+    'İstanbul',
+    'Łódź',
+    'Ørsted',
+    'ёж',
+  ],
+  ...[
+    '東京',
+    '한글',
+    'が',
+    '🙂',
+    '👩‍👩‍👧',
+    '50%',
+    'a_b',
+    '\\',
+    '’s',
+    "'s",
+    '“',
+    '"',
+    '{',
+    ',',
+    'NULL',
+    '#12',
+    '4.35',
+    '12',
+  ],
+  ...['a', 'b', 'ab', ' ', ' ', ' ', '\u00a0', '\t', '\n'],
+];
+const phrase = fc
+  .array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 5 })
+  .map((parts) => parts.join(''));
+const someDay = fc.integer({ min: 10, max: 19 }).map((day) => `2024-05-${day}`);
+const sometimes = (arbitrary) => fc.oneof({ weight: 4, arbitrary: fc.constant(undefined) }, arbitrary);
+
+test('the server and the phone give the same rows, in the same order, for any filter', async () => {
+  const user = await bank.customer({ checking: '0', savings: '0' });
+  const accountIds = [user.checking.id, user.savings.id];
+  const tagIds = [];
+  for (const name of ['Café', 'cafe 12', 'Straße', '東京 🙂', '50%', 'Zebra']) {
+    tagIds.push((await user.post('/tags', { name })).body.id);
+  }
+  const entry = fc.record({
+    account: fc.constantFrom(...accountIds),
+    day: someDay,
+    amount: fc.constantFrom('-4.35', '4.35', '-12.00', '-1250.00', '-0.50'),
+    description: phrase,
+    note: fc.option(phrase, { freq: 2 }),
+    tags: fc.subarray(tagIds, { maxLength: 2 }),
+    photos: fc.constantFrom(0, 0, 0, 0, 1, 2),
+  });
+  for (const { account, day, amount, description, note, tags, photos } of fc.sample(entry, {
+    seed: SEED,
+    numRuns: 120,
+  })) {
+    const [{ id }] = await bank.sql(
+      `insert into transactions (account_id, posted_at, amount, description, note)
+       values ($1, $2, $3, $4, $5) returning id`,
+      ...[account, day, amount, description, note],
+    );
+    await bank.sql('insert into transaction_tags select $1, unnest($2::uuid[])', id, tags);
+    for (let photo = 0; photo < photos; photo++) await addPhotoRow(id);
+  }
+  const onThePhone = await everyPage(user, {});
+  const word = fc.oneof(
+    fc.constantFrom(...PIECES, '$1,250', '-0.5', 'zebra', 'missing'),
+    fc
+      .tuple(phrase, fc.nat(4), fc.nat(4))
+      .map(([text, at, more]) => [...text].slice(at, at + 1 + more).join('')),
+  );
+  const filters = fc.record({
+    q: fc.array(word, { maxLength: 3 }).map((words) => words.join(' ')),
+    accountId: sometimes(fc.constantFrom(...accountIds)),
+    tagId: sometimes(fc.subarray(tagIds, { maxLength: 2 })),
+    untagged: sometimes(fc.boolean()),
+    hasNote: sometimes(fc.boolean()),
+    hasPhoto: sometimes(fc.boolean()),
+    from: sometimes(someDay),
+    to: sometimes(someDay),
+  });
+
+  const { id: userId } = (await user.get('/me')).body;
+  const db = openDatabase(bank.env().DATABASE_URL);
+  let answered = 0;
+  const agree = async (filter, pages) => {
+    const expected = onThePhone.filter(transactionMatcher(filter)).map(({ id }) => id);
+    if (expected.length > 0) answered++;
+    // Full pages come from reading the latest rows, and the last page from the indexes.
+    const limit = Math.ceil((expected.length + 1) / pages);
+    expect((await everyPage(user, { ...filter, limit })).map(({ id }) => id)).toEqual(expected);
+    const { rows } = await sql`select id from transactions where ${matching(userId, filter)}
+      order by posted_at desc, seq desc`.execute(db);
+    expect(rows.map(({ id }) => id)).toEqual(expected);
+  };
+  await fc
+    .assert(fc.asyncProperty(filters, fc.integer({ min: 1, max: 3 }), agree), { seed: SEED, numRuns: 300 })
+    .finally(() => db.destroy());
+  expect(answered).toBeGreaterThan(100);
+}, 120_000);
+
+describe.each([
+  ['search_fold', foldForSearch, (text) => text],
+  ['name_key', nameKey, tidy],
+  ['merchant_of', merchantOf, (text) => text],
+])('%s', (name, twin, asStored) => {
+  test('agrees with its JavaScript twin', async () => {
+    const range = (first, last) =>
+      Array.from({ length: last - first + 1 }, (_, n) => String.fromCodePoint(first + n));
+    // Blocks that Unicode filled long ago, so the versions of it in Node and PostgreSQL make no difference.
+    const characters = [
+      ...[
+        range(0x1, 0x52f),
+        range(0x5d0, 0x5ea),
+        range(0x621, 0x652),
+        range(0x900, 0x97f),
+        range(0x1e00, 0x2064),
+      ],
+      ...[range(0x2100, 0x218b), range(0x3041, 0x30ff), range(0xfb00, 0xfb06), range(0xff01, 0xff9f)],
+    ].flat();
+    const unit = fc.oneof(fc.constantFrom(...characters), fc.constantFrom(...PIECES, 'Σ', '*'));
+    const texts = [...characters, ...fc.sample(fc.string({ unit }), { seed: SEED, numRuns: 3000 })].map(
+      asStored,
+    );
+    const rows = await bank.sql(`select text, ${name}(text) as answer from unnest($1::text[]) text`, texts);
+    expect(rows.filter(({ text, answer }) => answer !== twin(text)).slice(0, 5)).toEqual([]);
+  });
+});
