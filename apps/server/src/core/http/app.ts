@@ -47,6 +47,8 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
   });
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
+    // While draining, a proxy's kept-alive connection would otherwise hold the server open.
+    if (!app.server.listening) app.server.closeIdleConnections();
     done();
   });
 
