@@ -15,14 +15,16 @@ interface Props extends Omit<TappableProps, 'children' | 'style'> {
   hollow?: boolean;
   /** For the tag that a search matched. */
   marked?: boolean;
+  /** A control always is. */
+  large?: boolean;
 }
 
 /** A small label, or with `onPress` a control of full size. */
-export function TagChip({ tag, icon, hollow, marked, ...control }: Props) {
+export function TagChip({ tag, icon, hollow, marked, large: shownLarge, ...control }: Props) {
   const { tones, outline } = useColors();
   const tone = tagTone(tag.color);
   const { text, tint } = tones[tone];
-  const large = Boolean(control.onPress);
+  const large = shownLarge ?? Boolean(control.onPress);
   const surface = hollow
     ? { borderColor: outline }
     : { backgroundColor: tint, borderColor: marked ? text : tint };
@@ -39,7 +41,7 @@ export function TagChip({ tag, icon, hollow, marked, ...control }: Props) {
       {icon && <Icon name={icon} size={large ? 15 : 12} ink={tone} />}
     </View>
   );
-  if (!large) return chip;
+  if (!control.onPress) return chip;
   return (
     <Tappable {...control} style={styles.target}>
       {chip}

@@ -1,9 +1,11 @@
 import { toCents } from '@bank/contract/money';
+import { searchWords } from '@bank/contract/search';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../core/i18n/dates';
+import { markMatches, noteExcerpt } from '../../features/transactions/domain/match-reasons';
 import { radius, shadow, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { UnsentMark } from '../drafts/UnsentMark';
@@ -13,6 +15,9 @@ import { Money } from '../kit/Money';
 import { Pill } from '../kit/Pill';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
+import { RowTags } from '../tags/RowTags';
+import { MarkedText } from './MarkedText';
+import { RowMarks } from './RowMarks';
 import { STATUS_TONES, statusOf, tileOf } from './transaction-looks';
 
 interface Props {
@@ -29,6 +34,7 @@ interface Props {
 
 export const TransactionRow = memo(function TransactionRow({
   row,
+  query = '',
   accountName,
   selected,
   onPress,
@@ -37,6 +43,8 @@ export const TransactionRow = memo(function TransactionRow({
   const { t } = useTranslation();
   const { accent } = useColors();
   const status = statusOf(row);
+  const words = searchWords(query);
+  const excerpt = noteExcerpt(row.note ?? '', words);
   const selectable = selected !== undefined;
   const selectionTile = {
     name: selected ? 'checkmark' : 'ellipse-outline',
@@ -52,18 +60,23 @@ export const TransactionRow = memo(function TransactionRow({
     >
       <IconTile {...(selectable ? selectionTile : tileOf(row))} round />
       <View style={styles.words}>
-        <Text numberOfLines={2}>{row.description}</Text>
+        <View style={styles.top}>
+<MarkedText numberOfLines={2} pieces={markMatches(row.description, words)} style={styles.description} />
+<Money signed amount={toCents(row.amount)} />
+</View>
         <View style={styles.details}>
           <Text variant="detail" ink="second">
             {[formatDay(row.postedAt), accountName].filter(Boolean).join(' · ')}
           </Text>
+          <RowMarks row={row} />
           {status !== 'posted' && (
             <Pill label={t(`transactions.statuses.${status}`)} tone={STATUS_TONES[status]} />
           )}
           <UnsentMark transactionId={row.id} />
         </View>
+{excerpt && <MarkedText variant="detail" ink="second" numberOfLines={2} pieces={excerpt} />}
+<RowTags row={row} words={words} />
       </View>
-      <Money signed amount={toCents(row.amount)} />
     </Tappable>
   );
 });
@@ -80,5 +93,7 @@ const styles = StyleSheet.create({
     ...shadow.row,
   },
   words: { flex: 1, gap: 2 },
+  top: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
+  description: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
 });

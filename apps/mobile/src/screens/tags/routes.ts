@@ -1,9 +1,12 @@
 import type { Screens } from '../../navigation/routes';
+import { ManageTagsScreen } from './ManageTagsScreen';
+import { TagFormScreen } from './TagFormScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
     ManageTags: undefined;
+    TagForm: { tagId?: string };
   }
 }
 
-export const tagsScreens: Screens = {};
+export const tagsScreens: Screens = { ManageTags: () => ManageTagsScreen, TagForm: () => TagFormScreen };

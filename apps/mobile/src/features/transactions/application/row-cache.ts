@@ -66,6 +66,13 @@ export function findRow(id: string): Transaction | undefined {
   return undefined;
 }
 
+/** For a change to rows that are already in place: fetches again what is worked out from them, and no list. */
+export const refreshTotals = (): Promise<void> =>
+  queryClient.invalidateQueries({
+    queryKey: transactionKeys.all,
+    predicate: ({ queryKey }) => queryKey[1] !== 'list' && queryKey[1] !== 'detail',
+  });
+
 /** For a change that can add, remove or reorder rows. The offline copy follows in the background. */
 export function refreshTransactions(): Promise<void> {
   for (const query of queryClient.getQueryCache().findAll(recentQueries)) {

@@ -1,0 +1,76 @@
+import { searchWords } from '@bank/contract/search';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { NotLoaded } from '../../components/feedback/NotLoaded';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { usePullToRefresh } from '../../components/feedback/refreshing';
+import { SearchField } from '../../components/inputs/SearchField';
+import { Button } from '../../components/kit/Button';
+import { Row } from '../../components/kit/Row';
+import { RowGroup } from '../../components/kit/RowGroup';
+import { Header } from '../../components/layout/Header';
+import { Screen, useBottomClearance } from '../../components/layout/Screen';
+import { ManagedTagRow } from '../../components/tags/ManagedTagRow';
+import { useTags } from '../../features/tags/application/tags';
+import { holdsAnyWord } from '../../features/transactions/domain/match-reasons';
+import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme/tokens';
+
+/** Fewer than this fit on one screen, and need no search. */
+const SEARCHABLE_FROM = 10;
+
+export function ManageTagsScreen({ navigation }: ScreenProps<'ManageTags'>) {
+  const { t } = useTranslation();
+  const tags = useTags();
+  const [typed, setTyped] = useState('');
+  const words = searchWords(typed);
+  const shown = tags.items?.filter(({ name }) => words.every((word) => holdsAnyWord(name, [word])));
+  const top = (
+    <View style={styles.top}>
+      <RowGroup>
+        <Row
+          icon="flash-outline"
+          title={t('tags.rules')}
+          detail={t('tags.rulesHint')}
+          onPress={() => navigation.navigate('TagRules')}
+        />
+      </RowGroup>
+      <Button icon="add" label={t('tags.new')} needsConnection onPress={() => navigation.navigate('TagForm', {})} />
+      {(typed !== '' || (tags.items?.length ?? 0) >= SEARCHABLE_FROM) && (
+        <SearchField label={t('tags.find')} placeholder={t('tags.find')} value={typed} onChangeText={setTyped} />
+      )}
+    </View>
+  );
+  const nothing = typed ? (
+    <EmptyState icon="search-outline" title={t('tags.noMatch')} />
+  ) : (
+    <EmptyState icon="pricetags-outline" title={t('tags.emptyTitle')} body={t('tags.emptyBody')} />
+  );
+  return (
+    <Screen scrolls={false} header={<Header title={t('tags.manage')} />}>
+      <OfflineBanner updatedAt={tags.updatedAt} />
+      <FlashList
+        data={shown}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ManagedTagRow
+            tag={item}
+            onOpen={() => navigation.navigate('TagPage', { tagId: item.id })}
+            onEdit={() => navigation.navigate('TagForm', { tagId: item.id })}
+          />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(tags.refresh)}
+        contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: space.gutter + useBottomClearance() }}
+        ListHeaderComponent={top}
+        ListEmptyComponent={shown ? nothing : <NotLoaded {...tags} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ top: { paddingVertical: space.gutter, gap: space.m } });
