@@ -1,3 +1,4 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { magnitude, parseTypedAmount, toCents, type Cents } from './money';
 
 export const MAX_QUERY_LENGTH = 200;
@@ -23,6 +24,10 @@ export const foldForSearch = (text: string): string =>
     .toLowerCase()
     .replace(/[‘’“”ςłøđıß]/g, (character) => PLAIN_FORMS[character] ?? character)
     .normalize('NFC');
+
+/** Each character beside its folded form, for tracing a match back to the text as written. */
+export const foldCharacters = (text: string) =>
+  Array.from(splitGraphemes(text), (character) => ({ text: character, folded: foldForSearch(character) }));
 
 export interface SearchWord {
   text: string;

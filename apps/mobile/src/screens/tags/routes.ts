@@ -5,6 +5,7 @@ import { TagFormScreen } from './TagFormScreen';
 declare module '../../navigation/routes' {
   interface Routes {
     ManageTags: undefined;
+    TagPage: { tagId: string };
     TagForm: { tagId?: string };
   }
 }

@@ -25,7 +25,7 @@ export const tags = {
   preview: 'Your tag',
   name: 'Name',
   renameHint: "To merge two tags, enter the other tag's name.",
-  color: 'Color',
+  color: 'Colour',
   colors: {
     orange: 'Orange',
     green: 'Green',
@@ -34,20 +34,22 @@ export const tags = {
     pink: 'Pink',
     teal: 'Teal',
     amber: 'Amber',
-    grey: 'Gray',
+    grey: 'Grey',
   },
   saved: 'Tag saved',
   delete: 'Delete tag',
   deleteTitle: 'Delete “{{name}}”?',
   deleteUnused: 'No transaction has this tag. Any rule that adds it is deleted too.',
-  deleteBody_one: '1 transaction loses this tag, and any rule that adds it is deleted. This cannot be undone.',
+  deleteBody_one:
+    '1 transaction loses this tag, and any rule that adds it is deleted. This cannot be undone.',
   deleteBody_other:
     '{{count, number}} transactions lose this tag, and any rule that adds it is deleted. This cannot be undone.',
   deleted: 'Tag deleted',
   merge: 'Merge',
   mergeTitle: 'Merge into “{{into}}”?',
   mergeUnused: 'No transaction has “{{name}}”. It is deleted, and its rules add “{{into}}” instead.',
-  mergeBody_one: '1 transaction moves from “{{name}}” to “{{into}}”, and “{{name}}” is deleted. This cannot be undone.',
+  mergeBody_one:
+    '1 transaction moves from “{{name}}” to “{{into}}”, and “{{name}}” is deleted. This cannot be undone.',
   mergeBody_other:
     '{{count, number}} transactions move from “{{name}}” to “{{into}}”, and “{{name}}” is deleted. This cannot be undone.',
   merged: 'Merged into “{{into}}”',

@@ -1,6 +1,5 @@
-import { foldForSearch, type SearchWord } from '@bank/contract/search';
+import { foldCharacters, foldForSearch, type SearchWord } from '@bank/contract/search';
 import { tidy } from '@bank/contract/text';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** How many characters of a note show before its first match. */
 const LEAD_IN = 14;
@@ -18,10 +17,9 @@ export function holdsAnyWord(text: string, words: readonly SearchWord[]): boolea
 
 /** Folding changes lengths (ß, accents), so matches are found in folded text and traced back by character. */
 function markCharacters(text: string, words: readonly SearchWord[]): Piece[] {
-  const characters = Array.from(splitGraphemes(text), (character) => ({ text: character, matched: false }));
-  const folds = characters.map((character) => foldForSearch(character.text));
-  const sources = characters.flatMap((character, index) => Array<Piece>(folds[index]?.length ?? 0).fill(character));
-  const folded = folds.join('');
+  const characters = foldCharacters(text).map((character) => ({ ...character, matched: false }));
+  const sources = characters.flatMap((character) => Array<Piece>(character.folded.length).fill(character));
+  const folded = characters.map((character) => character.folded).join('');
   for (const word of words) {
     for (let at = folded.indexOf(word.text); at >= 0; at = folded.indexOf(word.text, at + 1)) {
       for (const character of sources.slice(at, at + word.text.length)) character.matched = true;
