@@ -9,6 +9,7 @@ import { PrivacyCover } from './components/lock/PrivacyCover';
 import { watchConnectivity } from './core/api/connectivity-watch';
 import { i18n } from './core/i18n/i18n';
 import { queryClient } from './core/query/query-client';
+import './features/alerts/application/forget-pushes-on-wipe';
 import { SessionGate } from './navigation/SessionGate';
 import { UpdateGate } from './navigation/UpdateGate';
 

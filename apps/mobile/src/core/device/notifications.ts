@@ -1,0 +1,82 @@
+import { ALERT_CHANNEL } from '@bank/contract/alerts';
+import type { PushDevice } from '@bank/contract/wire/alerts';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { i18n } from '../i18n/i18n';
+
+/** `askable`: the system would show its prompt. `blocked`: only the phone's settings can turn them on. */
+export type NotificationPermission = 'granted' | 'askable' | 'blocked' | 'unsupported';
+
+const setUpChannel = () =>
+  Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
+    name: i18n.t('alerts.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+/** Android needs the channel before it prompts, and lets the user silence it alone. */
+async function withChannel(
+  read: () => Promise<Notifications.NotificationPermissionsStatus>,
+): Promise<NotificationPermission> {
+  const channel = Platform.OS === 'android' ? await setUpChannel() : null;
+  // Android says "denied" before it has ever asked, so the status alone decides nothing.
+  const { granted, canAskAgain } = await read();
+  if (!granted) return canAskAgain ? 'askable' : 'blocked';
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'blocked' : 'granted';
+}
+
+export const readNotificationPermission = () => withChannel(Notifications.getPermissionsAsync);
+
+export const askNotificationPermission = () => withChannel(Notifications.requestPermissionsAsync);
+
+const deviceOf = ({ type, data }: Notifications.DevicePushToken): PushDevice => ({
+  platform: type === 'ios' ? 'ios' : 'android',
+  token: String(data),
+});
+
+let unregistering: Promise<unknown> | undefined;
+
+/** The raw APNs or FCM token. It may never settle offline, and rejects without the Firebase files. */
+export async function readPushDevice(): Promise<PushDevice> {
+  // A deletion still under way would take the new token with it.
+  await unregistering;
+  return deviceOf(await Notifications.getDevicePushTokenAsync());
+}
+
+export function onPushDeviceChange(listener: (device: PushDevice) => void): () => void {
+  const subscription = Notifications.addPushTokenListener((token) => listener(deviceOf(token)));
+  return () => subscription.remove();
+}
+
+/** Without a handler, a push that arrives while the app is open is not shown. */
+export function showArrivingPushes(onArrival: () => void): () => void {
+  Notifications.setNotificationHandler({
+    handleNotification: () => {
+      onArrival();
+      const shown = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true };
+      return Promise.resolve({ ...shown, shouldSetBadge: false });
+    },
+  });
+  return () => Notifications.setNotificationHandler(null);
+}
+
+/** Gives each tapped push's account once. The system holds the latest tap made while nothing listened. */
+export function onPushTap(listener: (accountId: string) => void): () => void {
+  const take = (response: Notifications.NotificationResponse | null) => {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    const accountId = response.notification.request.content.data?.accountId;
+    if (typeof accountId === 'string') listener(accountId);
+  };
+  const subscription = Notifications.addNotificationResponseReceivedListener(take);
+  take(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
+}
+
+/** Drops a waiting tap, the pushes on show and the token, since a sign-out may never reach the bank. */
+export function forgetPushes(): void {
+  Notifications.clearLastNotificationResponse();
+  unregistering = Promise.allSettled([
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
+}
