@@ -5,6 +5,7 @@ declare module '../../navigation/routes' {
     Search: undefined;
     Spending: undefined;
     TagRules: undefined;
+    TagPage: { tagId: string };
   }
 }
 

@@ -1,5 +1,37 @@
+import { Readable } from 'node:stream';
+import { EXPORT_TYPES, exportFileName } from '@bank/contract/exports';
 import { exportEndpoints } from '@bank/contract/wire/exports';
+import { bankToday } from '../../core/database/connection';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
+import { checkedMatching } from '../totals/checked-matching';
+import { dropAbandonedBatches, openBatches } from './batches';
+import { csvChunks } from './csv';
+import { endingWhenStalled } from './stall';
+import { zipStream } from './zip';
 
-export const exportFiles: Feature = { routes: routes(exportEndpoints, {}) };
+const STALL_MS = 2 * 60_000;
+
+export const exportFiles: Feature = {
+  routes: routes(exportEndpoints, {
+    'GET /transactions/export': async ({ db, files, userId, query: { format, ...filter } }) => {
+      const fileName = exportFileName(format, await bankToday(db));
+      const batches = await openBatches(db, await checkedMatching(db, userId, filter));
+      const file =
+        format === 'zip'
+          ? zipStream(batches.read(), files)
+          : Readable.from(csvChunks(batches.read()), { objectMode: false });
+      // If this fails, the job below cleans up.
+      const content = endingWhenStalled(file, STALL_MS).once(
+        'close',
+        () => void batches.close().catch(() => undefined),
+      );
+      return {
+        content,
+        fileName,
+        type: format === 'csv' ? `${EXPORT_TYPES.csv}; charset=utf-8` : EXPORT_TYPES.zip,
+      };
+    },
+  }),
+  jobs: { drop_abandoned_exports: { schedule: '41 * * * *', run: ({ db }) => dropAbandonedBatches(db) } },
+};

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { checkAddedNotRemoved, checkBulkTags } from '@bank/contract/bulk-tags';
+import type { BulkTagRequest, TagChange } from '@bank/contract/wire/bulk-tags';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/connection';
+import { enforce, HttpError, notFound } from '../../core/errors';
+import { findOrCreateTags } from '../tags/queries';
+import { checkedMatching } from '../totals/checked-matching';
+import { applyChange, findChange, inTurn } from './changes';
+
+const among = (ids: string[]) => sql<boolean>`id = any(${ids}::uuid[])`;
+
+/** Holds the rows until the change commits. One that is missing, or someone else's, refuses it all. */
+async function holdOwn(
+  db: Database,
+  userId: string,
+  table: 'tags' | 'transactions',
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  const held = await db
+    .selectFrom(table)
+    .select('id')
+    .where('userId', '=', userId)
+    .where(among(ids))
+    .forKeyShare()
+    .execute();
+  if (held.length < new Set(ids).size) throw notFound(table === 'tags' ? 'Tag' : 'Transaction');
+}
+
+export function changeTags(db: Database, userId: string, request: BulkTagRequest): Promise<TagChange> {
+  enforce(checkBulkTags(request));
+  const {
+    transactionIds = [],
+    filter,
+    exceptIds = [],
+    add = [],
+    remove = [],
+    undoId = randomUUID(),
+  } = request;
+  return inTurn(db, userId, async (db) => {
+    const earlier = await findChange(db, userId, undoId);
+    if (earlier) return earlier;
+    await holdOwn(db, userId, 'transactions', transactionIds);
+    await holdOwn(db, userId, 'tags', remove);
+    const added = await findOrCreateTags(db, userId, add);
+    enforce(checkAddedNotRemoved(added, remove));
+    const addedIds = added.map(({ id }) => id);
+    await sql`update tags set last_used_at = clock_timestamp() where ${among(addedIds)}`.execute(db);
+
+    const chosen = filter ? await checkedMatching(db, userId, filter) : among(transactionIds);
+    return applyChange(
+      db,
+      userId,
+      undoId,
+      sql`select transactions.id as transaction_id, tag_id, tag_id = any(${addedIds}::uuid[]) as added
+        from transactions, unnest(${[...addedIds, ...new Set(remove)]}::uuid[]) tag_id
+        where ${chosen} and not ${among(exceptIds)}`,
+    );
+  });
+}
+
+/** The undo is a change of its own, so undoing that redoes the first. A repeat gets the first answer. */
+export function undoChange(db: Database, userId: string, id: string): Promise<TagChange> {
+  return inTurn(db, userId, async (db) => {
+    const change = await findChange(db, userId, id);
+    if (!change)
+      throw new HttpError(404, { code: 'not_found', message: 'That change can no longer be undone' });
+    if (change.undoneBy)
+      return (await findChange(db, userId, change.undoneBy)) ?? { changed: 0, undoId: change.undoneBy };
+
+    const undo = await applyChange(
+      db,
+      userId,
+      randomUUID(),
+      // The join leaves out manual transactions that were deleted since.
+      sql`select transaction_id, tag_id, not added as added
+        from tag_change_parts part, unnest(transaction_ids) transaction_id
+        join transactions on transactions.id = transaction_id
+        where part.user_id = ${userId} and change_id = ${id}`,
+    );
+    await db
+      .updateTable('tagChanges')
+      .set({ undoneBy: undo.undoId })
+      .where((eb) => eb.and({ id, userId }))
+      .execute();
+    return undo;
+  });
+}
