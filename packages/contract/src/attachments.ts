@@ -13,3 +13,5 @@ export function checkRoomForAttachment(count: number): Refusal | undefined {
   if (count < MAX_ATTACHMENTS) return undefined;
   return refusal('too_many_photos', `A transaction can have at most ${MAX_ATTACHMENTS} photos`, 'file');
 }
+
+export const PHOTO_ID_TAKEN = refusal('photo_exists', 'A photo with this id exists already', 'id');

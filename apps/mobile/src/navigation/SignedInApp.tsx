@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { ToastHost } from '../components/feedback/toast';
 import { OverlayHost } from '../components/overlays/Overlay';
+import { useRestoreDrafts } from '../features/drafts/application/useRestoreDrafts';
 import { useKeepRecentSaved } from '../features/transactions/application/recent';
 import { useColors, useIsDark } from '../theme/useColors';
 import { PushListener } from './PushListener';
@@ -15,6 +16,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** A component of its own, so that its refreshes re-render nothing. */
 function BackgroundWork() {
   useKeepRecentSaved();
+  useRestoreDrafts();
   return <PushListener />;
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ATTACHMENT_KINDS } from '../attachments';
+import { id } from './common';
 import type { EndpointTable } from './endpoint';
 import { attachment } from './transactions';
 
@@ -9,7 +10,12 @@ export const attachmentEndpoints = {
   'POST /transactions/:id/attachments': {
     summary: 'Add a photo to a transaction',
     files: ['file'],
-    body: z.object({ kind: kind.default('receipt') }),
+    body: z.object({
+      kind: kind.default('receipt'),
+      id: id
+        .optional()
+        .describe('An id for the new photo, by which a sender that got no answer can recognise it'),
+    }),
     response: attachment,
     creates: { key: 'optional' },
   },

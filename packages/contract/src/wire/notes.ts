@@ -9,7 +9,7 @@ export const noteEndpoints = {
     body: z.object({
       note: text.nullable().describe('Null or blank clears the note'),
       baseVersion: z
-        .int()
+        .int32()
         .min(0)
         .optional()
         .describe('The `noteVersion` that was edited. A stale one gets 409 with `note` and `noteVersion`'),

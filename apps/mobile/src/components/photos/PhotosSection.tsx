@@ -1,3 +1,83 @@
+import { MAX_ATTACHMENTS } from '@bank/contract/attachments';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../core/api/connectivity';
+import { subjectOf } from '../../features/drafts/domain/draft';
+import { usePhotos } from '../../features/photos/application/usePhotos';
 import type { ShownTransaction } from '../../features/transactions/application/useTransaction';
+import { space } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { Icon } from '../kit/Icon';
+import { SectionCaption } from '../kit/RowGroup';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
+import { FailedUpload } from './FailedUpload';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { PhotoStrip } from './PhotoStrip';
+import { Picture } from './Picture';
+import { tile } from './tile-style';
 
-export const PhotosSection = (_props: { row: ShownTransaction }) => null;
+export function PhotosSection({ row }: { row: ShownTransaction }) {
+  const { t } = useTranslation();
+  const { accent, outline, tones } = useColors();
+  const online = useOnline();
+  const { photos, unlisted, taken, room } = usePhotos(row);
+  const [choosing, setChoosing] = useState(false);
+  const limit = MAX_ATTACHMENTS;
+  const hints = [
+    taken === 0 && t('photos.addHint'),
+    unlisted > 0 && !online && t('photos.elsewhere', { count: unlisted }),
+    room === 0 && t('photos.full', { limit }),
+  ].filter(Boolean);
+  return (
+    <View style={styles.section}>
+      <View style={styles.heading}>
+        <SectionCaption>{t('photos.title')}</SectionCaption>
+        <Text variant="caption" ink="second">
+          {t('photos.count', { taken, limit })}
+        </Text>
+      </View>
+      <PhotoStrip transactionId={row.id} photos={photos}>
+        {Array.from({ length: unlisted }, (_, index) => (
+          <Picture
+            key={index}
+            uri={undefined}
+            failed={!online}
+            style={[tile.square, { borderColor: outline }]}
+          />
+        ))}
+        {room > 0 && (
+          <Tappable aria-label={t('photos.add')} onPress={() => setChoosing(true)} style={tile.column}>
+            <View
+              style={[tile.square, styles.add, { borderColor: accent, backgroundColor: tones.accent.tint }]}
+            >
+              <Icon name="camera-outline" size={26} ink="accent" />
+            </View>
+            <Text variant="tiny" ink="accent">
+              {t('photos.add')}
+            </Text>
+          </Tappable>
+        )}
+      </PhotoStrip>
+      {hints.length > 0 && (
+        <Text variant="detail" ink="second">
+          {hints.join(' ')}
+        </Text>
+      )}
+      {photos.map(
+        ({ id, draft }, index) =>
+          draft?.failure !== undefined && <FailedUpload key={id} draft={draft} number={index + 1} />,
+      )}
+      {choosing && (
+        <PhotoSourceSheet subject={subjectOf(row)} room={room} onClose={() => setChoosing(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.s },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  add: { borderStyle: 'dashed' },
+});

@@ -1,3 +1,10 @@
 import type { Screens } from '../../navigation/routes';
+import { UnsentScreen } from './UnsentScreen';
 
-export const draftsScreens: Screens = {};
+declare module '../../navigation/routes' {
+  interface Routes {
+    Unsent: undefined;
+  }
+}
+
+export const draftsScreens: Screens = { Unsent: () => UnsentScreen };

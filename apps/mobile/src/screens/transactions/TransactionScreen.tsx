@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { UnsentNotice } from '../../components/drafts/UnsentNotice';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
@@ -44,6 +45,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
           <RuleOffer row={row} />
           <NoteSection row={row} />
           <PhotosSection row={row} />
+          <UnsentNotice transactionId={row.id} />
         </>
       )}
     </Screen>

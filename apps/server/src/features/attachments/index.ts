@@ -19,7 +19,7 @@ export const attachments: Feature = {
         return stagePhoto(stage, uploads.file);
       },
       create: ({ db, userId, params, body }, { storagePath = '', thumbnailPath = '' }) =>
-        addAttachment(db, userId, { transactionId: params.id, kind: body.kind, storagePath, thumbnailPath }),
+        addAttachment(db, userId, { ...body, transactionId: params.id, storagePath, thumbnailPath }),
       read: ({ db, userId }, id) => readAttachment(db, userId, id),
     },
     'GET /attachments/:id/file': async ({ db, files, userId, params, query }) =>

@@ -1,8 +1,8 @@
-import { checkRoomForAttachment, type AttachmentKind } from '@bank/contract/attachments';
+import { checkRoomForAttachment, PHOTO_ID_TAKEN, type AttachmentKind } from '@bank/contract/attachments';
 import type { ExpressionBuilder } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import type { Tables } from '../../core/database/tables';
-import { enforce, notFound } from '../../core/errors';
+import { enforce, HttpError, notFound } from '../../core/errors';
 import type { PhotoPaths } from './files';
 
 const ownPhoto = (userId: string, id: string) => (eb: ExpressionBuilder<Tables, 'attachments'>) =>
@@ -34,7 +34,7 @@ export async function requireTransaction(db: Database, userId: string, id: strin
 export async function addAttachment(
   db: Database,
   userId: string,
-  photo: PhotoPaths & { transactionId: string; kind: AttachmentKind },
+  photo: PhotoPaths & { id?: string; transactionId: string; kind: AttachmentKind },
 ): Promise<string> {
   await requireTransaction(db, userId, photo.transactionId);
   const others = await db
@@ -43,7 +43,13 @@ export async function addAttachment(
     .where('transactionId', '=', photo.transactionId)
     .execute();
   enforce(checkRoomForAttachment(others.length));
-  return (await db.insertInto('attachments').values(photo).returning('id').executeTakeFirstOrThrow()).id;
+  const { id } = await db
+    .insertInto('attachments')
+    .values(photo)
+    .onConflict((taken) => taken.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new HttpError(409, PHOTO_ID_TAKEN));
+  return id;
 }
 
 export const markAttachment = (db: Database, userId: string, id: string, kind: AttachmentKind) =>

@@ -1,1 +1,19 @@
-export const drafts = {} as const;
+export const drafts = {
+  notSent: 'Not sent',
+  notice_one: '1 item not sent',
+  notice_other: '{{count}} items not sent',
+  keptOffline: "Kept on this phone. You can send once you're back online.",
+  keptOnline: 'Kept on this phone until you send.',
+  notKept: 'This phone could not store it, so send it before you close the app.',
+  send: 'Send now',
+  review: 'Review',
+  sent: 'Sent to the bank',
+  someFailed_one: '1 item could not be sent',
+  someFailed_other: '{{count}} items could not be sent',
+  emptyTitle: 'Nothing is waiting',
+  emptyBody: 'Notes and photos that you add without a connection wait here until you send them.',
+  noteCleared: 'Note removed',
+  open: 'Open',
+  discardTitle: 'Discard what was not sent?',
+  discardBody: 'The unsent note and photos of {{description}} are removed from this phone for good.',
+} as const;

@@ -1,1 +1,18 @@
-export const notes = {} as const;
+export const notes = {
+  title: 'Note',
+  placeholder: 'What was this for?',
+  counter: '{{length}} / {{limit}}',
+  saving: 'Saving',
+  saved: 'Saved',
+  tooLong_one: 'Remove 1 character to save this note',
+  tooLong_other: 'Remove {{count}} characters to save this note',
+  retry: 'Retry saving the note',
+  conflictTitle: 'This note was changed on another device',
+  conflictBody: 'Choose which one to keep.',
+  mine: 'On this phone',
+  theirs: 'From the other device',
+  empty: 'No note',
+  keepMine: 'Keep mine',
+  keepTheirs: 'Use theirs',
+  keepBoth: 'Keep both',
+} as const;

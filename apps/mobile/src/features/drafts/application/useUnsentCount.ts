@@ -1,1 +1,4 @@
-export const useUnsentCount = (): number => 0;
+import { useDrafts } from './drafts';
+
+/** How many notes and photos a sign-out would lose, those on their way included. */
+export const useUnsentCount = (): number => useDrafts(({ drafts }) => Object.keys(drafts).length);

@@ -1,0 +1,80 @@
+import { toCents } from '@bank/contract/money';
+import { storedNote } from '@bank/contract/notes';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../core/i18n/dates';
+import { dropDraft, useDrafts } from '../../features/drafts/application/drafts';
+import type { Draft, Subject } from '../../features/drafts/domain/draft';
+import { space } from '../../theme/tokens';
+import { Button } from '../kit/Button';
+import { Card } from '../kit/Card';
+import { Money } from '../kit/Money';
+import { Text } from '../kit/Text';
+import { Dialog } from '../overlays/Dialog';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+interface Props {
+  subject: Subject;
+  drafts: Draft[];
+  onOpen: () => void;
+}
+
+/** One transaction's drafts. They can be read, copied and shared here even if the transaction is gone. */
+export function UnsentCard({ subject, drafts, onOpen }: Props) {
+  const { t } = useTranslation();
+  const [discarding, setDiscarding] = useState(false);
+  const busy = useDrafts(({ activities }) => drafts.some(({ id }) => activities[id]));
+  const note = drafts.find((draft) => draft.type === 'note');
+  const photos = drafts
+    .filter((draft) => draft.type === 'photo')
+    .map((draft) => ({ id: draft.id, kind: draft.kind, draft }));
+  const failures = new Set(drafts.flatMap(({ failure }) => (busy ? [] : (failure ?? []))));
+  return (
+    <Card>
+      <View style={styles.line}>
+        <View style={styles.fill}>
+          <Text variant="row">{subject.description}</Text>
+          <Text variant="detail" ink="second">
+            {formatDay(subject.postedAt)}
+          </Text>
+        </View>
+        <Money signed amount={toCents(subject.amount)} />
+      </View>
+      {note && <Text selectable>{storedNote(note.text) ?? t('drafts.noteCleared')}</Text>}
+      {photos.length > 0 && <PhotoStrip transactionId={subject.id} photos={photos} />}
+      {[...failures].map((failure) => (
+        <Text key={failure} variant="detail" ink="error">
+          {failure}
+        </Text>
+      ))}
+      <View style={styles.line}>
+        <Button compact variant="secondary" label={t('drafts.open')} onPress={onOpen} style={styles.fill} />
+        <Button
+          compact
+          variant="destructive"
+          label={t('common.discard')}
+          disabled={busy}
+          onPress={() => setDiscarding(true)}
+          style={styles.fill}
+        />
+      </View>
+      {discarding && (
+        <Dialog
+          destructive
+          icon="trash-outline"
+          title={t('drafts.discardTitle')}
+          body={t('drafts.discardBody', { description: subject.description })}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => Promise.all(drafts.map(dropDraft))}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
+import type { Size } from '../../core/device/image-size';
+import { usePhotoFile } from '../../features/photos/application/photo-files';
+import { useColors } from '../../theme/useColors';
+import { EmptyState } from '../feedback/EmptyState';
+
+/** The room that the viewer has for a photo. */
+export function useStage() {
+  const window = useWindowDimensions();
+  const [measured, setMeasured] = useState<Size>();
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setMeasured({ width: layout.width, height: layout.height });
+  return { size: measured ?? window, onLayout };
+}
+
+/** One page of the viewer. It takes the photo's own shape, so that zooming and panning stop at its edges. */
+export function ViewedPhoto({ id, stage, label }: { id: string; stage: Size; label: string }) {
+  const { t } = useTranslation();
+  const { accent } = useColors();
+  const { uri, failed } = usePhotoFile(id, 'full');
+  const [shape, setShape] = useState<number>();
+  if (failed) return <EmptyState icon="image-outline" tone="neutral" title={t('photos.loadFailed')} />;
+  if (uri === undefined)
+    return <ActivityIndicator size="large" color={accent} aria-label={t('common.loading')} />;
+  return (
+    <Image
+      source={{ uri }}
+      alt={label}
+      accessibilityLabel={label}
+      cachePolicy="none"
+      contentFit="contain"
+      // Otherwise it is decoded at the size of the screen, and small print blurs when zoomed.
+      allowDownscaling={false}
+      onLoad={({ source }) => setShape(source.width / source.height)}
+      style={fitContainer(shape ?? stage.width / stage.height, stage)}
+    />
+  );
+}

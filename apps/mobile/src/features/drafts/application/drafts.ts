@@ -1,0 +1,121 @@
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { onWipe } from '../../../core/storage/wipe';
+import { draftsOf, type Activity, type Draft } from '../domain/draft';
+import {
+  draftFile,
+  readSavedDrafts,
+  removeSavedDraft,
+  removeStrayFiles,
+  saveDraft,
+} from '../infrastructure/saved-drafts';
+
+interface State {
+  restored: boolean;
+  drafts: Record<string, Draft>;
+  activities: Record<string, Activity | undefined>;
+  /** Drafts that the phone failed to store, and that a restart would lose. */
+  unkept: Record<string, boolean | undefined>;
+}
+
+/** Outside the screens, so that neither Back nor the lock touches it. */
+export const useDrafts = create<State>(() => ({ restored: false, drafts: {}, activities: {}, unkept: {} }));
+
+/** Pictures that could not be written, which can still be sent from memory. */
+const unwritten = new Map<string, Uint8Array>();
+let restoring: Promise<void> | undefined;
+
+onWipe(() => {
+  restoring = undefined;
+  unwritten.clear();
+  useDrafts.setState(useDrafts.getInitialState(), true);
+});
+
+export const findDraft = (id: string): Draft | undefined => useDrafts.getState().drafts[id];
+
+export const nextPosition = (): number => (draftsOf(useDrafts.getState().drafts).at(-1)?.position ?? 0) + 1;
+
+/** Reads the saved drafts, once per sign-in. It sends nothing. */
+export function restoreDrafts(): Promise<void> {
+  const started: Promise<void> = (restoring ??= readSavedDrafts()
+    .catch(() => [])
+    .then((saved) => {
+      if (restoring !== started) return;
+      const byId = Object.fromEntries(saved.map((draft) => [draft.id, draft]));
+      useDrafts.setState(({ drafts }) => ({ restored: true, drafts: { ...byId, ...drafts } }));
+      removeStrayFiles((id) => findDraft(id) !== undefined).catch(() => undefined);
+    }));
+  return started;
+}
+
+/** Shows a draft without storing it, for a photo whose picture is not written yet. */
+export function showDraft(draft: Draft, activity: Activity | undefined): void {
+  useDrafts.setState(({ drafts, activities }) => ({
+    drafts: { ...drafts, [draft.id]: draft },
+    activities: { ...activities, [draft.id]: activity },
+  }));
+}
+
+/** Changes a draft, unless it is gone, and resolves once the phone has stored it or failed to. */
+export async function keepDraft<Kind extends Draft>(
+  { id }: Kind,
+  changes: Partial<Kind> = {},
+): Promise<void> {
+  const current = findDraft(id);
+  if (!current) return;
+  const draft = { ...current, ...changes };
+  showDraft(draft, useDrafts.getState().activities[id]);
+  const failed = await saveDraft(draft).then(
+    () => unwritten.has(id),
+    () => true,
+  );
+  const { unkept } = useDrafts.getState();
+  if (findDraft(id) && Boolean(unkept[id]) !== failed)
+    useDrafts.setState({ unkept: { ...unkept, [id]: failed } });
+}
+
+export function setActivity(id: string, activity: Activity | undefined): void {
+  const draft = findDraft(id);
+  if (draft) showDraft(draft, activity);
+}
+
+export async function keepPicture(id: string, bytes: Uint8Array): Promise<void> {
+  if (!findDraft(id)) return;
+  unwritten.set(id, bytes);
+  await draftFile(id)
+    .write(bytes)
+    .then(
+      () => unwritten.delete(id),
+      () => undefined,
+    );
+}
+
+export const readPicture = async (id: string): Promise<Uint8Array | undefined> =>
+  unwritten.get(id) ?? draftFile(id).read();
+
+const without = <Value>({ ...record }: Record<string, Value>, id: string) => {
+  delete record[id];
+  return record;
+};
+
+/** For a draft that was sent or discarded. One that fails to leave the disk is offered again, harmlessly. */
+export async function dropDraft({ id, type }: Draft): Promise<void> {
+  unwritten.delete(id);
+  useDrafts.setState(({ drafts, activities, unkept }) => ({
+    drafts: without(drafts, id),
+    activities: without(activities, id),
+    unkept: without(unkept, id),
+  }));
+  await Promise.allSettled([removeSavedDraft(id), type === 'photo' && draftFile(id).remove()]);
+}
+
+/** The drafts that wait for the user, of one transaction or of all. */
+export const waitingDrafts = ({ drafts, activities }: State, transactionId?: string): Draft[] =>
+  draftsOf(drafts, transactionId).filter(({ id }) => !activities[id]);
+
+export const useWaitingDrafts = (transactionId?: string): Draft[] =>
+  useDrafts(useShallow((state) => waitingDrafts(state, transactionId)));
+
+/** A yes or no, so that typing a note re-renders no row. */
+export const useHasUnsent = (transactionId: string): boolean =>
+  useDrafts((state) => waitingDrafts(state, transactionId).length > 0);

@@ -1,0 +1,39 @@
+import { userFile, userFileNames } from '../../../core/storage/user-files';
+import { userEntry, userEntryNames } from '../../../core/storage/user-storage';
+import type { Draft } from '../domain/draft';
+
+const ENTRY_PREFIX = 'draft.';
+const FILE_PREFIX = 'draft-';
+
+/** Android writes a much longer entry, and then cannot read it back. */
+const MAX_SAVED_TEXT = 200_000;
+
+const entryOf = (id: string) => userEntry<Draft>(ENTRY_PREFIX + id);
+
+/** A photo draft's picture, encrypted. */
+export const draftFile = (id: string) => userFile(FILE_PREFIX + id);
+
+export async function saveDraft(draft: Draft): Promise<void> {
+  if (draft.type === 'note' && draft.text.length > MAX_SAVED_TEXT) throw new RangeError('Draft too long');
+  await entryOf(draft.id).write(draft);
+}
+
+export const removeSavedDraft = (id: string): Promise<void> => entryOf(id).remove();
+
+const savedIds = async () =>
+  (await userEntryNames(ENTRY_PREFIX)).map((name) => name.slice(ENTRY_PREFIX.length));
+
+/** One that cannot be read now stays on the phone for the next launch, and does not hold back the others. */
+export async function readSavedDrafts(): Promise<Draft[]> {
+  const results = await Promise.allSettled((await savedIds()).map((id) => entryOf(id).read()));
+  return results.flatMap((result) => (result.status === 'fulfilled' && result.value ? [result.value] : []));
+}
+
+/** Removes pictures whose draft is gone, as after a kill between the two removals. */
+export async function removeStrayFiles(inUse: (id: string) => boolean): Promise<void> {
+  const saved = await savedIds();
+  for (const name of await userFileNames(FILE_PREFIX)) {
+    const id = name.slice(FILE_PREFIX.length);
+    if (!saved.includes(id) && !inUse(id)) await draftFile(id).remove();
+  }
+}

@@ -1,0 +1,110 @@
+import { checkNote, storedNote, type CurrentNote } from '@bank/contract/notes';
+import { create } from 'zustand';
+import { api } from '../../../core/api/api';
+import { hasCode } from '../../../core/api/api-error';
+import { connectivity } from '../../../core/api/connectivity';
+import { errorMessage, refusalMessage } from '../../../core/i18n/messages';
+import { onWipe } from '../../../core/storage/wipe';
+import { dropDraft, findDraft, keepDraft, setActivity } from '../../drafts/application/drafts';
+import type { NoteDraft } from '../../drafts/domain/draft';
+import { changeRows } from '../../transactions/application/row-cache';
+
+const PAUSE_BEFORE_SAVING_MS = 700;
+const UNANSWERED_KEPT = 20;
+
+/** What this phone last saved, as typed. The field shows it until the row has caught up, so it never flickers. */
+export const useSavedNotes = create<Record<string, { text: string; noteVersion: number } | undefined>>(
+  () => ({}),
+);
+
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+const saves = new Map<string, Promise<void>>();
+
+onWipe(() => {
+  for (const id of [...timers.keys()]) cancelSave(id);
+  useSavedNotes.setState({}, true);
+});
+
+export function findNoteDraft(id: string): NoteDraft | undefined {
+  const draft = findDraft(id);
+  return draft?.type === 'note' ? draft : undefined;
+}
+
+/** True if a save was waiting for the typing to pause. */
+export function cancelSave(id: string): boolean {
+  clearTimeout(timers.get(id));
+  return timers.delete(id);
+}
+
+export function saveAfterPause(id: string): void {
+  cancelSave(id);
+  timers.set(
+    id,
+    setTimeout(() => void saveNote(id), PAUSE_BEFORE_SAVING_MS),
+  );
+}
+
+/** Saves a transaction's draft. Its saves go one at a time, so that they cannot overtake each other. */
+export function saveNote(id: string): Promise<void> {
+  cancelSave(id);
+  const save = saves.get(id) ?? saveUntilCurrent(id).finally(() => saves.delete(id));
+  saves.set(id, save);
+  return save;
+}
+
+async function saveUntilCurrent(id: string): Promise<void> {
+  for (let draft = findNoteDraft(id); draft && !timers.has(id); draft = findNoteDraft(id)) {
+    const sendable = !draft.theirs && !checkNote(draft.text) && connectivity.getState().online;
+    if (!sendable || !(await send(draft))) break;
+  }
+  setActivity(id, timers.has(id) ? { step: 'typing' } : undefined);
+}
+
+/** False if the draft now waits for the user. */
+async function send(draft: NoteDraft): Promise<boolean> {
+  const { id, text, baseVersion } = draft;
+  const note = storedNote(text);
+  const unanswered = [...new Set([...draft.unanswered, note])].slice(-UNANSWERED_KEPT);
+  setActivity(id, { step: 'sending' });
+  await keepDraft(draft, { unanswered, failure: undefined });
+  try {
+    accept(
+      draft,
+      await api.call('PATCH /transactions/:id/note', { params: { id }, body: { note, baseVersion } }),
+    );
+    return true;
+  } catch (error) {
+    if (!hasCode(error, 'note_conflict')) {
+      await keepDraft(draft, { failure: errorMessage(error) });
+      return false;
+    }
+    const theirs = { note: error.body.note, noteVersion: error.body.noteVersion } as CurrentNote;
+    if (unanswered.includes(theirs.note)) {
+      accept(draft, theirs);
+      return true;
+    }
+    showInRows(id, theirs);
+    await keepDraft(draft, { theirs, unanswered: [], failure: refusalMessage(error.body) });
+    return false;
+  }
+}
+
+/** The bank holds a note from this phone. Whatever was typed since stays a draft, on top of it. */
+function accept(sent: NoteDraft, current: CurrentNote): void {
+  const { id } = sent;
+  showInRows(id, current);
+  const latest = findNoteDraft(id);
+  if (!latest) return;
+  if (storedNote(latest.text) !== current.note) {
+    void keepDraft(latest, { baseVersion: current.noteVersion, unanswered: [] });
+    return;
+  }
+  cancelSave(id);
+  useSavedNotes.setState({ [id]: { text: latest.text, noteVersion: current.noteVersion } });
+  void dropDraft(latest);
+}
+
+/** Only the note, since the rest of a late answer could undo a tag. */
+function showInRows(id: string, { note, noteVersion }: CurrentNote): void {
+  changeRows((row) => (row.id === id && row.noteVersion < noteVersion ? { ...row, note, noteVersion } : row));
+}

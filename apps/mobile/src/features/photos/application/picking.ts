@@ -1,0 +1,52 @@
+import type { AttachmentKind } from '@bank/contract/attachments';
+import { pickFromLibrary, recoverPickedPhotos, takePhoto } from '../../../core/device/photo-picker';
+import { removeTemporaryFile } from '../../../core/storage/temporary-files';
+import { userEntry } from '../../../core/storage/user-storage';
+import { onWipe } from '../../../core/storage/wipe';
+import type { Subject } from '../../drafts/domain/draft';
+import { addPhoto } from './uploads';
+
+export type PhotoSource = 'camera' | 'library';
+
+interface PickTarget {
+  subject: Subject;
+  kind: AttachmentKind;
+  /** How many more photos the transaction can take. */
+  room: number;
+}
+
+/** Android can destroy the app behind the picker, and its result then comes with no hint of what it was for. */
+const savedTarget = userEntry<PickTarget>('photoPickTarget');
+
+let signInsEnded = 0;
+onWipe(() => signInsEnded++);
+
+/** With no target, the photos were picked under a sign-in that has ended. */
+function addPicked(uris: string[], target: PickTarget | undefined): void {
+  for (const [index, uri] of uris.entries()) {
+    if (target && index < target.room) void addPhoto(target.subject, target.kind, uri);
+    else removeTemporaryFile(uri).catch(() => undefined);
+  }
+}
+
+/** Resolves when the picker closes. Each photo then goes its own way, whichever screen is showing. */
+export async function pickPhotos(source: PhotoSource, target: PickTarget): Promise<'closed' | 'denied'> {
+  const signIn = signInsEnded;
+  // A full disk must not keep the user from the camera.
+  await savedTarget.write(target).catch(() => undefined);
+  try {
+    const picked = source === 'camera' ? await takePhoto() : await pickFromLibrary(target.room);
+    if (picked === 'denied') return picked;
+    addPicked(picked, signIn === signInsEnded ? target : undefined);
+    return 'closed';
+  } finally {
+    savedTarget.remove().catch(() => undefined);
+  }
+}
+
+export async function recoverPick(): Promise<void> {
+  const uris = await recoverPickedPhotos().catch(() => []);
+  if (uris.length === 0) return;
+  addPicked(uris, await savedTarget.read().catch(() => undefined));
+  await savedTarget.remove().catch(() => undefined);
+}

@@ -1,0 +1,110 @@
+import type { AttachmentKind } from '@bank/contract/attachments';
+import { api } from '../../../core/api/api';
+import { ApiError } from '../../../core/api/api-error';
+import { connectivity } from '../../../core/api/connectivity';
+import { prepareImage } from '../../../core/device/images';
+import { i18n } from '../../../core/i18n/i18n';
+import { errorMessage } from '../../../core/i18n/messages';
+import { newId } from '../../../core/ids';
+import { readFileBytes } from '../../../core/storage/temporary-files';
+import {
+  dropDraft,
+  findDraft,
+  keepDraft,
+  keepPicture,
+  nextPosition,
+  readPicture,
+  setActivity,
+  showDraft,
+  useDrafts,
+} from '../../drafts/application/drafts';
+import type { PhotoDraft, Subject } from '../../drafts/domain/draft';
+import { oneAtATime } from '../domain/one-at-a-time';
+import { thenRemove, withPlainCopy } from '../infrastructure/plain-copies';
+import { showAttachment } from './attachments';
+
+// A conversion holds a full-size bitmap, and uploads that take turns keep their order and share a weak signal better.
+const inConversionQueue = oneAtATime();
+const inUploadQueue = oneAtATime();
+
+function findPhotoDraft(id: string): PhotoDraft | undefined {
+  const draft = findDraft(id);
+  return draft?.type === 'photo' ? draft : undefined;
+}
+
+/** Stores the picture as it will be sent. If that cannot be made, the original is kept for Retry alone. */
+async function convert(draft: PhotoDraft, originalUri: string): Promise<void> {
+  try {
+    const { uri } = await inConversionQueue(() => prepareImage(originalUri));
+    await keepPicture(draft.id, await thenRemove(uri, readFileBytes));
+    await keepDraft(draft, { converted: true, failure: undefined });
+  } catch {
+    const original = await readFileBytes(originalUri).catch(() => undefined);
+    if (original) await keepPicture(draft.id, original);
+    await keepDraft(draft, { failure: i18n.t(original ? 'photos.notConverted' : 'photos.fileLost') });
+  }
+}
+
+/** Runs `work` on a plain copy of the draft's picture, and records why it failed. */
+async function withPicture(draft: PhotoDraft, work: (uri: string) => Promise<void>): Promise<void> {
+  try {
+    const bytes = await readPicture(draft.id);
+    if (bytes) await withPlainCopy(`${draft.id}.jpg`, bytes, work);
+    else await keepDraft(draft, { failure: i18n.t('photos.fileLost') });
+  } catch (error) {
+    // The bank repeats a refusal for as long as the key is the same.
+    const refused = error instanceof ApiError && !error.outcomeUnknown;
+    await keepDraft(draft, { failure: errorMessage(error), ...(refused && { idempotencyKey: newId() }) });
+  }
+}
+
+async function upload(id: string): Promise<void> {
+  const draft = findPhotoDraft(id);
+  if (!draft || !connectivity.getState().online) return;
+  await withPicture(draft, async (uri) => {
+    const photo = await api.call('POST /transactions/:id/attachments', {
+      params: { id: draft.subject.id },
+      body: { id, kind: draft.kind },
+      files: { file: { uri } },
+      idempotencyKey: draft.idempotencyKey,
+      onProgress: (done, total) => setActivity(id, { step: 'sending', progress: total ? done / total : 0 }),
+    });
+    await showAttachment(photo);
+    await dropDraft(draft);
+  });
+}
+
+async function uploadIfReady(id: string): Promise<void> {
+  if (findPhotoDraft(id)?.converted && connectivity.getState().online) {
+    setActivity(id, { step: 'sending' });
+    await inUploadQueue(() => upload(id));
+  }
+  setActivity(id, undefined);
+}
+
+/** Shows a picked photo at once, stores it, and sends it if the phone is online. It removes the picker's file. */
+export async function addPhoto(subject: Subject, kind: AttachmentKind, originalUri: string): Promise<void> {
+  const draft: PhotoDraft = {
+    type: 'photo',
+    id: newId(),
+    subject,
+    position: nextPosition(),
+    kind,
+    idempotencyKey: newId(),
+    converted: false,
+  };
+  showDraft(draft, { step: 'preparing', originalUri });
+  await thenRemove(originalUri, (uri) => convert(draft, uri));
+  await uploadIfReady(draft.id);
+}
+
+/** Tries a waiting photo again, from the step that failed. */
+export async function sendPhoto(id: string): Promise<void> {
+  const draft = findPhotoDraft(id);
+  if (!draft || useDrafts.getState().activities[id]) return;
+  if (!draft.converted) {
+    setActivity(id, { step: 'preparing' });
+    await withPicture(draft, (uri) => convert(draft, uri));
+  }
+  await uploadIfReady(id);
+}
