@@ -3,7 +3,8 @@ export default String.raw`
 -- an index hands them out in list order. Being unique makes a change of date wait for copy_place's lock.
 drop index transactions_by_user;
 create unique index transactions_by_user on transactions (user_id, posted_at desc, seq desc);
-create index transactions_with_note on transactions (user_id, posted_at desc, seq desc) where note is not null;
+create index notes_by_user on transactions (user_id, posted_at desc, seq desc) where note is not null;
+create index notes_by_account on transactions (account_id, posted_at desc, seq desc) where note is not null;
 
 alter table transaction_tags add account_id uuid not null, add posted_at date not null, add seq bigint not null;
 alter table attachments add account_id uuid not null, add posted_at date not null, add seq bigint not null;
@@ -43,6 +44,7 @@ begin
     select from transaction_tags where transaction_id = moved.transaction_id and tag_id = into_id offset 0);
   update tags set last_used_at = (select max(last_used_at) from tags where id in (from_id, into_id))
     where id = into_id;
+  perform merge_tag_rules(from_id, into_id);
   delete from tags where id = from_id;
 end $$;
 
@@ -60,8 +62,9 @@ create function merchant_of(description text) returns text language sql immutabl
   return regexp_replace(search_fold(description) collate "C", '[ *#]+[^ *#]*[0-9][^ *#]*', '', 'g');
 
 -- The stated cost keeps the planner from ever computing this row by row in place of reading the index.
+-- It is not declared parallel safe, since that cost would then start workers for a read of a millisecond.
 create function row_keys(user_id uuid, search_text text, description text, amount numeric) returns bigint[]
-language plpgsql immutable parallel safe cost 10000 as $$
+language plpgsql immutable cost 10000 as $$
 declare
   keys bigint[] := array[search_key(user_id, 'amount ' || abs(amount)::text),
     search_key(user_id, 'merchant ' || merchant_of(description))];
@@ -76,7 +79,7 @@ create index transactions_by_key on transactions using gin (row_keys(user_id, se
 
 -- Keys for each run of shortest to 3 characters. Unlike trigrams, they serve words of one and two letters.
 create function piece_keys(user_id uuid, term text, shortest int) returns bigint[]
-language plpgsql immutable parallel safe cost 10000 as $$
+language plpgsql immutable cost 10000 as $$
 declare keys bigint[] := '{}';
 begin
   for size in shortest..3 loop

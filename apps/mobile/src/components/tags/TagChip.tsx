@@ -50,7 +50,13 @@ export function TagChip({ tag, icon, hollow, marked, large: shownLarge, ...contr
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    paddingVertical: 4,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   chip: {
     maxWidth: '100%',
     borderRadius: 6,

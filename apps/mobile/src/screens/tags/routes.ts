@@ -5,7 +5,6 @@ import { TagFormScreen } from './TagFormScreen';
 declare module '../../navigation/routes' {
   interface Routes {
     ManageTags: undefined;
-    TagPage: { tagId: string };
     TagForm: { tagId?: string };
   }
 }

@@ -1,12 +1,12 @@
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
-import { allOf, type Condition } from './matching';
+import { allOf, inOwnAccount, type Condition } from './matching';
 import { rowsWithKeys, type WordEntry } from './search-index';
 
 /** A query for the `(posted_at, seq)` of rows. */
 type Places = RawBuilder<unknown>;
 
-const joined = (sets: Places[], operator: 'union' | 'intersect'): Places =>
+const joined = (sets: Places[], operator: 'union all' | 'intersect'): Places =>
   sql.join(
     sets.map((set) => sql`(${set})`),
     sql.raw(` ${operator} `),
@@ -22,9 +22,9 @@ export function candidates(
   words: WordEntry[],
   pastCursor: Condition,
 ): Places | undefined {
-  const { accountId, from, to, tagId = [], untagged, hasPhoto } = filter;
+  const { accountId, from, to, tagId = [], untagged, hasNote, hasPhoto } = filter;
   const placesIn = (table: RawBuilder<unknown>, condition?: Condition): Places =>
-    sql`select distinct posted_at, seq from ${table} entries where ${allOf([
+    sql`select posted_at, seq from ${table} entries where ${allOf([
       condition,
       pastCursor,
       accountId && sql`account_id = ${accountId}`,
@@ -32,10 +32,13 @@ export function candidates(
       to && sql`posted_at <= ${to}`,
     ])}`;
   const linked = (condition: Condition) => placesIn(sql`transaction_tags`, condition);
+  const noted = hasNote === undefined ? undefined : sql<boolean>`(note is not null) = ${hasNote}`;
   const holding = (keySets: string[][]) =>
-    placesIn(rowsWithKeys(keySets.map((keys) => sql`${keys}::bigint[]`)));
+    placesIn(rowsWithKeys(keySets.map((keys) => sql`${keys}::bigint[]`)), noted);
 
-  const narrow = words.flatMap(({ keys, tagIds }) => (keys ? [{ keys, tagIds }] : []));
+  const narrow = words.flatMap(({ keys, tagIds }) =>
+    keys ? [{ keys, tagIds: untagged ? [] : tagIds }] : [],
+  );
   // Words that name no tag go to the index together, which intersects them without reading a row.
   const textOnly = narrow.filter(({ tagIds }) => tagIds.length === 0).map(({ keys }) => keys);
   const sets = [
@@ -43,14 +46,11 @@ export function candidates(
     ...narrow
       .filter(({ tagIds }) => tagIds.length > 0)
       .map(({ keys, tagIds }) =>
-        joined([holding([keys, ...textOnly]), linked(sql`tag_id = any(${tagIds})`)], 'union'),
+        joined([holding([keys, ...textOnly]), linked(sql`tag_id = any(${tagIds})`)], 'union all'),
       ),
     ...tagId.map((id) => linked(sql`tag_id = ${id}`)),
   ];
-  if (hasPhoto) {
-    const owned = sql<boolean>`account_id in (select id from accounts where user_id = ${userId})`;
-    sets.push(placesIn(sql`attachments`, accountId ? undefined : owned));
-  }
+  if (hasPhoto) sets.push(placesIn(sql`attachments`, accountId ? undefined : inOwnAccount(userId)));
   if (untagged === false && sets.length === 0) {
     sets.push(linked(sql`tag_id = any(array(select id from tags where user_id = ${userId}))`));
   }

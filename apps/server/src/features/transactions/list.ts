@@ -8,7 +8,7 @@ import { keysetPage } from '../../core/database/paging';
 import type { TransactionsTable } from '../../core/database/tables';
 import { readAccount } from '../accounts/queries';
 import { candidates } from './candidates';
-import { inScope, passing, type Condition } from './matching';
+import { amongLinks, byLookUp, inScope, passing, type Condition, type HasLink } from './matching';
 import { rowColumns } from './rows';
 import { lookUpWords } from './search-index';
 
@@ -22,6 +22,12 @@ const newestFirst = {
 
 const inOrder = sql`order by posted_at desc, seq desc`;
 
+/**
+ * A limit that the planner cannot read; null is none. It then expects an early stop and walks an index in order,
+ * where an account that its statistics take for a small one would have all of its rows sorted.
+ */
+const upTo = (count: number | null) => sql`limit (select ${count}::int)`;
+
 /** Reads the latest rows when that fills the page, and otherwise only the rows that the indexes name. */
 async function findRows(
   db: Database,
@@ -30,12 +36,14 @@ async function findRows(
   pastCursor: Condition,
   count: number,
 ) {
-  const latest = sql`select * from transactions where ${inScope(userId, filter)} and ${pastCursor} ${inOrder}`;
-  const firstPassing = (rows: RawBuilder<unknown>, order = inOrder) =>
+  const scope = sql`from transactions where ${inScope(userId, filter)}`;
+  const latest = (limit: number | null) =>
+    sql`(select * ${scope} and ${pastCursor} ${inOrder} ${upTo(limit)})`;
+  const firstPassing = (rows: RawBuilder<unknown>, hasLink: HasLink, order = inOrder) =>
     db
       .selectFrom(
-        sql<TransactionsTable>`(select transactions.* from ${rows}
-          where ${passing(userId, filter, { rowByRow: true })} ${order} limit ${count})`.as('transactions'),
+        sql<TransactionsTable>`(select transactions.* from ${rows} transactions
+          where ${passing(userId, filter, hasLink)} ${order} limit ${count})`.as('transactions'),
       )
       .select([...rowColumns, 'seq'])
       .orderBy('postedAt', 'desc')
@@ -43,19 +51,21 @@ async function findRows(
       .execute();
 
   const words = searchWords(filter.q ?? '');
-  if (words.length > 0 || filter.untagged === false) {
-    const rows = await firstPassing(sql`(${latest} limit ${count * ROWS_READ_PER_MATCH}) transactions`);
+  if (words.length > 0 || filter.untagged !== undefined) {
+    const reach = count * ROWS_READ_PER_MATCH;
+    const sameDays = sql<boolean>`${pastCursor} and posted_at >= (select min(posted_at) from (
+      select posted_at ${scope} and ${pastCursor} ${inOrder} ${upTo(reach)}) days)`;
+    const rows = await firstPassing(latest(reach), amongLinks(sameDays));
     if (rows.length === count) return rows;
   }
   const entries = await lookUpWords(db, userId, words);
   if (entries.some(({ keys, tagIds }) => keys?.length === 0 && tagIds.length === 0)) return [];
   const places = candidates(userId, filter, entries, pastCursor);
-  // `offset 0` fixes the plan: walk in order and stop at a full page, whatever the statistics say.
-  if (!places) return firstPassing(sql`(${latest} offset 0) transactions`);
+  if (!places) return firstPassing(latest(null), amongLinks(pastCursor));
   return firstPassing(
-    sql`(select * from (${places}) places ${inOrder} offset 0) place,
-      lateral (select * from transactions
-        where ${inScope(userId, filter)} and posted_at = place.posted_at and seq = place.seq offset 0) transactions`,
+    sql`(select distinct * from (${places}) places ${inOrder} ${upTo(null)}) place,
+      lateral (select * ${scope} and posted_at = place.posted_at and seq = place.seq offset 0)`,
+    byLookUp,
     sql`order by place.posted_at desc, place.seq desc`,
   );
 }

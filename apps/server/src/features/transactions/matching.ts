@@ -5,10 +5,16 @@ import { sql, type RawBuilder } from 'kysely';
 
 export type Condition = RawBuilder<boolean>;
 
+/** Whether the row at hand has a tag link that meets a condition on `tag_id`. */
+export type HasLink = (condition: Condition) => Condition;
+
 export const allOf = (conditions: (RawBuilder<unknown> | '' | undefined)[]): Condition =>
   sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)})`;
 
 const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
+export const inOwnAccount = (userId: string): Condition =>
+  sql`account_id = any(array(select id from accounts where user_id = ${userId}))`;
 
 const holdsIf = (wanted: boolean | undefined, condition: Condition) =>
   wanted === undefined ? undefined : wanted ? condition : sql<boolean>`not (${condition})`;
@@ -16,38 +22,58 @@ const holdsIf = (wanted: boolean | undefined, condition: Condition) =>
 /** The part of a filter that the indexes of `transactions` answer in list order. */
 export function inScope(userId: string, { accountId, from, to, hasNote }: TransactionFilter): Condition {
   return allOf([
-    sql`transactions.user_id = ${userId}`,
-    accountId && sql`transactions.account_id = ${accountId}`,
+    // Testing both columns would have the planner multiply their odds, and expect almost no rows.
+    accountId
+      ? sql`transactions.account_id = ${accountId}
+          and exists (select from accounts where id = ${accountId} and user_id = ${userId})`
+      : sql`transactions.user_id = ${userId}`,
     from && sql`transactions.posted_at >= ${from}`,
     to && sql`transactions.posted_at <= ${to}`,
     hasNote ? sql`transactions.note is not null` : undefined,
   ]);
 }
 
-/** The rest of a filter. `rowByRow` is for a caller that stops early, and must not pay for a join of everything. */
-export function passing(userId: string, filter: TransactionFilter, { rowByRow = false } = {}): Condition {
+/** The rest of a filter. The caller knows how many rows it reads, and so how best to look for their tags. */
+export function passing(userId: string, filter: TransactionFilter, hasLink: HasLink): Condition {
   const { tagId = [], untagged, hasNote, hasPhoto, q = '' } = filter;
-  const has = (table: string, condition: Condition = sql`true`) =>
-    sql<boolean>`exists (select from ${sql.table(table)}
-      where transaction_id = transactions.id and ${condition} ${sql.raw(rowByRow ? 'offset 0' : '')})`;
+  const ownTags = sql`select id from tags where user_id = ${userId}`;
 
   const matchesWord = ({ text, amount }: SearchWord): Condition => {
     const pattern = containing(text);
-    const tags = sql`from tags where user_id = ${userId} and tags.search_text like ${pattern}`;
+    const tags = sql`${ownTags} and tags.search_text like ${pattern}`;
     return sql`(transactions.search_text like ${pattern}
       or ${amount === undefined ? sql`false` : sql`abs(transactions.amount) = ${toDecimal(amount)}`}
-      or (exists (select ${tags}) and ${has('transactionTags', sql`(tag_id = any(array(select id ${tags}))) is true`)}))`;
+      or (exists (${tags}) and ${hasLink(sql`tag_id = any(array(${tags}))`)}))`;
   };
 
   return allOf([
-    ...tagId.map((id) => has('transactionTags', sql`tag_id = ${id}`)),
-    holdsIf(untagged, sql`not ${has('transactionTags')}`),
+    ...tagId.map((id) => hasLink(sql`tag_id = ${id}`)),
+    holdsIf(untagged, sql`not ${hasLink(sql`tag_id = any(array(${ownTags}))`)}`),
     hasNote === false ? sql`transactions.note is null` : undefined,
-    holdsIf(hasPhoto, has('attachments')),
+    holdsIf(
+      hasPhoto,
+      sql`(transactions.seq in (select seq from attachments where ${inOwnAccount(userId)})) is true`,
+    ),
     ...searchWords(q).map(matchesWord),
   ]);
 }
 
+/**
+ * Reads the links that meet the condition once, from their index, in place of a look-up for each row.
+ * `is true` keeps the planner from making it a join, which could lose the order of the rows.
+ */
+export const amongLinks =
+  (range: Condition): HasLink =>
+  (condition) =>
+    sql`(transactions.seq in (select seq from transaction_tags where ${condition} and ${range})) is true`;
+
+/** One look-up for each row. `is true` keeps it on the primary key, and `offset 0` keeps it from becoming a join. */
+export const byLookUp: HasLink = (condition) =>
+  sql`exists (select from transaction_tags where transaction_id = transactions.id and (${condition}) is true offset 0)`;
+
+const joiningLinks: HasLink = (condition) =>
+  sql`exists (select from transaction_tags where transaction_id = transactions.id and ${condition})`;
+
 /** The condition on `transactions` for a user's rows that pass a filter. Its twin is `transactionMatcher`. */
 export const matching = (userId: string, filter: TransactionFilter): Condition =>
-  allOf([inScope(userId, filter), passing(userId, filter)]);
+  allOf([inScope(userId, filter), passing(userId, filter, joiningLinks)]);

@@ -37,7 +37,7 @@ export function rowsWithKeys(keySets: RawBuilder<unknown>[]) {
   const conditions = keySets.map(
     (keys) => sql`row_keys(user_id, search_text, description, amount) && ${keys}`,
   );
-  return sql`(select id, account_id, posted_at, seq from transactions where ${sql.join(conditions, sql` and `)} offset 0)`;
+  return sql`(select id, account_id, posted_at, seq, note from transactions where ${sql.join(conditions, sql` and `)} offset 0)`;
 }
 
 /** Takes words out of the index once their last note or description has gone. */
