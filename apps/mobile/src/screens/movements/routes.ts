@@ -1,3 +1,22 @@
+import type { Movement } from '@bank/contract/wire/movements';
+import type { Payee } from '@bank/contract/wire/payees';
+import type { MovementDraft } from '../../features/movements/domain/draft';
 import type { Screens } from '../../navigation/routes';
+import { MovementScreen } from './MovementScreen';
+import { PayeeScreen } from './PayeeScreen';
+import { SendMovementScreen } from './SendMovementScreen';
 
-export const movementsScreens: Screens = {};
+declare module '../../navigation/routes' {
+  interface Routes {
+    /** Without a draft, it shows the request that is under way. */
+    SendMovement: { draft?: MovementDraft };
+    Movement: { movement: Movement };
+    Payee: { payee?: Payee };
+  }
+}
+
+export const movementsScreens: Screens = {
+  SendMovement: () => SendMovementScreen,
+  Movement: () => MovementScreen,
+  Payee: () => PayeeScreen,
+};

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { haptics } from '../../core/device/haptics';
+import type { Submission } from '../../features/submissions/application/submission';
+import { useColors } from '../../theme/useColors';
+import { ErrorNotice, OfflineNotice } from '../feedback/Notice';
+import { Button } from '../kit/Button';
+import { Headline } from './Headline';
+import { UploadProgress } from './UploadProgress';
+
+const LOOKS = {
+  sending: { icon: 'arrow-up', tone: 'accent' },
+  checking: { icon: 'search', tone: 'accent' },
+  unknown: { icon: 'help', tone: 'warning' },
+  absent: { icon: 'pause', tone: 'warning' },
+  refused: { icon: 'alert', tone: 'error' },
+} as const;
+
+interface Props<Request, Item> {
+  submission: Submission<Request, Item>;
+  facts: (request: Request) => ReactNode;
+  receipt: (item: Item) => ReactNode;
+}
+
+/** Everything after Confirm or Submit: the wait, an unknown outcome, a refusal, or the receipt. */
+export function Outcome<Request extends { amount: string }, Item>({
+  submission,
+  facts,
+  receipt,
+}: Props<Request, Item>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { accent } = useColors();
+  const state = submission.useSubmissionState();
+  const isMade = state.phase === 'made';
+  useEffect(() => () => submission.dismiss(), [submission]);
+  useEffect(() => void (isMade && haptics.success()), [isMade]);
+  const leave = () => navigation.goBack();
+
+  if (state.phase === 'made') {
+    return (
+      <>
+        {receipt(state.item)}
+        <Button label={t('common.done')} onPress={leave} />
+      </>
+    );
+  }
+  if (!('request' in state)) return null;
+  const { phase } = state;
+  const retry = () => void submission.retry();
+  return (
+    <>
+      <Headline
+        {...LOOKS[phase]}
+        amount={state.request.amount}
+        title={t(`movements.sending.${phase}`, {
+          name: t(`movements.sending.names.${submission.kindOf(state.request)}`),
+        })}
+        body={phase === 'unknown' || phase === 'absent' ? t(`movements.sending.${phase}Body`) : undefined}
+      />
+      {state.phase === 'refused' && <ErrorNotice message={state.message} />}
+      {facts(state.request)}
+      {(state.phase === 'sending' || state.phase === 'checking') &&
+        (state.progress === undefined ? (
+          <ActivityIndicator aria-label={t('common.loading')} color={accent} />
+        ) : (
+          <UploadProgress share={state.progress} />
+        ))}
+      {/* A lost answer marks the app offline, so these two stay enabled: trying is how to find out. */}
+      {phase === 'unknown' && (
+        <>
+          <Button label={t('common.retry')} onPress={retry} />
+          <Button
+            variant="secondary"
+            label={t('movements.sending.check')}
+            onPress={() => void submission.check()}
+          />
+        </>
+      )}
+      {phase === 'absent' && (
+        <>
+          <OfflineNotice />
+          <Button needsConnection label={t('movements.sending.sendAgain')} onPress={retry} />
+          <Button
+            variant="secondary"
+            label={t('movements.sending.discard')}
+            onPress={() => {
+              void submission.discard();
+              leave();
+            }}
+          />
+        </>
+      )}
+      {phase === 'refused' && (
+        <Button variant="secondary" label={t('movements.sending.goBack')} onPress={leave} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { Camera, type CameraView } from 'expo-camera';
+
+const NOT_READY_TRIES = 30;
+const NOT_READY_PAUSE_MS = 100;
+
+const isGranted = (answer: Promise<{ granted: boolean }>) =>
+  answer.then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
+export const requestCamera = (): Promise<boolean> => isGranted(Camera.requestCameraPermissionsAsync());
+
+/** Never prompts. On Android a prompt itself counts as leaving the app, so asking on every return would loop. */
+export const isCameraAllowed = (): Promise<boolean> => isGranted(Camera.getCameraPermissionsAsync());
+
+/** A temporary file. A browser reports its camera ready before the first frame, so that refusal is waited out. */
+export async function takePicture(camera: CameraView, tries = NOT_READY_TRIES): Promise<string> {
+  try {
+    return (await camera.takePictureAsync()).uri;
+  } catch (error) {
+    const isEarly = error instanceof Error && 'code' in error && error.code === 'ERR_CAMERA_NOT_READY';
+    if (!isEarly || tries === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, NOT_READY_PAUSE_MS));
+    return takePicture(camera, tries - 1);
+  }
+}

@@ -1,0 +1,90 @@
+import { MAX_PAGE_SIZE } from '@bank/contract/limits';
+import type { Movement } from '@bank/contract/wire/movements';
+import { useQuery } from '@tanstack/react-query';
+import { allPages } from '../../../core/api/all-pages';
+import { api } from '../../../core/api/api';
+import { hasCode } from '../../../core/api/api-error';
+import { updateCachedList, useCachedList, withRow, type CachedList } from '../../../core/query/cached-list';
+import { queryClient } from '../../../core/query/query-client';
+import { refreshAccounts } from '../../accounts/application/accounts';
+import { createSubmission } from '../../submissions/application/submission';
+import { refreshTransactions } from '../../transactions/application/row-cache';
+import type { MovementDraft } from '../domain/draft';
+
+/** The latest ones, and every scheduled one however long ago it was made. */
+const movements: CachedList<Movement> = {
+  name: 'movements',
+  fetch: async (signal) => {
+    const latest = await api.call('GET /movements', { query: { limit: MAX_PAGE_SIZE }, signal });
+    if (latest.nextCursor === null) return latest.items;
+    const scheduled = await allPages((page) =>
+      api.call('GET /movements', { query: { ...page, status: 'scheduled' }, signal }),
+    );
+    return scheduled.reduce(withRow, latest.items);
+  },
+};
+
+const unseenFailures: CachedList<Movement> = {
+  name: 'failed-movements',
+  fetch: (signal) =>
+    allPages((page) =>
+      api.call('GET /movements', { query: { ...page, status: 'failed', failureSeen: false }, signal }),
+    ),
+};
+
+export const useMovements = () => useCachedList(movements);
+
+export const useUnseenFailures = (): Movement[] => useCachedList(unseenFailures).items ?? [];
+
+const movementKey = (id: string) => ['movement', id];
+
+/** Starts from the row that was opened, and follows the bank from there. */
+export const useMovement = (opened: Movement): Movement =>
+  useQuery({
+    queryKey: movementKey(opened.id),
+    queryFn: ({ signal }) => api.call('GET /movements/:id', { params: { id: opened.id }, signal }),
+    staleTime: 0,
+    gcTime: 0,
+  }).data ?? opened;
+
+function show(movement: Movement): void {
+  const queryKey = movementKey(movement.id);
+  // A read under way may have been answered before this change.
+  void queryClient.cancelQueries({ queryKey }, { revert: false });
+  if (queryClient.getQueryState(queryKey)) queryClient.setQueryData(queryKey, movement);
+  updateCachedList(movements, (list) =>
+    list.some(({ id }) => id === movement.id) ? withRow(list, movement) : [movement, ...list],
+  );
+}
+
+export async function cancelMovement(id: string): Promise<void> {
+  try {
+    show(await api.call('POST /movements/:id/cancel', { params: { id } }));
+  } catch (error) {
+    if (!hasCode(error, 'not_cancellable')) throw error;
+    // Either it has started meanwhile, or an earlier cancel worked and its answer was lost.
+    const movement = await api.call('GET /movements/:id', { params: { id } });
+    show(movement);
+    if (movement.status !== 'cancelled') throw error;
+  }
+}
+
+/** If the bank does not hear of it, the notice simply stays. */
+export async function markFailureSeen(id: string): Promise<void> {
+  const seen = await api.call('POST /movements/:id/seen', { params: { id } }).catch(() => undefined);
+  if (seen) updateCachedList(unseenFailures, (list) => list.filter((movement) => movement.id !== id));
+}
+
+export const movementSubmission = createSubmission<MovementDraft, Movement>({
+  name: 'movement',
+  kindOf: ({ kind }) => kind,
+  send: ({ key, request: { payee: _shownOnly, ...body } }) =>
+    api.call('POST /movements', { body, idempotencyKey: key }),
+  lookUp: async (idempotencyKey) =>
+    (await api.call('GET /movements', { query: { idempotencyKey } })).items[0],
+  onMade: (movement) => {
+    show(movement);
+    void refreshAccounts();
+    void refreshTransactions();
+  },
+});

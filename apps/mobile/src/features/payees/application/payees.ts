@@ -1,0 +1,46 @@
+import type { Payee, PayeeFields } from '@bank/contract/wire/payees';
+import { api } from '../../../core/api/api';
+import { unlessAlreadyGone } from '../../../core/api/api-error';
+import {
+  refreshCachedList,
+  updateCachedList,
+  useCachedList,
+  withRow,
+  type CachedList,
+} from '../../../core/query/cached-list';
+
+const payees: CachedList<Payee> = {
+  name: 'payees',
+  fetch: async (signal) => (await api.call('GET /payees', { signal })).items,
+};
+
+export const usePayees = () => useCachedList(payees);
+
+const addedListeners = new Set<(payee: Payee) => void>();
+
+/** So that the form which asked for a new payee can choose it. */
+export function onPayeeAdded(listener: (payee: Payee) => void): () => void {
+  addedListeners.add(listener);
+  return () => addedListeners.delete(listener);
+}
+
+function show(payee: Payee): void {
+  updateCachedList(payees, (list) => withRow(list, payee));
+  // The bank puts them in order.
+  void refreshCachedList(payees);
+}
+
+export async function addPayee(body: PayeeFields, idempotencyKey: string): Promise<void> {
+  const payee = await api.call('POST /payees', { body, idempotencyKey });
+  show(payee);
+  for (const listener of addedListeners) listener(payee);
+}
+
+export async function editPayee(id: string, body: PayeeFields): Promise<void> {
+  show(await api.call('PATCH /payees/:id', { params: { id }, body }));
+}
+
+export async function deletePayee(id: string): Promise<void> {
+  await api.call('DELETE /payees/:id', { params: { id } }).catch(unlessAlreadyGone);
+  updateCachedList(payees, (list) => list.filter((payee) => payee.id !== id));
+}

@@ -1,0 +1,156 @@
+import type { MovementKind } from '@bank/contract/movements';
+import { create } from 'zustand';
+import { ApiError } from '../../../core/api/api-error';
+import { i18n } from '../../../core/i18n/i18n';
+import { errorMessage } from '../../../core/i18n/messages';
+import { newId } from '../../../core/ids';
+import { userEntry } from '../../../core/storage/user-storage';
+import { onWipe } from '../../../core/storage/wipe';
+
+interface Attempt<Request> {
+  key: string;
+  request: Request;
+}
+
+export type SubmissionState<Request, Item> =
+  | { phase: 'restoring' | 'idle' }
+  | (Attempt<Request> & { phase: 'sending' | 'checking' | 'unknown' | 'absent'; progress?: number })
+  | { phase: 'refused'; request: Request; message: string; code?: string }
+  | { phase: 'made'; item: Item };
+
+export type SubmissionKind = MovementKind | 'deposit';
+
+interface Channel<Request, Item> {
+  name: 'movement' | 'deposit';
+  kindOf: (sent: Request | Item) => SubmissionKind;
+  send: (attempt: Attempt<Request>, onProgress: (share: number) => void) => Promise<Item>;
+  lookUp: (idempotencyKey: string) => Promise<Item | undefined>;
+  onMade: (item: Item) => void;
+  /** Removes whatever was saved beside the request. */
+  removeFiles?: () => Promise<unknown>;
+}
+
+const ignore = () => undefined;
+
+/**
+ * Sends something that must happen at most once. Its key and request are on the phone before the first byte
+ * leaves, and stay there until the bank's answer is known. Until then no other request of its kind is taken.
+ */
+export function createSubmission<Request, Item>(channel: Channel<Request, Item>) {
+  type State = SubmissionState<Request, Item>;
+  const saved = userEntry<Attempt<Request>>(`unsettled:${channel.name}`);
+  const useStore = create<{ state: State; madeCount: number }>(() => ({
+    state: { phase: 'restoring' },
+    madeCount: 0,
+  }));
+  const current = () => useStore.getState().state;
+
+  // Work begun before a wipe must not show its request to whoever signs in next.
+  let signIn = { restored: false };
+  onWipe(() => {
+    signIn = { restored: false };
+    useStore.setState({ state: { phase: 'restoring' } });
+  });
+
+  function begin() {
+    const owner = signIn;
+    const show = (state: State) => void (owner === signIn && useStore.setState({ state }));
+    const settle = async (state: State) => {
+      if (owner !== signIn) return;
+      // If this fails, the next start looks the key up again, which is harmless.
+      await saved.remove().then(channel.removeFiles).catch(ignore);
+      if (owner === signIn && state.phase === 'made') {
+        channel.onMade(state.item);
+        useStore.setState(({ madeCount }) => ({ madeCount: madeCount + 1 }));
+      }
+      show(state);
+    };
+    return { show, settle };
+  }
+  type Run = ReturnType<typeof begin>;
+
+  async function send({ show, settle }: Run, attempt: Attempt<Request>, isRepeat: boolean): Promise<void> {
+    let answered = false;
+    show({ ...attempt, phase: 'sending' });
+    try {
+      const item = await channel
+        .send(attempt, (progress) => answered || show({ ...attempt, phase: 'sending', progress }))
+        .finally(() => (answered = true));
+      await settle({ phase: 'made', item });
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.outcomeUnknown) return show({ ...attempt, phase: 'unknown' });
+      // A repeat can be turned away at the door, which says nothing about the attempt before it.
+      const earlier = isRepeat ? await channel.lookUp(attempt.key).catch(() => null) : undefined;
+      if (earlier === null) return show({ ...attempt, phase: 'unknown' });
+      const refusal = { request: attempt.request, message: errorMessage(error), code: error.code };
+      await settle(earlier ? { phase: 'made', item: earlier } : { phase: 'refused', ...refusal });
+    }
+  }
+
+  async function lookUp({ show, settle }: Run, attempt: Attempt<Request>): Promise<void> {
+    show({ ...attempt, phase: 'checking' });
+    const item = await channel.lookUp(attempt.key).catch(() => null);
+    if (item) await settle({ phase: 'made', item });
+    else show({ ...attempt, phase: item === null ? 'unknown' : 'absent' });
+  }
+
+  const ifWaiting = (step: (run: Run, attempt: Attempt<Request>) => Promise<void>) => async () => {
+    const state = current();
+    if (state.phase === 'unknown' || state.phase === 'absent')
+      await step(begin(), { key: state.key, request: state.request });
+  };
+
+  return {
+    name: channel.name,
+    kindOf: channel.kindOf,
+    current,
+    useSubmissionState: () => useStore(({ state }) => state),
+    /** Goes up with each one made, so that a form can start afresh. */
+    useMadeCount: () => useStore(({ madeCount }) => madeCount),
+
+    /** Once per sign-in, looks up what an earlier run left unsettled. True if there was something. It never sends. */
+    async restore(): Promise<boolean> {
+      if (signIn.restored) return false;
+      signIn.restored = true;
+      const run = begin();
+      const attempt = await saved.read().catch(() => null);
+      // An unreadable entry is left for the next start. Meanwhile Review's repeat warning stands in for it.
+      if (attempt === null) run.show({ phase: 'idle' });
+      else await (attempt ? lookUp(run, attempt) : run.settle({ phase: 'idle' }));
+      return Boolean(attempt);
+    },
+
+    async submit(request: Request, saveFiles?: () => Promise<unknown>): Promise<void> {
+      if (current().phase !== 'idle') return;
+      const run = begin();
+      const attempt = { key: newId(), request };
+      run.show({ ...attempt, phase: 'sending' });
+      try {
+        await saveFiles?.();
+        await saved.write(attempt);
+      } catch {
+        return run.settle({ phase: 'refused', request, message: i18n.t('movements.sending.notSaved') });
+      }
+      await send(run, attempt, false);
+    },
+
+    retry: ifWaiting((run, attempt) => send(run, attempt, true)),
+    check: ifWaiting(lookUp),
+
+    /** Only once the bank has said that it has no such request. */
+    async discard(): Promise<void> {
+      const state = current();
+      if (state.phase !== 'absent') return;
+      const run = begin();
+      run.show({ ...state, phase: 'checking' });
+      await run.settle({ phase: 'idle' });
+    },
+
+    /** The user has seen the result. */
+    dismiss(): void {
+      if (['made', 'refused'].includes(current().phase)) useStore.setState({ state: { phase: 'idle' } });
+    },
+  };
+}
+
+export type Submission<Request, Item> = ReturnType<typeof createSubmission<Request, Item>>;

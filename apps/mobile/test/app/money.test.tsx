@@ -1,0 +1,282 @@
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { depositHandlers } from '../../src/core/api/fake/handlers/deposits';
+import { addFakeMovement } from '../../src/core/api/fake/handlers/movements';
+import { addFakePayee } from '../../src/core/api/fake/handlers/payees';
+import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
+import { camera } from '../device/expo-camera';
+import { contacts } from '../device/expo-contacts+legacy';
+import { appFiles } from '../device/expo-file-system';
+import { readPicture } from '../device/expo-image-manipulator';
+import { linking } from '../device/expo-linking';
+import {
+  addFakeAccount,
+  appState,
+  button,
+  createFakeApi,
+  fill,
+  press,
+  launch,
+  pressBack,
+  screen,
+  sees,
+  signIn,
+  tab,
+  tap,
+} from '../support/app';
+import { unlock } from '../support/lock';
+import { setOffline } from '../support/network';
+
+function bankWithAccounts() {
+  const api = createFakeApi();
+  const checking = addFakeAccount(api.bank, '2000.00');
+  addFakeAccount(api.bank, '0.00', { type: 'savings', nickname: 'Savings', last4: '7305' });
+  return { api, checking };
+}
+
+const callsTo = (api, endpoint) =>
+  api.calls.filter(({ name }) => name === endpoint).map(({ input }) => input);
+const keysSent = (api, endpoint) => callsTo(api, endpoint).map(({ idempotencyKey }) => idempotencyKey);
+
+async function tapWhenReady(name) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  await tap(name);
+}
+
+/** Unlike `restart`, this does not wait for Home, which an unsettled request covers. */
+async function relaunch(api) {
+  await launch(api);
+  await unlock();
+}
+
+async function reviewTransfer(amount) {
+  await tab('Move money');
+  await fill({ Amount: amount });
+  await tapWhenReady('Review');
+}
+
+describe('moving money', () => {
+  test('typed amounts mean what people mean, and a double tap and a lost answer make one movement', async () => {
+    const { api } = bankWithAccounts();
+    await signIn(api);
+    await reviewTransfer('1.250');
+    await sees(/at most 2 decimals/);
+    await reviewTransfer('2000.01');
+    await sees('Exceeds available balance');
+    for (const [typed, shown] of [
+      ['12,50', '$12.50'],
+      ['1,250', '$1,250.00'],
+      ['$1,250.00', '$1,250.00'],
+    ]) {
+      await reviewTransfer(typed);
+      await sees(shown);
+      await tap('Back');
+    }
+
+    await reviewTransfer('4.35');
+    await sees('Sent now, cannot be cancelled');
+    api.loseNextAnswer('POST /movements');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled());
+    const confirm = await button('Confirm');
+    await act(async () => [confirm, confirm].forEach((control) => fireEvent.press(control)));
+    await sees(/outcome .* is unknown/);
+    for (const status of [500, 429]) {
+      api.failNext('POST /movements', status, { code: 'busy', message: 'Later' });
+      await tap('Retry');
+    }
+    await tap('Retry');
+    await sees(api.bank.movements[0].confirmationCode);
+    expect(api.bank.movements).toMatchObject([{ amount: '4.35', scheduledFor: '2027-01-15' }]);
+    expect(keysSent(api, 'POST /movements')).toEqual(Array(4).fill(api.bank.movements[0].idempotencyKey));
+
+    await tap('Done');
+    await reviewTransfer('4.35');
+    await sees('This may be a repeat');
+  });
+
+  test('after a kill, the key is looked up: a made movement shows its receipt, and a missing one is asked about', async () => {
+    const { api } = bankWithAccounts();
+    await signIn(api);
+    await reviewTransfer('10');
+    api.scripted['POST /movements'] = (bank, { body, idempotencyKey }) => {
+      addFakeMovement(bank, body, idempotencyKey);
+      return new Promise(() => {});
+    };
+    await tapWhenReady('Confirm');
+    await waitFor(() => expect(api.bank.movements).toHaveLength(1));
+    api.scripted = {};
+    await relaunch(api);
+    await sees(api.bank.movements[0].confirmationCode);
+    await tap('Done');
+
+    await reviewTransfer('20');
+    api.failNext('POST /movements', 503, { code: 'unavailable', message: '' });
+    await tapWhenReady('Confirm');
+    await sees(/outcome .* is unknown/);
+    await relaunch(api);
+    await sees(/has not reached the bank/);
+    expect(keysSent(api, 'POST /movements')).toHaveLength(2);
+    await tap('Send again');
+    await sees('Transfer sent');
+    const [, unanswered, repeated] = keysSent(api, 'POST /movements');
+    expect(repeated).toBe(unanswered);
+    expect(api.bank.movements).toMatchObject([{ amount: '20.00' }, { amount: '10.00' }]);
+    expect(asyncStorage.items.has('user:unsettled:movement')).toBe(false);
+  });
+
+  test("Review is shown again when the bank's day turns, and a refusal frees the next attempt to take a new key", async () => {
+    const { api, checking } = bankWithAccounts();
+    await signIn(api);
+    await reviewTransfer('150');
+    await sees('Jan 15, 2027');
+    api.bank.today = '2027-01-16';
+    await tapWhenReady('Confirm');
+    await sees("The bank's day has changed");
+    await sees('Jan 16, 2027');
+    expect(keysSent(api, 'POST /movements')).toEqual([]);
+
+    checking.availableBalance = '100.00';
+    await tapWhenReady('Confirm');
+    await sees('Exceeds available balance');
+    await tap('Go back');
+    await reviewTransfer('100');
+    await tapWhenReady('Confirm');
+    await sees('Transfer sent');
+    expect(new Set(keysSent(api, 'POST /movements')).size).toBe(2);
+    expect(api.bank.movements).toMatchObject([{ scheduledFor: '2027-01-16' }]);
+  });
+
+  test('a failure stays on Home until seen, a cancel survives a lost answer, and offline nothing can be sent', async () => {
+    const { api, checking } = bankWithAccounts();
+    const payeeId = addFakePayee(api.bank, {
+      kind: 'company',
+      name: '<b>{{amount}}</b>',
+      accountRef: '1',
+    }).id;
+    const pay = (amount) =>
+      addFakeMovement(api.bank, {
+        kind: 'payment',
+        fromAccountId: checking.id,
+        payeeId,
+        amount,
+        scheduledFor: '2027-01-22',
+      });
+    Object.assign(pay('5'), { status: 'failed', failureReason: 'Account closed' });
+    const scheduled = pay('7');
+    await signIn(api);
+    await sees('Payment of $5.00 to <b>{{amount}}</b> failed');
+    await tap('View');
+    await sees('Account closed');
+    await tap('Back');
+    await waitFor(() => expect(screen.queryByText(/^Payment of/)).toBeNull());
+
+    await tab('Move money');
+    await tap(/^Cancel \$7\.00/);
+    api.loseNextAnswer('POST /movements/:id/cancel');
+    await tap('Cancel payment');
+    await sees(/could not be reached/);
+    await setOffline(api, false);
+    await sees('Cancelled');
+    expect(scheduled.status).toBe('cancelled');
+
+    await setOffline(api, true);
+    await sees("You're offline");
+    expect(await button('Review')).toBeDisabled();
+    await tab('Deposit');
+    await sees("You're offline");
+    expect(await button('Continue')).toBeDisabled();
+  });
+
+  test('a person is picked from contacts, and becomes the chosen payee', async () => {
+    const { api } = bankWithAccounts();
+    contacts.picks = {
+      name: 'Maya Okafor',
+      phoneNumbers: [{ number: '555-0100' }, { number: '\u202a(212) 555\u20110142\u202c', isPrimary: true }],
+    };
+    await signIn(api);
+    await tab('Move money');
+    await press('radio', 'Pay');
+    await tap('Add payee');
+    await press('radio', 'Person');
+    await tap('Save');
+    await sees('Enter a phone number or an e-mail address');
+    if (Platform.OS === 'android') {
+      contacts.answer = false;
+      await tap('Pick from contacts');
+      await sees('Contacts are off for this app');
+      contacts.answer = true;
+    }
+    await tap('Pick from contacts');
+    await tap('Save');
+    await button(/^Payee: Maya Okafor/);
+    expect(api.bank.payees).toMatchObject([{ kind: 'person', phone: '(212) 555-0142', email: null }]);
+    expect(contacts.asked).toBe(Platform.OS === 'android' ? 2 : 0);
+  });
+});
+
+describe('depositing a check', () => {
+  async function startDeposit() {
+    await tab('Deposit');
+    await fill({ Amount: '240' });
+    await tapWhenReady('Continue');
+  }
+
+  test('a denied camera offers Settings, and opens once it is allowed there', async () => {
+    camera.answer = false;
+    await signIn(bankWithAccounts().api);
+    await startDeposit();
+    await tap('Open Settings');
+    expect(linking.settingsOpened).toBe(1);
+    camera.granted = true;
+    await appState('background', 'active');
+    await tapWhenReady('Take photo');
+    await button('Retake');
+    expect(camera).toMatchObject({ asked: 1, open: 0 });
+    await pressBack();
+    await tap('Discard');
+    await button('Continue');
+    expect(appFiles()).toEqual([]);
+  });
+
+  test('acceptance 8: Deposit images required, and a retry after a restart sends the same photos once', async () => {
+    const { api } = bankWithAccounts();
+    await signIn(api);
+    await startDeposit();
+    await tapWhenReady('Take photo');
+    await tapWhenReady('Retake');
+    await tapWhenReady('Take photo');
+    await tapWhenReady('Next');
+    await sees('Back of check');
+    expect(screen.queryByRole('button', { name: /Review|Submit/ })).toBeNull();
+    await tapWhenReady('Take photo');
+    await tapWhenReady('Rotate');
+    await tapWhenReady('Review');
+    expect(appFiles()).toEqual([]);
+
+    api.failNext('POST /deposits', 503, { code: 'storage_unavailable', message: 'Later' });
+    await tapWhenReady('Submit');
+    await sees(/outcome .* is unknown/);
+    expect(appFiles()).toEqual([expect.stringContaining('documents'), expect.stringContaining('documents')]);
+
+    let received, answer;
+    api.scripted['POST /deposits'] = async (bank, input) => {
+      received = [await readPicture(input.files.front.uri), await readPicture(input.files.back.uri)];
+      input.onProgress(30, 120);
+      await new Promise((resolve) => (answer = resolve));
+      return depositHandlers['POST /deposits'](bank, input);
+    };
+    await relaunch(api);
+    await tap('Send again');
+    expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+    await act(async () => answer());
+    await tap('Done');
+    expect(received).toEqual([
+      { name: 'shot 2', format: 'jpeg', width: 1600, height: 1200 },
+      { name: 'shot 3', format: 'jpeg', width: 1200, height: 1600 },
+    ]);
+    expect(new Set(keysSent(api, 'POST /deposits')).size).toBe(1);
+    expect(appFiles()).toEqual([]);
+    await tab('Deposit');
+    await sees('Submitted');
+  });
+});
