@@ -30,7 +30,11 @@ export function openBankAccount(db: Database, userId: string, account: NewAccoun
     const { id } = await opened.executeTakeFirstOrThrow();
     if (toCents(balance) !== 0) {
       const opening = { accountId: id, amount: balance, description: 'Opening balance', postedAt: openedOn };
-      await db.insertInto('transactions').values(opening).execute();
+      // A debt that is brought forward is not spending.
+      await db
+        .insertInto('transactions')
+        .values({ ...opening, isTransfer: toCents(balance) < 0 })
+        .execute();
     }
     return id;
   });

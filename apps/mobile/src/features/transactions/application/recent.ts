@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE } from '@bank/contract/limits';
-import type { Transaction } from '@bank/contract/wire/transactions';
+import { newestFirst, transactionMatcher } from '@bank/contract/transactions';
+import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../../core/api/api';
@@ -92,6 +93,18 @@ export function useSavedRows(accountId: string | undefined): SavedRows {
     updatedAt: saved.times.filter(Boolean).sort((a, b) => a - b)[0],
     reachesBackTo: cutOffDays.filter(Boolean).sort().at(-1),
   };
+}
+
+/** The saved rows that pass a filter, newest first. Undefined when nothing is saved. */
+export function savedMatches(
+  lists: SavedRows['lists'],
+  filter: TransactionFilter,
+): Transaction[] | undefined {
+  if (!lists.some(Boolean)) return undefined;
+  return lists
+    .flatMap((rows) => rows ?? [])
+    .filter(transactionMatcher(filter))
+    .sort(newestFirst);
 }
 
 // Outside the hook, so that the result keeps its identity while the rows do.

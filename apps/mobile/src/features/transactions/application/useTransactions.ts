@@ -1,11 +1,10 @@
-import { newestFirst, transactionMatcher } from '@bank/contract/transactions';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '../../../core/api/api';
 import { networkError } from '../../../core/api/api-error';
 import { useOnline } from '../../../core/api/connectivity';
-import { useSavedRows } from './recent';
+import { savedMatches, useSavedRows } from './recent';
 import { transactionKeys } from './row-cache';
 
 export interface TransactionsState {
@@ -39,13 +38,10 @@ export function useTransactions(filter: TransactionFilter): TransactionsState {
 
   const live = useMemo(() => data?.pages.flatMap(({ items }) => items), [data]);
   const needsSaved = !live || !online;
-  const saved = useMemo(() => {
-    if (!needsSaved || !lists.some(Boolean)) return undefined;
-    return lists
-      .flatMap((rows) => rows ?? [])
-      .filter(transactionMatcher(filter))
-      .sort(newestFirst);
-  }, [needsSaved, lists, filter]);
+  const saved = useMemo(
+    () => (needsSaved ? savedMatches(lists, filter) : undefined),
+    [needsSaved, lists, filter],
+  );
 
   // Going offline never shortens a list that the user has scrolled through.
   const fromSaved = !online && saved !== undefined && (!live || (hasNextPage && saved.length > live.length));

@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { BulkTagging, LastChange } from '../../features/history/application/useBulkTagging';
+import { toastError } from '../feedback/toast';
+import { Button } from '../kit/Button';
+import { ActionBar } from './ActionBar';
+
+/** Says what the last bulk change did. It stays until dismissed, so there is time to check the rows. */
+export function UndoBar({ bulk, last: { changed, kind, undone } }: { bulk: BulkTagging; last: LastChange }) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useMutation({ mutationFn: bulk.reverse, onError: toastError });
+  return (
+    <ActionBar
+      status={
+        changed === 0
+          ? t('history.bulk.unchanged')
+          : t(`history.bulk.${undone ? 'undone' : kind}`, { count: changed })
+      }
+      closeLabel={t('history.bulk.dismiss')}
+      onClose={bulk.dismiss}
+      action={
+        changed > 0 && (
+          <Button
+            compact
+            variant="link"
+            label={t(undone ? 'history.bulk.redo' : 'history.bulk.undo')}
+            busy={isPending}
+            needsConnection
+            onPress={() => mutate()}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useCallback, useMemo, useState } from 'react';
+import { refreshAccounts } from '../../accounts/application/accounts';
+import { useTransactions } from '../../transactions/application/useTransactions';
+import { useBankToday } from '../../update-gate/application/bank-day';
+import { changeChoices, filterOf, NO_CHIPS, type Choices } from '../domain/choices';
+import { refreshTotals } from './totals';
+
+/** A list with its search and filters: of one account, or of all. */
+export function useHistory(accountId: string | undefined, initial?: Partial<Choices>) {
+  const today = useBankToday();
+  const [choices, setChoices] = useState<Choices>({ ...NO_CHIPS, query: '', ...initial });
+  const choose = useCallback(
+    (change: Partial<Choices>) => setChoices((held) => changeChoices(held, change)),
+    [],
+  );
+  const filter = useMemo(() => ({ accountId, ...filterOf(choices, today) }), [accountId, choices, today]);
+  const list = useTransactions(filter);
+  const refresh = () => Promise.all([refreshAccounts(), refreshTotals(), list.refresh()]);
+  return { choices, choose, filter, list, refresh };
+}
+
+export type History = ReturnType<typeof useHistory>;

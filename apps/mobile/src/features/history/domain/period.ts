@@ -1,0 +1,40 @@
+import { addDays, type Day } from '@bank/contract/days';
+
+export const NAMED_PERIODS = ['all', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
+
+/** Both days are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export type Period = (typeof NAMED_PERIODS)[number] | DayRange;
+
+/** The month of a day, or of `YYYY-MM`. */
+export function wholeMonth(month: string): DayRange {
+  const from = `${month.slice(0, 7)}-01`;
+  return { from, to: addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1) };
+}
+
+const wholeYear = (year: number): DayRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
+export function rangeOf(period: Period, today: Day): Partial<DayRange> {
+  if (typeof period !== 'string') return period;
+  const year = Number(today.slice(0, 4));
+  return {
+    all: {},
+    thisMonth: wholeMonth(today),
+    lastMonth: wholeMonth(addDays(wholeMonth(today).from, -1)),
+    thisYear: wholeYear(year),
+    lastYear: wholeYear(year - 1),
+  }[period];
+}
+
+/** The part of a month that lies in a range, so that a month's bar opens just the rows that it summed. */
+export function monthWithin(month: string, range: Partial<DayRange>): DayRange {
+  const { from, to } = wholeMonth(month);
+  return {
+    from: range.from && range.from > from ? range.from : from,
+    to: range.to && range.to < to ? range.to : to,
+  };
+}

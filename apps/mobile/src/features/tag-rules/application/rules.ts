@@ -1,0 +1,38 @@
+import type { TagRule, TagRuleFields } from '@bank/contract/wire/tag-rules';
+import { api } from '../../../core/api/api';
+import { unlessAlreadyGone } from '../../../core/api/api-error';
+import {
+  refreshCachedList,
+  updateCachedList,
+  useCachedList,
+  withRow,
+  type CachedList,
+} from '../../../core/query/cached-list';
+import { refreshTags } from '../../tags/application/tags';
+import { refreshTransactions } from '../../transactions/application/row-cache';
+
+const ruleList: CachedList<TagRule> = {
+  name: 'tag-rules',
+  fetch: async (signal) => (await api.call('GET /tag-rules', { signal })).items,
+};
+
+export const useRules = () => useCachedList(ruleList);
+
+/** Edits the rule with this id, or without one creates a rule. */
+export async function saveRule(
+  id: string | undefined,
+  body: TagRuleFields,
+  idempotencyKey: string,
+): Promise<void> {
+  const saved = await (id
+    ? api.call('PATCH /tag-rules/:id', { params: { id }, body })
+    : api.call('POST /tag-rules', { body, idempotencyKey }));
+  updateCachedList(ruleList, (rules) => withRow(rules, saved));
+  void refreshCachedList(ruleList);
+  if (body.applyToPast) void Promise.all([refreshTransactions(), refreshTags()]);
+}
+
+export async function deleteRule(id: string): Promise<void> {
+  await api.call('DELETE /tag-rules/:id', { params: { id } }).catch(unlessAlreadyGone);
+  updateCachedList(ruleList, (rules) => rules.filter((rule) => rule.id !== id));
+}
