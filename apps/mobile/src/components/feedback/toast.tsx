@@ -2,6 +2,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { errorMessage } from '../../core/i18n/messages';
+import { isLocked } from '../../features/lock/application/useIsLocked';
 import { shadow, space } from '../../theme/tokens';
 import { Button } from '../kit/Button';
 import { useSurface } from '../kit/Card';
@@ -21,7 +22,8 @@ export function toast(message: Message): void {
     props: message,
     visibilityTime: message.action || message.failed ? 7000 : 2500,
   });
-  AccessibilityInfo.announceForAccessibility(message.title);
+  // The lock hides the card, but an announcement would still be read aloud.
+  if (!isLocked()) AccessibilityInfo.announceForAccessibility(message.title);
 }
 
 export const toastError = (error: unknown) => toast({ title: errorMessage(error), failed: true });

@@ -8,3 +8,6 @@ export function captureBack(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+/** What Back does at the root: it sends the app to the background. */
+export const leaveApp = (): void => BackHandler.exitApp();

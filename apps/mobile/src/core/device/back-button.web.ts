@@ -7,3 +7,5 @@ export function captureBack(listener: () => void): () => void {
   listeners.push(listener);
   return () => void listeners.splice(listeners.lastIndexOf(listener), 1);
 }
+
+export const leaveApp = (): void => undefined;

@@ -7,4 +7,5 @@ export const keystore: typeof phoneKeystore = {
   read: (name) => Promise.resolve(localStorage.getItem(PREFIX + name)),
   write: (name, value) => Promise.resolve(localStorage.setItem(PREFIX + name, value)),
   remove: (name) => Promise.resolve(localStorage.removeItem(PREFIX + name)),
+  canBindToBiometrics: () => false,
 };

@@ -6,16 +6,29 @@ const SECRETS = {
   refreshToken: { whileScreenLocked: true },
   accessToken: { whileScreenLocked: true },
   userId: { whileScreenLocked: true },
+  passcode: {},
+  biometricSecret: { biometric: true },
 } satisfies Record<string, KeystoreOptions>;
 
 export type SecretName = keyof typeof SECRETS;
 
-export const readSecret = (name: SecretName) => keystore.read(name, SECRETS[name]);
+export const readSecret = (name: SecretName, prompt?: string) =>
+  keystore.read(name, { ...SECRETS[name], prompt });
 
-export const writeSecret = (name: SecretName, value: string) => keystore.write(name, value, SECRETS[name]);
+export const writeSecret = (name: SecretName, value: string, prompt?: string) =>
+  keystore.write(name, value, { ...SECRETS[name], prompt });
 
-export const removeSecret = (name: SecretName) => keystore.remove(name, SECRETS[name]);
+export async function removeSecret(name: SecretName): Promise<void> {
+  const options: KeystoreOptions = SECRETS[name];
+  await keystore.remove(name, options);
+  // iOS does not report a delete that failed. Reading the biometric secret would prompt.
+  if (!options.biometric && (await readSecret(name)) !== null) throw new Error(`The keystore kept ${name}`);
+}
 
+/** Goes on past a secret that cannot be removed, and throws at the end. */
 export async function removeAllSecrets(): Promise<void> {
-  for (const name of Object.keys(SECRETS) as SecretName[]) await removeSecret(name);
+  const kept: SecretName[] = [];
+  for (const name of Object.keys(SECRETS) as SecretName[])
+    await removeSecret(name).catch(() => kept.push(name));
+  if (kept.length > 0) throw new Error(`The keystore kept ${kept.join(', ')}`);
 }

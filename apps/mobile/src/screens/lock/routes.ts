@@ -1,3 +1,16 @@
+import type { Task } from '../../features/lock/domain/lock';
 import type { Screens } from '../../navigation/routes';
+import { SignedInDevicesScreen } from '../session/SignedInDevicesScreen';
+import { PasscodeTaskScreen } from './PasscodeTaskScreen';
 
-export const lockScreens: Screens = {};
+declare module '../../navigation/routes' {
+  interface Routes {
+    PasscodeTask: { task: Task };
+    SignedInDevices: undefined;
+  }
+}
+
+export const lockScreens: Screens = {
+  PasscodeTask: () => PasscodeTaskScreen,
+  SignedInDevices: () => SignedInDevicesScreen,
+};

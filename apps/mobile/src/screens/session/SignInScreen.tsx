@@ -19,7 +19,7 @@ import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { appInfo } from '../../core/config/app-info';
 import { submitter } from '../../core/forms';
 import { i18n } from '../../core/i18n/i18n';
-import type { EndReason } from '../../features/session/application/session';
+import type { EndReason } from '../../features/session/domain/session';
 import { signIn, useDemoUsers } from '../../features/session/application/sign-in';
 import { radius, space } from '../../theme/tokens';
 

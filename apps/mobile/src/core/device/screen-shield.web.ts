@@ -1,0 +1,1 @@
+export const shieldScreen = (): Promise<void> => Promise.resolve();

@@ -1,0 +1,21 @@
+import { AppState, type AppStateStatus } from 'react-native';
+import { resumeSession } from '../../session/application/session';
+import { lock } from './lock';
+
+let launched = false;
+
+/** Tries again whatever the phone's storage refused. */
+export const retryStorage = () => Promise.all([resumeSession(), lock.resume()]);
+
+function follow(status: AppStateStatus): void {
+  void lock.setPresence(status === 'background' || status === 'inactive' ? status : 'active');
+  void resumeSession();
+}
+
+/** Once for the life of the process and never undone, so that no remount can skip the lock or its timer. */
+export function launchLock(): void {
+  if (launched) return;
+  launched = true;
+  AppState.addEventListener('change', follow);
+  follow(AppState.currentState);
+}

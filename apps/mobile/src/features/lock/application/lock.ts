@@ -1,0 +1,25 @@
+import { getRandomBytesAsync } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+import { signOut, useSession } from '../../session/application/session';
+import { INITIAL_LOCK } from '../domain/lock';
+import { createLockMachine } from '../domain/lock-machine';
+import { biometrics } from '../infrastructure/biometrics';
+import { hashPasscode, matchesHash } from '../infrastructure/passcode-hash';
+import { readRecord, writeRecord } from '../infrastructure/stored-record';
+
+export const useLock = create(() => INITIAL_LOCK);
+
+export const lock = createLockMachine({
+  now: () => ({ wall: Date.now(), steady: performance.now() }),
+  leavesViaInactive: Platform.OS === 'ios',
+  readRecord,
+  writeRecord,
+  hash: async (passcode) => hashPasscode(passcode, await getRandomBytesAsync(16)),
+  matches: matchesHash,
+  biometrics,
+  wipe: signOut,
+  publish: (state) => useLock.setState(state, true),
+});
+
+useSession.subscribe((session) => void lock.follow(session.status === 'signedIn' ? session : undefined));

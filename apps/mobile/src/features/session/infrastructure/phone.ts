@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+import { cancelSignedInCalls } from '../../../core/api/api';
+import { deviceEntry } from '../../../core/storage/device-storage';
+import { readSecret, removeSecret, writeSecret } from '../../../core/storage/secrets';
+import { createVault, inVault, openVault } from '../../../core/storage/vault';
+import { wipeUserStorage } from '../../../core/storage/wipe';
+import type { InstallMarker, Session } from '../domain/session';
+import { createSessionMachine } from '../domain/session-machine';
+import { endOnServer } from './logout';
+
+const marker = deviceEntry<InstallMarker>('install');
+
+export const useSession = create<Session>(() => ({ status: 'starting' }));
+
+export const sessionMachine = createSessionMachine({
+  readMarker: marker.read,
+  writeMarker: marker.write,
+  readToken: readSecret,
+  writeToken: (name, value) =>
+    inVault(() => (value === null ? removeSecret(name) : writeSecret(name, value))),
+  openStorage: openVault,
+  createStorage: createVault,
+  erase: wipeUserStorage,
+  cancelCalls: cancelSignedInCalls,
+  endOnServer,
+  publish: (session) => useSession.setState(session, true),
+});
