@@ -133,6 +133,14 @@ describe('search', () => {
   });
 });
 
+test('the indexes can be rebuilt with an empty search path, as a restore does', async () => {
+  const { user } = await customerWith('Rebuilt');
+  await bank.sql(
+    "set local search_path = ''; reindex index public.transactions_by_key; reindex index public.search_terms_by_piece",
+  );
+  expect(await found(user, 'built')).toEqual(['Rebuilt']);
+});
+
 const PIECES = [
   ...[
     'cafe',

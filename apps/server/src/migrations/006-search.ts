@@ -63,8 +63,9 @@ create function merchant_of(description text) returns text language sql immutabl
 
 -- The stated cost keeps the planner from ever computing this row by row in place of reading the index.
 -- It is not declared parallel safe, since that cost would then start workers for a read of a millisecond.
+-- It keeps its own search path, because a restore and a reindex run with an empty one.
 create function row_keys(user_id uuid, search_text text, description text, amount numeric) returns bigint[]
-language plpgsql immutable cost 10000 as $$
+language plpgsql immutable cost 10000 set search_path from current as $$
 declare
   keys bigint[] := array[search_key(user_id, 'amount ' || abs(amount)::text),
     search_key(user_id, 'merchant ' || merchant_of(description))];
@@ -79,7 +80,7 @@ create index transactions_by_key on transactions using gin (row_keys(user_id, se
 
 -- Keys for each run of shortest to 3 characters. Unlike trigrams, they serve words of one and two letters.
 create function piece_keys(user_id uuid, term text, shortest int) returns bigint[]
-language plpgsql immutable cost 10000 as $$
+language plpgsql immutable cost 10000 set search_path from current as $$
 declare keys bigint[] := '{}';
 begin
   for size in shortest..3 loop
