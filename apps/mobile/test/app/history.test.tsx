@@ -1,0 +1,208 @@
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { addFakeAttachment } from '../../src/core/api/fake/handlers/attachments';
+import { addFakeTag } from '../../src/core/api/fake/handlers/tags';
+import { monthWithin, rangeOf } from '../../src/features/history/domain/period';
+import { fileSystem, savedDocuments } from '../device/expo-file-system';
+import { sharing } from '../device/expo-sharing';
+import {
+  addFakeAccount,
+  addFakeTransaction,
+  appModule,
+  button,
+  createFakeApi,
+  fill,
+  press,
+  pressBack,
+  screen,
+  sees,
+  signIn,
+  tab,
+  tap,
+} from '../support/app';
+import { setOffline } from '../support/network';
+
+// Every row draws this part, so it tells which rows were drawn and which are mounted.
+const mockDrawn = [];
+const mockMounted = new Set();
+jest.mock('../../src/components/transactions/RowMarks', () => ({
+  RowMarks: ({ row }) => {
+    mockDrawn.push(row.description);
+    require('react').useEffect(() => {
+      mockMounted.add(row.description);
+      return () => mockMounted.delete(row.description);
+    }, [row.description]);
+    return null;
+  },
+}));
+
+function bankWith(...rows) {
+  const api = createFakeApi();
+  const account = addFakeAccount(api.bank, '100.00');
+  for (const fields of rows) addFakeTransaction(api.bank, account, fields);
+  return api;
+}
+
+const tagged = ({ bank }) =>
+  bank.transactions.filter(({ tags }) => tags.length > 0).map(({ description }) => description);
+const numbered = (count) =>
+  Array.from({ length: count }, (_, index) => ({ description: `Row ${count - index}` }));
+
+test('periods end on the right day, also in a leap year and across New Year', () => {
+  expect(rangeOf('lastMonth', '2028-03-31')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+  expect(rangeOf('lastMonth', '2027-01-01')).toEqual({ from: '2026-12-01', to: '2026-12-31' });
+  expect(rangeOf('lastYear', '2027-01-01')).toEqual({ from: '2026-01-01', to: '2026-12-31' });
+  expect(monthWithin('2026-04', { from: '2026-04-10', to: '2026-09-01' })).toEqual({
+    from: '2026-04-10',
+    to: '2026-04-30',
+  });
+});
+
+test('rows do not wait for the totals, and all matches but one are tagged, with Undo after a lost answer', async () => {
+  const api = bankWith(...numbered(60));
+  api.scripted['GET /transactions/summary'] = () => new Promise(() => {});
+  await signIn(api);
+  await tap('Search');
+  const first = await button('Row 1');
+  await act(async () => fireEvent(first, 'longPress'));
+  await sees('1 selected');
+  expect(await pressBack()).toBe(true);
+  await tap('Select');
+  await tap('Select all');
+  await press('checkbox', 'Row 2');
+  await tap('Add tags');
+  await fill({ 'Find or create a tag': 'Trip' });
+  api.loseNextAnswer('POST /transactions/bulk-tags');
+  await tap('Add to selected');
+  await sees(/could not be reached/);
+  await setOffline(api, false);
+  await tap('Add to selected');
+  await sees('Tagged 59 transactions');
+  expect(tagged(api)).not.toContain('Row 2');
+  await tap('Undo');
+  await sees('Undone on 59 transactions');
+  expect(tagged(api)).toEqual([]);
+});
+
+test('a new filter drops the selection, and offline the filters work on saved rows while writes are off', async () => {
+  const api = bankWith(
+    { description: 'Inn', amount: '-80.00', note: 'Coast' },
+    { description: 'Fuel' },
+    { description: 'Pay', amount: '5.00' },
+  );
+  await signIn(api);
+  await tap('Search');
+  await sees('$90.00');
+  await tap('Select');
+  await press('checkbox', 'Fuel');
+  await press('checkbox', 'Untagged');
+  await sees('0 selected');
+  await tap('Stop selecting');
+
+  await setOffline(api, true);
+  await press('checkbox', 'Has note');
+  await sees('$80.00');
+  await sees(/^Showing what is saved on this phone/);
+  expect(screen.queryByText('Fuel')).toBeNull();
+  for (const name of ['Select', 'Export']) expect(await button(name)).toBeDisabled();
+});
+
+test('a tag just added is offered as a rule, which can be edited and tags the past', async () => {
+  const api = bankWith(
+    { description: 'Juniper Tea' },
+    { description: 'Pantry' },
+    { description: 'Juniper Coffee #114' },
+  );
+  await signIn(api);
+  await tap('Search');
+  await tap('Juniper Coffee #114');
+  await fill({ 'Add a tag': 'Drinks' });
+  await tap('Create “Drinks”');
+  await tap('Always tag this merchant');
+  expect(await screen.findByLabelText('Description contains')).toHaveDisplayValue('Juniper Coffee');
+  await sees('1 past transaction matches');
+  await fill({ 'Description contains': 'juniper' });
+  await sees('2 past transactions match');
+  await press('switch', 'Tag past transactions too');
+  await tap('Save rule');
+  await sees('Rule saved');
+  expect(tagged(api)).toEqual(['Juniper Coffee #114', 'Juniper Tea']);
+  expect(screen.queryByText('Always tag this merchant')).toBeNull();
+});
+
+test("a bar opens its tag's page, whose export shows progress and survives a closed folder picker", async () => {
+  const api = bankWith({ description: 'Inn', amount: '-80.00' }, { description: 'Fuel' });
+  const tag = addFakeTag(api.bank, 'Côte/2027');
+  const inn = Object.assign(api.bank.transactions[1], { tags: [tag] });
+  addFakeAttachment(api.bank, inn);
+  const file = { bytes: Uint8Array.of(80, 75), type: 'application/zip' };
+  let finish;
+  api.scripted['GET /transactions/export'] = (_bank, { onProgress }) => {
+    onProgress(2_500_000);
+    return new Promise((resolve) => (finish = () => resolve(file)));
+  };
+  await signIn(api);
+  await tab('More');
+  await tap('Spending by tag');
+  await tap(/^Dates/);
+  await press('radio', 'All time');
+  await button('Untagged');
+  await tap('Côte/2027');
+  await button(/^Photo of Inn/);
+  await tap('Export');
+  await press('radio', 'Spreadsheet and photos');
+  fileSystem.folderPicker = 'cancels';
+  await tap('Save');
+  await sees('Downloading… 2.5 MB');
+  await act(async () => finish());
+  expect(savedDocuments()).toEqual([]);
+  await tap('Share');
+  await waitFor(() =>
+    expect(sharing.shared).toMatchObject([
+      { name: expect.stringMatching(/^Côte-2027-transactions-.*\.zip$/), bytes: file.bytes },
+    ]),
+  );
+  const exports = api.calls.filter(({ name }) => name === 'GET /transactions/export');
+  expect(exports).toMatchObject([{ input: { query: { tagId: [tag.id], format: 'zip' } } }]);
+});
+
+test('typing a search draws no row until it pauses, and then only the matches', async () => {
+  await signIn(bankWith({ description: 'Lantern Books' }, ...numbered(8)));
+  await tap('Search');
+  await sees('$90.00');
+  await sees('Lantern Books');
+  await waitFor(() => expect(appModule('core/query/query-client').queryClient.isFetching()).toBe(0));
+  const field = screen.getByLabelText('Search transactions');
+  mockDrawn.length = 0;
+  for (const typed of ['l', 'la', 'lan', 'lant']) fireEvent.changeText(field, typed);
+  expect(mockDrawn).toEqual([]);
+  await waitFor(() => expect([...mockMounted]).toEqual(['Lantern Books']));
+  await sees('$10.00');
+  expect(new Set(mockDrawn)).toEqual(new Set(['Lantern Books']));
+});
+
+test('scrolling through 5,000 rows keeps a few dozen mounted', async () => {
+  const api = bankWith(...numbered(5000));
+  api.scripted['GET /transactions'] = ({ transactions }) => ({ items: transactions, nextCursor: null });
+  await signIn(api);
+  await tap('Search');
+  await sees('$50,000.00');
+  const [list] = screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'RCTScrollView' && props.onScroll,
+  ).slice(-1);
+  const layoutMeasurement = { width: 390, height: 844 };
+  const scrollTo = (y) =>
+    act(async () =>
+      fireEvent.scroll(list, {
+        nativeEvent: {
+          contentOffset: { x: 0, y },
+          layoutMeasurement,
+          contentSize: { width: 390, height: 350_000 },
+        },
+      }),
+    );
+  for (const row of [500, 1500, 2500, 3500, 4995]) {
+    await scrollTo(row * 70);
+    await waitFor(() => expect(mockMounted).toContain(`Row ${row + 2}`));
+    expect(mockMounted.size).toBeLessThan(50);
+  }
+});
