@@ -1,7 +1,4 @@
 export default String.raw`
-create extension if not exists pg_trgm;
-create extension if not exists btree_gin;
-
 -- Ends the statement with a message for the caller. The API answers with this status and code.
 create function refuse(status int, code text, message text) returns void language plpgsql as $$
 begin
