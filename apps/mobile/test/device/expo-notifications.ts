@@ -54,7 +54,8 @@ export const setNotificationChannelAsync = async (id, channel) =>
   isAndroid ? (notifications.channels[id] ??= { id, ...channel }) : null;
 
 export async function getDevicePushTokenAsync() {
-  if (notifications.tokenCall === 'hangs') await new Promise(() => {});
+  // The token comes over the network, so never in the same tick.
+  await new Promise((resolve) => notifications.tokenCall === 'hangs' || setTimeout(resolve));
   if (notifications.tokenCall === 'fails') throw new Error('Default FirebaseApp is not initialized');
   notifications.registered = true;
   return changeToken(notifications.token);

@@ -48,7 +48,7 @@ export function CardFace({ card }: { card: DebitCard }) {
       <Text variant="heading" centered style={[styles.ink, styles.number]}>
         {`•••• •••• ${maskedNumber(card)}`}
       </Text>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.wrapping]}>
         {holder ? <Figure caption={t('cards.holder')} value={holder} /> : null}
         <Figure caption={t('cards.expires')} value={`${expiresOn.slice(5, 7)}/${expiresOn.slice(2, 4)}`} />
       </View>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     ...shadow.hero,
   },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.gutter },
+  wrapping: { flexWrap: 'wrap' },
   figure: { flexShrink: 1, gap: 2 },
   ink: { color: cardFace.ink },
   soft: { color: cardFace.softInk },

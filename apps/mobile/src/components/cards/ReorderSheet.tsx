@@ -8,10 +8,8 @@ import { Notice } from '../feedback/Notice';
 import { toast } from '../feedback/toast';
 import { ChoiceField } from '../inputs/ChoiceField';
 import { SubmitButton } from '../inputs/SubmitButton';
-import { Card } from '../kit/Card';
-import { Text } from '../kit/Text';
 import { Sheet } from '../overlays/Sheet';
-import { BankContactRows } from '../update-gate/BankContactRows';
+import { AddressOnFile } from './AddressOnFile';
 
 export function ReorderSheet({ card, onClose }: { card: DebitCard; onClose: () => void }) {
   const { t } = useTranslation();
@@ -28,14 +26,7 @@ export function ReorderSheet({ card, onClose }: { card: DebitCard; onClose: () =
         label={t('cards.reason', { number: maskedNumber(card) })}
         choices={REORDER_REASONS.map((value) => ({ value, label: t(`cards.reasons.${value}`) }))}
       />
-      <Card>
-        <Text variant="label">{t('cards.mailTo')}</Text>
-        <Text>{profile ? profile.mailingAddress || t('cards.noAddress') : t('common.loading')}</Text>
-        <Text variant="detail" ink="second">
-          {t('cards.wrongAddress')}
-        </Text>
-      </Card>
-      <BankContactRows />
+      <AddressOnFile address={profile?.mailingAddress} />
       <Notice tone="warning" title={t('cards.stopsNow')} detail={t('cards.stopsNowDetail')} />
       {profile && <SubmitButton control={control} label={t('cards.submit')} onPress={submit} />}
     </Sheet>

@@ -19,7 +19,7 @@ export const cards = {
   reasons: { lost: 'Lost', damaged: 'Damaged', stolen: 'Stolen' },
   mailTo: 'The new card goes to',
   noAddress: 'The bank has no address on file',
-  wrongAddress: 'Not right? Contact the bank before you order.',
+  wrongAddress: 'Not right? Call the bank first',
   stopsNow: 'This card stops working at once',
   stopsNowDetail: 'You cannot switch it back on. If it is only misplaced, switch it off instead.',
   submit: 'Confirm and order',
