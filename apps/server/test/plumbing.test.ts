@@ -117,7 +117,14 @@ describe('the rate limit', () => {
   });
 });
 
-describe('starting', () => {
+describe('starting and stopping', () => {
+  const bank = useBank();
+
+  test('a job that finishes as the server stops is not left locked', async () => {
+    const locked = () => bank.sql('select task_identifier from graphile_worker.jobs where locked_at is not null');
+    for (let round = 0; round < 3; round++) await bank.restart(async () => expect(await locked()).toEqual([]));
+  });
+
   test('two migrations at once both succeed', async () => {
     const url = await createDatabase('template0');
     await expect(Promise.all([migrate(url), migrate(url)])).resolves.toHaveLength(2);

@@ -29,6 +29,8 @@ function runnerOptions(jobs: Record<string, Job>, services: Services): RunnerOpt
   return {
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Unbatched, a job's completion is not awaited: stopping would lose it, and a database fault would be unhandled.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: silentQueueLogger,
     taskList: Object.fromEntries(entries.map(([name, job]) => [name, task(name, job)])),
     // A scheduled job's next run is its retry.
