@@ -73,4 +73,16 @@ test('without a camera the browser takes files, and a deposit cut off by a resta
   await app.tap('Send again');
   await app.sees('Deposit submitted');
   expect((await user.get('/deposits')).body.items).toHaveLength(1);
+
+  await app.tap('Done');
+  await startDeposit(app);
+  for (const next of ['Next', 'Review']) {
+    await choose(await checkImage());
+    await app.tap(next);
+  }
+  await app.sees('This may be a repeat');
+  await app.cutOffApi();
+  await page.context().setOffline(true);
+  await app.sees("You're offline");
+  await expect(app.button('Submit')).toBeDisabled();
 });

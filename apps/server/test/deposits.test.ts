@@ -69,3 +69,14 @@ test('the back office saves both images, at most 1600 px long', async () => {
   expect(await sharp(front).metadata()).toMatchObject({ format: 'jpeg', width: 1600 });
   expect(await sharp(back).metadata()).toMatchObject({ format: 'jpeg', width: 44 });
 });
+
+test('the queue also lists card orders until they are mailed', async () => {
+  const user = await moneyCustomer(bank);
+  const card = await bank.cli('card', 'add', user.checking.id);
+  await user.post(`/cards/${card.id}/reorder`, { reason: 'lost' });
+  const orders = async () => (await bank.cli('queue')).filter(({ type }) => type === 'card-order');
+  const [order] = await orders();
+  expect(order).toMatchObject({ cardId: card.id, reason: 'lost', status: 'requested' });
+  await bank.cli('card-order', order.id, 'mailed');
+  expect(await orders()).toEqual([]);
+});

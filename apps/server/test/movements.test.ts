@@ -163,8 +163,17 @@ test('after downtime, due items start oldest first, and one that funds no longer
 describe('parallel requests cannot', () => {
   test('overdraw', async () => {
     const user = await moneyCustomer(bank, '100.00');
-    const tally = await inParallel(20, (index) => (index % 2 ? user.pay('30') : user.transfer('30')));
-    expect(tally).toEqual({ processing: 3, insufficient_funds: 17 });
+    // Holding the account lines them all up, so each would see the full balance if it read before locking.
+    const holder = await bank.pool().connect();
+    await holder.query('begin');
+    await holder.query('select from accounts where id = $1 for no key update', [user.checking.id]);
+    const tally = inParallel(6, (index) => (index === 0 ? user.pay('30') : user.transfer('30')));
+    const waiting =
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+    await expect.poll(() => bank.sql(waiting), { timeout: 30_000 }).toHaveLength(6);
+    await holder.query('commit');
+    holder.release();
+    expect(await tally).toEqual({ processing: 3, insufficient_funds: 3 });
     expect((await user.balances())[0]).toBe('10.00/100.00');
   });
 

@@ -4,6 +4,7 @@ import { depositHandlers } from '../../src/core/api/fake/handlers/deposits';
 import { addFakeMovement } from '../../src/core/api/fake/handlers/movements';
 import { addFakePayee } from '../../src/core/api/fake/handlers/payees';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
+import { pickDay } from '../device/@react-native-community+datetimepicker';
 import { camera } from '../device/expo-camera';
 import { contacts } from '../device/expo-contacts+legacy';
 import { appFiles } from '../device/expo-file-system';
@@ -22,7 +23,6 @@ import {
   sees,
   signIn,
   tab,
-  tap,
 } from '../support/app';
 import { unlock } from '../support/lock';
 import { setOffline } from '../support/network';
@@ -38,9 +38,18 @@ const callsTo = (api, endpoint) =>
   api.calls.filter(({ name }) => name === endpoint).map(({ input }) => input);
 const keysSent = (api, endpoint) => callsTo(api, endpoint).map(({ idempotencyKey }) => idempotencyKey);
 
-async function tapWhenReady(name) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  await tap(name);
+/** By label, since a look-up by role reads the text of every button on every tab and is far slower. */
+async function enabledButton(label) {
+  return waitFor(() => {
+    const control = screen.getByLabelText(label);
+    expect(control).toBeEnabled();
+    return control;
+  });
+}
+
+async function tap(label) {
+  const control = await enabledButton(label);
+  await act(async () => fireEvent.press(control));
 }
 
 /** Unlike `restart`, this does not wait for Home, which an unsettled request covers. */
@@ -50,15 +59,15 @@ async function relaunch(api) {
 }
 
 async function reviewTransfer(amount) {
-  await tab('Move money');
   await fill({ Amount: amount });
-  await tapWhenReady('Review');
+  await tap('Review');
 }
 
 describe('moving money', () => {
   test('typed amounts mean what people mean, and a double tap and a lost answer make one movement', async () => {
     const { api } = bankWithAccounts();
     await signIn(api);
+    await tab('Move money');
     await reviewTransfer('1.250');
     await sees(/at most 2 decimals/);
     await reviewTransfer('2000.01');
@@ -76,8 +85,7 @@ describe('moving money', () => {
     await reviewTransfer('4.35');
     await sees('Sent now, cannot be cancelled');
     api.loseNextAnswer('POST /movements');
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled());
-    const confirm = await button('Confirm');
+    const confirm = await enabledButton('Confirm');
     await act(async () => [confirm, confirm].forEach((control) => fireEvent.press(control)));
     await sees(/outcome .* is unknown/);
     for (const status of [500, 429]) {
@@ -97,21 +105,23 @@ describe('moving money', () => {
   test('after a kill, the key is looked up: a made movement shows its receipt, and a missing one is asked about', async () => {
     const { api } = bankWithAccounts();
     await signIn(api);
+    await tab('Move money');
     await reviewTransfer('10');
     api.scripted['POST /movements'] = (bank, { body, idempotencyKey }) => {
       addFakeMovement(bank, body, idempotencyKey);
       return new Promise(() => {});
     };
-    await tapWhenReady('Confirm');
+    await tap('Confirm');
     await waitFor(() => expect(api.bank.movements).toHaveLength(1));
     api.scripted = {};
     await relaunch(api);
     await sees(api.bank.movements[0].confirmationCode);
     await tap('Done');
 
+    await tab('Move money');
     await reviewTransfer('20');
     api.failNext('POST /movements', 503, { code: 'unavailable', message: '' });
-    await tapWhenReady('Confirm');
+    await tap('Confirm');
     await sees(/outcome .* is unknown/);
     await relaunch(api);
     await sees(/has not reached the bank/);
@@ -127,23 +137,27 @@ describe('moving money', () => {
   test("Review is shown again when the bank's day turns, and a refusal frees the next attempt to take a new key", async () => {
     const { api, checking } = bankWithAccounts();
     await signIn(api);
+    await tab('Move money');
     await reviewTransfer('150');
     await sees('Jan 15, 2027');
     api.bank.today = '2027-01-16';
-    await tapWhenReady('Confirm');
+    await tap('Confirm');
     await sees("The bank's day has changed");
     await sees('Jan 16, 2027');
     expect(keysSent(api, 'POST /movements')).toEqual([]);
 
     checking.availableBalance = '100.00';
-    await tapWhenReady('Confirm');
+    await tap('Confirm');
     await sees('Exceeds available balance');
     await tap('Go back');
-    await reviewTransfer('100');
-    await tapWhenReady('Confirm');
-    await sees('Transfer sent');
+    await tap('Date');
+    await act(async () => pickDay(2027, 3, 14));
+    await tap('Review');
+    await sees('Scheduled for Mar 14, 2027');
+    await tap('Confirm');
+    await sees('Transfer scheduled');
     expect(new Set(keysSent(api, 'POST /movements')).size).toBe(2);
-    expect(api.bank.movements).toMatchObject([{ scheduledFor: '2027-01-16' }]);
+    expect(api.bank.movements).toMatchObject([{ amount: '150.00', scheduledFor: '2027-03-14' }]);
   });
 
   test('a failure stays on Home until seen, a cancel survives a lost answer, and offline nothing can be sent', async () => {
@@ -218,20 +232,28 @@ describe('depositing a check', () => {
   async function startDeposit() {
     await tab('Deposit');
     await fill({ Amount: '240' });
-    await tapWhenReady('Continue');
+    await tap('Continue');
   }
 
-  test('a denied camera offers Settings, and opens once it is allowed there', async () => {
+  test('a denied camera offers Settings, opens once it is allowed there, and closes behind the lock', async () => {
     camera.answer = false;
     await signIn(bankWithAccounts().api);
     await startDeposit();
     await tap('Open Settings');
-    expect(linking.settingsOpened).toBe(1);
+    await appState('background', 'active');
+    expect([linking.settingsOpened, camera.asked]).toEqual([1, 1]);
     camera.granted = true;
     await appState('background', 'active');
-    await tapWhenReady('Take photo');
+    await waitFor(() => expect(camera.open).toBe(1));
+    await appState('background');
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
+    await appState('active');
+    later.mockRestore();
+    expect(camera.open).toBe(0);
+    await unlock();
+    await tap('Take photo');
     await button('Retake');
-    expect(camera).toMatchObject({ asked: 1, open: 0 });
+    expect(camera.open).toBe(0);
     await pressBack();
     await tap('Discard');
     await button('Continue');
@@ -242,19 +264,19 @@ describe('depositing a check', () => {
     const { api } = bankWithAccounts();
     await signIn(api);
     await startDeposit();
-    await tapWhenReady('Take photo');
-    await tapWhenReady('Retake');
-    await tapWhenReady('Take photo');
-    await tapWhenReady('Next');
+    await tap('Take photo');
+    await tap('Retake');
+    await tap('Take photo');
+    await tap('Next');
     await sees('Back of check');
     expect(screen.queryByRole('button', { name: /Review|Submit/ })).toBeNull();
-    await tapWhenReady('Take photo');
-    await tapWhenReady('Rotate');
-    await tapWhenReady('Review');
+    await tap('Take photo');
+    await tap('Rotate');
+    await tap('Review');
     expect(appFiles()).toEqual([]);
 
     api.failNext('POST /deposits', 503, { code: 'storage_unavailable', message: 'Later' });
-    await tapWhenReady('Submit');
+    await tap('Submit');
     await sees(/outcome .* is unknown/);
     expect(appFiles()).toEqual([expect.stringContaining('documents'), expect.stringContaining('documents')]);
 

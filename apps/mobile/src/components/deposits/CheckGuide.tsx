@@ -47,7 +47,8 @@ export function CheckGuide() {
 
 const styles = StyleSheet.create({
   shade: { flex: 1 },
-  middle: { flexDirection: 'row' },
-  window: { width: '92%', aspectRatio: CHECK_SHAPE },
+  // Raised, since the corners overlap the shade.
+  middle: { flexDirection: 'row', zIndex: 1 },
+  window: { width: '92%', aspectRatio: CHECK_SHAPE, zIndex: 1 },
   corner: { position: 'absolute', width: 28, height: 28, margin: -STROKE },
 });

@@ -1,17 +1,8 @@
-import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { depositColumns } from '../../features/deposits/deposits';
 import { movementColumns } from '../../features/movements/queries';
 import type { AddCommands } from '../office';
 import { asTable } from '../table';
-
-interface WaitingOrder {
-  id: string;
-  cardId: string;
-  reason: string;
-  status: 'requested';
-  createdAt: string;
-}
 
 /** Each kind oldest first, with `detail` for the operator's table. */
 async function waitingItems(db: Database) {
@@ -27,9 +18,12 @@ async function waitingItems(db: Database) {
     .where('status', 'in', ['submitted', 'under_review'])
     .orderBy('seq')
     .execute();
-  const { rows: orders } = await sql<WaitingOrder>`
-    select id, card_id, reason, status, created_at from card_orders where status = 'requested' order by created_at
-  `.execute(db);
+  const orders = await db
+    .selectFrom('cardOrders')
+    .select(['id', 'cardId', 'reason', 'status', 'createdAt'])
+    .where('status', '=', 'requested')
+    .orderBy('createdAt')
+    .execute();
   return [
     ...movements.map((row) => {
       const { name, accountRef, phone, email } = row.payee ?? { name: `account ${row.toAccountId}` };
