@@ -3,19 +3,7 @@ import { join } from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import { mobileDir, root, run } from '../../../../scripts/lib/shell.js';
-
-/** Every setting is given, so that none comes from the shell or from a developer's .env file. */
-export const RELEASE = {
-  EXPO_NO_DOTENV: '1',
-  APP_ENV: '',
-  API_URL: 'https://bank.example',
-  BANK_NAME: '',
-  IOS_BUNDLE_ID: '',
-  ANDROID_PACKAGE: '',
-  BUILD_NUMBER: '',
-  IOS_APP_STORE_ID: '',
-  ANDROID_MAPS_API_KEY: '',
-};
+import { RELEASE } from './export';
 
 /** A copy of the app's configuration, under the root so that it finds the packages. Nothing is ever built in it. */
 export function scratchProject({ version, files = {} }) {

@@ -11,7 +11,7 @@ export const updateGate = {
   update: 'Update',
   storeFailed: 'The store did not open. Open it yourself and search for {{name}}.',
   checkAgain: 'Check again',
-  nothingLost: 'Updating keeps your sign-in, your passcode and your drafts.',
+  nothingLost: 'Your passcode and drafts are kept when you update.',
   stillRequired: 'Checked just now. The update is still required.',
   unreachable: 'The bank could not be reached. Check your connection and try again.',
   oldSystem: {
