@@ -1,3 +1,22 @@
+import { z } from 'zod';
+import { day, id, listOf, money } from './common';
 import type { EndpointTable } from './endpoint';
 
-export const statementEndpoints = {} as const satisfies EndpointTable;
+const statement = z.object({
+  id,
+  accountId: id,
+  periodMonth: day.describe('The first day of the month'),
+  filePath: z.string(),
+  openingBalance: money,
+  closingBalance: money,
+});
+export type Statement = z.output<typeof statement>;
+
+export const statementEndpoints = {
+  'GET /statements': {
+    summary: 'Statements, newest first',
+    query: z.object({ accountId: id.optional() }),
+    response: listOf(statement),
+  },
+  'GET /statements/:id/file': { summary: "A statement's PDF", download: ['application/pdf'] },
+} as const satisfies EndpointTable;

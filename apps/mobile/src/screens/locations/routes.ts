@@ -1,4 +1,5 @@
 import type { Screens } from '../../navigation/routes';
+import { LocationsScreen } from './LocationsScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +7,4 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const locationsScreens: Screens = {};
+export const locationsScreens: Screens = { Locations: () => LocationsScreen };

@@ -1,1 +1,17 @@
-export const statements = {} as const;
+export const statements = {
+  title: 'Statements',
+  account: 'Account',
+  closingBalance: 'Closing balance {{amount}}',
+  closingOwed: '{{amount}} owed at close',
+  emptyTitle: 'No statements yet',
+  emptyBody: 'The bank publishes a statement after each month ends.',
+  documentTitle: 'Statement for {{month}}',
+  cannotShow: 'This phone cannot show the statement here',
+  cannotShowBody: 'Save or share it to read it in another app.',
+  share: 'Share',
+  shareFailed: 'The statement could not be shared',
+  saved: 'Statement saved',
+  saveFailed: 'The statement was not saved',
+  saveFailedHint: 'Choose another folder, or use Share.',
+  androidFolderHint: 'Save asks for a folder. Choose Documents, or one inside Download.',
+} as const;

@@ -1,0 +1,69 @@
+import { saveDocument, shareDocument } from '../../src/core/device/documents';
+import { currentPosition } from '../../src/core/device/position';
+import { sweepAtLaunch } from '../../src/core/storage/temporary-files';
+import { removeAllUserFiles, userFile, userFileNames } from '../../src/core/storage/user-files';
+import { createVault } from '../../src/core/storage/vault';
+import { appFiles, fileSystem, savedDocuments } from '../device/expo-file-system';
+import { imageCache } from '../device/expo-image';
+import { writePicture } from '../device/expo-image-manipulator';
+import { location } from '../device/expo-location';
+
+const bytesOf = (text) => new Uint8Array(Buffer.from(text));
+const textOf = (bytes) => Buffer.from(bytes).toString();
+const report = (text) => ({ name: 'report.pdf', type: 'application/pdf', bytes: bytesOf(text) });
+const fillDisk = () =>
+  (fileSystem.fault = (call) => {
+    if (call === 'write') throw new Error('No space left on device');
+  });
+
+test("a user's file is stored encrypted under any name, and survives a write that fails", async () => {
+  await createVault();
+  const file = userFile('photo:../é 100%');
+  await file.write(bytesOf('secret'));
+  expect(appFiles().map((uri) => textOf(fileSystem.files.get(uri)))).toEqual([
+    expect.not.stringContaining('secret'),
+  ]);
+  fillDisk();
+  await expect(file.write(bytesOf('other'))).rejects.toThrow('No space');
+  expect(textOf(await file.read())).toBe('secret');
+  expect(await userFileNames('photo:')).toEqual(['photo:../é 100%']);
+  await file.remove();
+  expect(await file.read()).toBeUndefined();
+});
+
+test("a launch sweeps plain copies but for a picker's pending result, and the wipe leaves nothing", async () => {
+  await createVault();
+  await userFile('draft').write(bytesOf('draft'));
+  const kept = [...appFiles(), writePicture('ImagePicker', {})];
+  for (const folder of ['Camera', 'ImageManipulator', 'Contacts']) writePicture(folder, {});
+  fileSystem.writtenAt.set(writePicture('ImagePicker', {}), Date.now() - 25 * 3_600_000);
+  await shareDocument(report('shared'));
+  sweepAtLaunch();
+  expect(appFiles()).toEqual(kept);
+
+  await shareDocument(report('shared'));
+  imageCache.onDisk.push('receipt');
+  await removeAllUserFiles();
+  expect([...appFiles(), ...imageCache.onDisk]).toEqual([]);
+});
+
+test('saving replaces nothing, and leaves nothing when it is cancelled or fails', async () => {
+  for (const text of ['first', 'second']) expect(await saveDocument(report(text))).toBe('saved');
+  fillDisk();
+  await expect(saveDocument(report('third'))).rejects.toThrow('No space');
+  fileSystem.folderPicker = 'cancels';
+  expect(await saveDocument(report('fourth'))).toBe('cancelled');
+  expect(savedDocuments().map(({ name, bytes }) => [name, textOf(bytes)])).toEqual([
+    ['report.pdf', 'first'],
+    [expect.stringMatching(/^report \(\d\)\.pdf$/), 'second'],
+  ]);
+});
+
+test('a position that never comes is given up on', async () => {
+  Object.assign(location, { status: 'granted', fix: 'never' });
+  jest.useFakeTimers();
+  const position = currentPosition();
+  await jest.advanceTimersByTimeAsync(8000);
+  jest.useRealTimers();
+  expect(await position).toEqual({ status: 'unavailable' });
+});

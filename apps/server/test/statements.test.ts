@@ -1,0 +1,143 @@
+import { beforeAll, expect, test } from 'vitest';
+import { useBank } from './support/bank';
+import { pdfLines, pdfPages } from './support/pdf';
+
+const bank = useBank();
+// Still April 30 at the bank.
+beforeAll(() => bank.setNow('2026-05-01T02:00:00Z'));
+
+const publish = async (account, month) =>
+  (await bank.cli('statements', 'publish', '--month', month, '--account', account.id))[0];
+const fileOf = async (user, { id }) => (await user.get(`/statements/${id}/file`)).bytes;
+const balances = ({ openingBalance, closingBalance }) => [openingBalance, closingBalance];
+
+async function customerWith(...rows) {
+  const user = await bank.customer({ checking: '0' });
+  const post = (day, amount, description = 'Row', ...flags) =>
+    bank.post(user.checking, amount, description, '--date', day, ...flags);
+  for (const row of rows) await post(...row);
+  return { user, account: user.checking, post };
+}
+
+test("a statement shows the month's posted rows between balances that agree with the ledger", async () => {
+  const { user, account } = await customerWith(
+    ['2026-01-31', '1000.00', 'January pay'],
+    ['2026-02-28', '250.10', 'Refund <b>(a) \\ Łódź Кафе'],
+    ['2026-02-01', '-4.35', 'Café Zoë'],
+    ['2026-02-10', '-70.00', 'Hotel hold', '--pending'],
+    ['2026-03-01', '-9.00', 'March lunch'],
+  );
+  const statement = await publish(account, '2026-02');
+  expect(statement).toMatchObject({ accountId: account.id, periodMonth: '2026-02-01' });
+  const { headers, bytes } = await user.get(`/statements/${statement.id}/file`);
+  expect(headers.get('content-type')).toBe('application/pdf');
+  expect(headers.get('cache-control')).toBe('no-store');
+  const lines = await pdfLines(bytes);
+  expect(lines).toContain('Feb 1, 2026 to Feb 28, 2026');
+  expect(lines.filter((line) => line.includes('$'))).toEqual([
+    'Opening balance $1,000.00',
+    'Money in $250.10',
+    'Money out -$4.35',
+    'Closing balance $1,245.75',
+    'Feb 1, 2026 Café Zoë -$4.35 $995.65',
+    'Feb 28, 2026 Refund <b>(a) \\ Łódź Кафе +$250.10 $1,245.75',
+  ]);
+});
+
+test('repeating changes nothing, and a row backdated or settled later goes on the next statement', async () => {
+  const { user, account, post } = await customerWith(['2026-01-05', '100.00']);
+  const held = await post('2026-01-30', '-20.00', 'Settled late', '--pending');
+  const january = await publish(account, '2026-01');
+  const [bytes, files] = [await fileOf(user, january), await bank.storedFiles()];
+  await post('2026-01-20', '-5.00', 'Backdated');
+  await bank.cli('settle', held.id);
+
+  expect(await publish(account, '2026-01')).toEqual(january);
+  expect((await fileOf(user, january)).equals(bytes)).toBe(true);
+  expect(await bank.storedFiles()).toEqual(files);
+
+  const february = await publish(account, '2026-02');
+  expect(balances(february)).toEqual(['100.00', '75.00']);
+  expect(await pdfLines(await fileOf(user, february))).toContain('Jan 20, 2026 Backdated -$5.00 $95.00');
+  const march = await publish(account, '2026-03');
+  expect(balances(march)).toEqual(['75.00', '75.00']);
+  expect(await pdfLines(await fileOf(user, march))).toContain('No transactions were posted in this period.');
+});
+
+test('months published out of order, with rows backdated between them, still chain', async () => {
+  const { user, account, post } = await customerWith(
+    ['2025-11-05', '1'],
+    ['2025-12-05', '20'],
+    ['2026-01-05', '300'],
+  );
+  await publish(account, '2026-01');
+  await post('2025-12-06', '4000');
+  for (const month of ['2025-11', '2026-03', '2025-12', '2026-02']) await publish(account, month);
+  expect((await user.get('/statements')).body.items.map(balances)).toEqual([
+    ['321.00', '4321.00'],
+    ['321.00', '321.00'],
+    ['21.00', '321.00'],
+    ['1.00', '21.00'],
+    ['0.00', '1.00'],
+  ]);
+});
+
+test("one statement's accented letters leave the next one's text whole", async () => {
+  const { user, account } = await customerWith(['2026-01-05', '1', 'ώ ў'], ['2026-02-05', '1', 'ω у office']);
+  await publish(account, '2026-01');
+  const lines = await pdfLines(await fileOf(user, await publish(account, '2026-02')));
+  expect(lines).toContain('Feb 5, 2026 ω у office +$1.00 $2.00');
+});
+
+test('two runs at once publish one statement and one file', async () => {
+  const { account } = await customerWith(['2026-01-05', '1']);
+  const before = (await bank.storedFiles()).length;
+  const [first, second] = await Promise.all([publish(account, '2026-01'), publish(account, '2026-01')]);
+  expect(second).toEqual(first);
+  expect(await bank.storedFiles()).toHaveLength(before + 1);
+});
+
+test('a long month loses no row, word or digit across its pages', async () => {
+  const words = Array.from({ length: 600 }, (_, index) => `word${index}`);
+  const { user, account } = await customerWith(['2026-01-01', '999999999000.00', words.join(' ')]);
+  await bank.sql(
+    `insert into transactions (account_id, posted_at, amount, description)
+     select $1, '2026-01-02', -1, 'Fare ' || n from generate_series(1, 120) n`,
+    account.id,
+  );
+  const pages = await pdfPages(await fileOf(user, await publish(account, '2026-01')));
+  const text = pages.flat().join('\n');
+  expect(text.match(/word\d+/g)).toEqual(words);
+  expect(text.match(/Fare \d+ -\$1\.00 \$999,999,99\d,\d{3}\.00/g)).toHaveLength(120);
+  expect(pages.at(-1).at(0)).toBe('Date Description Amount Balance');
+  expect(pages.at(-1).at(-1)).toContain(`Page ${pages.length} of ${pages.length}`);
+});
+
+test("a run covers the bank's accounts only, and each customer reads just their own", async () => {
+  const [user, other] = [await bank.customer({ checking: '0', savings: '0' }), await bank.customer()];
+  const outside = {
+    institutionName: 'Lakeside',
+    nickname: 'Fund',
+    type: 'savings',
+    last4: '2290',
+    currentBalance: '5',
+  };
+  expect((await user.post('/accounts', outside)).status).toBe(201);
+  await bank.cli('statements', 'publish', '--month', '2020/6');
+  const { items } = (await user.get('/statements')).body;
+  expect(items.map(({ accountId }) => accountId)).toEqual([user.checking.id, user.savings.id]);
+  expect((await other.get(`/statements?accountId=${user.checking.id}`)).body.items).toEqual([]);
+  expect((await other.get(`/statements/${items[0].id}/file`)).status).toBe(404);
+  expect((await bank.http.get(`/statements/${items[0].id}/file`)).status).toBe(401);
+});
+
+test.each([
+  ['2026-04', '2026-04 has not ended at the bank yet'],
+  ['2026-13', 'Give a month, year first'],
+  ['March', 'Give a month, year first'],
+])('refuses the month %s', async (month, reason) => {
+  expect(await bank.run('statements', 'publish', '--month', month)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(reason),
+  });
+});
