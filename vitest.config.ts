@@ -3,7 +3,12 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'rules', include: ['packages/contract/test/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'rules',
+          include: ['packages/contract/test/**/*.test.ts', 'apps/mobile/test/rules/**/*.test.ts'],
+        },
+      },
       {
         test: {
           name: 'server',

@@ -55,7 +55,16 @@ export function buildServer() {
 }
 
 export function buildBrowserApp() {
-  const files = ['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'package.json', 'metro.config.js'];
+  const files = [
+    'src',
+    'assets',
+    'public',
+    'index.ts',
+    'app.config.ts',
+    'package.json',
+    'metro.config.js',
+    'write-pdf-viewer.js',
+  ];
   const target = {
     label: "Building the app's browser build (about a minute the first time)",
     inputs: [...SHARED_INPUTS, ...files.map((name) => `apps/mobile/${name}`)],
