@@ -50,5 +50,6 @@ test('with permission the nearest come first, also after an offline restart', as
   await app.restart();
   await app.tap('Locations');
   await app.sees(/^Offline – last updated at/);
+  await app.sees('Your last search, by distance from you');
   await expectFirst(app, ['The Loop', 'Wicker Park', 'Lincoln Park']);
 });

@@ -30,11 +30,11 @@
         window.ReactNativeWebView ? ReactNativeWebView.postMessage(word) : parent.postMessage(word, '*');
       const fail = () => tell('failed');
 
-      // Sharp enough to zoom into.
-      const PAGE_PIXELS = 1600;
+      // Twice the screen's own, to zoom into, within what a phone has memory for.
+      const pagePixels = () => Math.min(1800, Math.max(320, innerWidth) * devicePixelRatio * 2);
 
       async function draw(page, canvas) {
-        const viewport = page.getViewport({ scale: PAGE_PIXELS / page.getViewport({ scale: 1 }).width });
+        const viewport = page.getViewport({ scale: pagePixels() / page.getViewport({ scale: 1 }).width });
         Object.assign(canvas, { width: viewport.width, height: viewport.height });
         await page.render({ canvas, viewport }).promise;
         // A canvas's content is what a screen reader says.

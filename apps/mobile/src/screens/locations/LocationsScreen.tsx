@@ -58,7 +58,7 @@ export function LocationsScreen() {
           />
           <SectionCaption>
             {found.fromHere
-              ? t('locations.nearYou')
+              ? t(nearby.fromLastSearch ? 'locations.lastSearchNearYou' : 'locations.nearYou')
               : found.placeName
                 ? t('locations.nearPlace', { place: found.placeName })
                 : t('locations.nearLastPosition')}

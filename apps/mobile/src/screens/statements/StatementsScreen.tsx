@@ -2,7 +2,7 @@ import { formatMoney, magnitude, toCents } from '@bank/contract/money';
 import type { Statement } from '@bank/contract/wire/statements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { accountTitle } from '../../components/accounts/account-looks';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
@@ -46,17 +46,19 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
   return (
     <Screen header={header} onRefresh={refreshEverything}>
       {account && (
-        <View role="radiogroup" aria-label={t('statements.account')} style={styles.chips}>
-          {choices.map((choice) => (
-            <Chip
-              key={choice.id}
-              role="radio"
-              label={accountTitle(choice)}
-              selected={choice === account}
-              onPress={() => choose(choice.id)}
-            />
-          ))}
-        </View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+          <View role="radiogroup" aria-label={t('statements.account')} style={styles.chips}>
+            {choices.map((choice) => (
+              <Chip
+                key={choice.id}
+                role="radio"
+                label={accountTitle(choice)}
+                selected={choice === account}
+                onPress={() => choose(choice.id)}
+              />
+            ))}
+          </View>
+        </ScrollView>
       )}
       {missing && <NotLoaded {...missing} />}
       {!missing && years.length === 0 && (
@@ -90,4 +92,8 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s } });
+const styles = StyleSheet.create({
+  // It runs to the screen's edges, so that a chip cut off there shows that it scrolls.
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
+  chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.gutter },
+});

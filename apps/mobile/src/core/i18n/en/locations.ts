@@ -7,6 +7,7 @@ export const locations = {
   filters: { both: 'Both', branch: 'Branch', atm: 'ATM' },
   kinds: { branch: 'Branch', atm: 'ATM' },
   nearYou: 'Near you',
+  lastSearchNearYou: 'Your last search, by distance from you',
   nearPlace: 'Near {{place}}',
   nearLastPosition: 'Near your last position',
   miles: '{{miles}} mi',

@@ -43,6 +43,8 @@ export function useNearby() {
   return {
     /** The distances count from `origin`: the phone when `fromHere`, else the searched place or an earlier position. */
     found: found ? { ...found, origin: here ?? found.origin, fromHere: here !== undefined } : undefined,
+    /** True when the rows were found earlier, perhaps for another place. */
+    fromLastSearch: !answer.data,
     /** True when there is nothing to search near, and so nothing to wait for. */
     idle: !query && !position.isPending && !saved.isPending,
     error: saved.isPending ? null : answer.error,
@@ -54,7 +56,7 @@ export function useNearby() {
     refresh,
     search: (typed: string) =>
       typed.trim() === place ? void refresh() : setPlace(typed.trim() || undefined),
-    async locate() {
+    locate: async () => {
       setPlace(undefined);
       await askForPosition();
       await position.refetch();
