@@ -38,7 +38,8 @@ const cardSwitch = () => screen.findByRole('switch', { name: 'On/Off' });
 const registered = (api) =>
   api.calls.filter(({ name }) => name === 'POST /devices').map(({ input }) => input.body.token);
 
-async function saveAlert(fields) {
+async function saveFirstAlert(fields) {
+  await sees('No alerts yet');
   await tap('Add alert');
   await fill(fields);
   await tap('Save');
@@ -95,7 +96,7 @@ test('the first alert asks for permission, then the token is registered, and aga
   await sees('No alerts yet');
   expect(screen.queryByText('Notifications off')).toBeNull();
   expect([notifications.prompts, notifications.registered]).toEqual([0, false]);
-  await saveAlert({ 'Alert me below': '100' });
+  await saveFirstAlert({ 'Alert me below': '100' });
   await waitFor(() => expect(api.bank.pushDevice).toEqual({ platform: Platform.OS, token: 'a1b2c3' }));
   api.failNext('POST /devices', 500, { code: 'internal', message: '' });
   await act(async () => changeToken('d4e5f6'));
@@ -117,7 +118,7 @@ test('with permission denied the alert is kept, under a banner that goes once Se
   notifications.answer = 'deny';
   await signIn(api);
   await tap('Alerts');
-  await saveAlert({ 'Alert me below': '100' });
+  await saveFirstAlert({ 'Alert me below': '100' });
   await sees('Notifications off');
   await sees('Below $100.00');
   // Android prompts a second time.

@@ -1,6 +1,22 @@
 import { ALERT_CHANNEL } from '@bank/contract/alerts';
 import type { PushDevice } from '@bank/contract/wire/alerts';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  addPushTokenListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getDevicePushTokenAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  unregisterForNotificationsAsync,
+  type DevicePushToken,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '../i18n/i18n';
 
@@ -8,27 +24,27 @@ import { i18n } from '../i18n/i18n';
 export type NotificationPermission = 'granted' | 'askable' | 'blocked' | 'unsupported';
 
 const setUpChannel = () =>
-  Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
+  setNotificationChannelAsync(ALERT_CHANNEL, {
     name: i18n.t('alerts.channel'),
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
   });
 
 /** Android needs the channel before it prompts, and lets the user silence it alone. */
 async function withChannel(
-  read: () => Promise<Notifications.NotificationPermissionsStatus>,
+  read: () => Promise<NotificationPermissionsStatus>,
 ): Promise<NotificationPermission> {
   const channel = Platform.OS === 'android' ? await setUpChannel() : null;
   // Android says "denied" before it has ever asked, so the status alone decides nothing.
   const { granted, canAskAgain } = await read();
   if (!granted) return canAskAgain ? 'askable' : 'blocked';
-  return channel?.importance === Notifications.AndroidImportance.NONE ? 'blocked' : 'granted';
+  return channel?.importance === AndroidImportance.NONE ? 'blocked' : 'granted';
 }
 
-export const readNotificationPermission = () => withChannel(Notifications.getPermissionsAsync);
+export const readNotificationPermission = () => withChannel(getPermissionsAsync);
 
-export const askNotificationPermission = () => withChannel(Notifications.requestPermissionsAsync);
+export const askNotificationPermission = () => withChannel(requestPermissionsAsync);
 
-const deviceOf = ({ type, data }: Notifications.DevicePushToken): PushDevice => ({
+const deviceOf = ({ type, data }: DevicePushToken): PushDevice => ({
   platform: type === 'ios' ? 'ios' : 'android',
   token: String(data),
 });
@@ -39,44 +55,41 @@ let unregistering: Promise<unknown> | undefined;
 export async function readPushDevice(): Promise<PushDevice> {
   // A deletion still under way would take the new token with it.
   await unregistering;
-  return deviceOf(await Notifications.getDevicePushTokenAsync());
+  return deviceOf(await getDevicePushTokenAsync());
 }
 
 export function onPushDeviceChange(listener: (device: PushDevice) => void): () => void {
-  const subscription = Notifications.addPushTokenListener((token) => listener(deviceOf(token)));
+  const subscription = addPushTokenListener((token) => listener(deviceOf(token)));
   return () => subscription.remove();
 }
 
 /** Without a handler, a push that arrives while the app is open is not shown. */
 export function showArrivingPushes(onArrival: () => void): () => void {
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: () => {
       onArrival();
       const shown = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true };
       return Promise.resolve({ ...shown, shouldSetBadge: false });
     },
   });
-  return () => Notifications.setNotificationHandler(null);
+  return () => setNotificationHandler(null);
 }
 
 /** Gives each tapped push's account once. The system holds the latest tap made while nothing listened. */
 export function onPushTap(listener: (accountId: string) => void): () => void {
-  const take = (response: Notifications.NotificationResponse | null) => {
+  const take = (response: NotificationResponse | null) => {
     if (!response) return;
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const accountId = response.notification.request.content.data?.accountId;
     if (typeof accountId === 'string') listener(accountId);
   };
-  const subscription = Notifications.addNotificationResponseReceivedListener(take);
-  take(Notifications.getLastNotificationResponse());
+  const subscription = addNotificationResponseReceivedListener(take);
+  take(getLastNotificationResponse());
   return () => subscription.remove();
 }
 
 /** Drops a waiting tap, the pushes on show and the token, since a sign-out may never reach the bank. */
 export function forgetPushes(): void {
-  Notifications.clearLastNotificationResponse();
-  unregistering = Promise.allSettled([
-    Notifications.dismissAllNotificationsAsync(),
-    Notifications.unregisterForNotificationsAsync(),
-  ]);
+  clearLastNotificationResponse();
+  unregistering = Promise.allSettled([dismissAllNotificationsAsync(), unregisterForNotificationsAsync()]);
 }
