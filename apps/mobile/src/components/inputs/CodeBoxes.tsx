@@ -26,7 +26,12 @@ export function CodeBoxes({ value, length, secret, invalid, input }: Props) {
   const outlines = Array.from({ length }, (_, index) =>
     invalid ? colors.tones.error.text : index < lit ? colors.accent : colors.fieldOutline,
   );
-  const box: TextStyle = { ...styles.box, color: colors.text, backgroundColor: colors.field };
+  const box: TextStyle = {
+    ...styles.box,
+    color: colors.text,
+    backgroundColor: colors.field,
+    ...(secret && styles.dot),
+  };
   return (
     <View>
       <Inert>
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     fontWeight: '800',
   },
+  dot: { fontSize: 28 },
   // Not quite invisible, or iOS would neither hit-test it nor offer Paste.
   overlay: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 16 },
 });

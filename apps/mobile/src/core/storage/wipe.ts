@@ -15,6 +15,8 @@ export async function wipeUserStorage(): Promise<void> {
   const closed = closeVault();
   for (const forget of listeners) forget();
   await closed;
-  await removeAllSecrets();
-  await Promise.all([removeAllUserEntries(), removeAllUserFiles()]);
+  // One store that refuses must not spare the others.
+  const secrets = await Promise.allSettled([removeAllSecrets()]);
+  const rest = await Promise.allSettled([removeAllUserEntries(), removeAllUserFiles()]);
+  for (const step of [...secrets, ...rest]) if (step.status === 'rejected') throw step.reason;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
@@ -14,10 +15,13 @@ export function PasscodeTaskScreen({ navigation, route }: ScreenProps<'PasscodeT
   const { task } = route.params;
   const { phase, step, outcome, biometricKind } = useLock();
   const name = biometricName(biometricKind);
+  // A notification can open another screen over this one, which ends the task as leaving does.
+  const focused = useIsFocused();
   useEffect(() => {
+    if (!focused) return;
     lock.startTask(task);
     return () => void lock.leaveTask();
-  }, [task]);
+  }, [task, focused]);
   useEffect(() => {
     if (!outcome) return;
     const failed = outcome === 'failed';

@@ -29,11 +29,11 @@ export const lock = {
     repeat: 'Enter the same 4 digits again.',
   },
   problems: {
-    sameDigit: 'Four of the same digit is too easy to guess. Choose another.',
-    run: 'Digits in a row are too easy to guess. Choose another.',
-    repeatedPair: 'A repeated pair is too easy to guess. Choose another.',
-    unchanged: 'That is your current passcode. Choose another.',
-    mismatch: 'The passcodes did not match. Start again.',
+    sameDigit: 'Four of the same digit is too easy to guess.\nChoose another.',
+    run: 'Digits in a row are too easy to guess.\nChoose another.',
+    repeatedPair: 'A repeated pair is too easy to guess.\nChoose another.',
+    unchanged: 'That is your current passcode.\nChoose another.',
+    mismatch: 'The passcodes did not match.\nStart again.',
     storage: 'The phone’s secure storage did not respond. No attempt was used. Try again.',
   },
   tasks: {

@@ -1,5 +1,7 @@
 import { AppState, type AppStateStatus } from 'react-native';
+import { reportError } from '../../../core/monitoring/reporter';
 import { resumeSession } from '../../session/application/session';
+import { sweepLastRun } from '../infrastructure/launch-sweep';
 import { lock } from './lock';
 
 let launched = false;
@@ -18,4 +20,5 @@ export function launchLock(): void {
   launched = true;
   AppState.addEventListener('change', follow);
   follow(AppState.currentState);
+  sweepLastRun().catch(reportError);
 }

@@ -1,0 +1,13 @@
+import { sweepTemporaryFiles } from '../../../core/storage/temporary-files';
+import { userEntryNames } from '../../../core/storage/user-storage';
+
+/** Exists from opening the photo picker until its result has been collected. */
+const PICK_UNDER_WAY = 'photoPickTarget';
+
+/**
+ * Removes the plain files that the last run left. If Android killed that run behind the picker, the picked
+ * photo is one of them and is collected only after unlocking, so the sweep waits for the next launch.
+ */
+export async function sweepLastRun(): Promise<void> {
+  if ((await userEntryNames(PICK_UNDER_WAY)).length === 0) await sweepTemporaryFiles();
+}

@@ -1,0 +1,101 @@
+import { finishFirstSignIn, PASSCODE, tapPasscode, unlock } from './support/lock';
+import { expect, test } from './support/test';
+
+const storedNames = (page) =>
+  page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('device:')));
+
+/** React Native's browser build takes a hidden page for the background. */
+const setVisibility = (page, value) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+
+test('acceptance 3: Passcode lockout', async ({ app, bank, page }) => {
+  const user = await bank.customer({ checking: '1234.56' });
+  await app.open();
+  await app.submitCredentials(user);
+  await tapPasscode(page, '1234');
+  await app.sees(/Digits in a row are too easy to guess/);
+  await app.inspect('passcode-setup');
+  await finishFirstSignIn(page);
+  await app.sees('$1,234.56');
+
+  await page.reload();
+  await tapPasscode(page, '11');
+  await app.inspect('unlock');
+  await tapPasscode(page, '11');
+  for (const left of ['4 attempts', '3 attempts', '2 attempts']) {
+    await app.sees(`Wrong passcode. ${left} left.`);
+    await page.keyboard.type('1111');
+  }
+  await app.sees(/One more wrong passcode/);
+  await app.inspect('unlock-last-try');
+  await page.reload();
+  await app.sees('1 attempt left.');
+  expect(await page.content()).not.toContain('1,234.56');
+  await tapPasscode(page, '1111');
+
+  await app.sees(/signed out after 5 wrong passcodes/);
+  await expect(app.field('Username')).toBeVisible();
+  await expect.poll(() => storedNames(page)).toEqual([]);
+  // Only the test's own sign-in is left.
+  await expect.poll(async () => (await user.get('/sessions')).body.items.length).toBe(1);
+});
+
+test('a later lock hides an open form from sight and keyboard, and gives it back', async ({
+  app,
+  bank,
+  page,
+}) => {
+  await app.signIn(await bank.customer({ checking: '77.00' }));
+  await app.tap('Add outside account');
+  const field = page.getByRole('textbox').first();
+  await field.fill('Half typed');
+  await setVisibility(page, 'hidden');
+  await app.inspect('privacy-cover');
+  await page.evaluate(() => {
+    const now = Date.now;
+    Date.now = () => now() + 5 * 60_000;
+  });
+  await setVisibility(page, 'visible');
+
+  await app.sees('Enter your passcode');
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await expect(app.text('$77.00')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await app.tap('Forgot passcode');
+  await app.inspect('forgot-passcode');
+  await app.tap('Cancel');
+  await unlock(page);
+  await expect(field).toHaveValue('Half typed');
+});
+
+test('the passcode can be changed, and another device signed out', async ({ app, bank, page }) => {
+  const user = await bank.customer({ checking: '5.00' });
+  await app.signIn(user);
+  await app.tab('More');
+  await app.tap(/^Auto-lock/);
+  await app.inspect('auto-lock');
+  await app.control('radio', 'After 1 minute').click();
+  await app.tap('Change passcode');
+  await app.inspect('change-passcode');
+  await page.keyboard.type(PASSCODE);
+  await app.sees('Choose a new passcode');
+  await page.keyboard.type('73917391');
+  await app.sees('Passcode changed');
+
+  await app.tap('Signed-in devices');
+  await app.sees('Other devices');
+  await app.inspect('signed-in-devices');
+  await app.tap(/Last used/);
+  await app.tap('End sign-in');
+  await app.sees('No other device is signed in');
+  expect((await user.get('/accounts')).status).toBe(401);
+
+  await app.tap('Back');
+  await app.tap('Lock now');
+  await app.sees('Enter your passcode');
+  await tapPasscode(page, '7391');
+  await app.sees('After 1 minute');
+});
