@@ -63,8 +63,10 @@ test('photos leave the app upright, small and without metadata, and the viewer s
   bank,
 }) => {
   const { atBank } = await shopper(app, bank);
-  const sideways = await sharp(await receipt())
+  const upright = await sharp(await receipt())
     .resize(1800, 2400)
+    .toBuffer();
+  const sideways = await sharp(upright)
     .rotate(-90)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD0: { Make: 'SecretPhone' } })
@@ -146,7 +148,9 @@ test('a conflict shows both notes, long text is kept, and a file that is no imag
   bank,
 }) => {
   const { user, path, atBank } = await shopper(app, bank);
-  await user.patch(`${path}/note`, { note: 'Party supplies' });
+  const otherDeviceFirst = (route) =>
+    user.patch(`${path}/note`, { note: 'Party supplies' }).then(() => route.continue());
+  await page.route('**/note', otherDeviceFirst, { times: 1 });
   await app.fill({ Note: 'Weekly shop' });
   await app.button('Keep both').scrollIntoViewIfNeeded();
   await app.inspect('note-conflict');

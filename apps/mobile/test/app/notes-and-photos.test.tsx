@@ -219,15 +219,19 @@ test('a denied camera offers Settings, and the library adds converted photos, wi
   ]);
 });
 
-test('a failed conversion or upload stays through a restart, sends no original, and makes no duplicate', async () => {
+test('a kill, a failed conversion or a failed upload keeps the photo, sends no original, and makes no duplicate', async () => {
   const { api, row, uploaded, writes } = await openPurchase();
-  manipulator.failures = 1;
+  manipulator.hangs = true;
   await addPhotos('Library');
-  await sees(/could not be read as an image/);
-  expect(writes()).toEqual([]);
+  await waitFor(() => expect(manipulator.held).toBe(1));
+  expect(screen.getByLabelText('Preparing photo 1')).toBeOnTheScreen();
 
   await restart(api);
+  Object.assign(manipulator, { hangs: false, failures: 1 });
+  await tapUntil('Send now', '1 item could not be sent');
   await openRow();
+  await sees(/could not be read as an image/);
+  expect(writes()).toEqual([]);
   api.failNext(UPLOAD, 503, { code: 'storage_unavailable', message: 'The bank cannot store files' });
   await tap('Retry');
   await sees('The bank cannot store files');

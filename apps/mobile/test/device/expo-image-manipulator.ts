@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { deviceState } from '../support/device-state';
 
-/** `failures` is how many of the next conversions fail. `held` counts bitmaps that were not released. */
-export const manipulator = deviceState('manipulator', () => ({ failures: 0, held: 0 }));
+/** `failures` is how many of the next conversions fail. With `hangs` they never end. `held` counts bitmaps that were not released. */
+export const manipulator = deviceState('manipulator', () => ({ failures: 0, hangs: false, held: 0 }));
 
 /** A picture here is a file in the cache that holds its description as JSON: `{width, height, name?, gps?}`. */
 export function writePicture(folder, picture) {
@@ -42,6 +42,7 @@ export const ImageManipulator = {
         return context;
       },
       async renderAsync() {
+        if (manipulator.hangs) await new Promise(() => {});
         if (manipulator.failures > 0 && manipulator.failures--) throw new Error('Could not load the image');
         const { name, width, height } = await readPicture(uri);
         const size = steps.reduce((current, step) => step(current), { width, height });

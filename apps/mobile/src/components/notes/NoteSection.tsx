@@ -21,7 +21,7 @@ export function NoteSection({ row }: { row: Transaction }) {
   const failure = note.status === 'notSent' && !note.theirs ? note.failure : undefined;
   return (
     <View style={styles.section}>
-      <View style={styles.line}>
+      <View style={styles.heading}>
         <View style={styles.fill}>
           <SectionCaption>{t('notes.title')}</SectionCaption>
         </View>
@@ -68,7 +68,8 @@ export function NoteSection({ row }: { row: Transaction }) {
 
 const styles = StyleSheet.create({
   section: { gap: space.s },
-  line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  heading: { minHeight: 22, flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   fill: { flex: 1 },
   counter: { fontVariant: ['tabular-nums'] },
   input: { minHeight: 88, maxHeight: 220, textAlignVertical: 'top' },

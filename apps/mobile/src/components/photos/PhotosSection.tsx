@@ -1,7 +1,7 @@
 import { MAX_ATTACHMENTS } from '@bank/contract/attachments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/api/connectivity';
 import { subjectOf } from '../../features/drafts/domain/draft';
 import { usePhotos } from '../../features/photos/application/usePhotos';
@@ -24,6 +24,11 @@ export function PhotosSection({ row }: { row: ShownTransaction }) {
   const online = useOnline();
   const { photos, unlisted, taken, room } = usePhotos(row);
   const [choosing, setChoosing] = useState(false);
+  const choose = () => {
+    // The note's keyboard would otherwise stay up, under the sheet.
+    Keyboard.dismiss();
+    setChoosing(true);
+  };
   const limit = MAX_ATTACHMENTS;
   const hints = [
     taken === 0 && t('photos.addHint'),
@@ -48,7 +53,7 @@ export function PhotosSection({ row }: { row: ShownTransaction }) {
           />
         ))}
         {room > 0 && (
-          <Tappable aria-label={t('photos.add')} onPress={() => setChoosing(true)} style={tile.column}>
+          <Tappable aria-label={t('photos.add')} onPress={choose} style={tile.column}>
             <View
               style={[tile.square, styles.add, { borderColor: accent, backgroundColor: tones.accent.tint }]}
             >
@@ -78,6 +83,6 @@ export function PhotosSection({ row }: { row: ShownTransaction }) {
 
 const styles = StyleSheet.create({
   section: { gap: space.s },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   add: { borderStyle: 'dashed' },
 });

@@ -5,6 +5,7 @@ export const drafts = {
   keptOffline: "Kept on this phone. You can send once you're back online.",
   keptOnline: 'Kept on this phone until you send.',
   notKept: 'This phone could not store it, so send it before you close the app.',
+  unreached: 'The bank could not be reached on the last try.',
   send: 'Send now',
   review: 'Review',
   sent: 'Sent to the bank',

@@ -3,9 +3,10 @@ import { create } from 'zustand';
 import { api } from '../../../core/api/api';
 import { hasCode } from '../../../core/api/api-error';
 import { connectivity } from '../../../core/api/connectivity';
-import { errorMessage, refusalMessage } from '../../../core/i18n/messages';
+import { refusalMessage } from '../../../core/i18n/messages';
 import { onWipe } from '../../../core/storage/wipe';
 import { dropDraft, findDraft, keepDraft, setActivity } from '../../drafts/application/drafts';
+import { failureOf } from '../../drafts/application/failure';
 import type { NoteDraft } from '../../drafts/domain/draft';
 import { changeRows } from '../../transactions/application/row-cache';
 
@@ -75,7 +76,7 @@ async function send(draft: NoteDraft): Promise<boolean> {
     return true;
   } catch (error) {
     if (!hasCode(error, 'note_conflict')) {
-      await keepDraft(draft, { failure: errorMessage(error) });
+      await keepDraft(draft, { failure: failureOf(error) });
       return false;
     }
     const theirs = { note: error.body.note, noteVersion: error.body.noteVersion } as CurrentNote;

@@ -1,6 +1,6 @@
 import type { AttachmentKind } from '@bank/contract/attachments';
 import { pickFromLibrary, recoverPickedPhotos, takePhoto } from '../../../core/device/photo-picker';
-import { removeTemporaryFile, sweepTemporaryFiles } from '../../../core/storage/temporary-files';
+import { removeTemporaryFile } from '../../../core/storage/temporary-files';
 import { userEntry } from '../../../core/storage/user-storage';
 import { onWipe } from '../../../core/storage/wipe';
 import type { Subject } from '../../drafts/domain/draft';
@@ -44,14 +44,9 @@ export async function pickPhotos(source: PhotoSource, target: PickTarget): Promi
   }
 }
 
-let launching = true;
-
-/** Takes up a photo that Android kept. If a launch finds none, whatever the last run left in the cache is litter. */
+/** Takes up the photos that Android kept. The launch leaves the picker's files alone while a target is saved. */
 export async function recoverPick(): Promise<void> {
-  const atLaunch = launching;
-  launching = false;
   const uris = await recoverPickedPhotos().catch(() => []);
-  if (uris.length === 0) return atLaunch ? sweepTemporaryFiles() : undefined;
-  addPicked(uris, await savedTarget.read().catch(() => undefined));
+  if (uris.length > 0) addPicked(uris, await savedTarget.read().catch(() => undefined));
   await savedTarget.remove().catch(() => undefined);
 }

@@ -4,7 +4,6 @@ import { ApiError } from '../../../core/api/api-error';
 import { connectivity } from '../../../core/api/connectivity';
 import { prepareImage } from '../../../core/device/images';
 import { i18n } from '../../../core/i18n/i18n';
-import { errorMessage } from '../../../core/i18n/messages';
 import { newId } from '../../../core/ids';
 import { readFileBytes } from '../../../core/storage/temporary-files';
 import {
@@ -18,12 +17,14 @@ import {
   showDraft,
   useDrafts,
 } from '../../drafts/application/drafts';
+import { failureOf } from '../../drafts/application/failure';
 import type { PhotoDraft, Subject } from '../../drafts/domain/draft';
 import { oneAtATime } from '../domain/one-at-a-time';
 import { thenRemove, withPlainCopy } from '../infrastructure/plain-copies';
 import { showAttachment } from './attachments';
 
-// A conversion holds a full-size bitmap, and uploads that take turns keep their order and share a weak signal better.
+// Photos take turns at each step, which keeps their order, holds one full-size picture in memory, and suits a weak signal.
+const inStorageQueue = oneAtATime();
 const inConversionQueue = oneAtATime();
 const inUploadQueue = oneAtATime();
 
@@ -32,16 +33,21 @@ function findPhotoDraft(id: string): PhotoDraft | undefined {
   return draft?.type === 'photo' ? draft : undefined;
 }
 
-/** Stores the picture as it will be sent. If that cannot be made, the original is kept for Retry alone. */
+/** Comes first, so that neither a failed conversion nor a kill during one loses the photo. */
+async function keepOriginal(draft: PhotoDraft, uri: string): Promise<void> {
+  const original = await readFileBytes(uri).catch(() => undefined);
+  if (original) await keepPicture(draft.id, original);
+  await keepDraft(draft);
+}
+
+/** Replaces the stored original with the picture as it will be sent. */
 async function convert(draft: PhotoDraft, originalUri: string): Promise<void> {
   try {
     const { uri } = await inConversionQueue(() => prepareImage(originalUri));
     await keepPicture(draft.id, await thenRemove(uri, readFileBytes));
     await keepDraft(draft, { converted: true, failure: undefined });
   } catch {
-    const original = await readFileBytes(originalUri).catch(() => undefined);
-    if (original) await keepPicture(draft.id, original);
-    await keepDraft(draft, { failure: i18n.t(original ? 'photos.notConverted' : 'photos.fileLost') });
+    await keepDraft(draft, { failure: i18n.t('photos.notConverted') });
   }
 }
 
@@ -54,7 +60,7 @@ async function withPicture(draft: PhotoDraft, work: (uri: string) => Promise<voi
   } catch (error) {
     // The bank repeats a refusal for as long as the key is the same.
     const refused = error instanceof ApiError && !error.outcomeUnknown;
-    await keepDraft(draft, { failure: errorMessage(error), ...(refused && { idempotencyKey: newId() }) });
+    await keepDraft(draft, { failure: failureOf(error), ...(refused && { idempotencyKey: newId() }) });
   }
 }
 
@@ -94,6 +100,7 @@ export async function addPhoto(subject: Subject, kind: AttachmentKind, originalU
     converted: false,
   };
   showDraft(draft, { step: 'preparing', originalUri });
+  await inStorageQueue(() => keepOriginal(draft, originalUri));
   await thenRemove(originalUri, (uri) => convert(draft, uri));
   await uploadIfReady(draft.id);
 }
