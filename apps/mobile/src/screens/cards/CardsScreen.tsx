@@ -34,10 +34,10 @@ export function CardsScreen() {
       {cards.items?.length === 0 && (
         <EmptyState icon="card-outline" title={t('cards.emptyTitle')} body={t('cards.emptyBody')} />
       )}
-      {current.length > 0 && <OfflineNotice />}
       {current.map((card) => (
         <CardPanel key={card.id} card={card} />
       ))}
+      {current.length > 0 && <OfflineNotice />}
       {history.length > 0 && (
         <RowGroup caption={t('cards.closedCards')}>
           {history.map((card) => (
