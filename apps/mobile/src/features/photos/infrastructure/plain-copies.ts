@@ -3,10 +3,10 @@ import { removeTemporaryFile, writeTemporaryFile } from '../../../core/storage/t
 /** Uses an unencrypted file, and removes it however that ends. The next launch sweeps one that stays. */
 export async function thenRemove<Result>(
   uri: string,
-  use: (uri: string) => Promise<Result>,
+  work: (uri: string) => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await use(uri);
+    return await work(uri);
   } finally {
     await removeTemporaryFile(uri).catch(() => undefined);
   }
@@ -16,5 +16,5 @@ export async function thenRemove<Result>(
 export const withPlainCopy = async <Result>(
   name: string,
   bytes: Uint8Array,
-  use: (uri: string) => Promise<Result>,
-) => thenRemove(await writeTemporaryFile(name, bytes), use);
+  work: (uri: string) => Promise<Result>,
+) => thenRemove(await writeTemporaryFile(name, bytes), work);
