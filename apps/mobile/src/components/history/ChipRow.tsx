@@ -1,7 +1,9 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme/tokens';
 
-/** Chips that wrap. Each brings its own height, so the lines need no gap. */
+/** Chips that wrap. */
 export const ChipRow = (props: ViewProps) => <View {...props} style={styles.chips} />;
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, rowGap: 2 },
+});

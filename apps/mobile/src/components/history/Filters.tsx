@@ -52,7 +52,12 @@ export function Filters({ choices, choose }: Props) {
           />
         ))}
         {hasChips(choices) && (
-          <Chip icon="close" label={t('history.filters.clear')} onPress={() => choose(NO_CHIPS)} />
+          <Chip
+            icon="close"
+            label={t('history.filters.clear')}
+            aria-label={t('history.filters.clearAll')}
+            onPress={() => choose(NO_CHIPS)}
+          />
         )}
       </ChipRow>
     </View>

@@ -76,6 +76,7 @@ export function HistoryList({ history, totals, subject, children }: Props) {
               {...link}
               icon="share-outline"
               label={t('history.export.title')}
+              disabled={Boolean(selection)}
               onPress={() => setExporting(true)}
             />
           </View>

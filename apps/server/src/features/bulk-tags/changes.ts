@@ -37,8 +37,9 @@ export async function applyChange(
       insert into transaction_tags (transaction_id, tag_id) select transaction_id, tag_id from wanted where added
       on conflict do nothing returning transaction_id, tag_id, true as added),
     went as (
+      -- "is true" keeps the join off the tag index, which a planner that has not seen a new tag takes for empty.
       delete from transaction_tags link using wanted
-      where not added and link.transaction_id = wanted.transaction_id and link.tag_id = wanted.tag_id
+      where not added and link.transaction_id = wanted.transaction_id and (link.tag_id = wanted.tag_id) is true
       returning link.transaction_id, link.tag_id, false as added),
     done as (table came union all table went),
     parts as (

@@ -7,7 +7,7 @@ import type { Database } from '../../core/database/connection';
 import { enforce, errorCode, HttpError, notFound } from '../../core/errors';
 import { inTurn } from '../bulk-tags/changes';
 import { readTag } from '../tags/queries';
-import { matching } from '../transactions/matching';
+import { byLookUp, matching } from '../transactions/matching';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -40,9 +40,8 @@ export async function previewRule(
 ): Promise<RulePreview> {
   enforce(checkRuleText(contains));
   const { rows } = await sql<RulePreview>`
-    select count(*), count(*) filter (where tag_id is null) as without_tag
-    from (${pastMatches(userId, contains)}) past
-    left join transaction_tags on transaction_id = past.id and tag_id = ${tagId ?? null}`.execute(db);
+    select count(*), count(*) filter (where not ${byLookUp(sql`tag_id = ${tagId ?? null}`)}) as without_tag
+    from (${pastMatches(userId, contains)}) transactions`.execute(db);
   return rows[0] ?? { count: 0, withoutTag: 0 };
 }
 

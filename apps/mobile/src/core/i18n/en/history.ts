@@ -25,7 +25,8 @@ export const history = {
     untagged: 'Untagged',
     hasNote: 'Has note',
     hasPhoto: 'Has photo',
-    clear: 'Clear filters',
+    clear: 'Clear',
+    clearAll: 'Clear filters',
     noMatchBody: 'Nothing passes all of these filters. Try removing one.',
   },
   periods: {
@@ -90,7 +91,7 @@ export const history = {
   spending: {
     title: 'Spending by tag',
     spent: 'Spent',
-    spentDetail: 'Before refunds, and without transfers between your accounts',
+    spentDetail: 'Before refunds, and without transfers',
     byTag: 'By tag',
     overlap: 'A transaction with two tags counts under both. A tag’s refunds are taken off its total.',
     received: 'Received',
