@@ -7,11 +7,7 @@ import { appInfo } from './src/core/config/app-info';
 import { newId } from './src/core/ids';
 import { startCrashReports } from './src/features/crash/application/crash-reports';
 import { tokenSource } from './src/features/session/infrastructure/tokens';
-import { sweepAtLaunch } from './src/core/storage/temporary-files';
 
 startCrashReports();
 installApi(createHttpClient({ baseUrl: apiUrl, app: appInfo, tokens: tokenSource, newId }));
 registerRootComponent(App);
-
-// Here and not in a component, which Android remounts while a camera or a share sheet still needs its file.
-sweepAtLaunch();

@@ -54,7 +54,7 @@ export function buildServer() {
   );
 }
 
-export function buildBrowserApp() {
+function buildBrowserApp() {
   const files = [
     'src',
     'assets',

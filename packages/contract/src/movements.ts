@@ -15,7 +15,7 @@ export const MOVEMENT_LIMITS: Record<MovementKind, Cents> = {
   transfer: cents(10_000_00),
   payment: cents(2_500_00),
 };
-export const DAILY_PAYMENT_LIMIT = cents(2_500_00);
+const DAILY_PAYMENT_LIMIT = cents(2_500_00);
 
 export const NOT_CANCELLABLE = refusal('not_cancellable', 'Only a scheduled item can be cancelled');
 
@@ -49,7 +49,7 @@ export function checkMovementDay(day: Day, today: Day): Refusal | undefined {
   return refusal('date_too_far', 'Choose a date at most a year ahead', 'scheduledFor');
 }
 
-export function checkSource(from: Party): Refusal | undefined {
+function checkSource(from: Party): Refusal | undefined {
   if (isBankCashAccount(from)) return undefined;
   return refusal('source_invalid', 'Send from a checking or savings account at the bank', 'fromAccountId');
 }

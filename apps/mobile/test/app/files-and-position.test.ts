@@ -1,6 +1,6 @@
 import { saveDocument, shareDocument } from '../../src/core/device/documents';
 import { currentPosition } from '../../src/core/device/position';
-import { sweepAtLaunch } from '../../src/core/storage/temporary-files';
+import { sweepTemporaryFiles } from '../../src/core/storage/temporary-files';
 import { removeAllUserFiles, userFile, userFileNames } from '../../src/core/storage/user-files';
 import { createVault } from '../../src/core/storage/vault';
 import { appFiles, fileSystem, savedDocuments } from '../device/expo-file-system';
@@ -31,14 +31,13 @@ test("a user's file is stored encrypted under any name, and survives a write tha
   expect(await file.read()).toBeUndefined();
 });
 
-test("a launch sweeps plain copies but for a picker's pending result, and the wipe leaves nothing", async () => {
+test('a sweep removes every plain copy, and the wipe leaves nothing', async () => {
   await createVault();
   await userFile('draft').write(bytesOf('draft'));
-  const kept = [...appFiles(), writePicture('ImagePicker', {})];
-  for (const folder of ['Camera', 'ImageManipulator', 'Contacts']) writePicture(folder, {});
-  fileSystem.writtenAt.set(writePicture('ImagePicker', {}), Date.now() - 25 * 3_600_000);
+  const kept = appFiles();
+  for (const folder of ['ImagePicker', 'Camera', 'ImageManipulator', 'Contacts']) writePicture(folder, {});
   await shareDocument(report('shared'));
-  sweepAtLaunch();
+  await sweepTemporaryFiles();
   expect(appFiles()).toEqual(kept);
 
   await shareDocument(report('shared'));

@@ -1,7 +1,9 @@
-import { AppState, BackHandler } from 'react-native';
 import { deviceState } from './device-state';
 
 const lifecycle = deviceState('lifecycle', () => ({ listeners: [], backListeners: [] }));
+
+/** Asked for each time, to get the objects that the running app has. */
+const native = () => require('react-native');
 
 function subscribe(list, item) {
   lifecycle[list].push(item);
@@ -11,6 +13,7 @@ function subscribe(list, item) {
 /** A new process: in the foreground, with nothing listening. */
 export function startLifecycle() {
   Object.assign(lifecycle, { listeners: [], backListeners: [] });
+  const { AppState, BackHandler } = native();
   AppState.currentState = 'active';
   AppState.addEventListener = (type, listener) => subscribe('listeners', { type, listener });
   BackHandler.addEventListener = (_type, listener) => subscribe('backListeners', listener);
@@ -19,7 +22,7 @@ export function startLifecycle() {
 /** One of `active`, `inactive` and `background`, or Android's `blur` and `focus`. */
 export function emitAppState(event) {
   const type = ['blur', 'focus'].includes(event) ? event : 'change';
-  if (type === 'change') AppState.currentState = event;
+  if (type === 'change') native().AppState.currentState = event;
   for (const subscription of [...lifecycle.listeners])
     if (subscription.type === type) subscription.listener(event);
 }

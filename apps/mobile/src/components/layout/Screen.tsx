@@ -7,7 +7,7 @@ import { useColors } from '../../theme/useColors';
 import { usePullToRefresh } from '../feedback/refreshing';
 
 /** The dock with its raised circle, measured from the safe area. */
-export const DOCK_CLEARANCE = 104;
+const DOCK_CLEARANCE = 104;
 
 /** How much of the screen's foot the home bar takes, and the dock on a tab. */
 export function useBottomClearance(): number {

@@ -4,7 +4,7 @@ import type { AnyInput } from './api-client';
 import { answerError, cancelledError, networkError } from './api-error';
 import { formPart } from './form-part';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 // Expo's `fetch` cannot send React Native's file parts, so phones must use XMLHttpRequest.
 const http = axios.create({

@@ -14,8 +14,6 @@ export const phoneToday = (): Day => dateToDay(new Date());
 
 export const formatDay = (day: Day): string => format(dayToDate(day), 'MMM d, yyyy');
 
-export const formatLongDay = (day: Day): string => format(dayToDate(day), 'EEEE, MMMM d, yyyy');
-
 export const formatMonth = (day: Day): string => format(dayToDate(day), 'MMMM yyyy');
 
 /** The time, with the day too unless it is today. */

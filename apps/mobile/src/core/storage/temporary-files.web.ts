@@ -22,6 +22,3 @@ export function removeTemporaryFile(uri: string): Promise<void> {
 export async function sweepTemporaryFiles(): Promise<void> {
   await Promise.all([...written].map(removeTemporaryFile));
 }
-
-/** Nothing outlives the page. */
-export const sweepAtLaunch = (): void => undefined;

@@ -2,7 +2,7 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 import { readSecret, writeSecret } from './secrets';
 
 /** Thrown for any use of the user's storage after the wipe, or before a sign-in. */
-export class VaultClosedError extends Error {}
+class VaultClosedError extends Error {}
 
 export interface Cipher {
   seal: (bytes: Uint8Array) => Promise<Uint8Array>;

@@ -11,7 +11,7 @@ const NICKNAMES: Record<AccountType, string> = {
   loan: 'Loan',
 };
 
-export const randomLast4 = (): string => String(randomInt(10_000)).padStart(4, '0');
+const randomLast4 = (): string => String(randomInt(10_000)).padStart(4, '0');
 
 interface NewAccount {
   type: AccountType;

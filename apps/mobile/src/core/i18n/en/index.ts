@@ -5,7 +5,6 @@ import { common, refusals } from './common';
 import { crash } from './crash';
 import { deposits } from './deposits';
 import { drafts } from './drafts';
-import { files } from './files';
 import { history } from './history';
 import { locations } from './locations';
 import { lock } from './lock';
@@ -27,7 +26,6 @@ export const en = {
   crash,
   deposits,
   drafts,
-  files,
   history,
   locations,
   lock,
