@@ -13,7 +13,6 @@ const pickedFolder = () =>
  */
 export const fileSystem = deviceState('file-system', () => ({
   files: new Map(),
-  writtenAt: new Map(),
   folders: new Set([CACHE, DOCUMENTS]),
   folderPicker: 'picks',
   fault: undefined,
@@ -64,14 +63,9 @@ export class File extends Entry {
     return fileSystem.files.get(this.path)?.length ?? 0;
   }
 
-  get lastModified() {
-    return fileSystem.writtenAt.get(this.path) ?? null;
-  }
-
   write(content) {
     this.check('write', { mustExist: false });
     fileSystem.files.set(this.path, new Uint8Array(Buffer.from(content)));
-    fileSystem.writtenAt.set(this.path, Date.now());
   }
 
   async bytes() {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { space } from '../../theme/tokens';
 import { Icon, type IconName } from '../kit/Icon';
@@ -43,10 +43,7 @@ export function PickerField<Values extends FieldValues>({
       <Tappable
         aria-label={`${label}: ${chosen ? `${chosen.title} ${chosen.detail}` : placeholder}`}
         style={[box, styles.box]}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
       >
         {chosen && <IconTile name={chosen.icon} tone={chosen.tone} size={30} />}
         <View style={styles.grow}>

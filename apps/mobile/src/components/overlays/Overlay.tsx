@@ -8,7 +8,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { captureBack } from '../../core/device/back-button';
 import { Inert } from '../layout/Inert';
@@ -42,6 +42,8 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
   const store = useContext(LayersContext);
   const id = useId();
   const close = useEffectEvent(onClose);
+  // The field that had the keyboard is about to be out of reach.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => store?.setState({ [id]: children }), [store, id, children]);
   useLayoutEffect(() => () => store?.setState(({ [id]: _closed, ...others }) => others, true), [store, id]);
   useEffect(() => captureBack(() => close()), []);

@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import type { ShownPhoto } from '../../features/photos/application/usePhotos';
@@ -28,7 +28,6 @@ function Viewer({ transactionId, photos, photo, onShow }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
   const stage = useStage();
-  useEffect(() => void Keyboard.dismiss(), []);
   const ids = photos.map(({ id }) => id);
   const index = ids.indexOf(photo.id);
   const step = (by: 1 | -1) => {

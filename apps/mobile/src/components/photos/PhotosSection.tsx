@@ -1,7 +1,7 @@
 import { MAX_ATTACHMENTS } from '@bank/contract/attachments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/api/connectivity';
 import { subjectOf } from '../../features/drafts/domain/draft';
 import { usePhotos } from '../../features/photos/application/usePhotos';
@@ -24,11 +24,7 @@ export function PhotosSection({ row }: { row: ShownTransaction }) {
   const online = useOnline();
   const { photos, unlisted, taken, room } = usePhotos(row);
   const [choosing, setChoosing] = useState(false);
-  const choose = () => {
-    // The note's keyboard would otherwise stay up, under the sheet.
-    Keyboard.dismiss();
-    setChoosing(true);
-  };
+  const choose = () => setChoosing(true);
   const limit = MAX_ATTACHMENTS;
   const hints = [
     taken === 0 && t('photos.addHint'),
