@@ -39,9 +39,10 @@ begin
       from (select user_id from tags where id in (from_id, into_id) order by id for update) pair) then
     perform refuse(404, 'not_found', 'Tag not found');
   end if;
-  -- "offset 0" makes this one probe per link, however stale the planner's idea of either tag's size.
+  -- "is true" and "offset 0" make this one primary-key probe per link,
+  -- however stale the planner's idea of either tag's size.
   update transaction_tags moved set tag_id = into_id where tag_id = from_id and not exists (
-    select from transaction_tags where transaction_id = moved.transaction_id and tag_id = into_id offset 0);
+    select from transaction_tags where transaction_id = moved.transaction_id and (tag_id = into_id) is true offset 0);
   update tags set last_used_at = (select max(last_used_at) from tags where id in (from_id, into_id))
     where id = into_id;
   perform merge_tag_rules(from_id, into_id);

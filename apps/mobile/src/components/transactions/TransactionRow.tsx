@@ -61,9 +61,13 @@ export const TransactionRow = memo(function TransactionRow({
       <IconTile {...(selectable ? selectionTile : tileOf(row))} round />
       <View style={styles.words}>
         <View style={styles.top}>
-<MarkedText numberOfLines={2} pieces={markMatches(row.description, words)} style={styles.description} />
-<Money signed amount={toCents(row.amount)} />
-</View>
+          <MarkedText
+            numberOfLines={2}
+            pieces={markMatches(row.description, words)}
+            style={styles.description}
+          />
+          <Money signed amount={toCents(row.amount)} style={styles.amount} />
+        </View>
         <View style={styles.details}>
           <Text variant="detail" ink="second">
             {[formatDay(row.postedAt), accountName].filter(Boolean).join(' · ')}
@@ -74,8 +78,8 @@ export const TransactionRow = memo(function TransactionRow({
           )}
           <UnsentMark transactionId={row.id} />
         </View>
-{excerpt && <MarkedText variant="detail" ink="second" numberOfLines={2} pieces={excerpt} />}
-<RowTags row={row} words={words} />
+        {excerpt && <MarkedText variant="detail" ink="second" numberOfLines={2} pieces={excerpt} />}
+        <RowTags row={row} words={words} />
       </View>
     </Tappable>
   );
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
-  description: { flex: 1 },
+  description: { flex: 1, minWidth: 0 },
+  amount: { flexShrink: 0 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
 });

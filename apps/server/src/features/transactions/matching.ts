@@ -71,9 +71,14 @@ export const amongLinks =
 export const byLookUp: HasLink = (condition) =>
   sql`exists (select from transaction_tags where transaction_id = transactions.id and (${condition}) is true offset 0)`;
 
-const joiningLinks: HasLink = (condition) =>
-  sql`exists (select from transaction_tags where transaction_id = transactions.id and ${condition})`;
-
 /** The condition on `transactions` for a user's rows that pass a filter. Its twin is `transactionMatcher`. */
-export const matching = (userId: string, filter: TransactionFilter): Condition =>
-  allOf([inScope(userId, filter), passing(userId, filter, joiningLinks)]);
+export function matching(userId: string, filter: TransactionFilter): Condition {
+  // Only one tag may become a join. Two that the statistics take for small would be compared row against row.
+  const [first, ...others] = filter.tagId ?? [];
+  return allOf([
+    inScope(userId, filter),
+    first &&
+      sql`exists (select from transaction_tags where transaction_id = transactions.id and tag_id = ${first})`,
+    passing(userId, { ...filter, tagId: others }, amongLinks(sql`true`)),
+  ]);
+}
