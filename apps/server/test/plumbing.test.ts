@@ -121,8 +121,10 @@ describe('starting and stopping', () => {
   const bank = useBank();
 
   test('a job that finishes as the server stops is not left locked', async () => {
-    const locked = () => bank.sql('select task_identifier from graphile_worker.jobs where locked_at is not null');
-    for (let round = 0; round < 3; round++) await bank.restart(async () => expect(await locked()).toEqual([]));
+    const locked = () =>
+      bank.sql('select task_identifier from graphile_worker.jobs where locked_at is not null');
+    for (let round = 0; round < 3; round++)
+      await bank.restart(async () => expect(await locked()).toEqual([]));
   });
 
   test('two migrations at once both succeed', async () => {

@@ -6,8 +6,10 @@ import { OverlayHost } from '../components/overlays/Overlay';
 import { useRestoreDrafts } from '../features/drafts/application/useRestoreDrafts';
 import { useKeepRecentSaved } from '../features/transactions/application/recent';
 import { useColors, useIsDark } from '../theme/useColors';
+import { OnlyWhileFocused } from './OnlyWhileFocused';
 import { PushListener } from './PushListener';
 import type { StackRoutes } from './routes';
+import { stackOptions } from './stack-options';
 import { stackScreens } from './stack-screens';
 import { Tabs } from './Tabs';
 
@@ -28,7 +30,10 @@ export function SignedInApp() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={stackOptions}
+          screenLayout={({ children }) => <OnlyWhileFocused>{children}</OnlyWhileFocused>}
+        >
           <Stack.Screen name="Tabs" component={Tabs} />
           {Object.entries(stackScreens).map(([name, load]) => (
             <Stack.Screen

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
 import { attachmentHandlers, addFakeAttachment } from '../../src/core/api/fake/handlers/attachments';
 import { noteHandlers } from '../../src/core/api/fake/handlers/notes';
@@ -104,6 +105,10 @@ const everythingOnDisk = () =>
 test('a note saves by itself, a slow save never replaces newer text, and typing re-renders no row', async () => {
   const { api, row, writes } = await openPurchase();
   const release = holdBack(api, SAVE, noteHandlers[SAVE]);
+  // The list and the row are still arriving, and that renders them too.
+  const { queryClient } = appModule('core/query/query-client');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await act(() => new Promise(notifyManager.schedule));
   // Every render of a row, or of the screen's facts, formats its day.
   const rowRenders = jest.spyOn(appModule('core/i18n/dates'), 'formatDay');
   await fill({ Note: 'Mi' });

@@ -23,7 +23,13 @@ export function ColorField({ control }: { control: Control<TagValues> }) {
           const chosen = color === field.value;
           const ink = tones[tagTone(color)].text;
           return (
-            <Tappable key={color} role="radio" aria-checked={chosen} onPress={() => field.onChange(color)} style={styles.choice}>
+            <Tappable
+              key={color}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => field.onChange(color)}
+              style={styles.choice}
+            >
               <View style={[styles.ring, { borderColor: chosen ? ink : card }]}>
                 <View style={[styles.swatch, { backgroundColor: ink }]}>
                   {chosen && <Icon name="checkmark" color={card} />}

@@ -27,7 +27,13 @@ export function ManagedTagRow({ tag: { name, color, count }, onOpen, onEdit }: P
           onPress={onOpen}
         />
       </View>
-      <IconButton bare icon="create-outline" ink="second" label={t('tags.editNamed', { name })} onPress={onEdit} />
+      <IconButton
+        bare
+        icon="create-outline"
+        ink="second"
+        label={t('tags.editNamed', { name })}
+        onPress={onEdit}
+      />
     </View>
   );
 }

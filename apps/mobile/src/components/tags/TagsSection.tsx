@@ -100,7 +100,12 @@ export function TagsSection({ row }: { row: ShownTransaction }) {
             />
           ))}
           {newName !== undefined && !refusal && (
-            <TagChip hollow tag={{ name: t('tags.create', { name: newName }), color: 'grey' }} icon="add" onPress={addTyped} />
+            <TagChip
+              hollow
+              tag={{ name: t('tags.create', { name: newName }), color: 'grey' }}
+              icon="add"
+              onPress={addTyped}
+            />
           )}
         </View>
       )}

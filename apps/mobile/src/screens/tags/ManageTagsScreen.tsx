@@ -38,9 +38,19 @@ export function ManageTagsScreen({ navigation }: ScreenProps<'ManageTags'>) {
           onPress={() => navigation.navigate('TagRules')}
         />
       </RowGroup>
-      <Button icon="add" label={t('tags.new')} needsConnection onPress={() => navigation.navigate('TagForm', {})} />
+      <Button
+        icon="add"
+        label={t('tags.new')}
+        needsConnection
+        onPress={() => navigation.navigate('TagForm', {})}
+      />
       {(typed !== '' || (tags.items?.length ?? 0) >= SEARCHABLE_FROM) && (
-        <SearchField label={t('tags.find')} placeholder={t('tags.find')} value={typed} onChangeText={setTyped} />
+        <SearchField
+          label={t('tags.find')}
+          placeholder={t('tags.find')}
+          value={typed}
+          onChangeText={setTyped}
+        />
       )}
     </View>
   );
@@ -65,7 +75,10 @@ export function ManageTagsScreen({ navigation }: ScreenProps<'ManageTags'>) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(tags.refresh)}
-        contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: space.gutter + useBottomClearance() }}
+        contentContainerStyle={{
+          paddingHorizontal: space.gutter,
+          paddingBottom: space.gutter + useBottomClearance(),
+        }}
         ListHeaderComponent={top}
         ListEmptyComponent={shown ? nothing : <NotLoaded {...tags} />}
       />

@@ -69,7 +69,9 @@ export function TagFormScreen({ route }: ScreenProps<'TagForm'>) {
             count: tag.count,
           })}
           confirmLabel={t('tags.merge')}
-          onConfirm={() => mergeTag(tag.id, mergeInto.id).then(() => finish(t('tags.merged', { into: mergeInto.name })))}
+          onConfirm={() =>
+            mergeTag(tag.id, mergeInto.id).then(() => finish(t('tags.merged', { into: mergeInto.name })))
+          }
           onClose={declineMerge}
         />
       )}

@@ -10,7 +10,9 @@ import { tagList } from './tags';
 function replaceEverywhere(id: string, successor?: Tag): void {
   const label = successor && { id: successor.id, name: successor.name, color: successor.color };
   updateCachedList(tagList, (tags) => replaceTag(tags, id, successor));
-  changeRows((row) => (row.tags.some((tag) => tag.id === id) ? { ...row, tags: replaceTag(row.tags, id, label) } : row));
+  changeRows((row) =>
+    row.tags.some((tag) => tag.id === id) ? { ...row, tags: replaceTag(row.tags, id, label) } : row,
+  );
   // Searches, totals and rules all name tags.
   void refreshEverything();
 }

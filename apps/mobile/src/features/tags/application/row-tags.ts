@@ -85,4 +85,5 @@ export function addTag(row: Transaction, typed: string): Promise<void> {
   return editTags(row, { action: 'add', tag: known ?? { id: newId(), name, color: defaultTagColor(name) } });
 }
 
-export const removeTag = (row: Transaction, tag: TagLabel): Promise<void> => editTags(row, { action: 'remove', tag });
+export const removeTag = (row: Transaction, tag: TagLabel): Promise<void> =>
+  editTags(row, { action: 'remove', tag });

@@ -18,9 +18,12 @@ export function tagOffers(typed: string, { suggested, all, applied }: Known) {
   const folded = foldForSearch(name);
   const known = [...new Map([...suggested, ...(name ? all : [])].map((tag) => [tag.id, tag])).values()];
   const same = tagNamed([...applied, ...known], name);
-  const closeness = (tag: TagLabel) => (tag === same ? 2 : Number(foldForSearch(tag.name).startsWith(folded)));
+  const closeness = (tag: TagLabel) =>
+    tag === same ? 2 : Number(foldForSearch(tag.name).startsWith(folded));
   const tags = known
-    .filter((tag) => (tag === same || foldForSearch(tag.name).includes(folded)) && !tagNamed(applied, tag.name))
+    .filter(
+      (tag) => (tag === same || foldForSearch(tag.name).includes(folded)) && !tagNamed(applied, tag.name),
+    )
     .sort((a, b) => closeness(b) - closeness(a))
     .slice(0, MAX_OFFERS);
   return { tags, newName: name && !same ? name : undefined };
