@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // More than the cores of a small machine, since the server's tests mostly wait for the database's disk.
+    maxWorkers: 3,
     projects: [
       {
         test: {
