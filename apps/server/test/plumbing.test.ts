@@ -33,6 +33,14 @@ describe('idempotency', () => {
     expect((await user.get('/accounts')).body.items).toEqual([]);
   });
 
+  test('a repeated bulk change gets the first answer, whose undo still works', async () => {
+    const [user, headers] = [await bank.customer({ checking: '5.00' }), key()];
+    const change = () => user.post('/transactions/bulk-tags', { filter: {}, add: ['Trip'] }, headers);
+    const { body: first } = await change();
+    expect((await change()).body).toEqual({ changed: 1, undoId: first.undoId });
+    expect((await user.post(`/undo/${first.undoId}`)).body.changed).toBe(1);
+  });
+
   test('bodies compare by their fields, not their order or spelling', async () => {
     const [user, headers] = [await bank.customer(), key()];
     const { id } = (await user.post('/accounts', outside, headers)).body;

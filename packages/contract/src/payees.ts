@@ -53,3 +53,16 @@ export function checkEmail({ email }: PayeeDetails): Refusal | undefined {
 /** Takes the result of `tidyPayee`. */
 export const checkPayee = (payee: PayeeDetails): Refusal | undefined =>
   checkPayeeName(payee.name) ?? checkAccountRef(payee) ?? checkPhone(payee) ?? checkEmail(payee);
+
+/** A payment goes only to the details that the user reviewed. */
+export function checkPayeeUnchanged(
+  current: PayeeDetails,
+  reviewed: PayeeDetails | null | undefined,
+): Refusal | undefined {
+  const details = ['kind', 'name', 'accountRef', 'phone', 'email'] as const;
+  if (!reviewed || details.every((detail) => current[detail] === reviewed[detail])) return undefined;
+  return refusal(
+    'payee_changed',
+    "The payee's details have changed, so nothing was sent. Review the payment again",
+  );
+}

@@ -76,3 +76,17 @@ test('an account that was never opened is readable after an offline restart, and
   await sees('Posted meanwhile');
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
+
+test('correcting a description leaves alone a balance that another device entered meanwhile', async () => {
+  const api = createFakeApi();
+  const account = addFakeAccount(api.bank, '50.00', { isExternal: true, balanceAsOf: '2026-12-01' });
+  const row = addFakeTransaction(api.bank, account, { amount: '-50.00', description: 'Flowrs' });
+  await signIn(api);
+  await tap(/Balance entered/);
+  await tap('Flowrs');
+  await tap('Edit transaction');
+  await api.call('PATCH /accounts/:id', { params: account, body: { currentBalance: '1000' } });
+  await fill({ Description: 'Flowers' });
+  await tap('Save');
+  await waitFor(() => expect([row.description, account.currentBalance]).toEqual(['Flowers', '1000.00']));
+});

@@ -70,3 +70,13 @@ test('an answer that arrives after a wipe is not shown to the next user', async 
   expect(submission.current()).toEqual({ phase: 'idle' });
   expect(onMade).not.toHaveBeenCalled();
 });
+
+test('a request that arrives while the user decides to discard it is shown as made', async () => {
+  const { submission, send, lookUp } = await ready();
+  send.mockRejectedValue(networkError());
+  lookUp.mockResolvedValueOnce(undefined).mockResolvedValue('receipt');
+  await submission.submit('rent');
+  await submission.check();
+  await submission.discard();
+  expect(submission.current()).toEqual({ phase: 'made', item: 'receipt' });
+});

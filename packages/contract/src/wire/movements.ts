@@ -28,6 +28,9 @@ const movementRequest = z.object({
   fromAccountId: id,
   toAccountId: id.nullish().describe('For a transfer'),
   payeeId: id.nullish().describe('For a payment'),
+  expectedPayee: payeeDetails
+    .nullish()
+    .describe('The payee as reviewed. The payment is refused if it has changed since'),
   amount: money,
   scheduledFor: day.nullish().describe("Default: the bank's today"),
 });

@@ -76,11 +76,10 @@ export function mount(
         query,
         client: clientInfo(request),
       };
-      if (typeof handler !== 'function') {
-        const key = readIdempotencyKey(request, endpoint);
+      const key = method === 'POST' && !isPublic ? readIdempotencyKey(request, endpoint) : undefined;
+      if (typeof handler !== 'function')
         return reply.code(201).send(await createOnce(route, handler, call as AnyCall, key));
-      }
-      const answer = await handler(call as AnyCall);
+      const answer = await handler({ ...call, idempotencyKey: key } as AnyCall);
       if (endpoint.download) return sendDownload(reply, answer as Download);
       return endpoint.response ? answer : reply.code(204).send();
     },

@@ -37,6 +37,7 @@ export type Call<Name, E> = Services & {
   body: BodyOf<E>;
   uploads: Record<FilePartOf<E>, Buffer>;
   client: ClientInfo;
+  idempotencyKey?: string;
 } & (Name extends PublicName ? unknown : Caller);
 
 /** The steps of an endpoint that creates something, split so that a repeated request creates nothing. */
@@ -44,10 +45,7 @@ export interface Creator<C, Answer> {
   /** Slow work on uploads, done before the transaction opens. Returns the staged paths by name. */
   stageFiles?: (call: C, stage: StageFile) => Promise<Record<string, string>>;
   /** Runs in the transaction that also stores the idempotency key. Returns the new row's id. */
-  create: (
-    call: C & { idempotencyKey: string | undefined },
-    staged: Record<string, string>,
-  ) => Promise<string>;
+  create: (call: C, staged: Record<string, string>) => Promise<string>;
   /** The row as it is now. */
   read: (call: C, id: string) => Promise<Answer>;
 }
@@ -64,6 +62,7 @@ export type AnyCall = Services &
     body: unknown;
     uploads: Record<string, Buffer>;
     client: ClientInfo;
+    idempotencyKey?: string;
   };
 
 export interface Route {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { checkAddedNotRemoved, checkBulkTags } from '@bank/contract/bulk-tags';
 import type { BulkTagRequest, TagChange } from '@bank/contract/wire/bulk-tags';
 import { sql } from 'kysely';
@@ -28,7 +28,19 @@ async function holdOwn(
   if (held.length < new Set(ids).size) throw notFound(table === 'tags' ? 'Tag' : 'Transaction');
 }
 
-export function changeTags(db: Database, userId: string, request: BulkTagRequest): Promise<TagChange> {
+/** The same for a repeat under one idempotency key, which then finds the first change. */
+const idOfRequest = (key: string, request: BulkTagRequest) =>
+  createHash('sha256')
+    .update(JSON.stringify([key, request]))
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+
+export function changeTags(
+  db: Database,
+  userId: string,
+  request: BulkTagRequest,
+  key?: string,
+): Promise<TagChange> {
   enforce(checkBulkTags(request));
   const {
     transactionIds = [],
@@ -36,7 +48,7 @@ export function changeTags(db: Database, userId: string, request: BulkTagRequest
     exceptIds = [],
     add = [],
     remove = [],
-    undoId = randomUUID(),
+    undoId = key === undefined ? randomUUID() : idOfRequest(key, request),
   } = request;
   return inTurn(db, userId, async (db) => {
     const earlier = await findChange(db, userId, undoId);

@@ -6,7 +6,8 @@ import { changeTags, undoChange } from './bulk-tags';
 
 export const bulkTags: Feature = {
   routes: routes(bulkTagEndpoints, {
-    'POST /transactions/bulk-tags': ({ db, userId, body }) => changeTags(db, userId, body),
+    'POST /transactions/bulk-tags': ({ db, userId, body, idempotencyKey }) =>
+      changeTags(db, userId, body, idempotencyKey),
     'POST /undo/:undoId': ({ db, userId, params }) => undoChange(db, userId, params.undoId),
   }),
   jobs: {

@@ -1,5 +1,6 @@
 import { toCents } from '@bank/contract/money';
 import { checkMovement, checkRecipient, NOT_CANCELLABLE, paymentsOn } from '@bank/contract/movements';
+import { checkPayeeUnchanged } from '@bank/contract/payees';
 import type { Movement, MovementRequest } from '@bank/contract/wire/movements';
 import { bankToday, type Database } from '../../core/database/connection';
 import { enforce, HttpError } from '../../core/errors';
@@ -18,7 +19,8 @@ export async function addMovement(
   const { kind, fromAccountId, toAccountId, payeeId, amount } = request;
   enforce(checkRecipient(request));
   // Deleting a payee holds it and then its movements, so it is locked ahead of the accounts.
-  if (payeeId) await readPayee(db, userId, payeeId, { lock: true });
+  if (payeeId)
+    enforce(checkPayeeUnchanged(await readPayee(db, userId, payeeId, { lock: true }), request.expectedPayee));
   await lockMoney(db, userId);
 
   const today = await bankToday(db);

@@ -6,6 +6,7 @@ import { api } from '../../../core/api/api';
 import { hasCode } from '../../../core/api/api-error';
 import { updateCachedList, useCachedList, withRow, type CachedList } from '../../../core/query/cached-list';
 import { queryClient } from '../../../core/query/query-client';
+import { refreshEverything } from '../../../core/query/query-client';
 import { refreshAccounts } from '../../accounts/application/accounts';
 import { createSubmission } from '../../submissions/application/submission';
 import { refreshTransactions } from '../../transactions/application/row-cache';
@@ -78,8 +79,13 @@ export async function markFailureSeen(id: string): Promise<void> {
 export const movementSubmission = createSubmission<MovementDraft, Movement>({
   name: 'movement',
   kindOf: ({ kind }) => kind,
-  send: ({ key, request: { payee: _shownOnly, ...body } }) =>
-    api.call('POST /movements', { body, idempotencyKey: key }),
+  send: ({ key, request: { payee: expectedPayee, ...body } }) =>
+    api
+      .call('POST /movements', { body: { ...body, expectedPayee }, idempotencyKey: key })
+      .catch((error: unknown) => {
+        if (hasCode(error, 'payee_changed')) void refreshEverything();
+        throw error;
+      }),
   lookUp: async (idempotencyKey) =>
     (await api.call('GET /movements', { query: { idempotencyKey } })).items[0],
   onMade: (movement) => {

@@ -87,10 +87,15 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
     }
   }
 
-  async function lookUp({ show, settle }: Run, attempt: Attempt<Request>): Promise<void> {
+  async function lookUp(
+    { show, settle }: Run,
+    attempt: Attempt<Request>,
+    ifAbsent?: () => Promise<void>,
+  ): Promise<void> {
     show({ ...attempt, phase: 'checking' });
     const item = await channel.lookUp(attempt.key).catch(() => null);
     if (item) await settle({ phase: 'made', item });
+    else if (item === undefined && ifAbsent) await ifAbsent();
     else show({ ...attempt, phase: item === null ? 'unknown' : 'absent' });
   }
 
@@ -142,8 +147,8 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
       const state = current();
       if (state.phase !== 'absent') return;
       const run = begin();
-      run.show({ ...state, phase: 'checking' });
-      await run.settle({ phase: 'idle' });
+      // Asked again, since a slow request may have arrived while the user was deciding.
+      await lookUp(run, state, () => run.settle({ phase: 'idle' }));
     },
 
     /** The user has seen the result. */

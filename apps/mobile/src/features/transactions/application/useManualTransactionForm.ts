@@ -89,8 +89,19 @@ export function useManualTransactionForm(
       postedAt,
       alreadyCounted,
     };
-    if (row) changeRow(row.id, await api.call('PATCH /transactions/:id', { params: { id: row.id }, body }));
-    else {
+    if (row) {
+      // Only what the user changed, since a balance entered on another device may have counted the row meanwhile.
+      const edits = Object.entries(body).filter(
+        ([field, value]) => row[field as keyof typeof body] !== value,
+      );
+      changeRow(
+        row.id,
+        await api.call('PATCH /transactions/:id', {
+          params: { id: row.id },
+          body: Object.fromEntries(edits),
+        }),
+      );
+    } else {
       const params = { id: account.id };
       await withKey((idempotencyKey) =>
         api.call('POST /accounts/:id/transactions', { params, body, idempotencyKey }),
