@@ -174,5 +174,5 @@ test('no input causes a server error', { timeout: 300_000 }, async () => {
   }
   expect([...faults]).toEqual([]);
   // An error after a download has begun cannot change its status, and shows only here.
-  expect(bank.logs.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
+  expect(bank.logs.filter((line) => /"level":[56]0/.test(line))).toEqual([]);
 });

@@ -103,8 +103,8 @@ describe('errors and logs', () => {
     await user.get('/transactions?q=hush-hush');
     await bank.sql('alter table accounts add constraint trap check (current_balance <> 7654.32)');
     expect((await user.post('/accounts', { ...outside, currentBalance: '7654.32' })).status).toBe(500);
+    await expect.poll(() => bank.logs.join('')).toContain('request failed');
     const logged = bank.logs.join('');
-    expect(logged).toContain('request failed');
     for (const secret of [user.password, user.accessToken, user.refreshToken, 'hush-hush', '7654.32']) {
       expect(logged).not.toContain(secret);
     }

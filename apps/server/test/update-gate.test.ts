@@ -16,10 +16,13 @@ const minimums = async () =>
 const status = async (...client) => (await bank.http.get('/accounts', app(...client))).status;
 const becomes = (expected, ...client) =>
   expect.poll(() => status(...client), { timeout: 5000 }).toBe(expected);
+const refusedBelow = async () => (await bank.http.get('/accounts', app('0.0.1'))).body.minVersion;
+
+/** Asks twice, to hear from both servers when there are two. */
 const enforces = (minVersion) =>
   expect
-    .poll(async () => (await bank.http.get('/accounts', app('0.0.1'))).body.minVersion, { timeout: 5000 })
-    .toBe(minVersion);
+    .poll(async () => [await refusedBelow(), await refusedBelow()], { timeout: 5000 })
+    .toEqual([minVersion, minVersion]);
 
 beforeEach(async () => {
   await bank.setNow('2030-03-01T12:00:00Z');
