@@ -3,20 +3,20 @@ import { useEffect } from 'react';
 import { onPushTap, showArrivingPushes } from '../core/device/notifications';
 import { refreshEverything } from '../core/query/query-client';
 import { usePushRegistration } from '../features/alerts/application/usePushRegistration';
-import { useIsLocked } from '../features/lock/application/useIsLocked';
+import { useAppHidden } from '../features/lock/application/app-hidden';
 
-/** Mounted only past the update gate and the sign-in. While locked it leaves a tap with the system. */
+/** Mounted only past the sign-in. While the app is hidden it leaves a tap with the system. */
 export function PushListener() {
   const navigation = useNavigation();
-  const locked = useIsLocked();
+  const hidden = useAppHidden();
   usePushRegistration();
   useEffect(() => showArrivingPushes(() => void refreshEverything()), []);
   useEffect(() => {
-    if (locked) return;
+    if (hidden) return;
     return onPushTap((accountId) => {
       void refreshEverything();
       navigation.navigate('Account', { accountId });
     });
-  }, [locked, navigation]);
+  }, [hidden, navigation]);
   return null;
 }

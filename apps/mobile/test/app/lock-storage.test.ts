@@ -194,6 +194,22 @@ describe('the wipe', () => {
     expectNothingStored();
   });
 
+  test('that the user did not ask for is explained, with what it cost, until the next sign-in', async () => {
+    await appModule('features/drafts/infrastructure/saved-drafts').saveDraft({ id: 'photo', type: 'photo' });
+    await bankAnswers('session_revoked');
+    const explained = { status: 'signedOut', reason: 'revoked', unsent: ['drafts'] };
+    expect(session()).toEqual(explained);
+    for (let launches = 0; launches < 2; launches++) {
+      await coldStart();
+      expect(session()).toEqual(explained);
+    }
+    await signIn();
+    // As after restoring a backup, which brings back no keystore.
+    secureStore.items.clear();
+    await coldStart();
+    expect(session()).toEqual({ status: 'signedOut' });
+  });
+
   test('made offline reaches the bank once it is back', async () => {
     api.offline = true;
     await signOut();

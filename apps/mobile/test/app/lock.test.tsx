@@ -57,8 +57,11 @@ test('acceptance 3: Passcode lockout', async () => {
   await launch(api);
   await enterPasscode('1111');
   await sees('Wrong passcode. 4 attempts left.');
-  await enterPasscode('111122223333');
+  await enterPasscode('11112222');
+  expect(screen.queryByText(/more wrong passcode/)).toBeNull();
+  await enterPasscode('3333');
   await sees(/One more wrong passcode/);
+  expect(screen.queryByText(/not sent/)).toBeNull();
   expect(everMounted(BALANCE)).toBe(false);
 
   // A restart does not give the attempts back.
@@ -69,6 +72,43 @@ test('acceptance 3: Passcode lockout', async () => {
   await button('Sign in');
   await waitFor(expectNothingStored);
   expect(api.bank.signedIn).toBeUndefined();
+});
+
+test('unsent work outlives a lapsed sign-in, and a lockout warns before erasing it and says so after', async () => {
+  const api = bankWithData();
+  addFakeAccount(api.bank, '0.00', { type: 'savings', nickname: 'Savings' });
+  await signIn(api);
+  await tap('Everyday');
+  await tap('Corner Bakery');
+  api.failNext('PATCH /transactions/:id/note', 401, { code: 'session_expired', message: 'Expired' });
+  await fill({ Note: 'Unsent secret' });
+  await act(async () => fireEvent(screen.getByLabelText('Note'), 'blur'));
+  await sees(/What you had not sent is kept for you/);
+  await submitCredentials(api.bank.users[0]);
+  await tap('Review');
+  for (const text of ['Unsent secret', 'The last try was interrupted.']) await sees(text);
+  await tap('Back');
+
+  await tab('Move money');
+  await fill({ Amount: '20' });
+  await tap('Review');
+  await waitFor(async () => expect(await button('Confirm')).toBeEnabled());
+  api.failNext('POST /movements', 500, { code: 'internal', message: '' });
+  await tap('Confirm');
+  await sees(/outcome .* is unknown/);
+  await tap('Back');
+  await tab('More');
+  await tap('Sign out');
+  await sees(/has not confirmed a payment/);
+
+  await launch(api);
+  await enterPasscode('111122223333');
+  await sees(/^2 more wrong passcodes/);
+  await enterPasscode('4444');
+  for (const text of [/^One more wrong passcode/, /not sent to the bank will be lost/]) await sees(text);
+  await enterPasscode('5555');
+  await sees(/Notes and photos .* were erased.* payment, transfer or deposit was not confirmed/);
+  await waitFor(expectNothingStored);
 });
 
 test('setup refuses weak and mismatched codes, and killing the app does not skip it', async () => {

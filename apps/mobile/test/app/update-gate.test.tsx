@@ -75,6 +75,13 @@ async function meetRefusal() {
   );
 }
 
+async function expectBackToLeave() {
+  // The running app's copy.
+  const exit = jest.spyOn(require('react-native').BackHandler, 'exitApp').mockImplementation(() => {});
+  await pressBack();
+  expect(exit).toHaveBeenCalledTimes(1);
+}
+
 function phoneRuns(version) {
   // The running app's copy, which a restart keeps.
   const { Platform } = require('react-native');
@@ -88,7 +95,7 @@ describe('the block', () => {
     for (const text of ['Update required', 'We fixed <b>security</b> & {{more}}.', '3.36.0', '3.37.0'])
       await sees(text);
     expect(screen.queryByLabelText('Username')).toBeNull();
-    expect(await pressBack()).toBe(false);
+    await expectBackToLeave();
     for (const name of [STORE_BUTTON, 'Check again', 'Call the bank', "Visit the bank's website"])
       await tap(name);
     expect(screen.getAllByRole('button')).toHaveLength(4);
@@ -330,12 +337,38 @@ describe('with a sign-in', () => {
     expect(api.bank.transactions[0].note).toBeNull();
   });
 
+  test('a half-filled form waits out of reach behind the block, and what was refused loads once it lifts', async () => {
+    await tap('Add outside account');
+    await fill({ Nickname: 'Half typed' });
+    await meetRefusal();
+    const announce = jest.spyOn(require('react-native').AccessibilityInfo, 'announceForAccessibility');
+    announce.mockClear();
+    await act(async () => appModule('components/feedback/toast').toast({ title: 'Paid $12.00' }));
+    await expectBackToLeave();
+    expect(announce).not.toHaveBeenCalled();
+    expect([showing(), shown('Paid $12.00'), screen.queryByLabelText('Nickname')]).toEqual([
+      'gate',
+      false,
+      null,
+    ]);
+
+    checking.availableBalance = '777.00';
+    policy({});
+    await tap('Check again');
+    expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Half typed');
+    expect(shown('Discard your changes?')).toBe(false);
+    await screen.findAllByText('$777.00', { includeHiddenElements: true });
+  });
+
   test('a tapped notification waits behind the block, and time away there still locks the app', async () => {
     await meetRefusal();
+    await act(async () => tapPush({ accountId: checking.id }));
     await appState('background');
     jest.setSystemTime(Date.now() + 6 * 60_000);
-    await act(async () => tapPush({ accountId: checking.id }));
     await appState('active');
+    // Nor is there a pad behind the block for a keyboard to type into.
+    for (const text of ['Corner Cafe', 'Enter your passcode'])
+      expect(screen.queryByText(text, { includeHiddenElements: true })).toBeNull();
     expect([showing(), shown('$1,234.56'), shown('Corner Cafe')]).toEqual(['gate', false, false]);
     policy({});
     await tap('Check again');

@@ -43,6 +43,7 @@ export function createWorld(witness, leavesViaInactive) {
       writeToken: (name, value) => inVault(() => put(name, value)),
       openStorage: () => io(() => Boolean((vault = world.disk.storageKey && {}))),
       createStorage: () => io(() => void ((vault = {}), put('storageKey', 'key'), put('cache', 'balances'))),
+      findUnsent: () => io(() => (world.disk.cache ? ['drafts'] : [])),
       async erase() {
         heard()?.erasing();
         vault = undefined;

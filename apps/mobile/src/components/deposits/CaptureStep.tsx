@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { pickCheckFile } from '../../core/device/check-file';
 import type { CheckPhotoControls } from '../../features/deposits/application/useCheckPhoto';
-import { useIsLocked } from '../../features/lock/application/useIsLocked';
+import { useAppHidden } from '../../features/lock/application/app-hidden';
 import { space } from '../../theme/tokens';
 import { ErrorNotice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
@@ -20,8 +20,8 @@ interface Props extends CheckPhotoControls {
 
 export function CaptureStep({ side, photo, busy, failed, capture, rotate, retake, onNext }: Props) {
   const { t } = useTranslation();
-  const isLocked = useIsLocked();
-  const isInView = useIsFocused() && !isLocked;
+  const isHidden = useAppHidden();
+  const isInView = useIsFocused() && !isHidden;
   const pickFile = pickCheckFile;
   return (
     <>

@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { errorMessage } from '../../core/i18n/messages';
-import { isLocked } from '../../features/lock/application/useIsLocked';
+import { isAppHidden } from '../../features/lock/application/app-hidden';
 import { shadow, space } from '../../theme/tokens';
 import { Button } from '../kit/Button';
 import { useSurface } from '../kit/Card';
@@ -23,7 +23,7 @@ export function toast(message: Message): void {
     visibilityTime: message.action || message.failed ? 7000 : 2500,
   });
   // The lock hides the card, but an announcement would still be read aloud.
-  if (!isLocked()) AccessibilityInfo.announceForAccessibility(message.title);
+  if (!isAppHidden()) AccessibilityInfo.announceForAccessibility(message.title);
 }
 
 export const toastError = (error: unknown) => toast({ title: errorMessage(error), failed: true });

@@ -5,6 +5,7 @@ import { i18n } from '../../core/i18n/i18n';
 import { lock, useLock } from '../../features/lock/application/lock';
 import type { LockState } from '../../features/lock/domain/lock';
 import { MAX_ATTEMPTS } from '../../features/lock/domain/passcode';
+import { useUnsentWork } from '../../features/session/application/useUnsentWork';
 import { space } from '../../theme/tokens';
 import { Notice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
@@ -26,11 +27,23 @@ function messageOf({ step, problem, attemptsLeft }: LockState): string | undefin
     : undefined;
 }
 
+/** Says what the last wrong passcode does: a try earlier when it would cost unsent work. */
+function useWipeWarning({ step, attemptsLeft }: LockState) {
+  const { t } = useTranslation();
+  const near = step === 'current' && attemptsLeft <= 2;
+  const unsent = useUnsentWork(near).length > 0;
+  if (!near || (attemptsLeft > 1 && !unsent)) return undefined;
+  return {
+    title: t('lock.lastTries', { count: attemptsLeft }),
+    detail: unsent ? t('lock.unsentAtStake') : undefined,
+  };
+}
+
 interface Props {
   icon?: IconName;
   title: string;
   hint: string;
-  /** Shows above the pad when there is no last-try warning. */
+  /** Shows above the pad when there is no warning of the wipe. */
   notice?: ReactNode;
   extraKey?: IconKey;
   /** True while a dialog is over the pad. */
@@ -46,8 +59,8 @@ export function PasscodeEntry({ icon, title, hint, notice, extraKey, paused, foo
   const { step, typed, problem, refusals } = state;
   const compact = useWindowDimensions().height < COMPACT_BELOW;
   const message = messageOf(state);
-  const lastTry = step === 'current' && state.attemptsLeft === 1;
-  const spoken = [message ?? title, lastTry && t('lock.lastTry')].filter(Boolean).join(' ');
+  const warning = useWipeWarning(state);
+  const spoken = [message ?? title, warning?.title, warning?.detail].filter(Boolean).join(' ');
   // VoiceOver has no live regions.
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken, refusals]);
   const keys = { onDigit: (digit: string) => void lock.press(digit), onErase: () => lock.erase() };
@@ -75,7 +88,7 @@ export function PasscodeEntry({ icon, title, hint, notice, extraKey, paused, foo
           )}
         </View>
       </View>
-      {lastTry ? <Notice tone="warning" title={t('lock.lastTry')} /> : notice}
+      {warning ? <Notice tone="warning" {...warning} /> : notice}
       <Keypad {...keys} extraKey={extraKey} compact={compact} />
       <View style={styles.footer}>
         {step === 'repeat' ? (

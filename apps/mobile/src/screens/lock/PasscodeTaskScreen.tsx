@@ -6,6 +6,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { biometricName } from '../../components/lock/biometric-looks';
 import { PasscodeEntry } from '../../components/lock/PasscodeEntry';
+import { useAppHidden } from '../../features/lock/application/app-hidden';
 import { lock, useLock } from '../../features/lock/application/lock';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -13,7 +14,8 @@ import type { ScreenProps } from '../../navigation/routes';
 export function PasscodeTaskScreen({ navigation, route }: ScreenProps<'PasscodeTask'>) {
   const { t } = useTranslation();
   const { task } = route.params;
-  const { phase, step, outcome, biometricKind } = useLock();
+  const { step, outcome, biometricKind } = useLock();
+  const hidden = useAppHidden();
   const name = biometricName(biometricKind);
   // A notification can open another screen over this one, which ends the task as leaving does.
   const focused = useIsFocused();
@@ -30,9 +32,7 @@ export function PasscodeTaskScreen({ navigation, route }: ScreenProps<'PasscodeT
   }, [outcome, task, name, navigation, t]);
   return (
     <Screen header={<Header title={t(`lock.tasks.${task}.title`, { name })} />}>
-      {phase === 'open' && step && (
-        <PasscodeEntry title={t(`lock.change.${step}`)} hint={t(`lock.hints.${step}`)} />
-      )}
+      {!hidden && step && <PasscodeEntry title={t(`lock.change.${step}`)} hint={t(`lock.hints.${step}`)} />}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
-import { ErrorNotice, Notice } from '../../components/feedback/Notice';
+import { ErrorNotice } from '../../components/feedback/Notice';
 import { TextField } from '../../components/inputs/TextField';
 import { BrandMark } from '../../components/kit/BrandMark';
 import { Button } from '../../components/kit/Button';
@@ -15,11 +15,12 @@ import { RowGroup } from '../../components/kit/RowGroup';
 import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { CodeStep } from '../../components/session/CodeStep';
+import { EndingNotice } from '../../components/session/EndingNotice';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { appInfo } from '../../core/config/app-info';
 import { submitter } from '../../core/forms';
 import { i18n } from '../../core/i18n/i18n';
-import type { EndReason } from '../../features/session/domain/session';
+import type { Ending } from '../../features/session/domain/session';
 import { signIn, useDemoUsers } from '../../features/session/application/sign-in';
 import { radius, space } from '../../theme/tokens';
 
@@ -32,7 +33,7 @@ const schema = object({
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export function SignInScreen({ reason }: { reason?: EndReason }) {
+export function SignInScreen({ ending }: { ending: Ending }) {
   const { t } = useTranslation();
   const demoUsers = useDemoUsers();
   const [challengeId, setChallengeId] = useState<string>();
@@ -56,7 +57,7 @@ export function SignInScreen({ reason }: { reason?: EndReason }) {
         </Text>
       </View>
       <UpdateNotice />
-      {reason && <Notice title={t(`session.ended.${reason}`)} />}
+      <EndingNotice {...ending} />
       {challengeId ? (
         <CodeStep challengeId={challengeId} onBack={leaveCodeStep} />
       ) : (

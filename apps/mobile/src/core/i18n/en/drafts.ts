@@ -6,6 +6,7 @@ export const drafts = {
   keptOnline: 'Kept on this phone until you send.',
   notKept: 'This phone could not store it, so send it before you close the app.',
   unreached: 'The bank could not be reached on the last try.',
+  interrupted: 'The last try was interrupted.',
   send: 'Send now',
   review: 'Review',
   sent: 'Sent to the bank',

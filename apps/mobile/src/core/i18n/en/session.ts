@@ -17,6 +17,14 @@ export const session = {
   signOutBody: 'This removes your passcode and saved account data from this phone.',
   signOutUnsent_one: '{{count}} note or photo has not been sent, and will be discarded.',
   signOutUnsent_other: '{{count}} notes or photos have not been sent, and will be discarded.',
+  signOutUnsettled: 'The bank has not confirmed a payment, transfer or deposit.',
+  signOutUnsettledDetail: 'It may still go through. Look at its status before you send it again.',
+  unsentKept: 'What you had not sent is kept for you. If someone else signs in on this phone, it is erased.',
+  erased: {
+    drafts: 'Notes and photos that had not been sent were erased from this phone.',
+    submission:
+      'A payment, transfer or deposit was not confirmed. Look at its status before you send it again.',
+  },
   ended: {
     signedOut: 'You have signed out. Your passcode and account data were removed from this phone.',
     expired: 'Your sign-in has expired. Sign in again to continue.',

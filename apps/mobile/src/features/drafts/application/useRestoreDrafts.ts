@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { useIsLocked } from '../../lock/application/useIsLocked';
+import { useAppHidden } from '../../lock/application/app-hidden';
 import { recoverPick } from '../../photos/application/picking';
 import { restoreDrafts } from './drafts';
 
 /** After each unlock: brings back the saved drafts, and a photo that Android kept from the app. */
 export function useRestoreDrafts(): void {
-  const locked = useIsLocked();
+  const hidden = useAppHidden();
   useEffect(() => {
-    if (!locked) void restoreDrafts().then(recoverPick);
-  }, [locked]);
+    if (!hidden) void restoreDrafts().then(recoverPick);
+  }, [hidden]);
 }

@@ -2,13 +2,13 @@ import { userFile, userFileNames } from '../../../core/storage/user-files';
 import { userEntry, userEntryNames } from '../../../core/storage/user-storage';
 import type { Draft } from '../domain/draft';
 
-const ENTRY_PREFIX = 'draft.';
+export const DRAFT_PREFIX = 'draft.';
 const FILE_PREFIX = 'draft-';
 
 /** Android writes a much longer entry, and then cannot read it back. */
 const MAX_SAVED_TEXT = 200_000;
 
-const entryOf = (id: string) => userEntry<Draft>(ENTRY_PREFIX + id);
+const entryOf = (id: string) => userEntry<Draft>(DRAFT_PREFIX + id);
 
 /** A photo draft's picture, encrypted. */
 export const draftFile = (id: string) => userFile(FILE_PREFIX + id);
@@ -21,7 +21,7 @@ export async function saveDraft(draft: Draft): Promise<void> {
 export const removeSavedDraft = (id: string): Promise<void> => entryOf(id).remove();
 
 const savedIds = async () =>
-  (await userEntryNames(ENTRY_PREFIX)).map((name) => name.slice(ENTRY_PREFIX.length));
+  (await userEntryNames(DRAFT_PREFIX)).map((name) => name.slice(DRAFT_PREFIX.length));
 
 /** One that cannot be read now stays on the phone for the next launch, and does not hold back the others. */
 export async function readSavedDrafts(): Promise<Draft[]> {

@@ -1,5 +1,5 @@
 import type { Tokens } from '@bank/contract/wire/session';
-import type { EndReason, Session, SessionPorts } from './session';
+import type { Ending, EndReason, Session, SessionPorts } from './session';
 
 /** Who is signed in on this phone, and the wipe. It is safe to kill between any two storage calls. */
 export function createSessionMachine(ports: SessionPorts) {
@@ -19,13 +19,26 @@ export function createSessionMachine(ports: SessionPorts) {
     ports.publish(next);
   }
 
-  function wipe(reason?: EndReason): Promise<boolean> {
+  /** Adds the unsent work that the phone holds to what Sign-in says. */
+  async function withUnsent({ reason, unsent: known = [] }: Ending): Promise<Ending> {
+    const asked = session;
+    const unsent = [...new Set([...known, ...(await ports.findUnsent().catch(() => []))])];
+    if (!reason || unsent.length === 0) return { reason };
+    if (session === asked) become({ status: 'signedOut', reason, unsent });
+    return { reason, unsent };
+  }
+
+  function wipe(begun: Ending = {}): Promise<boolean> {
     lapsedUserId = undefined;
     wipeFailed = false;
+    const ending = withUnsent(begun);
+    const marked = ending.then((known) => ports.writeMarker({ wiping: true, ...known }));
     // Either one landing is enough for the next launch to finish: the marker, or the missing storage key.
-    wiped = Promise.allSettled([ports.writeMarker({ wiping: true, reason }), ports.erase()])
+    wiped = Promise.allSettled([marked, ports.erase()])
       .then(async ([, erased]) => {
-        if (erased.status === 'fulfilled') await ports.writeMarker({ wiping: false });
+        // The owner may not be the one who saw it happen, so the explanation stays until the next sign-in.
+        const lasting = begun.reason === 'signedOut' ? {} : await ending;
+        if (erased.status === 'fulfilled') await ports.writeMarker({ wiping: false, ...lasting });
         return erased.status === 'fulfilled';
       })
       .catch(() => false)
@@ -33,15 +46,21 @@ export function createSessionMachine(ports: SessionPorts) {
     return wiped;
   }
 
-  function leave(reason?: EndReason): void {
+  function leave(ending: Ending): void {
     tokens = unsaved = undefined;
     ports.cancelCalls();
-    become({ status: 'signedOut', reason });
+    become({ status: 'signedOut', ...ending });
   }
 
-  async function end(reason: EndReason | undefined, refreshToken: string | null | undefined): Promise<void> {
-    leave(reason);
-    const finished = wipe(reason);
+  async function awaitReturn(userId: string): Promise<void> {
+    lapsedUserId = userId;
+    leave({ reason: 'expired' });
+    await withUnsent({ reason: 'expired' });
+  }
+
+  async function end(ending: Ending, refreshToken: string | null | undefined): Promise<void> {
+    leave(ending);
+    const finished = wipe(ending);
     if (refreshToken) ports.endOnServer(refreshToken);
     await finished;
   }
@@ -82,20 +101,21 @@ export function createSessionMachine(ports: SessionPorts) {
     if (session.status === 'signedOut') return;
     if (!stored) return become({ status: 'unavailable' });
     const { marker, hasKey, userId, accessToken, refreshToken } = stored;
-    if (!marker || marker.wiping) return end(marker?.reason, refreshToken);
-    if (!hasKey || !userId) return end(userId ? 'damaged' : undefined, refreshToken);
+    if (!marker || marker.wiping || !userId)
+      return end({ reason: marker?.reason, unsent: marker?.unsent }, refreshToken);
+    if (!hasKey) return end({ reason: 'damaged' }, refreshToken);
     if (accessToken && refreshToken) {
       tokens = { userId, accessToken, refreshToken };
       return become({ status: 'signedIn', userId, byPassword: false });
     }
-    lapsedUserId = userId;
-    leave('expired');
+    await awaitReturn(userId);
   }
 
   async function store(fresh: Tokens): Promise<void> {
     if (fresh.userId === lapsedUserId) return saveTokens(fresh);
     if (!(await wiped) && !(await wipe())) throw new Error('The last sign-in could not be removed');
     wiped = undefined;
+    await ports.writeMarker({ wiping: false });
     await ports.createStorage();
     await saveTokens(fresh);
     // Last, so that a sign-in that was only half saved is not taken for one that lapsed.
@@ -110,7 +130,7 @@ export function createSessionMachine(ports: SessionPorts) {
       if (busy) return;
       if (session.status === 'signedIn') await saveRotated();
       else if (session.status !== 'signedOut') await restore();
-      else if (wipeFailed) await wipe(session.reason);
+      else if (wipeFailed) await wipe(session);
     },
 
     async begin(fresh: Tokens): Promise<void> {
@@ -123,7 +143,7 @@ export function createSessionMachine(ports: SessionPorts) {
       busy = false;
       if (!saved) {
         ports.endOnServer(fresh.refreshToken);
-        return leave('notSaved');
+        return leave({ reason: 'notSaved' });
       }
       tokens = fresh;
       lapsedUserId = undefined;
@@ -138,10 +158,9 @@ export function createSessionMachine(ports: SessionPorts) {
     /** Drops the tokens alone. The passcode and drafts wait for the same user to sign in again. */
     async lapse(): Promise<void> {
       if (session.status !== 'signedIn') return;
-      lapsedUserId = session.userId;
-      leave('expired');
-      // If they stay, the bank refuses them again after the next launch.
+      // If the tokens stay, the bank refuses them again after the next launch.
       await Promise.allSettled([
+        awaitReturn(session.userId),
         ports.writeToken('refreshToken', null),
         ports.writeToken('accessToken', null),
       ]);
@@ -149,7 +168,7 @@ export function createSessionMachine(ports: SessionPorts) {
 
     /** The one way out, whoever asks for it. */
     async signOut(reason: EndReason = 'signedOut'): Promise<void> {
-      if (session.status !== 'signedOut') await end(reason, tokens?.refreshToken);
+      if (session.status !== 'signedOut') await end({ reason }, tokens?.refreshToken);
     },
   };
 }

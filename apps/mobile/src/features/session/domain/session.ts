@@ -11,16 +11,25 @@ export type EndReason =
   | 'damaged'
   | 'notSaved';
 
+/** What only this phone knows of: notes and photos, or a payment or deposit whose outcome is unknown. */
+export type UnsentWork = 'drafts' | 'submission';
+
+/** What Sign-in tells the user. The unsent work is kept if the sign-in merely lapsed, and otherwise erased. */
+export interface Ending {
+  reason?: EndReason;
+  unsent?: UnsentWork[];
+}
+
 export type Session =
   | { status: 'starting' }
   /** The phone's storage cannot be read for now, so nothing is known about the user. */
   | { status: 'unavailable' }
-  | { status: 'signedOut'; reason?: EndReason }
+  | ({ status: 'signedOut' } & Ending)
   /** `byPassword` is false for a sign-in that was found on the phone at launch. */
   | { status: 'signedIn'; userId: string; byPassword: boolean };
 
 /** Kept outside the keychain, which outlives an uninstall on iOS. So its absence means a new install. */
-export type InstallMarker = { wiping: false } | { wiping: true; reason?: EndReason };
+export type InstallMarker = { wiping: boolean } & Ending;
 
 export type TokenName = keyof Tokens;
 
@@ -34,6 +43,7 @@ export interface SessionPorts {
   /** False if there is no storage key. */
   openStorage: () => Promise<boolean>;
   createStorage: () => Promise<void>;
+  findUnsent: () => Promise<UnsentWork[]>;
   /** Removes all that belongs to the user, the storage key first. */
   erase: () => Promise<void>;
   cancelCalls: () => void;

@@ -7,6 +7,7 @@ import { wipeUserStorage } from '../../../core/storage/wipe';
 import type { InstallMarker, Session } from '../domain/session';
 import { createSessionMachine } from '../domain/session-machine';
 import { endOnServer } from './logout';
+import { findUnsentWork } from './unsent-work';
 
 const marker = deviceEntry<InstallMarker>('install');
 
@@ -20,6 +21,7 @@ export const sessionMachine = createSessionMachine({
     inVault(() => (value === null ? removeSecret(name) : writeSecret(name, value))),
   openStorage: openVault,
   createStorage: createVault,
+  findUnsent: findUnsentWork,
   erase: wipeUserStorage,
   cancelCalls: cancelSignedInCalls,
   endOnServer,

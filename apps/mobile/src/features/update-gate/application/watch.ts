@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { onApiError } from '../../../core/api/api';
 import { onReconnect } from '../../../core/api/connectivity';
 import { appInfo } from '../../../core/config/app-info';
+import { refreshEverything } from '../../../core/query/query-client';
 import { checkPolicy, noteRefusal, restorePolicy, usePolicyStore } from './policy';
 
 const PATIENCE_MS = 2000;
@@ -16,6 +17,8 @@ function verdictOf({ decided, policy }: ReturnType<typeof usePolicyStore.getStat
 }
 
 export const useVerdict = (): Verdict => usePolicyStore(verdictOf);
+
+export const isBlocked = (): boolean => verdictOf(usePolicyStore.getState()) === 'blocked';
 
 /** Keeps the policy current for as long as the app runs. */
 export function watchPolicy(): () => void {
@@ -55,19 +58,24 @@ export function watchPolicy(): () => void {
     });
   });
   const stopHearingReconnects = onReconnect(() => void check());
+  // The screens behind the block were refused whatever they asked for.
+  const stopHearingLifts = usePolicyStore.subscribe((now, before) => {
+    if (verdictOf(before) === 'blocked' && verdictOf(now) === 'open') void refreshEverything();
+  });
   // Face ID and system dialogs pass through `inactive` only, and are no return.
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active' && wasAway) void check();
     if (state !== 'inactive') wasAway = state === 'background';
   });
   const timer = setInterval(() => {
-    const waiting = unanswered || verdictOf(usePolicyStore.getState()) === 'blocked';
+    const waiting = unanswered || isBlocked();
     if (waiting && underWay === 0 && AppState.currentState !== 'background') void check();
   }, RECHECK_MS);
 
   return () => {
     stopHearingRefusals();
     stopHearingReconnects();
+    stopHearingLifts();
     appState.remove();
     clearInterval(timer);
     for (const deadline of deadlines) clearTimeout(deadline);

@@ -1,0 +1,13 @@
+import { isBlocked, useVerdict } from '../../update-gate/application/watch';
+import type { LockState } from '../domain/lock';
+import { useLock } from './lock';
+
+const isLocked = ({ phase }: LockState) => phase !== 'open';
+
+/** True while the lock or the update block is in front of the app, which stays mounted and must keep still. */
+export function useAppHidden(): boolean {
+  const blocked = useVerdict() === 'blocked';
+  return useLock(isLocked) || blocked;
+}
+
+export const isAppHidden = (): boolean => isLocked(useLock.getState()) || isBlocked();
