@@ -19,6 +19,7 @@ test('acceptance 6: Same-day transfer', async ({ app, bank, page }) => {
   await page.route('**/movements', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await app.tap('Confirm');
   await app.sees(/is unknown/);
+  await expect(app.button('Retry')).toBeEnabled();
   await app.inspect('transfer-unknown');
   await app.tap('Retry');
   await app.sees('Processing');
@@ -39,7 +40,20 @@ test('acceptance 6: Same-day transfer', async ({ app, bank, page }) => {
   await app.tap('Back');
   await expect(app.button('View')).toBeHidden();
 
+  // This request is held up on its way, and arrives after the user has called it off.
   await app.tab('Move money');
+  await app.fill({ Amount: '20.00' });
+  await app.tap('Review');
+  await page.route('**/movements', (route) => route.abort(), { times: 1 });
+  const [late] = await Promise.all([page.waitForRequest('**/movements'), app.tap('Confirm')]);
+  await app.tap('Check with the bank');
+  await app.tap('Do not send');
+  await app.sees('Your transfer will not be sent');
+  await app.inspect('transfer-called-off');
+  const key = { 'idempotency-key': late.headers()['idempotency-key'] };
+  expect((await user.post('/movements', late.postDataJSON(), key)).body.code).toBe('key_voided');
+  await app.tap('Go back');
+
   await app.cutOffApi();
   await app.tap('Refresh');
   await app.sees("You're offline");

@@ -2,7 +2,7 @@ import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { openDatabase } from '../src/core/database/connection';
 import { startDueMovements } from '../src/features/movements/due';
 import { useBank } from './support/bank';
-import { inParallel, moneyCustomer, outcome } from './support/money';
+import { holdAccount, inParallel, moneyCustomer, outcome } from './support/money';
 
 const bank = useBank();
 afterEach(() => bank.setNow());
@@ -14,6 +14,17 @@ afterAll(() => db?.destroy());
 
 const setStatus = (id, status) =>
   bank.sql('update money_movements set status = $2 where id = $1', id, status);
+
+const untilWaiting = (count) =>
+  expect
+    .poll(
+      () =>
+        bank.sql(
+          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+        ),
+      { timeout: 30_000 },
+    )
+    .toHaveLength(count);
 
 /** A customer on the first of June, with `nextDay` to move the bank's clock on. */
 async function inJune(...balances) {
@@ -111,6 +122,47 @@ test('a key is required, never expires, and keeps its answer after the rules wou
   expect((await user.get('/movements?withinHours=25')).body.items).toMatchObject([{ id }]);
 });
 
+describe.each([
+  ['movements', (user, key) => user.transfer('1', {}, key)],
+  ['deposits', (user, key) => user.deposit('1', {}, key)],
+])('voiding a key of %s', (path, send) => {
+  const voidKey = async (user, idempotencyKey) =>
+    (await user.post(`/${path}/void-key`, { idempotencyKey })).body.made;
+
+  test('waits for a request that is blocked at the bank, and gives what it made', async () => {
+    const user = await moneyCustomer(bank);
+    const release = await holdAccount(bank, user.checking);
+    const sent = send(user, 'blocked');
+    await untilWaiting(1);
+    expect((await user.get(`/${path}?idempotencyKey=blocked`)).body.items).toEqual([]);
+    const voided = voidKey(user, 'blocked');
+    await untilWaiting(2);
+    await release();
+    expect(await voided).toEqual((await sent).body);
+  });
+
+  test("either wins or loses a race with the request, and leaves another user's key alone", async () => {
+    const [user, other] = [await moneyCustomer(bank), await moneyCustomer(bank)];
+    const filesBefore = await bank.storedFiles();
+    const race = async (_, index) => {
+      const sent = send(user, `race ${index}`);
+      // Each waits a different number of round trips, so that they meet the request at different steps.
+      for (let trip = 0; trip < index; trip++) await bank.http.get('/health');
+      const [made, { body }] = await Promise.all([voidKey(user, `race ${index}`), sent]);
+      expect(body).toMatchObject(made ?? { code: 'key_voided' });
+      return made ?? [];
+    };
+    const made = (await Promise.all(Array.from({ length: 12 }, race))).flat();
+    expect((await user.get(`/${path}`)).body.items).toHaveLength(made.length);
+    expect(await bank.storedFiles()).toHaveLength(
+      filesBefore.length + (path === 'deposits' ? made.length * 2 : 0),
+    );
+
+    await voidKey(other, 'theirs');
+    expect([(await send(user, 'theirs')).status, (await send(other, 'theirs')).status]).toEqual([201, 422]);
+  });
+});
+
 describe("the daily limits follow the bank's day", () => {
   test.each([
     [
@@ -164,15 +216,10 @@ describe('parallel requests cannot', () => {
   test('overdraw', async () => {
     const user = await moneyCustomer(bank, '100.00');
     // Holding the account lines them all up, so each would see the full balance if it read before locking.
-    const holder = await bank.pool().connect();
-    await holder.query('begin');
-    await holder.query('select from accounts where id = $1 for no key update', [user.checking.id]);
+    const release = await holdAccount(bank, user.checking);
     const tally = inParallel(6, (index) => (index === 0 ? user.pay('30') : user.transfer('30')));
-    const waiting =
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-    await expect.poll(() => bank.sql(waiting), { timeout: 30_000 }).toHaveLength(6);
-    await holder.query('commit');
-    holder.release();
+    await untilWaiting(6);
+    await release();
     expect(await tally).toEqual({ processing: 3, insufficient_funds: 3 });
     expect((await user.balances())[0]).toBe('10.00/100.00');
   });

@@ -26,3 +26,5 @@ export function checkDailyLimit(amount: Cents, used: Cents, limit: Cents, kind: 
     'amount',
   );
 }
+
+export const KEY_VOIDED = refusal('key_voided', 'This request was called off, and no money moved');

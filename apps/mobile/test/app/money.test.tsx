@@ -88,6 +88,9 @@ describe('moving money', () => {
     const confirm = await enabledButton('Confirm');
     await act(async () => [confirm, confirm].forEach((control) => fireEvent.press(control)));
     await sees(/outcome .* is unknown/);
+    await sees("You're offline");
+    expect(screen.getByLabelText('Retry')).toBeDisabled();
+    await setOffline(api, false);
     for (const status of [500, 429]) {
       api.failNext('POST /movements', status, { code: 'busy', message: 'Later' });
       await tap('Retry');

@@ -6,7 +6,13 @@ import { asyncStorage } from '../device/@react-native-async-storage+async-storag
 
 async function ready() {
   await createVault();
-  const channel = { name: 'movement', send: jest.fn(), lookUp: jest.fn(), onMade: jest.fn() };
+  const channel = {
+    name: 'movement',
+    send: jest.fn(),
+    lookUp: async () => undefined,
+    voidKey: jest.fn(),
+    onMade: jest.fn(),
+  };
   const submission = createSubmission(channel);
   await submission.restore();
   return { ...channel, submission };
@@ -29,33 +35,40 @@ test('nothing is sent until its key is on the phone', async () => {
   expect(submission.current()).toEqual({ phase: 'made', item: { wasSaved: true } });
 });
 
-test('an unknown outcome cannot be discarded or replaced until the bank says that it has no record', async () => {
-  const { submission, send, lookUp } = await ready();
+test('an unknown outcome cannot be discarded or replaced until the bank has voided its key', async () => {
+  const { submission, send, voidKey } = await ready();
   send.mockRejectedValue(networkError());
-  lookUp.mockRejectedValueOnce(networkError()).mockResolvedValue(undefined);
+  voidKey.mockRejectedValueOnce(networkError()).mockResolvedValue({ made: null });
   await submission.submit('rent');
   await submission.check();
   await submission.discard();
   submission.dismiss();
   await submission.submit('something else');
-  expect([submission.current().phase, isSaved(), send.mock.calls.length]).toEqual(['unknown', true, 1]);
+  expect(submission.current()).toMatchObject({
+    phase: 'absent',
+    message: expect.stringContaining('could still go through'),
+  });
+  expect([isSaved(), send.mock.calls.length]).toEqual([true, 1]);
 
-  await submission.check();
   await submission.discard();
-  expect([submission.current().phase, isSaved()]).toEqual(['idle', false]);
+  expect([submission.current().phase, isSaved()]).toEqual(['calledOff', false]);
+  expect(voidKey).toHaveBeenLastCalledWith(send.mock.calls[0][0].key);
 });
 
-test('a retry that is turned away does not hide a first attempt that worked', async () => {
-  const { submission, send, lookUp } = await ready();
+test.each([
+  [{ id: 'first' }, { phase: 'made', item: { id: 'first' } }],
+  [null, { phase: 'refused', message: 'Cut short' }],
+])('a retry that is turned away stays unknown until the first attempt is settled: %j', async (made, end) => {
+  const { submission, send, voidKey } = await ready();
   send
     .mockRejectedValueOnce(networkError())
     .mockRejectedValue(answerError(400, { code: 'malformed', message: 'Cut short' }));
-  lookUp.mockRejectedValueOnce(networkError()).mockResolvedValue({ id: 'first' });
+  voidKey.mockRejectedValueOnce(networkError()).mockResolvedValue({ made });
   await submission.submit('rent');
   await submission.retry();
   expect(submission.current().phase).toBe('unknown');
   await submission.retry();
-  expect(submission.current()).toEqual({ phase: 'made', item: { id: 'first' } });
+  expect(submission.current()).toMatchObject(end);
 });
 
 test('an answer that arrives after a wipe is not shown to the next user', async () => {
@@ -72,9 +85,9 @@ test('an answer that arrives after a wipe is not shown to the next user', async 
 });
 
 test('a request that arrives while the user decides to discard it is shown as made', async () => {
-  const { submission, send, lookUp } = await ready();
+  const { submission, send, voidKey } = await ready();
   send.mockRejectedValue(networkError());
-  lookUp.mockResolvedValueOnce(undefined).mockResolvedValue('receipt');
+  voidKey.mockResolvedValue({ made: 'receipt' });
   await submission.submit('rent');
   await submission.check();
   await submission.discard();

@@ -121,7 +121,7 @@ describe.each(useClients())('$name', ({ customer }) => {
     ]);
   });
 
-  test('a key makes one item, which can be looked up by it', async () => {
+  test('a key makes one item, which can be looked up by it, or none once it is voided', async () => {
     const { api, checking, pay, deposit } = await payer();
     const senders = {
       movements: (key) => pay('5', {}, key),
@@ -134,6 +134,15 @@ describe.each(useClients())('$name', ({ customer }) => {
       await send('second');
       expect(await list({ idempotencyKey: 'first' })).toMatchObject([{ id }]);
       expect(await list({ idempotencyKey: 'third' })).toEqual([]);
+
+      const voidKey = (idempotencyKey) => api.call(`POST /${path}/void-key`, { body: { idempotencyKey } });
+      expect(await voidKey('first')).toMatchObject({ made: { id, amount: '5.00' } });
+      expect(await send('first')).toMatchObject({ id });
+      for (let repeat = 0; repeat < 2; repeat++) {
+        expect(await voidKey('late')).toEqual({ made: null });
+        expect(await outcome(send('late'))).toBe('422 key_voided');
+      }
+      expect(await list({ idempotencyKey: 'late' })).toEqual([]);
       expect(await list({ withinHours: 24 })).toHaveLength(2);
     }
   });

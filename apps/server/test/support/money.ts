@@ -46,3 +46,11 @@ export async function inParallel(count, send) {
     tally[result] = (tally[result] ?? 0) + 1;
   return tally;
 }
+
+/** Locks an account, as an open back-office transaction would. Returns the function that lets go of it. */
+export async function holdAccount(bank, { id }) {
+  const holder = await bank.pool().connect();
+  await holder.query('begin');
+  await holder.query('select from accounts where id = $1 for no key update', [id]);
+  return () => holder.query('commit').then(() => holder.release());
+}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CHECK_SIDES, DEPOSIT_STATUSES } from '../deposits';
 import { day, id, instant, listOf, money } from './common';
 import type { EndpointTable } from './endpoint';
-import { submissionQuery } from './submissions';
+import { submissionQuery, voidingKeyOf } from './submissions';
 
 const deposit = z.object({
   id,
@@ -32,4 +32,5 @@ export const depositEndpoints = {
     response: deposit,
     creates: { key: 'optional', permanent: true },
   },
+  'POST /deposits/void-key': voidingKeyOf(deposit),
 } as const satisfies EndpointTable;

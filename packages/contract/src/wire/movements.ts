@@ -3,7 +3,7 @@ import { MOVEMENT_KINDS, MOVEMENT_STATUSES } from '../movements';
 import { day, id, instant, listOf, money } from './common';
 import type { EndpointTable } from './endpoint';
 import { payeeDetails } from './payees';
-import { submissionQuery } from './submissions';
+import { submissionQuery, voidingKeyOf } from './submissions';
 
 const movement = z.object({
   id,
@@ -55,6 +55,7 @@ export const movementEndpoints = {
     response: movement,
     creates: { key: 'required', permanent: true },
   },
+  'POST /movements/void-key': voidingKeyOf(movement),
   'POST /movements/:id/cancel': { summary: 'Cancel a scheduled item', response: movement },
   'POST /movements/:id/seen': {
     summary: 'Record that the user has seen why an item failed',

@@ -15,6 +15,7 @@ const LOOKS = {
   checking: { icon: 'search', tone: 'accent' },
   unknown: { icon: 'help', tone: 'warning' },
   absent: { icon: 'pause', tone: 'warning' },
+  calledOff: { icon: 'close', tone: 'accent' },
   refused: { icon: 'alert', tone: 'error' },
 } as const;
 
@@ -58,9 +59,13 @@ export function Outcome<Request extends { amount: string }, Item>({
         title={t(`movements.sending.${phase}`, {
           name: t(`movements.sending.names.${submission.kindOf(state.request)}`),
         })}
-        body={phase === 'unknown' || phase === 'absent' ? t(`movements.sending.${phase}Body`) : undefined}
+        body={
+          phase === 'unknown' || phase === 'absent' || phase === 'calledOff'
+            ? t(`movements.sending.${phase}Body`)
+            : undefined
+        }
       />
-      {state.phase === 'refused' && <ErrorNotice message={state.message} />}
+      {'message' in state && <ErrorNotice message={state.message} />}
       {facts(state.request)}
       {(state.phase === 'sending' || state.phase === 'checking') &&
         (state.progress === undefined ? (
@@ -68,11 +73,12 @@ export function Outcome<Request extends { amount: string }, Item>({
         ) : (
           <UploadProgress share={state.progress} />
         ))}
-      {/* A lost answer marks the app offline, so these two stay enabled: trying is how to find out. */}
+      {(phase === 'unknown' || phase === 'absent') && <OfflineNotice />}
       {phase === 'unknown' && (
         <>
-          <Button label={t('common.retry')} onPress={retry} />
+          <Button needsConnection label={t('common.retry')} onPress={retry} />
           <Button
+            needsConnection
             variant="secondary"
             label={t('movements.sending.check')}
             onPress={() => void submission.check()}
@@ -81,19 +87,16 @@ export function Outcome<Request extends { amount: string }, Item>({
       )}
       {phase === 'absent' && (
         <>
-          <OfflineNotice />
           <Button needsConnection label={t('movements.sending.sendAgain')} onPress={retry} />
           <Button
+            needsConnection
             variant="secondary"
             label={t('movements.sending.discard')}
-            onPress={() => {
-              void submission.discard();
-              leave();
-            }}
+            onPress={() => void submission.discard()}
           />
         </>
       )}
-      {phase === 'refused' && (
+      {(phase === 'refused' || phase === 'calledOff') && (
         <Button variant="secondary" label={t('movements.sending.goBack')} onPress={leave} />
       )}
     </>

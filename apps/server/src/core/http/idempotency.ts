@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto';
+import { KEY_VOIDED } from '@bank/contract/money-rules';
 import type { Endpoint } from '@bank/contract/wire/endpoint';
+import type { EndpointName } from '@bank/contract/wire/endpoints';
+import { IDEMPOTENCY_KEY } from '@bank/contract/wire/submissions';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
+import { sql, type InsertObject } from 'kysely';
 import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
 import { HttpError, malformed } from '../errors';
 import { withStagedFiles } from '../files/staging';
 import { toHttpError } from './error-answers';
@@ -13,7 +17,7 @@ const HEADER = 'Idempotency-Key';
 export function readIdempotencyKey({ headers }: FastifyRequest, { creates }: Endpoint): string | undefined {
   const key = headers['idempotency-key'];
   if (key === undefined && creates?.key !== 'required') return undefined;
-  if (typeof key === 'string' && /^[ -~]{1,200}$/.test(key)) return key;
+  if (typeof key === 'string' && IDEMPOTENCY_KEY.test(key)) return key;
   throw malformed(`Send an ${HEADER} header of 1 to 200 ASCII characters`, HEADER);
 }
 
@@ -22,6 +26,31 @@ const sha256 = (content: string | Buffer) => createHash('sha256').update(content
 /** The schema has put the fields in one order and spelling, so equal requests hash alike. */
 const fingerprintOf = ({ params, body, uploads }: AnyCall) =>
   sha256(JSON.stringify([params, body, Object.values(uploads).map(sha256)]));
+
+const findKey = (db: Database, identity: { userId: string; operation: string; key: string }) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .selectAll()
+    .where((eb) => eb.and(identity));
+
+/** Waits while another request holds the same key. Undefined if the key was taken. */
+const claimKey = (db: Database, row: InsertObject<Tables, 'idempotencyKeys'>) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+
+/**
+ * Settles an unused key with a refusal, for good. It claims the key as a request would, so of the two exactly one
+ * wins. Returns the id of the row that the key has made, if it has.
+ */
+export async function voidKey(db: Database, userId: string, operation: EndpointName, key: string) {
+  const identity = { userId, operation, key };
+  await claimKey(db, { ...identity, fingerprint: '', refusal: KEY_VOIDED, expiresAt: null });
+  return (await findKey(db, identity).executeTakeFirstOrThrow()).createdId;
+}
 
 /** Creates a row at most once per key. A repeat gets that row as it is now, or the same refusal. */
 export async function createOnce(
@@ -41,22 +70,11 @@ export async function createOnce(
 
   const identity = { userId: call.userId, operation: route.name, key };
   const fingerprint = fingerprintOf(call);
-  const findKey = (db: Database) =>
-    db
-      .selectFrom('idempotencyKeys')
-      .selectAll()
-      .where((eb) => eb.and(identity));
 
   const claimAndCreate = async (db: Database, staged: Record<string, string>) => {
     const expiresAt = route.endpoint.creates?.permanent ? null : sql<string>`now() + interval '90 days'`;
-    // Waits here while another request holds the same key.
-    const claimed = await db
-      .insertInto('idempotencyKeys')
-      .values({ ...identity, fingerprint, expiresAt })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('key')
-      .executeTakeFirst();
-    if (!claimed) return findKey(db).executeTakeFirstOrThrow();
+    const claimed = await claimKey(db, { ...identity, fingerprint, expiresAt });
+    if (!claimed) return findKey(db, identity).executeTakeFirstOrThrow();
     return db
       .updateTable('idempotencyKeys')
       .set(await outcomeOf(db, () => create(db, staged)))
@@ -65,8 +83,8 @@ export async function createOnce(
       .executeTakeFirstOrThrow();
   };
 
-  const stored = (await findKey(call.db).executeTakeFirst()) ?? (await withFiles(claimAndCreate));
-  if (stored.fingerprint !== fingerprint) {
+  const stored = (await findKey(call.db, identity).executeTakeFirst()) ?? (await withFiles(claimAndCreate));
+  if (stored.fingerprint !== fingerprint && stored.refusal?.code !== KEY_VOIDED.code) {
     const message = `This ${HEADER} was already used for a different request`;
     throw new HttpError(422, { code: 'idempotency_mismatch', message });
   }

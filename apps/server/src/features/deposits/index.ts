@@ -1,5 +1,6 @@
 import { depositEndpoints } from '@bank/contract/wire/deposits';
 import type { Feature } from '../../core/feature';
+import { voidKey } from '../../core/http/idempotency';
 import { routes } from '../../core/http/routes';
 import { addDeposit, listDeposits, readDeposit, stageCheckImages } from './deposits';
 
@@ -11,6 +12,10 @@ export const deposits: Feature = {
       create: ({ db, userId, body, idempotencyKey }, { frontPath = '', backPath = '' }) =>
         addDeposit(db, userId, { ...body, frontPath, backPath, idempotencyKey }),
       read: ({ db, userId }, id) => readDeposit(db, userId, id),
+    },
+    'POST /deposits/void-key': async ({ db, userId, body }) => {
+      const id = await voidKey(db, userId, 'POST /deposits', body.idempotencyKey);
+      return { made: id === null ? null : await readDeposit(db, userId, id) };
     },
   }),
 };

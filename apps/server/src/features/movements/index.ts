@@ -1,5 +1,6 @@
 import { movementEndpoints } from '@bank/contract/wire/movements';
 import type { Feature } from '../../core/feature';
+import { voidKey } from '../../core/http/idempotency';
 import { routes } from '../../core/http/routes';
 import { startDueMovements } from './due';
 import { addMovement, cancelMovement, markFailureSeen } from './movements';
@@ -12,6 +13,10 @@ export const movements: Feature = {
     'POST /movements': {
       create: ({ db, userId, body, idempotencyKey }) => addMovement(db, userId, body, idempotencyKey),
       read: ({ db, userId }, id) => readMovement(db, userId, id),
+    },
+    'POST /movements/void-key': async ({ db, userId, body }) => {
+      const id = await voidKey(db, userId, 'POST /movements', body.idempotencyKey);
+      return { made: id === null ? null : await readMovement(db, userId, id) };
     },
     'POST /movements/:id/cancel': ({ db, userId, params }) => cancelMovement(db, userId, params.id),
     'POST /movements/:id/seen': ({ db, userId, params }) => markFailureSeen(db, userId, params.id),

@@ -52,6 +52,7 @@ export const depositSubmission = createSubmission<DepositRequest, Deposit>({
     );
   },
   lookUp: async (idempotencyKey) => (await api.call('GET /deposits', { query: { idempotencyKey } })).items[0],
+  voidKey: (idempotencyKey) => api.call('POST /deposits/void-key', { body: { idempotencyKey } }),
   onMade: (deposit) =>
     updateCachedList(deposits, (list) => [deposit, ...list.filter(({ id }) => id !== deposit.id)]),
   removeFiles: removeSavedPhotos,

@@ -88,6 +88,7 @@ export const movementSubmission = createSubmission<MovementDraft, Movement>({
       }),
   lookUp: async (idempotencyKey) =>
     (await api.call('GET /movements', { query: { idempotencyKey } })).items[0],
+  voidKey: (idempotencyKey) => api.call('POST /movements/void-key', { body: { idempotencyKey } }),
   onMade: (movement) => {
     show(movement);
     void refreshAccounts();

@@ -14,8 +14,10 @@ interface Attempt<Request> {
 
 export type SubmissionState<Request, Item> =
   | { phase: 'restoring' | 'idle' }
-  | (Attempt<Request> & { phase: 'sending' | 'checking' | 'unknown' | 'absent'; progress?: number })
+  | (Attempt<Request> & { phase: 'sending' | 'checking' | 'unknown'; progress?: number })
+  | (Attempt<Request> & { phase: 'absent'; message?: string })
   | { phase: 'refused'; request: Request; message: string; code?: string }
+  | { phase: 'calledOff'; request: Request }
   | { phase: 'made'; item: Item };
 
 export type SubmissionKind = MovementKind | 'deposit';
@@ -25,6 +27,8 @@ interface Channel<Request, Item> {
   kindOf: (sent: Request | Item) => SubmissionKind;
   send: (attempt: Attempt<Request>, onProgress: (share: number) => void) => Promise<Item>;
   lookUp: (idempotencyKey: string) => Promise<Item | undefined>;
+  /** Has the bank refuse the key from now on, unless it has already made something. */
+  voidKey: (idempotencyKey: string) => Promise<{ made: Item | null }>;
   onMade: (item: Item) => void;
   /** Removes whatever was saved beside the request. */
   removeFiles?: () => Promise<unknown>;
@@ -79,23 +83,18 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
       await settle({ phase: 'made', item });
     } catch (error) {
       if (!(error instanceof ApiError) || error.outcomeUnknown) return show({ ...attempt, phase: 'unknown' });
-      // A repeat can be turned away at the door, which says nothing about the attempt before it.
-      const earlier = isRepeat ? await channel.lookUp(attempt.key).catch(() => null) : undefined;
-      if (earlier === null) return show({ ...attempt, phase: 'unknown' });
+      // A repeat can be turned away at the door, while the attempt before it has arrived or still may.
+      const earlier = isRepeat ? await channel.voidKey(attempt.key).catch(ignore) : { made: null };
+      if (!earlier) return show({ ...attempt, phase: 'unknown' });
       const refusal = { request: attempt.request, message: errorMessage(error), code: error.code };
-      await settle(earlier ? { phase: 'made', item: earlier } : { phase: 'refused', ...refusal });
+      await settle(earlier.made ? { phase: 'made', item: earlier.made } : { phase: 'refused', ...refusal });
     }
   }
 
-  async function lookUp(
-    { show, settle }: Run,
-    attempt: Attempt<Request>,
-    ifAbsent?: () => Promise<void>,
-  ): Promise<void> {
+  async function lookUp({ show, settle }: Run, attempt: Attempt<Request>): Promise<void> {
     show({ ...attempt, phase: 'checking' });
     const item = await channel.lookUp(attempt.key).catch(() => null);
     if (item) await settle({ phase: 'made', item });
-    else if (item === undefined && ifAbsent) await ifAbsent();
     else show({ ...attempt, phase: item === null ? 'unknown' : 'absent' });
   }
 
@@ -142,18 +141,20 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
     retry: ifWaiting((run, attempt) => send(run, attempt, true)),
     check: ifWaiting(lookUp),
 
-    /** Only once the bank has said that it has no such request. */
-    async discard(): Promise<void> {
-      const state = current();
-      if (state.phase !== 'absent') return;
-      const run = begin();
-      // Asked again, since a slow request may have arrived while the user was deciding.
-      await lookUp(run, state, () => run.settle({ phase: 'idle' }));
-    },
+    /** A slow request may yet arrive, so the phone lets go of it only once the bank has voided its key. */
+    discard: ifWaiting(async ({ show, settle }, attempt) => {
+      show({ ...attempt, phase: 'checking' });
+      const answer = await channel.voidKey(attempt.key).catch(ignore);
+      // Not shown as unknown, whose Retry would seem to repeat this step and would send the money.
+      if (!answer) show({ ...attempt, phase: 'absent', message: i18n.t('movements.sending.notCalledOff') });
+      else if (answer.made) await settle({ phase: 'made', item: answer.made });
+      else await settle({ phase: 'calledOff', request: attempt.request });
+    }),
 
     /** The user has seen the result. */
     dismiss(): void {
-      if (['made', 'refused'].includes(current().phase)) useStore.setState({ state: { phase: 'idle' } });
+      if (['made', 'refused', 'calledOff'].includes(current().phase))
+        useStore.setState({ state: { phase: 'idle' } });
     },
   };
 }
