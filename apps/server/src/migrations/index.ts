@@ -13,6 +13,7 @@ import cards from './012-cards';
 import alerts from './013-alerts';
 import statements from './014-statements';
 import locations from './015-locations';
+import totalsIndexes from './016-totals-indexes';
 
 /** In order. A released step is never edited: a change is a new step. */
 export const migrations: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrations: Record<string, string> = {
   '013-alerts': alerts,
   '014-statements': statements,
   '015-locations': locations,
+  '016-totals-indexes': totalsIndexes,
 };
