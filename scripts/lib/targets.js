@@ -27,7 +27,10 @@ export function installDependencies() {
   );
 }
 
-/** The server, the contract and the migrations in one folder, with the libraries left in node_modules. */
+/** Loaded file by file, these would take most of a `bank` command's time. They share one copy of zod. */
+const BUNDLED_LIBRARIES = ['kysely', 'zod', 'fastify-type-provider-zod'];
+
+/** The server, the contract and the migrations in one folder, with the other libraries left in node_modules. */
 export function buildServer() {
   const target = {
     label: 'Building the server',
@@ -48,7 +51,11 @@ export function buildServer() {
         format: 'esm',
         platform: 'node',
         target: 'node20',
-        external: Object.keys(dependencies),
+        // For the CommonJS that the bundled libraries bring along.
+        banner: {
+          js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+        },
+        external: Object.keys(dependencies).filter((name) => !BUNDLED_LIBRARIES.includes(name)),
       });
     }),
   );
