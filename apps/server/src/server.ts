@@ -1,15 +1,18 @@
 import type { DemoUser } from '@bank/contract/wire/session';
 import type { FastifyInstance } from 'fastify';
 import { readConfig, type Environment } from './core/config';
-import { openDatabase } from './core/database/connection';
+import { boundedWaits, openDatabase } from './core/database/connection';
 import { migrate } from './core/database/migrate';
 import { openFileStore } from './core/files/store';
 import { createApp, type LogStream } from './core/http/app';
 import { mount } from './core/http/mount';
-import { startJobs } from './core/jobs';
+import { JOB_CONCURRENCY, startJobs } from './core/jobs';
 import type { Services } from './core/services';
 import { features } from './features';
 import { authenticator } from './features/session/authenticate';
+
+const EXPORT_CONNECTIONS = 2;
+const PATIENT_POOL_WAIT_MS = 60_000;
 
 interface ServerOptions {
   demoUsers?: DemoUser[];
@@ -30,23 +33,32 @@ export async function startServer(env: Environment, options: ServerOptions = {})
   const files = openFileStore(env);
   await migrate(config.DATABASE_URL);
   const app = await createApp(config, options.logStream);
-  const db = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
-  const services: Services = { config, env, db, files, log: app.log, demoUsers: options.demoUsers ?? [] };
+  const db = openDatabase(
+    config.DATABASE_URL,
+    config.DATABASE_POOL_SIZE,
+    boundedWaits(config.DATABASE_TIMEOUT_MS),
+  );
+  const patientDb = openDatabase(config.DATABASE_URL, JOB_CONCURRENCY + EXPORT_CONNECTIONS, {
+    connectionTimeoutMillis: PATIENT_POOL_WAIT_MS,
+  });
+  const demoUsers = options.demoUsers ?? [];
+  const services: Services = { config, env, db, patientDb, files, log: app.log, demoUsers };
+  const patientServices = { ...services, db: patientDb };
 
   let stopJobs: (() => Promise<void>) | undefined;
   const stop = async () => {
     await Promise.all([app.close(), stopJobs?.()]);
-    await db.destroy();
+    await Promise.all([db.destroy(), patientDb.destroy()]);
   };
   try {
     for (const feature of features) await feature.setUp?.(app, services);
     const authenticate = authenticator(services);
     for (const route of features.flatMap((feature) => feature.routes))
       mount(app, route, services, authenticate);
-    await options.beforeListening?.(app, services);
+    await options.beforeListening?.(app, patientServices);
     stopJobs = await startJobs(
       Object.fromEntries(features.flatMap(({ jobs }) => Object.entries(jobs ?? {}))),
-      services,
+      patientServices,
     );
     return { url: await app.listen({ host: config.HOST, port: config.PORT }), stop };
   } catch (error) {

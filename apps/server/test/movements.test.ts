@@ -15,17 +15,6 @@ afterAll(() => db?.destroy());
 const setStatus = (id, status) =>
   bank.sql('update money_movements set status = $2 where id = $1', id, status);
 
-const untilWaiting = (count) =>
-  expect
-    .poll(
-      () =>
-        bank.sql(
-          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-        ),
-      { timeout: 30_000 },
-    )
-    .toHaveLength(count);
-
 /** A customer on the first of June, with `nextDay` to move the bank's clock on. */
 async function inJune(...balances) {
   await bank.setNow('2031-06-01T16:00Z');
@@ -133,10 +122,10 @@ describe.each([
     const user = await moneyCustomer(bank);
     const release = await holdAccount(bank, user.checking);
     const sent = send(user, 'blocked');
-    await untilWaiting(1);
+    await bank.untilWaiting(1);
     expect((await user.get(`/${path}?idempotencyKey=blocked`)).body.items).toEqual([]);
     const voided = voidKey(user, 'blocked');
-    await untilWaiting(2);
+    await bank.untilWaiting(2);
     await release();
     expect(await voided).toEqual((await sent).body);
   });
@@ -218,7 +207,7 @@ describe('parallel requests cannot', () => {
     // Holding the account lines them all up, so each would see the full balance if it read before locking.
     const release = await holdAccount(bank, user.checking);
     const tally = inParallel(6, (index) => (index === 0 ? user.pay('30') : user.transfer('30')));
-    await untilWaiting(6);
+    await bank.untilWaiting(6);
     await release();
     expect(await tally).toEqual({ processing: 3, insufficient_funds: 3 });
     expect((await user.balances())[0]).toBe('10.00/100.00');

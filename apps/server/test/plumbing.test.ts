@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { readConfig } from '../src/core/config';
+import { boundedWaits, openDatabase } from '../src/core/database/connection';
 import { migrate } from '../src/core/database/migrate';
+import { toHttpError } from '../src/core/http/error-answers';
 import { startServer } from '../src/server';
 import { createDatabase, useBank } from './support/bank';
+import { holdAccount, moneyCustomer, outcome } from './support/money';
 
 const outside = {
   institutionName: 'Lakeside',
@@ -122,6 +127,68 @@ describe('the rate limit', () => {
     expect((await other.get('/me')).status).toBe(200);
     await bank.setNow('2027-01-04T10:01:00Z');
     expect((await user.get('/me')).status).toBe(200);
+  });
+});
+
+describe('a stuck transaction', () => {
+  const bank = useBank({ DATABASE_TIMEOUT_MS: '3000', DATABASE_POOL_SIZE: '2' });
+
+  test('costs the requests behind it a 503 and frees their connections, and their keys work later', async () => {
+    const [user, other] = [await moneyCustomer(bank), await moneyCustomer(bank)];
+    const release = await holdAccount(bank, user.checking);
+    const blocked = [user.transfer('1', {}, 'first'), user.transfer('1', {}, 'second')];
+    for (const answer of await Promise.all(blocked))
+      expect(answer).toMatchObject({ status: 503, body: { code: 'busy' } });
+    expect(await outcome(other.transfer('1'))).toBe('processing');
+    await release();
+    expect(await outcome(user.transfer('1', {}, 'first'))).toBe('processing');
+    expect((await user.post('/movements/void-key', { idempotencyKey: 'second' })).body.made).toBeNull();
+    expect((await user.get('/movements')).body.items).toHaveLength(1);
+  });
+
+  test('is waited out by an export, a job, a command and a migration', async () => {
+    const user = await bank.customer({ checking: '5.00' });
+    await bank.jobsDone();
+    const holder = await bank.pool().connect();
+    await holder.query('begin; lock transactions, idempotency_keys, schema_migrations');
+    const patient = Promise.all([
+      user.get('/transactions/export'),
+      bank.runJob('drop_expired_keys'),
+      bank.post(user.checking, '1.00', 'Interest'),
+      migrate(bank.env().DATABASE_URL),
+    ]);
+    await bank.untilWaiting(4);
+    expect((await user.get('/transactions')).body.code).toBe('busy');
+    await bank.untilWaiting(4);
+    await holder.query('commit');
+    holder.release();
+    expect((await patient)[0].bytes.toString()).toContain('5.00');
+  });
+
+  test('a slow statement, an idle transaction and a full pool each end in a 503', async () => {
+    const open = () => openDatabase(bank.env().DATABASE_URL, 1, boundedWaits(1000));
+    const [slow, idle, full] = [open(), open(), open()];
+    const pause = async (db) => {
+      const [{ pid }] = (await sql`select pg_backend_pid() as pid`.execute(db)).rows;
+      await expect
+        .poll(() => bank.sql('select from pg_stat_activity where pid = $1', pid), { timeout: 30_000 })
+        .toEqual([]);
+      await sql`select`.execute(db);
+    };
+    const failures = await Promise.all(
+      [
+        sql`select pg_sleep(30)`.execute(slow),
+        idle.transaction().execute(pause),
+        full.connection().execute(() => sql`select`.execute(full)),
+      ].map((work) => work.catch(toHttpError)),
+    );
+    expect(failures).toMatchObject(Array(3).fill({ status: 503 }));
+    await Promise.all([slow, idle, full].map((db) => db.destroy()));
+  });
+
+  test("by default, a connection and a statement together take less than the app's 15 s", () => {
+    const waits = boundedWaits(readConfig({ ...bank.env(), DATABASE_TIMEOUT_MS: '' }).DATABASE_TIMEOUT_MS);
+    expect(waits.connectionTimeoutMillis + waits.statement_timeout).toBeLessThan(15_000);
   });
 });
 

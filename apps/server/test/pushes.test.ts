@@ -154,16 +154,22 @@ test('one phone failing does not send to the other twice', async () => {
   expect([requests().length, gateways.requestsFor(token).length]).toEqual([1, 2]);
 });
 
+const ageJobLock = () =>
+  bank.sql(
+    `update graphile_worker._private_jobs set locked_at = now() - interval '6 minutes', locked_by = 'killed'
+     where key like 'push %'`,
+  );
+
 test('a push that one server is sending is left alone by another', async () => {
   const { token, insert, requests, pushes } = await watching('ios');
   let accept;
   gateways.script(token, new Promise((resolve) => (accept = resolve)));
   await insert('-30.00');
   await expect.poll(requests, { timeout: 10_000 }).toHaveLength(1);
-  // Starting queues every overdue delivery again, this one included.
+  // The send is so slow that its job passes for abandoned, and a server that starts frees it.
+  await ageJobLock();
   const second = await startServer({ ...bank.env(), LOG_LEVEL: 'silent' });
-  const due = () => bank.sql('select from graphile_worker.jobs where run_at <= now()');
-  await expect.poll(due, { timeout: 10_000 }).toHaveLength(1);
+  await bank.untilWaiting(1);
   accept({ status: 200 });
   await bank.jobsDone();
   await second.stop();
@@ -175,10 +181,7 @@ test('a push whose job is locked by a killed server is sent by the next', async 
   const { insert, requests } = await watching('android');
   await bank.restart(async () => {
     await insert('-30.00');
-    await bank.sql(
-      `update graphile_worker._private_jobs set locked_at = now(), locked_by = 'killed', run_at = now() + interval '4 hours'
-       where key like 'push %'`,
-    );
+    await ageJobLock();
   });
   await bank.jobsDone();
   expect(requests()).toHaveLength(1);

@@ -15,6 +15,7 @@ const listenSettings = z.object({
 const serverSettings = listenSettings.extend({
   DATABASE_URL: setting("the bank's PostgreSQL connection string"),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1000).max(3_600_000).default(9000),
   SIGNING_KEY: setting('make one with: openssl rand -base64 48').min(32, 'must have at least 32 characters'),
 });
 

@@ -14,7 +14,7 @@ export interface Job {
 /** The queue's own log lines quote error messages, which can hold account data. */
 export const silentQueueLogger = new Logger(() => () => undefined);
 
-const CONCURRENCY = 4;
+export const JOB_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
 
 function runnerOptions(jobs: Record<string, Job>, services: Services): RunnerOptions {
@@ -27,7 +27,7 @@ function runnerOptions(jobs: Record<string, Job>, services: Services): RunnerOpt
       });
   const entries = Object.entries(jobs);
   return {
-    concurrency: CONCURRENCY,
+    concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     // Unbatched, a job's completion is not awaited: stopping would lose it, and a database fault would be unhandled.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -44,7 +44,7 @@ function runnerOptions(jobs: Record<string, Job>, services: Services): RunnerOpt
 
 /** Starts working the queue, and returns the function that drains and stops it. */
 export async function startJobs(jobs: Record<string, Job>, services: Services): Promise<() => Promise<void>> {
-  const pgPool = openPool({ connectionString: services.config.DATABASE_URL, max: CONCURRENCY });
+  const pgPool = openPool({ connectionString: services.config.DATABASE_URL, max: JOB_CONCURRENCY });
   const start = async () => {
     for (const [name, { schedule }] of Object.entries(jobs)) {
       if (schedule) await pgPool.query('select graphile_worker.add_job($1, job_key := $1)', [name]);

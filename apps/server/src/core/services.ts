@@ -9,7 +9,10 @@ export interface Services {
   config: Config;
   /** For a feature's own settings, read through `readSettings`. */
   env: Environment;
+  /** In a request, its waits are bounded. In a job, it is `patientDb`. */
   db: Database;
+  /** For work that may take long, and must not be cut short. */
+  patientDb: Database;
   files: FileStore;
   log: FastifyBaseLogger;
   /** Empty outside the sandbox. */

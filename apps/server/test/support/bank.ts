@@ -61,6 +61,8 @@ export function useBank(settings = {}) {
       SIGNING_KEY: randomUUID(),
       PORT: '0',
       RATE_LIMIT_PER_MINUTE: '0',
+      // Tests hold locks while they line up a race, however slow the machine is.
+      DATABASE_TIMEOUT_MS: '120000',
       ...(typeof settings === 'function' ? await settings() : settings),
     };
     pool = openPool({ connectionString: env.DATABASE_URL, max: 5 });
@@ -94,6 +96,14 @@ export function useBank(settings = {}) {
           timeout: 30_000,
         })
         .toEqual([]),
+    /** Waits until at least this many statements are waiting for a lock. */
+    untilWaiting(count) {
+      const waiting =
+        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+      return expect
+        .poll(async () => (await bank.sql(waiting)).length, { timeout: 30_000 })
+        .toBeGreaterThanOrEqual(count);
+    },
     /** Runs a job now, and waits for it. */
     async runJob(name) {
       await bank.sql('select graphile_worker.add_job($1)', name);

@@ -27,9 +27,26 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-export function openDatabase(connectionString: string, poolSize = 2): Database {
+/**
+ * For requests, so that one stuck transaction cannot take every connection. A lock is given up on first, which frees
+ * a connection for whoever is waiting for one.
+ */
+export const boundedWaits = (timeoutMs: number): pg.PoolConfig => ({
+  lock_timeout: Math.round(timeoutMs / 3),
+  connectionTimeoutMillis: Math.round(timeoutMs / 2),
+  statement_timeout: timeoutMs,
+  idle_in_transaction_session_timeout: timeoutMs,
+});
+
+export function openDatabase(connectionString: string, poolSize = 2, waits: pg.PoolConfig = {}): Database {
   // Compiling a plan costs far more than any of our queries takes to run.
-  const pool = openPool({ connectionString, max: poolSize, types: wireTypes(), options: '-c jit=off' });
+  const pool = openPool({
+    connectionString,
+    max: poolSize,
+    types: wireTypes(),
+    options: '-c jit=off',
+    ...waits,
+  });
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -25,6 +25,10 @@ function fromDatabase({ code = '', message, hint }: pg.DatabaseError): HttpError
   // These two mean that another request got there first.
   if (code === '23503') return notFound('Item');
   if (code === '23505') return conflict('already_exists', 'That already exists');
+  // A wait for a lock, a statement or a pause inside a transaction ran out of time.
+  if (['55P03', '57014', '25P03'].includes(code)) {
+    return new HttpError(503, { code: 'busy', message: 'The bank is busy right now. Try again shortly' });
+  }
   return /^(08|40|53|57)/.test(code) ? databaseDown() : undefined;
 }
 

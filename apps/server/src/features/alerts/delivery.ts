@@ -10,7 +10,7 @@ const LONGEST_WAIT_SECONDS = 3600;
 
 const NOW = sql<string>`now()`;
 
-/** The row stays locked while it is sent, so other servers skip it, and a server that dies lets go of it. */
+/** The row stays locked while it is sent. A second job for it waits, and sends only if the first one died. */
 const claim = (db: Database, id: string) =>
   db
     .selectFrom('pushDeliveries as d')
@@ -23,7 +23,6 @@ const claim = (db: Database, id: string) =>
     .where('state', '=', 'pending')
     .where('dueAt', '<=', NOW)
     .forNoKeyUpdate('d')
-    .skipLocked()
     .executeTakeFirst();
 
 const deviceOf = (db: Database, sessionId: string) =>
@@ -65,10 +64,3 @@ export const deliver = ({ db, log }: Services, senders: Senders, id: string): Pr
       .set({ attempts, detail, dueAt: sql`clock_timestamp() + make_interval(secs => ${wait})` })
       .execute();
   });
-
-/** The queue leaves a killed server's jobs locked for hours, so what is overdue is queued afresh. */
-export async function requeueOverdue({ db }: Services): Promise<void> {
-  await sql`select queue_delivery(d) from push_deliveries d where state = 'pending' and due_at <= now()`.execute(
-    db,
-  );
-}

@@ -1,17 +1,17 @@
 import { alertEndpoints } from '@bank/contract/wire/alerts';
 import { id } from '@bank/contract/wire/common';
 import { z } from 'zod';
+import type { Config } from '../../core/config';
 import { wholeList } from '../../core/database/paging';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
-import type { Services } from '../../core/services';
 import { addAlert, deleteAlert, editAlert, readAlert, selectAlerts } from './alerts';
-import { deliver, requeueOverdue } from './delivery';
+import { deliver } from './delivery';
 import { readDevice, registerDevice } from './devices';
 import { openSenders } from './senders';
 import type { Senders } from './senders/sender';
 
-const sendersByServer = new WeakMap<Services, Senders>();
+const sendersByServer = new WeakMap<Config, Senders>();
 const sendPayload = z.object({ deliveryId: id });
 
 export const alerts: Feature = {
@@ -30,14 +30,13 @@ export const alerts: Feature = {
   }),
   async setUp(app, services) {
     const senders = await openSenders(services.env);
-    sendersByServer.set(services, senders);
+    sendersByServer.set(services.config, senders);
     app.addHook('onClose', async () => senders.ios?.close?.());
   },
   jobs: {
     send_push: {
       run: (services, payload) =>
-        deliver(services, sendersByServer.get(services) ?? {}, sendPayload.parse(payload).deliveryId),
+        deliver(services, sendersByServer.get(services.config) ?? {}, sendPayload.parse(payload).deliveryId),
     },
-    requeue_pushes: { schedule: '* * * * *', run: requeueOverdue },
   },
 };

@@ -14,7 +14,7 @@ const STALL_MS = 2 * 60_000;
 
 export const exportFiles: Feature = {
   routes: routes(exportEndpoints, {
-    'GET /transactions/export': async ({ db, files, userId, query: { format, ...filter } }) => {
+    'GET /transactions/export': async ({ patientDb: db, files, userId, query: { format, ...filter } }) => {
       const fileName = exportFileName(format, await bankToday(db));
       const batches = await openBatches(db, await checkedMatching(db, userId, filter));
       const file =

@@ -6,6 +6,7 @@ import { errorMessage } from '../../../core/i18n/messages';
 import { newId } from '../../../core/ids';
 import { userEntry } from '../../../core/storage/user-storage';
 import { onWipe } from '../../../core/storage/wipe';
+import { ATTEMPT_PREFIX } from '../infrastructure/saved-attempts';
 
 interface Attempt<Request> {
   key: string;
@@ -42,7 +43,7 @@ const ignore = () => undefined;
  */
 export function createSubmission<Request, Item>(channel: Channel<Request, Item>) {
   type State = SubmissionState<Request, Item>;
-  const saved = userEntry<Attempt<Request>>(`unsettled:${channel.name}`);
+  const saved = userEntry<Attempt<Request>>(ATTEMPT_PREFIX + channel.name);
   const useStore = create<{ state: State; madeCount: number }>(() => ({
     state: { phase: 'restoring' },
     madeCount: 0,
