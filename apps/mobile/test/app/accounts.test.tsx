@@ -1,21 +1,44 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { addFakeAttachment } from '../../src/core/api/fake/handlers/attachments';
+import { addFakeTag } from '../../src/core/api/fake/handlers/tags';
+import { transactionHandlers } from '../../src/core/api/fake/handlers/transactions';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 import {
   addFakeAccount,
   addFakeTransaction,
+  appModule,
   button,
   createFakeApi,
   fill,
+  launch,
   press,
+  pressBack,
   restart,
   screen,
   sees,
   signIn,
+  submitCredentials,
+  tab,
   tap,
 } from '../support/app';
 import { setOffline } from '../support/network';
 
 const outside = { 'Institution name': 'Lakeside', Nickname: 'Visa', 'Last 4 digits': '1111' };
+
+const isSaved = (account) => asyncStorage.items.has(`user:cache:recent:${account.id}`);
+const queries = () => appModule('core/query/query-client');
+
+test("Android's Back leads from the one-time code to the password", async () => {
+  const api = createFakeApi();
+  api.bank.users[0].code = '123456';
+  await launch(api);
+  await submitCredentials(api.bank.users[0]);
+  await sees('Enter your code');
+  expect(await pressBack()).toBe(true);
+  await button('Sign in');
+  expect(await pressBack()).toBe(false);
+});
 
 test('the total counts cash only, and debts show as owed', async () => {
   const api = createFakeApi();
@@ -62,7 +85,7 @@ test('an account that was never opened is readable after an offline restart, and
   const account = addFakeAccount(api.bank, '80.00');
   addFakeTransaction(api.bank, account, { description: 'ÉCOLE NORD' });
   await signIn(api);
-  await waitFor(() => expect(asyncStorage.items.has(`user:cache:recent:${account.id}`)).toBe(true));
+  await waitFor(() => expect(isSaved(account)).toBe(true));
 
   await setOffline(api, true);
   await restart(api);
@@ -89,4 +112,95 @@ test('correcting a description leaves alone a balance that another device entere
   await fill({ Description: 'Flowers' });
   await tap('Save');
   await waitFor(() => expect([row.description, account.currentBalance]).toEqual(['Flowers', '1000.00']));
+});
+
+test('a manual transaction too old for any loaded list can be edited, and deleting it lowers its tag’s count', async () => {
+  const api = createFakeApi();
+  const account = addFakeAccount(api.bank, '50.00', { isExternal: true, balanceAsOf: '2026-12-01' });
+  const tags = [addFakeTag(api.bank, 'Gifts')];
+  addFakeAttachment(api.bank, addFakeTransaction(api.bank, account, { description: 'Flowers', tags }));
+  const nothing = () => ({ items: [], nextCursor: null });
+  api.scripted = { 'GET /transactions': nothing, 'GET /accounts/:id/transactions': nothing };
+  await signIn(api);
+  await tab('More');
+  await tap('Manage tags');
+  await tap('1 transaction');
+  await tap(/^Photo of Flowers/);
+  await tap('Edit transaction');
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Flowers');
+  await tap('Delete transaction');
+  await tap('Delete');
+  await sees('Transaction deleted');
+  await tap('Back');
+  await sees('Not used yet');
+});
+
+test('a deleted account’s rows leave the phone, and are not asked for again', async () => {
+  const api = createFakeApi();
+  const account = addFakeAccount(api.bank, '50.00', { isExternal: true, balanceAsOf: '2026-12-01' });
+  addFakeTransaction(api.bank, account);
+  await signIn(api);
+  await waitFor(() => expect(isSaved(account)).toBe(true));
+  await tap(/Balance entered/);
+  await tap('Edit account');
+  await tap('Delete account');
+  await tap('Delete');
+  await sees('No accounts yet');
+  await waitFor(() => expect(isSaved(account)).toBe(false));
+
+  const { changeRows, refreshTransactions } = appModule('features/transactions/application/row-cache');
+  api.calls.length = 0;
+  await act(async () => {
+    changeRows((row) => ({ ...row, note: 'Changed' }));
+    await refreshTransactions();
+  });
+  expect(api.calls.map(({ name }) => name)).not.toContain('GET /accounts/:id/transactions');
+  expect(isSaved(account)).toBe(false);
+});
+
+test('a note is typed clear of the keyboard, and its saved transaction opens from Not sent after an offline restart', async () => {
+  const api = createFakeApi();
+  const account = addFakeAccount(api.bank, '80.00');
+  addFakeTransaction(api.bank, account);
+  await signIn(api);
+  await waitFor(() => expect(isSaved(account)).toBe(true));
+  await setOffline(api, true);
+  await tap(/^Checking/);
+  await tap('Corner Pantry');
+  await fill({ Note: 'Milk' });
+
+  // iOS follows the caret of a multi-line field only if the page scrolls for it, and the field does not.
+  const note = screen.getByLabelText('Note');
+  let page = note;
+  while (page.type !== 'RCTScrollView') page = page.parent;
+  expect(note.props.scrollEnabled).toBe(false);
+  expect(page.props.automaticallyAdjustKeyboardInsets).toBe(Platform.OS === 'ios');
+
+  await restart(api);
+  await tap('Review');
+  await tap('Open');
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Milk');
+  await sees(/^Offline – last updated at/);
+});
+
+test('reaching the end of a list during a refresh loads the next page afterwards', async () => {
+  const api = createFakeApi();
+  const account = addFakeAccount(api.bank, '80.00');
+  for (let count = 0; count < 51; count++) addFakeTransaction(api.bank, account);
+  await signIn(api);
+  await tap(/^Checking/);
+  await sees('$510.00');
+  await waitFor(() => expect(queries().queryClient.isFetching()).toBe(0));
+
+  const LIST = 'GET /transactions';
+  const nextPages = () => api.calls.filter(({ name, input }) => name === LIST && input.query.cursor);
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  api.scripted[LIST] = (bank, input) => held.then(() => transactionHandlers[LIST](bank, input));
+  await act(async () => void queries().refreshEverything());
+  await waitFor(() => expect(queries().queryClient.isFetching()).toBe(1));
+  expect(nextPages()).toHaveLength(0);
+  await act(async () => fireEvent(screen.getByLabelText('Search transactions'), 'endReached'));
+  await act(async () => answer());
+  await waitFor(() => expect(nextPages()).toHaveLength(1));
 });

@@ -205,6 +205,24 @@ describe('a tapped push', () => {
     expect(isOnAccount()).toBe(false);
   });
 
+  test('shows its whole account, in place of another one’s search and an open sheet', async () => {
+    const { api, tapIt } = await signedIn();
+    addFakeAccount(api.bank, '5.00', { nickname: 'Savings', type: 'savings' });
+    await act(() => receivePush({}));
+    await tap(/^Savings/);
+    await fill({ [ACCOUNT_SEARCH]: 'rent' });
+    await tap(/^Dates/);
+    await tapIt();
+    await sees('$120.00');
+    expect(await opensAccount()).toHaveDisplayValue('');
+
+    await tap('Back');
+    await tab('More');
+    await tap('Auto-lock');
+    await tapIt();
+    await opensAccount();
+  });
+
   test('waits for a later lock', async () => {
     const { tapIt } = await signedIn();
     await appState('background');

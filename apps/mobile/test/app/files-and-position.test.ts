@@ -1,8 +1,10 @@
+import { requestCamera } from '../../src/core/device/camera';
 import { saveDocument, shareDocument } from '../../src/core/device/documents';
 import { currentPosition } from '../../src/core/device/position';
 import { sweepTemporaryFiles } from '../../src/core/storage/temporary-files';
 import { removeAllUserFiles, userFile, userFileNames } from '../../src/core/storage/user-files';
 import { createVault } from '../../src/core/storage/vault';
+import { camera } from '../device/expo-camera';
 import { appFiles, fileSystem, savedDocuments } from '../device/expo-file-system';
 import { imageCache } from '../device/expo-image';
 import { writePicture } from '../device/expo-image-manipulator';
@@ -65,4 +67,9 @@ test('a position that never comes is given up on', async () => {
   await jest.advanceTimersByTimeAsync(8000);
   jest.useRealTimers();
   expect(await position).toEqual({ status: 'unavailable' });
+});
+
+test('the camera is not asked for once it is allowed, since each request pauses an Android app', async () => {
+  expect([await requestCamera(), await requestCamera()]).toEqual([true, true]);
+  expect(camera.asked).toBe(1);
 });

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -23,23 +23,28 @@ interface Props {
   scrolls?: boolean;
   centered?: boolean;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** Every screen's frame. It stays clear of the bars, the dock and the keyboard on both platforms. */
-export function Screen({ header, children, scrolls = true, centered, onRefresh, scrollRef }: Props) {
+export function Screen({ header, children, scrolls = true, centered, onRefresh }: Props) {
   const { top } = useSafeAreaInsets();
   const padding = {
     paddingTop: space.gutter + (header ? 0 : top),
     paddingBottom: space.gutter + useBottomClearance(),
   };
   const refreshControl = usePullToRefresh(onRefresh);
+  // On iOS, padding alone leaves a multi-line field under the keyboard. The scroll view's own inset follows the caret.
+  const followsCaret = scrolls && Platform.OS === 'ios';
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: useColors().page }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!followsCaret}
+      style={[styles.fill, { backgroundColor: useColors().page }]}
+    >
       {header}
       {scrolls ? (
         <ScrollView
-          ref={scrollRef}
+          automaticallyAdjustKeyboardInsets={followsCaret}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, padding, centered && styles.centered]}

@@ -40,7 +40,9 @@ export function NoteSection({ row }: { row: Transaction }) {
         value={note.text}
         onChangeText={note.change}
         onBlur={note.finish}
-        style={styles.input}
+        // It grows, so that the page follows the caret. Too long a text scrolls, to keep its message in view.
+        scrollEnabled={refused}
+        style={[styles.input, refused && styles.capped]}
       />
       {failure !== undefined && (
         <View style={styles.line}>
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   fill: { flex: 1 },
   counter: { fontVariant: ['tabular-nums'] },
-  input: { minHeight: 88, maxHeight: 220, textAlignVertical: 'top' },
+  input: { minHeight: 88, textAlignVertical: 'top' },
+  capped: { maxHeight: 220 },
 });

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -10,7 +11,7 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { captureBack } from '../../core/device/back-button';
+import { useBackButton } from '../../core/useBackButton';
 import { Inert } from '../layout/Inert';
 
 type Layers = StoreApi<Record<string, ReactNode>>;
@@ -40,13 +41,16 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 /** Shows its children over the whole app while it is mounted. They see the host's contexts, not the screen's. */
 export function Overlay({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const store = useContext(LayersContext);
+  const screen = useContext(NavigationContext);
   const id = useId();
   const close = useEffectEvent(onClose);
   // The field that had the keyboard is about to be out of reach.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => store?.setState({ [id]: children }), [store, id, children]);
   useLayoutEffect(() => () => store?.setState(({ [id]: _closed, ...others }) => others, true), [store, id]);
-  useEffect(() => captureBack(() => close()), []);
+  useBackButton(onClose);
+  // A tapped notification opens another screen, which this would hide.
+  useEffect(() => screen?.addListener('blur', () => close()), [screen]);
   return null;
 }
 

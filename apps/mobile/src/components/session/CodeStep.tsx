@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '../../core/api/api-error';
 import { errorMessage } from '../../core/i18n/messages';
+import { useBackButton } from '../../core/useBackButton';
 import { answerChallenge } from '../../features/session/application/sign-in';
 import { ErrorNotice } from '../feedback/Notice';
 import { CodeBoxes } from '../inputs/CodeBoxes';
@@ -21,6 +22,7 @@ interface Props {
 export function CodeStep({ challengeId, onBack }: Props) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
+  useBackButton(onBack);
   const {
     mutate: verify,
     isPending,

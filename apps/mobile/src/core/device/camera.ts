@@ -9,10 +9,12 @@ const isGranted = (answer: Promise<{ granted: boolean }>) =>
     () => false,
   );
 
-export const requestCamera = (): Promise<boolean> => isGranted(Camera.requestCameraPermissionsAsync());
-
 /** Never prompts. On Android a prompt itself counts as leaving the app, so asking on every return would loop. */
 export const isCameraAllowed = (): Promise<boolean> => isGranted(Camera.getCameraPermissionsAsync());
+
+/** Android pauses the app even for a request that is granted already, which would flash the privacy cover. */
+export const requestCamera = async (): Promise<boolean> =>
+  (await isCameraAllowed()) || isGranted(Camera.requestCameraPermissionsAsync());
 
 /** A temporary file. A browser reports its camera ready before the first frame, so that refusal is waited out. */
 export async function takePicture(camera: CameraView, tries = NOT_READY_TRIES): Promise<string> {

@@ -11,7 +11,7 @@ import { useAccount } from '../../features/accounts/application/accounts';
 import { useHistory } from '../../features/history/application/useHistory';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function AccountScreen({ route, navigation }: ScreenProps<'Account'>) {
+function AccountPage({ route, navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
   const { accountId } = route.params;
   const account = useAccount(accountId);
@@ -51,3 +51,8 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>) {
     </Screen>
   );
 }
+
+/** A tapped notification can give this screen another account, which must not inherit the search and filters. */
+export const AccountScreen = (props: ScreenProps<'Account'>) => (
+  <AccountPage key={props.route.params.accountId} {...props} />
+);

@@ -20,7 +20,6 @@ import { DeleteButton } from '../../components/overlays/DeleteButton';
 import { DiscardGuard } from '../../components/overlays/DiscardGuard';
 import { useAccount } from '../../features/accounts/application/accounts';
 import { shownBalance } from '../../features/accounts/domain/overview';
-import { findRow } from '../../features/transactions/application/row-cache';
 import {
   deleteManualTransaction,
   useManualTransactionForm,
@@ -87,19 +86,14 @@ function Form({ account, row }: { account: Account; row: Transaction | undefined
 
 export function ManualTransactionScreen({ route }: ScreenProps<'ManualTransaction'>) {
   const { t } = useTranslation();
-  const { accountId, transactionId } = route.params;
+  const { accountId, row } = route.params;
   const account = useAccount(accountId);
-  const [row] = useState(() => (transactionId ? findRow(transactionId) : undefined));
   return (
-    <Screen header={<Header title={t(transactionId ? 'transactions.edit' : 'transactions.add')} />}>
-      {account && (row || !transactionId) ? (
+    <Screen header={<Header title={t(row ? 'transactions.edit' : 'transactions.add')} />}>
+      {account ? (
         <Form account={account} row={row} />
       ) : (
-        <EmptyState
-          icon="receipt-outline"
-          tone="neutral"
-          title={t(account ? 'transactions.gone' : 'accounts.gone')}
-        />
+        <EmptyState icon="receipt-outline" tone="neutral" title={t('accounts.gone')} />
       )}
     </Screen>
   );

@@ -25,7 +25,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
     <IconButton
       icon="create-outline"
       label={t('transactions.edit')}
-      onPress={() => navigation.navigate('ManualTransaction', { accountId: row.accountId, transactionId })}
+      onPress={() => navigation.navigate('ManualTransaction', { accountId: row.accountId, row })}
     />
   );
   const header = (

@@ -1,3 +1,4 @@
+import type { Transaction } from '@bank/contract/wire/transactions';
 import type { Screens } from '../../navigation/routes';
 import { ManualTransactionScreen } from './ManualTransactionScreen';
 import { TransactionScreen } from './TransactionScreen';
@@ -5,7 +6,8 @@ import { TransactionScreen } from './TransactionScreen';
 declare module '../../navigation/routes' {
   interface Routes {
     Transaction: { transactionId: string };
-    ManualTransaction: { accountId: string; transactionId?: string };
+    /** With a row, it edits that row. */
+    ManualTransaction: { accountId: string; row?: Transaction };
   }
 }
 

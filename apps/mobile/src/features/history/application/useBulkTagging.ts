@@ -1,11 +1,11 @@
 import type { TagChange } from '@bank/contract/wire/bulk-tags';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { api } from '../../../core/api/api';
-import { captureBack } from '../../../core/device/back-button';
 import { haptics } from '../../../core/device/haptics';
 import { newId } from '../../../core/ids';
+import { useBackButton } from '../../../core/useBackButton';
 import { refreshTags } from '../../tags/application/tags';
 import { refreshTransactions } from '../../transactions/application/row-cache';
 import { toggled } from '../domain/choices';
@@ -38,8 +38,7 @@ export function useBulkTagging(filter: TransactionFilter) {
     if (selection) select(NONE_SELECTED);
   }
 
-  const takesBack = useIsFocused() && selection !== undefined;
-  useEffect(() => (takesBack ? captureBack(() => select(undefined)) : undefined), [takesBack]);
+  useBackButton(() => select(undefined), useIsFocused() && selection !== undefined);
 
   const toggle = useCallback(({ id }: Transaction) => {
     haptics.tap();

@@ -50,7 +50,9 @@ export function useKeepRecentSaved(): void {
     if (!accounts || !online) return;
     let wanted = true;
     const names = new Set(accounts.map(({ id }) => PREFIX + id));
-    void dropSavedLists((name) => name.startsWith(PREFIX) && !names.has(name));
+    const isOfDeletedAccount = (name: string) => name.startsWith(PREFIX) && !names.has(name);
+    queryClient.removeQueries({ predicate: ({ queryKey: [, name] }) => isOfDeletedAccount(String(name)) });
+    void dropSavedLists(isOfDeletedAccount);
     void (async () => {
       for (const account of accounts) {
         if (!wanted) return;

@@ -20,6 +20,7 @@ import { chosenDay, ruledText, submitter, typedAmount, validAmount } from '../..
 import { phoneToday } from '../../../core/i18n/dates';
 import { i18n } from '../../../core/i18n/i18n';
 import { refreshAccounts } from '../../accounts/application/accounts';
+import { refreshTags } from '../../tags/application/tags';
 import { changeRow, changeRows, refreshTransactions } from './row-cache';
 
 const schema = object({
@@ -59,6 +60,8 @@ const signed = (direction: Values['direction'], amount: Cents) =>
 function refreshLedger(): void {
   void refreshAccounts();
   void refreshTransactions();
+  // A deleted row lowers its tags' counts, and a rule may tag a new one.
+  void refreshTags();
 }
 
 export async function deleteManualTransaction(id: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { Attachment, Transaction } from '@bank/contract/wire/transactions';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../../core/api/api';
+import { useSavedRows } from './recent';
 import { changeRow, findRow, transactionKeys } from './row-cache';
 
 /** `attachments` is undefined while the row is only known from a list. */
@@ -20,9 +21,17 @@ export function useTransaction(id: string) {
   // What the bank says of this row is news to the lists too.
   useEffect(() => {
     if (!data?.attachments) return;
-    const { attachments: _photos, ...row } = data;
-    if (JSON.stringify(row) !== JSON.stringify(findRow(id) ?? row)) changeRow(id, row);
+    const { attachments: _photos, ...fresh } = data;
+    if (JSON.stringify(fresh) !== JSON.stringify(findRow(id) ?? fresh)) changeRow(id, fresh);
   }, [id, data]);
 
-  return { row: data, updatedAt: dataUpdatedAt || undefined, error, refresh: refetch };
+  // Opened from outside any list, the row may still be among the saved ones, which nothing has read yet.
+  const saved = useSavedRows(data?.accountId);
+  const row: ShownTransaction | undefined = data ?? saved.lists.flat().find((other) => other?.id === id);
+  return {
+    row,
+    updatedAt: dataUpdatedAt || saved.updatedAt,
+    error: saved.restoring && !row ? null : error,
+    refresh: refetch,
+  };
 }

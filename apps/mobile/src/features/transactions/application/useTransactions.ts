@@ -1,6 +1,6 @@
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { api } from '../../../core/api/api';
 import { networkError } from '../../../core/api/api-error';
 import { useOnline } from '../../../core/api/connectivity';
@@ -37,6 +37,12 @@ export function useTransactions(filter: TransactionFilter): TransactionsState {
   });
 
   const live = useMemo(() => data?.pages.flatMap(({ items }) => items), [data]);
+
+  // The list reports its end only once for the same rows, so the wish is kept through a refresh under way.
+  const [readToEnd, setReadToEnd] = useState<Transaction[]>();
+  const wantsMore = readToEnd === live && online && hasNextPage && !isFetching && !error;
+  useEffect(() => void (wantsMore && fetchNextPage()), [wantsMore, readToEnd, fetchNextPage]);
+
   const needsSaved = !live || !online;
   const saved = useMemo(
     () => (needsSaved ? savedMatches(lists, filter) : undefined),
@@ -54,7 +60,7 @@ export function useTransactions(filter: TransactionFilter): TransactionsState {
     updatedAt: fromSaved ? updatedAt : dataUpdatedAt || undefined,
     error: restoring ? null : (error ?? (online ? null : networkError())),
     hasMore: online && !error && (hasNextPage || !live),
-    loadMore: () => void (online && hasNextPage && !isFetching && fetchNextPage()),
+    loadMore: () => setReadToEnd(live),
     refresh: refetch,
   };
 }
