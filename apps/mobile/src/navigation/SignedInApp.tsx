@@ -4,6 +4,7 @@ import { useMemo, type ComponentType } from 'react';
 import { ToastHost } from '../components/feedback/toast';
 import { OverlayHost } from '../components/overlays/Overlay';
 import { useRestoreDrafts } from '../features/drafts/application/useRestoreDrafts';
+import { useTidyKeptPhotos } from '../features/photos/application/useTidyKeptPhotos';
 import { useKeepRecentSaved } from '../features/transactions/application/recent';
 import { useColors, useIsDark } from '../theme/useColors';
 import { OnlyWhileFocused } from './OnlyWhileFocused';
@@ -18,6 +19,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** A component of its own, so that its refreshes re-render nothing. */
 function BackgroundWork() {
   useKeepRecentSaved();
+  useTidyKeptPhotos();
   useRestoreDrafts();
   return <PushListener />;
 }

@@ -1,7 +1,10 @@
 import { CACHE_BUDGET_BYTES, readSavedList, saveList } from '../../src/core/storage/list-cache';
 import { userEntry } from '../../src/core/storage/user-storage';
+import { userFile } from '../../src/core/storage/user-files';
 import { createVault } from '../../src/core/storage/vault';
 import { wipeUserStorage } from '../../src/core/storage/wipe';
+import { withinBudget } from '../../src/features/photos/domain/kept-photo';
+import { keepFile, keepListing, readKeptFile } from '../../src/features/photos/infrastructure/kept-photos';
 import { darkColors, lightColors } from '../../src/theme/colors';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 
@@ -33,6 +36,19 @@ describe('the offline cache', () => {
     const oldest = await readSavedList('2020');
     expect([oldest.trimmed, oldest.items[0].postedAt]).toEqual([true, '2020-999']);
     expect(await userEntry('draft').read()).toBe('keep me');
+  });
+
+  test('keeps 50 MB or 500 photos, drops the oldest first, and leaves unsent ones alone', async () => {
+    await userFile('draft-unsent').write(Uint8Array.of(1));
+    const ids = ['first', 'second', 'third'];
+    for (const id of ids) await keepListing(id, [{ id, transactionId: id }]);
+    for (const id of ['second', 'first', 'third']) await keepFile(id, 'full', new Uint8Array(17 * 2 ** 20));
+    await keepFile('deleted meanwhile', 'full', Uint8Array.of(1));
+    const isKept = async (id) => (await readKeptFile(id, 'full')) !== undefined;
+    expect(await Promise.all([...ids, 'deleted meanwhile'].map(isKept))).toEqual([true, false, true, false]);
+    expect(await userFile('draft-unsent').read()).toHaveLength(1);
+    const many = Array.from({ length: 501 }, (_, id) => ({ id, bytes: {} }));
+    expect(withinBudget(many)).toEqual(many.slice(1));
   });
 
   test('never writes an entry that Android could not read back', async () => {

@@ -46,8 +46,7 @@ const kept = new Map(KEPT.map((name) => [name, require(name)])).set(
 );
 for (const [name, exports] of kept) jest.doMock(name, () => exports);
 
-const { notifyManager, timeoutManager } = require('@tanstack/react-query');
-notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
+const { timeoutManager } = require('@tanstack/react-query');
 // Otherwise the cache's clean-up timers keep Jest waiting for minutes.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref?.(),

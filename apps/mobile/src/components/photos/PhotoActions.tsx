@@ -13,6 +13,7 @@ import { space } from '../../theme/tokens';
 import { toast, toastError } from '../feedback/toast';
 import { Button } from '../kit/Button';
 import { Pill } from '../kit/Pill';
+import { Text } from '../kit/Text';
 import { Dialog } from '../overlays/Dialog';
 import { KindChoice } from './KindChoice';
 import { RemoveDraftDialog } from './RemoveDraftDialog';
@@ -60,6 +61,11 @@ export function PhotoActions({ transactionId, photo }: { transactionId: string; 
           <Pill label={t(`photos.kinds.${kind}`)} />
           <Pill tone="warning" label={t(draft ? 'drafts.notSent' : 'common.offline')} />
         </View>
+      )}
+      {file.uri === undefined && file.standIn !== undefined && (
+        <Text variant="detail" ink="second" centered>
+          {t('photos.previewOnly')}
+        </Text>
       )}
       <View style={styles.buttons}>
         {file.failed ? (

@@ -23,6 +23,7 @@ export function PhotoTile({ photo: { id, kind, draft }, number, onOpen }: Props)
   const activity = useDrafts(({ activities }) => activities[id]);
   const viewable = draft?.converted !== false;
   const file = usePhotoFile(id, 'thumb', viewable);
+  const uri = file.uri ?? file.standIn;
   const percent = Math.round(100 * (activity?.step === 'sending' ? (activity.progress ?? 0) : 0));
   const waiting = draft !== undefined && !activity;
   const kindName = t(`photos.kinds.${kind}`);
@@ -35,8 +36,8 @@ export function PhotoTile({ photo: { id, kind, draft }, number, onOpen }: Props)
         style={[tile.square, { borderColor: waiting ? tones.warning.text : outline }]}
       >
         <Picture
-          uri={file.uri ?? (activity?.step === 'preparing' ? activity.originalUri : undefined)}
-          failed={file.failed || (waiting && !viewable)}
+          uri={uri ?? (activity?.step === 'preparing' ? activity.originalUri : undefined)}
+          failed={(file.failed && uri === undefined) || (waiting && !viewable)}
           style={StyleSheet.absoluteFill}
         />
         {activity && <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]} />}

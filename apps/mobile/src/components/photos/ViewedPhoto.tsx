@@ -21,9 +21,11 @@ export function useStage() {
 export function ViewedPhoto({ id, stage, label }: { id: string; stage: Size; label: string }) {
   const { t } = useTranslation();
   const { accent } = useColors();
-  const { uri, failed } = usePhotoFile(id, 'full');
+  const file = usePhotoFile(id, 'full');
+  const uri = file.uri ?? file.standIn;
   const [shape, setShape] = useState<number>();
-  if (failed) return <EmptyState icon="image-outline" tone="neutral" title={t('photos.loadFailed')} />;
+  if (uri === undefined && file.failed)
+    return <EmptyState icon="image-outline" tone="neutral" title={t('photos.loadFailed')} />;
   if (uri === undefined)
     return <ActivityIndicator size="large" color={accent} aria-label={t('common.loading')} />;
   return (

@@ -32,6 +32,7 @@ export const photos = {
   previous: 'Previous photo',
   next: 'Next photo',
   loadFailed: 'This photo did not load',
+  previewOnly: 'This is a small preview. The full photo has not been loaded on this phone.',
   share: 'Share',
   saveToLibrary: 'Save to library',
   savedToLibrary: 'Saved to your photo library',

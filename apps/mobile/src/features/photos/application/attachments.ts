@@ -6,7 +6,7 @@ import { unlessAlreadyGone } from '../../../core/api/api-error';
 import { queryClient } from '../../../core/query/query-client';
 import { changeRow, changeRows, transactionKeys } from '../../transactions/application/row-cache';
 import type { ShownTransaction } from '../../transactions/application/useTransaction';
-import { forgetPhotoFile } from './photo-files';
+import { forgetPhoto } from './photo-files';
 
 /** Applies a change that the bank has made to whatever shows the row, and resolves once the screens have it. */
 async function showChange(id: string, change: (photos: Attachment[]) => Attachment[]): Promise<void> {
@@ -45,5 +45,5 @@ export async function markAttachment(id: string, kind: AttachmentKind): Promise<
 export async function deleteAttachment(transactionId: string, id: string): Promise<void> {
   await api.call('DELETE /attachments/:id', { params: { id } }).catch(unlessAlreadyGone);
   await showChange(transactionId, (photos) => photos.filter((photo) => photo.id !== id));
-  forgetPhotoFile(id);
+  await forgetPhoto(id);
 }

@@ -1,35 +1,53 @@
 import { base64 } from '@scure/base';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '../../../core/api/api';
+import { useOnline } from '../../../core/api/connectivity';
 import { queryClient } from '../../../core/query/query-client';
 import { findDraft, readPicture } from '../../drafts/application/drafts';
-
-type PhotoSize = 'full' | 'thumb';
+import type { PhotoSize } from '../domain/kept-photo';
+import { dropKeptPhotos, keepFile, readKeptFile } from '../infrastructure/kept-photos';
 
 const KEEP_IN_MEMORY_MS = { thumb: 10 * 60_000, full: 60_000 };
+const OTHER_SIZE = { thumb: 'full', full: 'thumb' } as const;
 const JPEG_PREFIX = 'data:image/jpeg;base64,';
 
+/** So that no plain copy is written to the phone's disk. */
+const dataUri = (jpeg: Uint8Array) => JPEG_PREFIX + base64.encode(jpeg);
+
 async function readJpeg(id: string, size: PhotoSize, signal: AbortSignal): Promise<Uint8Array> {
-  const unsent = findDraft(id) && (await readPicture(id));
-  if (unsent) return unsent;
+  const onPhone = (findDraft(id) && (await readPicture(id))) ?? (await readKeptFile(id, size));
+  if (onPhone) return onPhone;
   const input = { params: { id }, query: { size }, download: true, signal } as const;
-  return (await api.call('GET /attachments/:id/file', input)).bytes;
+  const { bytes } = await api.call('GET /attachments/:id/file', input);
+  void keepFile(id, size, bytes);
+  return bytes;
 }
 
-/** A data URI, so that no plain copy is written to the phone's disk. */
 const photoFile = (id: string, size: PhotoSize) =>
   queryOptions({
     queryKey: ['photoFile', id, size],
-    queryFn: async ({ signal }) => JPEG_PREFIX + base64.encode(await readJpeg(id, size, signal)),
+    queryFn: async ({ signal }) => dataUri(await readJpeg(id, size, signal)),
     // A photo never changes, so only one that has not loaded is fetched again.
     staleTime: ({ state }) => (state.data === undefined ? 0 : 'static'),
     gcTime: KEEP_IN_MEMORY_MS[size],
   });
 
-/** A photo from the bank, or from its draft while it is unsent. */
+/** A photo from its draft, the phone's copy or the bank. `standIn` is its other size, while this one is out of reach. */
 export function usePhotoFile(id: string, size: PhotoSize, enabled = true) {
+  const online = useOnline();
   const { data, isError, isFetching, refetch } = useQuery({ ...photoFile(id, size), enabled });
-  return { uri: data, failed: isError && !isFetching, retry: () => void refetch() };
+  const { data: standIn } = useQuery({
+    queryKey: ['photoFile', id, size, 'standIn'],
+    queryFn: () => readKeptFile(id, OTHER_SIZE[size]).then((jpeg) => (jpeg ? dataUri(jpeg) : null)),
+    enabled: enabled && data === undefined && (isError || !online),
+    gcTime: 0,
+  });
+  return {
+    uri: data,
+    standIn: standIn ?? undefined,
+    failed: isError && !isFetching,
+    retry: () => void refetch(),
+  };
 }
 
 export async function loadPhotoBytes(id: string): Promise<Uint8Array> {
@@ -37,5 +55,7 @@ export async function loadPhotoBytes(id: string): Promise<Uint8Array> {
   return base64.decode(uri.slice(JPEG_PREFIX.length));
 }
 
-export const forgetPhotoFile = (id: string): void =>
+export function forgetPhoto(id: string): Promise<void> {
   queryClient.removeQueries({ queryKey: ['photoFile', id] });
+  return dropKeptPhotos((photo) => photo.id === id);
+}

@@ -1,4 +1,5 @@
 import type { AttachmentKind } from '@bank/contract/attachments';
+import type { Attachment } from '@bank/contract/wire/transactions';
 import { api } from '../../../core/api/api';
 import { ApiError } from '../../../core/api/api-error';
 import { connectivity } from '../../../core/api/connectivity';
@@ -20,6 +21,7 @@ import {
 import { failureOf } from '../../drafts/application/failure';
 import type { PhotoDraft, Subject } from '../../drafts/domain/draft';
 import { oneAtATime } from '../domain/one-at-a-time';
+import { keepFile, keepPhoto } from '../infrastructure/kept-photos';
 import { thenRemove, withPlainCopy } from '../infrastructure/plain-copies';
 import { showAttachment } from './attachments';
 
@@ -64,6 +66,15 @@ async function withPicture(draft: PhotoDraft, work: (uri: string) => Promise<voi
   }
 }
 
+/** Ends a draft that the bank now holds. Its picture stays on the phone, for viewing offline. */
+export async function finishUpload(photo: Attachment): Promise<void> {
+  const draft = findPhotoDraft(photo.id);
+  if (!draft) return;
+  const picture = readPicture(draft.id).catch(() => undefined);
+  const [bytes] = await Promise.all([picture, keepPhoto(photo), dropDraft(draft)]);
+  if (bytes) await keepFile(photo.id, 'full', bytes);
+}
+
 async function upload(id: string): Promise<void> {
   const draft = findPhotoDraft(id);
   if (!draft || !connectivity.getState().online) return;
@@ -76,7 +87,7 @@ async function upload(id: string): Promise<void> {
       onProgress: (done, total) => setActivity(id, { step: 'sending', progress: total ? done / total : 0 }),
     });
     await showAttachment(photo);
-    await dropDraft(draft);
+    await finishUpload(photo);
   });
 }
 

@@ -1,9 +1,12 @@
 import { MAX_ATTACHMENTS, type AttachmentKind } from '@bank/contract/attachments';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { dropDraft, useDrafts } from '../../drafts/application/drafts';
+import { useDrafts } from '../../drafts/application/drafts';
 import { draftsOf, type PhotoDraft } from '../../drafts/domain/draft';
 import type { ShownTransaction } from '../../transactions/application/useTransaction';
+import { photosOf } from '../domain/kept-photo';
+import { keepListing, useKeptPhotos } from '../infrastructure/kept-photos';
+import { finishUpload } from './uploads';
 
 export interface ShownPhoto {
   id: string;
@@ -12,25 +15,28 @@ export interface ShownPhoto {
   draft?: PhotoDraft;
 }
 
-/** A transaction's photos: the bank's, then those still on the phone. */
+/** A transaction's photos: the bank's, as last seen until it answers, then those not sent yet. */
 export function usePhotos({ id, attachments, attachmentCount }: ShownTransaction) {
   const drafts = useDrafts(
     useShallow((state) => draftsOf(state.drafts, id).filter((draft) => draft.type === 'photo')),
   );
 
+  const kept = useKeptPhotos(useShallow((state) => photosOf(state.kept, id)));
+  useEffect(() => void (attachments && keepListing(id, attachments)), [id, attachments]);
+
   // An upload whose answer was lost shows up among the bank's photos, and needs no retry.
   useEffect(() => {
-    for (const draft of drafts)
-      if (attachments?.some((photo) => photo.id === draft.id)) void dropDraft(draft);
+    for (const photo of attachments ?? []) void finishUpload(photo);
   }, [drafts, attachments]);
 
-  const unsent = drafts.filter((draft) => !attachments?.some((photo) => photo.id === draft.id));
+  const atBank = attachments ?? kept;
+  const unsent = drafts.filter((draft) => !atBank.some((photo) => photo.id === draft.id));
   const photos: ShownPhoto[] = [
-    ...(attachments ?? []),
+    ...atBank,
     ...unsent.map((draft) => ({ id: draft.id, kind: draft.kind, draft })),
   ];
   /** Photos that the row counts, but whose list has not loaded. */
-  const unlisted = attachments ? 0 : attachmentCount;
+  const unlisted = attachments ? 0 : Math.max(0, attachmentCount - kept.length);
   const taken = photos.length + unlisted;
   return { photos, unlisted, taken, room: Math.max(0, MAX_ATTACHMENTS - taken) };
 }
