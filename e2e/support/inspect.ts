@@ -3,9 +3,12 @@ import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 import sharp from 'sharp';
+import { misfits } from './misfits';
 
 const LARGE = { width: 390, height: 844 };
 const SMALL = { width: 320, height: 568 };
+/** What a keyboard leaves of the small phone. */
+const ABOVE_KEYBOARD = { width: 320, height: 310 };
 const GAP = 16;
 
 /** Two frames: one for React to hear of the change, one to draw it. */
@@ -19,24 +22,6 @@ async function accessViolations(page) {
     nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
   );
 }
-
-/** Text that runs off the side of the screen, outside any strip that scrolls sideways. */
-const clippedText = (page) =>
-  page.evaluate(() => {
-    const scrollsSideways = (element) =>
-      element !== null &&
-      (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
-    return [...document.querySelectorAll('[dir=auto], input')]
-      .filter(
-        (element) =>
-          element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]'),
-      )
-      .filter((element) => {
-        const { left, right } = element.getBoundingClientRect();
-        return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
-      })
-      .map((element) => element.textContent);
-  });
 
 /** A phone's 200% text, with the lower ceilings that the app sets on its dock, headings and large figures. */
 const enlargeText = (page) =>
@@ -78,13 +63,19 @@ async function savePictures(folder, name, looks) {
 
 export async function inspect(page, name) {
   const folder = process.env.SCREENSHOTS;
+  const takesTyping = (await page.getByRole('textbox').or(page.getByRole('searchbox')).count()) > 0;
   const looks = [
     { size: LARGE, colorScheme: 'light', check: accessViolations },
     { size: LARGE, colorScheme: 'dark', check: accessViolations },
-    { size: LARGE, colorScheme: 'light', largeText: true, check: clippedText },
+    { size: LARGE, colorScheme: 'light', largeText: true, check: misfits },
     { size: SMALL, colorScheme: 'dark' },
-    { size: SMALL, colorScheme: 'light', check: clippedText },
-  ].filter(({ check }) => check || folder);
+    { size: SMALL, colorScheme: 'light', check: misfits },
+    takesTyping && {
+      size: ABOVE_KEYBOARD,
+      colorScheme: 'light',
+      check: (page) => misfits(page, { dock: false }),
+    },
+  ].filter((look) => look && (look.check || folder));
   for (const look of looks) {
     await page.setViewportSize(look.size);
     await page.emulateMedia({ colorScheme: look.colorScheme });
@@ -94,8 +85,7 @@ export async function inspect(page, name) {
     if (look.check)
       await expect.soft
         .poll(() => look.check(page), {
-          message: `${name}, ${look.largeText ? 'large text' : look.colorScheme}`,
-          timeout: 4000,
+          message: `${name}, ${look.size.width}×${look.size.height}, ${look.largeText ? 'large text' : look.colorScheme}`,
         })
         .toEqual([]);
     if (folder) look.picture = await page.screenshot();
