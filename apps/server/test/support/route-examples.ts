@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { customerWithEverything } from './full-customer';
 
 const blank = sharp({ create: { width: 40, height: 20, channels: 3, background: 'teal' } }).jpeg();
-const [image, otherImage] = [await blank.toBuffer(), await blank.resize(30).toBuffer()];
+const SMALL_IMAGES = [await blank.toBuffer(), await blank.resize(30).toBuffer()];
 
 /** A signed-in customer, with the id of one of their rows of each kind. */
 export async function customerWithIds(bank) {
@@ -38,7 +38,7 @@ export async function customerWithIds(bank) {
  * Requests that succeed for this customer, by route, in an order in which they all can: `{path, query, body}`.
  * Between them, a route's examples use every input that takes an id.
  */
-export function examplesFor({ ids, username, password, spare }) {
+export function examplesFor({ ids, username, password, spare }, [image, otherImage] = SMALL_IMAGES) {
   const at = (id, body?) => [{ path: { id }, body }];
   const sending = (...bodies) => bodies.map((body) => ({ body }));
   const plain = [{}];
