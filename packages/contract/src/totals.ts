@@ -1,20 +1,16 @@
 import { magnitude, negate, sum, toCents, toDecimal } from './money';
 import { byTagName } from './tags';
+import { isCounted, isDebit, isSpending } from './transactions';
 import type { Summary, TagTotal } from './wire/totals';
 import type { TagLabel, Transaction } from './wire/transactions';
-
-/** A voided transaction and its reversal cancel out, and would only swell both totals. */
-const counts = (row: Transaction) => !row.isReversed && row.reversalOf === null;
-const isSpending = (row: Transaction) => counts(row) && !row.isTransfer;
-const isDebit = (row: Transaction) => row.amount.startsWith('-');
 
 const net = (rows: Transaction[]) => sum(rows.map(({ amount }) => toCents(amount)));
 const spent = (rows: Transaction[]) => toDecimal(negate(net(rows)));
 
 const figures = (rows: Transaction[]) => ({
   count: rows.length,
-  moneyIn: toDecimal(net(rows.filter((row) => counts(row) && !isDebit(row)))),
-  moneyOut: toDecimal(magnitude(net(rows.filter((row) => counts(row) && isDebit(row))))),
+  moneyIn: toDecimal(net(rows.filter((row) => isCounted(row) && !isDebit(row)))),
+  moneyOut: toDecimal(magnitude(net(rows.filter((row) => isCounted(row) && isDebit(row))))),
 });
 
 function groups<Key>(rows: Transaction[], keysOf: (row: Transaction) => Key[]): [Key, Transaction[]][] {
@@ -33,9 +29,7 @@ function tagTotals(rows: Transaction[]): TagTotal[] {
   const labels = new Map<string | null, TagLabel>(
     rows.flatMap(({ tags }) => tags.map((tag) => [tag.id, tag])),
   );
-  // An untagged credit is income as far as anyone can tell, so only a tag has refunds.
-  const tagIdsOf = (row: Transaction) =>
-    row.tags.length === 0 && isDebit(row) ? [null] : row.tags.map(({ id }) => id);
+  const tagIdsOf = (row: Transaction) => (row.tags.length === 0 ? [null] : row.tags.map(({ id }) => id));
   return groups<string | null>(rows.filter(isSpending), tagIdsOf)
     .map(([tagId, group]) => ({
       tagId,
@@ -57,7 +51,11 @@ export function summarise(rows: Transaction[], { breakdown = true } = {}): Summa
     spentBeforeRefunds: spent(rows.filter((row) => isSpending(row) && isDebit(row))),
     byTag: breakdown ? tagTotals(rows) : [],
     byMonth: months
-      .map(([month, group]) => ({ month, ...figures(group), spent: spent(group.filter(isSpending)) }))
+      .map(([month, group]) => ({
+        month,
+        ...figures(group),
+        spent: spent(group.filter((row) => isCounted(row) && !row.isTransfer)),
+      }))
       .sort((a, b) => (a.month < b.month ? -1 : 1)),
   };
 }

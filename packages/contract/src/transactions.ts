@@ -24,6 +24,15 @@ export function checkManualTransaction({ amount, description }: { amount?: strin
 export const countedByDefault = (postedAt: Day, balanceAsOf: Day | null): boolean =>
   balanceAsOf !== null && postedAt < balanceAsOf;
 
+/** A voided transaction and its reversal cancel out, and would only swell both totals. */
+export const isCounted = (row: Transaction): boolean => !row.isReversed && row.reversalOf === null;
+
+export const isDebit = (row: Transaction): boolean => row.amount.startsWith('-');
+
+/** An untagged credit is income as far as anyone can tell, so only a tag has refunds. */
+export const isSpending = (row: Transaction): boolean =>
+  isCounted(row) && !row.isTransfer && (isDebit(row) || row.tags.length > 0);
+
 /** The server's list filter as a predicate, for rows held on the phone. */
 export function transactionMatcher(filter: TransactionFilter): (row: Transaction) => boolean {
   const words = searchWords(filter.q ?? '');
@@ -35,6 +44,7 @@ export function transactionMatcher(filter: TransactionFilter): (row: Transaction
     agrees(filter.untagged, row.tags.length === 0) &&
     agrees(filter.hasNote, row.note !== null) &&
     agrees(filter.hasPhoto, row.attachmentCount > 0) &&
+    agrees(filter.spending, isSpending(row)) &&
     (filter.tagId ?? []).every((id) => row.tags.some((tag) => tag.id === id)) &&
     matchesSearch(row, words);
 }

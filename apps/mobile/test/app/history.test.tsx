@@ -145,7 +145,13 @@ test("a bar opens its tag's page, whose export shows progress and survives a clo
   await tap('Spending by tag');
   await tap(/^Dates/);
   await press('radio', 'All time');
-  await button('Untagged');
+  await tap('Untagged');
+  await button(/^Fuel/);
+  expect(api.calls.findLast(({ name }) => name === 'GET /transactions').input.query).toMatchObject({
+    untagged: true,
+    spending: true,
+  });
+  await tap('Back');
   await tap('Côte/2027');
   await button(/^Photo of Inn/);
   await tap('Export');

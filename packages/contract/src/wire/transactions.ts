@@ -52,6 +52,7 @@ export const transactionFilter = z.object({
   untagged: flag.optional(),
   hasNote: flag.optional(),
   hasPhoto: flag.optional(),
+  spending: flag.optional().describe('The rows that spending by tag adds up'),
   from: day.optional(),
   to: day.optional(),
 });

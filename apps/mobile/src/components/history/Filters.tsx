@@ -12,7 +12,7 @@ import { PeriodChip } from './PeriodChip';
 import { TagsChip } from './TagsChip';
 
 const SEARCH_DELAY_MS = 120;
-const SWITCHES = ['untagged', 'hasNote', 'hasPhoto'] as const;
+const SWITCHES = ['untagged', 'spending', 'hasNote', 'hasPhoto'] as const;
 
 type Props = Pick<History, 'choices' | 'choose'>;
 

@@ -35,7 +35,7 @@ export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
     onPress: () =>
       tag
         ? navigation.push('TagPage', { tagId: tag.id, period })
-        : navigation.push('Search', { untagged: true, period }),
+        : navigation.push('Search', { untagged: true, spending: true, period }),
   });
   return (
     <Screen

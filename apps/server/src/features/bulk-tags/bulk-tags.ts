@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { enforce, HttpError, notFound } from '../../core/errors';
 import { findOrCreateTags } from '../tags/queries';
-import { checkedMatching } from '../totals/checked-matching';
+import { allMatches } from '../transactions/all-matches';
 import { applyChange, findChange, inTurn } from './changes';
 
 const among = (ids: string[]) => sql<boolean>`id = any(${ids}::uuid[])`;
@@ -60,7 +60,7 @@ export function changeTags(
     const addedIds = added.map(({ id }) => id);
     await sql`update tags set last_used_at = clock_timestamp() where ${among(addedIds)}`.execute(db);
 
-    const chosen = filter ? await checkedMatching(db, userId, filter) : among(transactionIds);
+    const chosen = filter ? await allMatches(db, userId, filter) : among(transactionIds);
     return applyChange(
       db,
       userId,

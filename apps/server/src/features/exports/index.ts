@@ -4,7 +4,7 @@ import { exportEndpoints } from '@bank/contract/wire/exports';
 import { bankToday } from '../../core/database/connection';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
-import { checkedMatching } from '../totals/checked-matching';
+import { allMatches } from '../transactions/all-matches';
 import { dropAbandonedBatches, openBatches } from './batches';
 import { csvChunks } from './csv';
 import { endingWhenStalled } from './stall';
@@ -16,7 +16,7 @@ export const exportFiles: Feature = {
   routes: routes(exportEndpoints, {
     'GET /transactions/export': async ({ patientDb: db, files, userId, query: { format, ...filter } }) => {
       const fileName = exportFileName(format, await bankToday(db));
-      const batches = await openBatches(db, await checkedMatching(db, userId, filter));
+      const batches = await openBatches(db, await allMatches(db, userId, filter));
       const file =
         format === 'zip'
           ? zipStream(batches.read(), files)

@@ -7,7 +7,8 @@ import type { Database } from '../../core/database/connection';
 import { enforce, errorCode, HttpError, notFound } from '../../core/errors';
 import { inTurn } from '../bulk-tags/changes';
 import { readTag } from '../tags/queries';
-import { byLookUp, matching } from '../transactions/matching';
+import { allMatches } from '../transactions/all-matches';
+import { byLookUp } from '../transactions/matching';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -28,8 +29,8 @@ export const readRule = (db: Database, userId: string, id: string): Promise<TagR
     .executeTakeFirstOrThrow(() => notFound('Rule'));
 
 /** A search for the phrase's words narrows the rows quickly, and only those have their description folded. */
-const pastMatches = (userId: string, contains: string) => sql`
-  select id from (select id, description from transactions where ${matching(userId, { q: contains })} offset 0) found
+const pastMatches = async (db: Database, userId: string, contains: string) => sql`
+  select id from (select id, description from transactions where ${await allMatches(db, userId, { q: contains })} offset 0) found
   where strpos(rule_fold(description), rule_fold(${contains})) > 0`;
 
 export async function previewRule(
@@ -41,7 +42,7 @@ export async function previewRule(
   enforce(checkRuleText(contains));
   const { rows } = await sql<RulePreview>`
     select count(*), count(*) filter (where not ${byLookUp(sql`tag_id = ${tagId ?? null}`)}) as without_tag
-    from (${pastMatches(userId, contains)}) transactions`.execute(db);
+    from (${await pastMatches(db, userId, contains)}) transactions`.execute(db);
   return rows[0] ?? { count: 0, withoutTag: 0 };
 }
 
@@ -60,7 +61,7 @@ async function saveRule(
   if (applyToPast) {
     await sql`
       insert into transaction_tags (transaction_id, tag_id)
-      select id, ${tagId}::uuid from (${pastMatches(userId, contains)}) past on conflict do nothing`.execute(
+      select id, ${tagId}::uuid from (${await pastMatches(db, userId, contains)}) past on conflict do nothing`.execute(
       db,
     );
   }

@@ -1,11 +1,11 @@
 import type { MonthTotal, Summary, TagTotal } from '@bank/contract/wire/totals';
-import { sql, type RawBuilder } from 'kysely';
+import type { TransactionFilter } from '@bank/contract/wire/transactions';
+import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
+import { allMatches } from '../transactions/all-matches';
+import { allOf, inRange, IS_COUNTED, withOwnTag, type Condition } from '../transactions/matching';
 
-type Condition = RawBuilder<boolean>;
 type MonthRow = MonthTotal & { spentBeforeRefunds: string };
-
-const COUNTS = sql`not is_reversed and reversal_of is null`;
 
 /** The whole first, then each month. Rows are summed by day and kind, so that each costs one addition. */
 async function monthTotals(db: Database, matches: Condition, byMonth: boolean): Promise<MonthRow[]> {
@@ -16,32 +16,41 @@ async function monthTotals(db: Database, matches: Condition, byMonth: boolean): 
       ${total('not debit')} as money_in, -${total('debit')} as money_out,
       -${total('not is_transfer')} as spent, -${total('debit and not is_transfer')} as spent_before_refunds
     from (
-      select to_char(${day}, 'YYYY-MM') as month, amount < 0 as debit, is_transfer, ${COUNTS} as counts,
+      select to_char(${day}, 'YYYY-MM') as month, amount < 0 as debit, is_transfer, ${IS_COUNTED} as counts,
         count(*), sum(amount) as amount
       from transactions where ${matches} group by ${day}, 2, 3, 4) days
     group by rollup (month) order by grouping(month) desc, month`.execute(db);
   return rows;
 }
 
-async function tagTotals(db: Database, matches: Condition): Promise<TagTotal[]> {
+/** A full join is never a loop, so the links are read once however new their tag is to the planner. */
+async function tagTotals(db: Database, matches: Condition, links: Condition): Promise<TagTotal[]> {
   const { rows } = await sql<TagTotal>`
     select tag_id, count, spent,
       case when tag_id is not null then json_build_object('id', id, 'name', name, 'color', color) end as tag
     from (
-      select link.tag_id, count(*), -sum(amount) as spent
-      from transactions left join transaction_tags link on link.transaction_id = transactions.id
-      where ${matches} and ${COUNTS} and not is_transfer and (link.tag_id is not null or amount < 0)
-      group by link.tag_id) totals
+      select tag_id, count(amount), -sum(amount) as spent
+      from (select seq, amount from transactions where ${matches} and ${IS_COUNTED} and not is_transfer) counted
+      full join (select seq, tag_id from transaction_tags where ${links}) link using (seq)
+      where tag_id is not null or amount < 0 group by tag_id) totals
     left join tags on tags.id = tag_id
+    where count > 0
     order by spent desc, search_text, name_key collate "C"`.execute(db);
   return rows;
 }
 
 /** Its twin is `summarise` in the contract. */
-export async function readSummary(db: Database, matches: Condition, breakdown: boolean): Promise<Summary> {
+export async function readSummary(
+  db: Database,
+  userId: string,
+  filter: TransactionFilter,
+  breakdown: boolean,
+): Promise<Summary> {
+  const matches = await allMatches(db, userId, filter);
+  const links = filter.untagged ? sql.lit(false) : allOf([withOwnTag(userId), inRange(filter)]);
   const [[whole, ...months], byTag] = await Promise.all([
     monthTotals(db, matches, breakdown),
-    breakdown ? tagTotals(db, matches) : [],
+    breakdown ? tagTotals(db, matches, links) : [],
   ]);
   if (!whole) throw new Error('A rollup always has its total');
   return { ...whole, byTag, byMonth: breakdown ? months : [] };

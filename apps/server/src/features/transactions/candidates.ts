@@ -1,6 +1,6 @@
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
-import { allOf, inOwnAccount, type Condition } from './matching';
+import { allOf, inOwnAccount, inRange, inScope, withOwnTag, type Condition } from './matching';
 import { rowsWithKeys, type WordEntry } from './search-index';
 
 /** A query for the `(posted_at, seq)` of rows. */
@@ -22,15 +22,9 @@ export function candidates(
   words: WordEntry[],
   pastCursor: Condition,
 ): Places | undefined {
-  const { accountId, from, to, tagId = [], untagged, hasNote, hasPhoto } = filter;
+  const { accountId, tagId = [], untagged, hasNote, hasPhoto } = filter;
   const placesIn = (table: RawBuilder<unknown>, condition?: Condition): Places =>
-    sql`select posted_at, seq from ${table} entries where ${allOf([
-      condition,
-      pastCursor,
-      accountId && sql`account_id = ${accountId}`,
-      from && sql`posted_at >= ${from}`,
-      to && sql`posted_at <= ${to}`,
-    ])}`;
+    sql`select posted_at, seq from ${table} entries where ${allOf([condition, pastCursor, inRange(filter)])}`;
   const linked = (condition: Condition) => placesIn(sql`transaction_tags`, condition);
   const noted = hasNote === undefined ? undefined : sql<boolean>`(note is not null) = ${hasNote}`;
   const holding = (keySets: string[][]) =>
@@ -51,8 +45,11 @@ export function candidates(
     ...tagId.map((id) => linked(sql`tag_id = ${id}`)),
   ];
   if (hasPhoto) sets.push(placesIn(sql`attachments`, accountId ? undefined : inOwnAccount(userId)));
-  if (untagged === false && sets.length === 0) {
-    sets.push(linked(sql`tag_id = any(array(select id from tags where user_id = ${userId}))`));
-  }
+  if (untagged === false && sets.length === 0) sets.push(linked(withOwnTag(userId)));
   return sets.length > 0 ? joined(sets, 'intersect') : undefined;
 }
+
+/** For a `from` clause that has `place` before it: the user's row at that place, by one look-up. */
+export const rowAtPlace = (userId: string, filter: TransactionFilter) =>
+  sql`lateral (select * from transactions
+    where ${inScope(userId, filter)} and posted_at = place.posted_at and seq = place.seq offset 0)`;

@@ -7,7 +7,7 @@ import type { Database } from '../../core/database/connection';
 import { keysetPage } from '../../core/database/paging';
 import type { TransactionsTable } from '../../core/database/tables';
 import { readAccount } from '../accounts/queries';
-import { candidates } from './candidates';
+import { candidates, rowAtPlace } from './candidates';
 import { amongLinks, byLookUp, inScope, passing, type Condition, type HasLink } from './matching';
 import { rowColumns } from './rows';
 import { lookUpWords } from './search-index';
@@ -63,8 +63,7 @@ async function findRows(
   const places = candidates(userId, filter, entries, pastCursor);
   if (!places) return firstPassing(latest(null), amongLinks(pastCursor));
   return firstPassing(
-    sql`(select distinct * from (${places}) places ${inOrder} ${upTo(null)}) place,
-      lateral (select * ${scope} and posted_at = place.posted_at and seq = place.seq offset 0)`,
+    sql`(select distinct * from (${places}) places ${inOrder} ${upTo(null)}) place, ${rowAtPlace(userId, filter)}`,
     byLookUp,
     sql`order by place.posted_at desc, place.seq desc`,
   );

@@ -16,8 +16,29 @@ const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 export const inOwnAccount = (userId: string): Condition =>
   sql`account_id = any(array(select id from accounts where user_id = ${userId}))`;
 
+export const withOwnTag = (userId: string): Condition =>
+  sql`tag_id = any(array(select id from tags where user_id = ${userId}))`;
+
+/**
+ * Reads a set once and hashes it. The array hides its size, since the planner would compare a large set row against
+ * row. `is true` keeps it from becoming a join, which could lose the order of the rows.
+ */
+const seqAmong = (seqs: RawBuilder<unknown>): Condition =>
+  sql`(transactions.seq in (select unnest(array(${seqs})))) is true`;
+
 const holdsIf = (wanted: boolean | undefined, condition: Condition) =>
   wanted === undefined ? undefined : wanted ? condition : sql<boolean>`not (${condition})`;
+
+/** The account and the dates, for a table of tag links, photos or transactions. */
+export const inRange = ({ accountId, from, to }: TransactionFilter): Condition =>
+  allOf([
+    accountId && sql`account_id = ${accountId}`,
+    from && sql`posted_at >= ${from}`,
+    to && sql`posted_at <= ${to}`,
+  ]);
+
+/** Its twin is `isCounted` in the contract. */
+export const IS_COUNTED = sql<boolean>`(not is_reversed and reversal_of is null)`;
 
 /** The part of a filter that the indexes of `transactions` answer in list order. */
 export function inScope(userId: string, { accountId, from, to, hasNote }: TransactionFilter): Condition {
@@ -35,8 +56,9 @@ export function inScope(userId: string, { accountId, from, to, hasNote }: Transa
 
 /** The rest of a filter. The caller knows how many rows it reads, and so how best to look for their tags. */
 export function passing(userId: string, filter: TransactionFilter, hasLink: HasLink): Condition {
-  const { tagId = [], untagged, hasNote, hasPhoto, q = '' } = filter;
+  const { tagId = [], untagged, hasNote, hasPhoto, spending, q = '' } = filter;
   const ownTags = sql`select id from tags where user_id = ${userId}`;
+  const isTagged = hasLink(withOwnTag(userId));
 
   const matchesWord = ({ text, amount }: SearchWord): Condition => {
     const pattern = containing(text);
@@ -48,37 +70,23 @@ export function passing(userId: string, filter: TransactionFilter, hasLink: HasL
 
   return allOf([
     ...tagId.map((id) => hasLink(sql`tag_id = ${id}`)),
-    holdsIf(untagged, sql`not ${hasLink(sql`tag_id = any(array(${ownTags}))`)}`),
-    hasNote === false ? sql`transactions.note is null` : undefined,
+    holdsIf(untagged, sql`not ${isTagged}`),
     holdsIf(
-      hasPhoto,
-      sql`(transactions.seq in (select seq from attachments where ${inOwnAccount(userId)})) is true`,
+      spending,
+      sql`${IS_COUNTED} and not is_transfer and (amount < 0 or ${untagged ? false : isTagged})`,
     ),
+    hasNote === false ? sql`transactions.note is null` : undefined,
+    holdsIf(hasPhoto, seqAmong(sql`select seq from attachments where ${inOwnAccount(userId)}`)),
     ...searchWords(q).map(matchesWord),
   ]);
 }
 
-/**
- * Reads the links that meet the condition once, from their index, in place of a look-up for each row.
- * `is true` keeps the planner from making it a join, which could lose the order of the rows.
- */
+/** Reads the links that meet the condition once, from their index, in place of a look-up for each row. */
 export const amongLinks =
   (range: Condition): HasLink =>
   (condition) =>
-    sql`(transactions.seq in (select seq from transaction_tags where ${condition} and ${range})) is true`;
+    seqAmong(sql`select seq from transaction_tags where ${condition} and ${range}`);
 
 /** One look-up for each row. `is true` keeps it on the primary key, and `offset 0` keeps it from becoming a join. */
 export const byLookUp: HasLink = (condition) =>
   sql`exists (select from transaction_tags where transaction_id = transactions.id and (${condition}) is true offset 0)`;
-
-/** The condition on `transactions` for a user's rows that pass a filter. Its twin is `transactionMatcher`. */
-export function matching(userId: string, filter: TransactionFilter): Condition {
-  // Only one tag may become a join. Two that the statistics take for small would be compared row against row.
-  const [first, ...others] = filter.tagId ?? [];
-  return allOf([
-    inScope(userId, filter),
-    first &&
-      sql`exists (select from transaction_tags where transaction_id = transactions.id and tag_id = ${first})`,
-    passing(userId, { ...filter, tagId: others }, amongLinks(sql`true`)),
-  ]);
-}

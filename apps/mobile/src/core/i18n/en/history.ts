@@ -23,6 +23,7 @@ export const history = {
     tagsHint: 'Shows transactions that have every tag you choose.',
     noTags: 'You have no tags yet. Open a transaction to add one.',
     untagged: 'Untagged',
+    spending: 'Spending',
     hasNote: 'Has note',
     hasPhoto: 'Has photo',
     clear: 'Clear',

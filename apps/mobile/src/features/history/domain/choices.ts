@@ -10,6 +10,7 @@ export interface Choices {
   untagged: boolean;
   hasNote: boolean;
   hasPhoto: boolean;
+  spending: boolean;
 }
 
 export const NO_CHIPS: Omit<Choices, 'query'> = {
@@ -18,10 +19,11 @@ export const NO_CHIPS: Omit<Choices, 'query'> = {
   untagged: false,
   hasNote: false,
   hasPhoto: false,
+  spending: false,
 };
 
-export const hasChips = ({ period, tagIds, untagged, hasNote, hasPhoto }: Choices): boolean =>
-  period !== 'all' || tagIds.length > 0 || untagged || hasNote || hasPhoto;
+export const hasChips = ({ period, tagIds, untagged, hasNote, hasPhoto, spending }: Choices): boolean =>
+  period !== 'all' || tagIds.length > 0 || untagged || hasNote || hasPhoto || spending;
 
 /** No row is both tagged and untagged, so choosing one drops the other. */
 export function changeChoices(choices: Choices, change: Partial<Choices>): Choices {
@@ -34,7 +36,7 @@ export function changeChoices(choices: Choices, change: Partial<Choices>): Choic
 }
 
 export function filterOf(
-  { query, period, tagIds, untagged, hasNote, hasPhoto }: Choices,
+  { query, period, tagIds, untagged, hasNote, hasPhoto, spending }: Choices,
   today: Day,
 ): TransactionFilter {
   return {
@@ -44,6 +46,7 @@ export function filterOf(
     untagged: untagged || undefined,
     hasNote: hasNote || undefined,
     hasPhoto: hasPhoto || undefined,
+    spending: spending || undefined,
   };
 }
 
