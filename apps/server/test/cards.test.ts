@@ -31,6 +31,9 @@ test.each(['lost', 'stolen'])(
     await bank.cli('user', 'set', user.username, '--address', '1 Confirmed Road');
     const { body: order } = await reorder(reason);
     await bank.cli('user', 'set', user.username, '--address', '2 Later Road');
+    expect(await bank.cli('queue')).toContainEqual(
+      expect.objectContaining({ id: order.id, detail: expect.stringContaining('to 1 Confirmed Road') }),
+    );
     const mailed = await bank.cli('card-order', order.id, 'mailed');
     expect(mailed).toMatchObject({ status: 'mailed', mailingAddress: '1 Confirmed Road' });
     await bank.sql(`update card_orders set status = 'mailed' where id = $1`, order.id);

@@ -20,7 +20,7 @@ async function waitingItems(db: Database) {
     .execute();
   const orders = await db
     .selectFrom('cardOrders')
-    .select(['id', 'cardId', 'reason', 'status', 'createdAt'])
+    .select(['id', 'cardId', 'reason', 'status', 'mailingAddress', 'createdAt'])
     .where('status', '=', 'requested')
     .orderBy('createdAt')
     .execute();
@@ -35,7 +35,11 @@ async function waitingItems(db: Database) {
       ...row,
       detail: `${row.amount} to account ${row.accountId}`,
     })),
-    ...orders.map((row) => ({ type: 'card-order', ...row, detail: `card ${row.cardId}, ${row.reason}` })),
+    ...orders.map((row) => ({
+      type: 'card-order',
+      ...row,
+      detail: `card ${row.cardId}, ${row.reason}, to ${row.mailingAddress || 'no address on file'}`,
+    })),
   ];
 }
 
