@@ -33,6 +33,8 @@ export function errorCode(error: unknown): string | undefined {
   return error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : undefined;
 }
 
+export const isUniqueViolation = (error: unknown): boolean => errorCode(error) === '23505';
+
 /** What may be logged of an error. Its message can quote a note or an amount, so that is left out. */
 export function loggable(error: unknown) {
   if (!(error instanceof Error)) return { type: typeof error };

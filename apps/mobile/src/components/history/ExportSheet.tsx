@@ -7,9 +7,8 @@ import { i18n } from '../../core/i18n/i18n';
 import { useExport, type Destination } from '../../features/history/application/useExport';
 import { ErrorNotice, Notice, OfflineNotice } from '../feedback/Notice';
 import { toast } from '../feedback/toast';
+import { RadioRow } from '../inputs/RadioRow';
 import { Button } from '../kit/Button';
-import { Icon } from '../kit/Icon';
-import { Row } from '../kit/Row';
 import { RowGroup } from '../kit/RowGroup';
 import { Sheet } from '../overlays/Sheet';
 import { ButtonPair } from './ButtonPair';
@@ -50,21 +49,13 @@ function ExportForm({ filter, subject, onClose }: Props) {
       <View role="radiogroup" aria-label={t('history.export.format')}>
         <RowGroup>
           {EXPORT_FORMATS.map((choice) => (
-            <Row
+            <RadioRow
               key={choice}
-              role="radio"
-              aria-checked={choice === format}
+              checked={choice === format}
               disabled={running !== undefined}
               icon={ICONS[choice]}
               title={t(`history.export.formats.${choice}.title`)}
               detail={t(`history.export.formats.${choice}.detail`)}
-              trailing={
-                choice === format ? (
-                  <Icon name="radio-button-on" ink="accent" size={22} />
-                ) : (
-                  <Icon name="radio-button-off" ink="third" size={22} />
-                )
-              }
               onPress={() => setFormat(choice)}
             />
           ))}

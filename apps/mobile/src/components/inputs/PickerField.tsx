@@ -5,12 +5,12 @@ import type { Tone } from '../../theme/colors';
 import { space } from '../../theme/tokens';
 import { Icon, type IconName } from '../kit/Icon';
 import { IconTile } from '../kit/IconTile';
-import { Row } from '../kit/Row';
 import { RowGroup } from '../kit/RowGroup';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { Sheet } from '../overlays/Sheet';
 import { FieldFrame, useFieldBox } from './FieldFrame';
+import { RadioRow } from './RadioRow';
 import type { Bound } from './TextField';
 
 interface Option {
@@ -64,17 +64,9 @@ export function PickerField<Values extends FieldValues>({
             {options.map(({ value, action, ...row }) => (
               <View key={value} style={styles.option}>
                 <View style={styles.grow}>
-                  <Row
+                  <RadioRow
                     {...row}
-                    role="radio"
-                    aria-checked={value === field.value}
-                    trailing={
-                      value === field.value ? (
-                        <Icon name="radio-button-on" ink="accent" />
-                      ) : (
-                        <Icon name="radio-button-off" ink="third" />
-                      )
-                    }
+                    checked={value === field.value}
                     onPress={() => {
                       field.onChange(value);
                       close();

@@ -2,11 +2,11 @@ import { MAX_PLACE_LENGTH } from '@bank/contract/locations';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { openAppSettings } from '../../core/device/app-settings';
 import { errorMessage } from '../../core/i18n/messages';
 import type { NearbyState } from '../../features/locations/application/useNearby';
 import { space } from '../../theme/tokens';
 import { ErrorNotice, Notice } from '../feedback/Notice';
+import { SettingsButton } from '../feedback/SettingsButton';
 import { SearchField } from '../inputs/SearchField';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
@@ -71,9 +71,7 @@ export function PlaceSearch({ placeError, suggestions, positionStatus, search, l
           title={t(`locations.${positionStatus}`)}
           detail={t('locations.searchInstead')}
         >
-          {positionStatus === 'denied' && openAppSettings && (
-            <Button compact variant="secondary" label={t('common.openSettings')} onPress={openAppSettings} />
-          )}
+          {positionStatus === 'denied' && <SettingsButton />}
         </Notice>
       )}
     </View>

@@ -5,8 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { lock, useLock } from '../../features/lock/application/lock';
 import { LOCK_DELAYS, type LockDelay } from '../../features/lock/domain/absence';
 import { toast } from '../feedback/toast';
+import { RadioRow } from '../inputs/RadioRow';
 import { SwitchRow } from '../inputs/SwitchRow';
-import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Row';
 import { RowGroup } from '../kit/RowGroup';
 import { Sheet } from '../overlays/Sheet';
@@ -22,18 +22,10 @@ function DelaySheet({ delay, onClose }: { delay: LockDelay; onClose: () => void 
     <Sheet title={t('lock.settings.autoLock')} hint={t('lock.settings.autoLockHint')} onClose={onClose}>
       <RowGroup>
         {LOCK_DELAYS.map((count) => (
-          <Row
+          <RadioRow
             key={count}
-            role="radio"
-            aria-checked={count === delay}
+            checked={count === delay}
             title={t('lock.settings.after', { count })}
-            trailing={
-              <Icon
-                name={count === delay ? 'checkmark-circle' : 'ellipse-outline'}
-                ink={count === delay ? 'accent' : 'third'}
-                size={24}
-              />
-            }
             onPress={() => void choose(count)}
           />
         ))}

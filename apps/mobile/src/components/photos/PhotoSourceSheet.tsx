@@ -2,12 +2,11 @@ import type { AttachmentKind } from '@bank/contract/attachments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { openAppSettings } from '../../core/device/app-settings';
 import type { Subject } from '../../features/drafts/domain/draft';
 import { pickPhotos, type PhotoSource } from '../../features/photos/application/picking';
 import { radius, space } from '../../theme/tokens';
 import { ErrorNotice, Notice } from '../feedback/Notice';
-import { Button } from '../kit/Button';
+import { SettingsButton } from '../feedback/SettingsButton';
 import { useSurface } from '../kit/Card';
 import { IconTile } from '../kit/IconTile';
 import { Tappable } from '../kit/Tappable';
@@ -64,9 +63,7 @@ export function PhotoSourceSheet({ subject, room, onClose }: Props) {
           title={t('photos.cameraDenied')}
           detail={t('photos.cameraDeniedBody')}
         >
-          {openAppSettings && (
-            <Button compact variant="secondary" label={t('common.openSettings')} onPress={openAppSettings} />
-          )}
+          <SettingsButton />
         </Notice>
       )}
       {state === 'failed' && <ErrorNotice message={t('photos.pickFailed')} />}

@@ -1,8 +1,6 @@
 import { ACCOUNT_TYPES, isCashType } from '@bank/contract/accounts';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from '../../components/feedback/toast';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { SubmitButton } from '../../components/inputs/SubmitButton';
 import { SwitchRow } from '../../components/inputs/SwitchRow';
@@ -12,7 +10,7 @@ import { RowGroup } from '../../components/kit/RowGroup';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { DeleteButton } from '../../components/overlays/DeleteButton';
-import { DiscardGuard } from '../../components/overlays/DiscardGuard';
+import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuard';
 import { deleteOutsideAccount, useAccount } from '../../features/accounts/application/accounts';
 import { useOutsideAccountForm } from '../../features/accounts/application/useOutsideAccountForm';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,20 +19,13 @@ export function OutsideAccountScreen({ route }: ScreenProps<'OutsideAccount'>) {
   const { t } = useTranslation();
   const { accountId } = route.params;
   const account = useAccount(accountId);
-  const [saved, setSaved] = useState(false);
-  const { form, submit } = useOutsideAccountForm(account, () => {
-    toast({ title: t('accounts.saved') });
-    setSaved(true);
-  });
+  const { finish, screensToLeave } = useFormExit();
+  const { form, submit } = useOutsideAccountForm(account, () => finish(t('accounts.saved')));
   const { control, formState } = form;
   const [type, opposite] = useWatch({ control, name: ['type', 'opposite'] });
   const holdsCash = isCashType(type);
-  const [deleted, setDeleted] = useState(false);
-  const remove = async (id: string) => {
-    await deleteOutsideAccount(id);
-    toast({ title: t('accounts.deleted') });
-    setDeleted(true);
-  };
+  // A deleted account's own screen, under this one, goes too.
+  const remove = (id: string) => deleteOutsideAccount(id).then(() => finish(t('accounts.deleted'), 2));
   return (
     <Screen header={<Header title={t(accountId ? 'accounts.editOutside' : 'accounts.addOutside')} />}>
       <Card>
@@ -81,8 +72,7 @@ export function OutsideAccountScreen({ route }: ScreenProps<'OutsideAccount'>) {
           onDelete={() => remove(account.id)}
         />
       )}
-      {/* A deleted account's own screen, under this one, goes too. */}
-      <DiscardGuard dirty={formState.isDirty} saved={saved || deleted} screensToLeave={deleted ? 2 : 1} />
+      <DiscardGuard dirty={formState.isDirty} screensToLeave={screensToLeave} />
     </Screen>
   );
 }

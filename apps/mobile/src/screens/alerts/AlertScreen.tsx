@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountTitle } from '../../components/accounts/account-looks';
 import { Notice } from '../../components/feedback/Notice';
-import { toast } from '../../components/feedback/toast';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { SubmitButton } from '../../components/inputs/SubmitButton';
 import { AmountField } from '../../components/inputs/TextField';
@@ -12,7 +11,7 @@ import { Card } from '../../components/kit/Card';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { DeleteButton } from '../../components/overlays/DeleteButton';
-import { DiscardGuard } from '../../components/overlays/DiscardGuard';
+import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuard';
 import { useAccounts } from '../../features/accounts/application/accounts';
 import { deleteAlert, useAlerts } from '../../features/alerts/application/alerts';
 import { useAlertForm } from '../../features/alerts/application/useAlertForm';
@@ -24,11 +23,7 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>) {
   const accounts = useAccounts().items ?? [];
   // Kept from the opening, so that the form stays an edit if the alert goes meanwhile.
   const [alert] = useState(useAlerts().items?.find(({ id }) => id === route.params.alertId));
-  const [done, setDone] = useState(false);
-  const finish = (title: string) => {
-    toast({ title });
-    setDone(true);
-  };
+  const { finish, screensToLeave } = useFormExit();
   const { form, submit, account, alreadyPast } = useAlertForm(accounts, alert, () =>
     finish(t('alerts.saved')),
   );
@@ -61,7 +56,7 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>) {
           onDelete={() => deleteAlert(alert.id).then(() => finish(t('alerts.deleted')))}
         />
       )}
-      <DiscardGuard dirty={formState.isDirty} saved={done} />
+      <DiscardGuard dirty={formState.isDirty} screensToLeave={screensToLeave} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { PAYEE_KINDS } from '@bank/contract/payees';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
-import { toast } from '../../components/feedback/toast';
+import { SettingsButton } from '../../components/feedback/SettingsButton';
 import { Segmented } from '../../components/inputs/Segmented';
 import { SubmitButton } from '../../components/inputs/SubmitButton';
 import { TextField } from '../../components/inputs/TextField';
@@ -13,8 +12,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PAYEE_LOOKS } from '../../components/movements/movement-looks';
 import { DeleteButton } from '../../components/overlays/DeleteButton';
-import { DiscardGuard } from '../../components/overlays/DiscardGuard';
-import { openAppSettings } from '../../core/device/app-settings';
+import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuard';
 import { deletePayee } from '../../features/payees/application/payees';
 import { usePayeeForm } from '../../features/payees/application/usePayeeForm';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,11 +23,7 @@ export function PayeeScreen({ route }: ScreenProps<'Payee'>) {
   const { t: tCommon } = useTranslation(undefined, { keyPrefix: 'common' });
   const { t } = useTranslation(undefined, { keyPrefix: 'movements.payees' });
   const { payee } = route.params;
-  const [done, setDone] = useState(false);
-  const finish = (title: string) => {
-    toast({ title });
-    setDone(true);
-  };
+  const { finish, screensToLeave } = useFormExit();
   const { form, submit, contactsProblem, fillFromContacts } = usePayeeForm(payee, () => finish(t('saved')));
   const { control, formState } = form;
   const kind = useWatch({ control, name: 'kind' });
@@ -59,9 +53,7 @@ export function PayeeScreen({ route }: ScreenProps<'Payee'>) {
           title={t(contactsProblem === 'denied' ? 'contactsDenied' : 'contactsFailed')}
           detail={t('typeInstead')}
         >
-          {contactsProblem === 'denied' && (
-            <Button compact variant="secondary" label={tCommon('openSettings')} onPress={openAppSettings} />
-          )}
+          {contactsProblem === 'denied' && <SettingsButton />}
         </Notice>
       )}
       <Card>
@@ -98,7 +90,7 @@ export function PayeeScreen({ route }: ScreenProps<'Payee'>) {
           onDelete={() => deletePayee(payee.id).then(() => finish(t('deleted')))}
         />
       )}
-      <DiscardGuard dirty={formState.isDirty} saved={done} />
+      <DiscardGuard dirty={formState.isDirty} screensToLeave={screensToLeave} />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from '../../components/feedback/toast';
 import { SubmitButton } from '../../components/inputs/SubmitButton';
 import { TextField } from '../../components/inputs/TextField';
 import { Card } from '../../components/kit/Card';
@@ -11,7 +10,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { DeleteButton } from '../../components/overlays/DeleteButton';
 import { Dialog } from '../../components/overlays/Dialog';
-import { DiscardGuard } from '../../components/overlays/DiscardGuard';
+import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuard';
 import { ColorField } from '../../components/tags/ColorField';
 import { TagChip } from '../../components/tags/TagChip';
 import { deleteTag, mergeTag } from '../../features/tags/application/manage';
@@ -25,11 +24,7 @@ export function TagFormScreen({ route }: ScreenProps<'TagForm'>) {
   // If another device deletes the tag, Save must say so and not create it again.
   const [opened] = useState(current);
   const tag = current ?? opened;
-  const [finished, setFinished] = useState(false);
-  const finish = (title: string) => {
-    toast({ title });
-    setFinished(true);
-  };
+  const { finish, screensToLeave } = useFormExit();
   const { form, submit, mergeInto, declineMerge } = useTagForm(tag, () => finish(t('tags.saved')));
   const { control, formState } = form;
   const [name, color] = useWatch({ control, name: ['name', 'color'] });
@@ -75,7 +70,7 @@ export function TagFormScreen({ route }: ScreenProps<'TagForm'>) {
           onClose={declineMerge}
         />
       )}
-      <DiscardGuard dirty={formState.isDirty} saved={finished} />
+      <DiscardGuard dirty={formState.isDirty} screensToLeave={screensToLeave} />
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import type { Account } from '@bank/contract/wire/accounts';
 import type { Transaction } from '@bank/contract/wire/transactions';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { toast } from '../../components/feedback/toast';
 import { DayField } from '../../components/inputs/DayField';
 import { Segmented } from '../../components/inputs/Segmented';
 import { SubmitButton } from '../../components/inputs/SubmitButton';
@@ -17,7 +15,7 @@ import { RowGroup } from '../../components/kit/RowGroup';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { DeleteButton } from '../../components/overlays/DeleteButton';
-import { DiscardGuard } from '../../components/overlays/DiscardGuard';
+import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuard';
 import { useAccount } from '../../features/accounts/application/accounts';
 import { shownBalance } from '../../features/accounts/domain/overview';
 import {
@@ -28,20 +26,15 @@ import type { ScreenProps } from '../../navigation/routes';
 
 function Form({ account, row }: { account: Account; row: Transaction | undefined }) {
   const { t } = useTranslation();
-  const [saved, setSaved] = useState(false);
-  const [deleted, setDeleted] = useState(false);
-  const { form, submit, alreadyCounted, newBalance } = useManualTransactionForm(account, row, () => {
-    toast({ title: t('transactions.saved') });
-    setSaved(true);
-  });
+  const { finish, screensToLeave } = useFormExit();
+  const { form, submit, alreadyCounted, newBalance } = useManualTransactionForm(account, row, () =>
+    finish(t('transactions.saved')),
+  );
   const { control, formState, setValue } = form;
   const direction = useWatch({ control, name: 'direction' });
   const preview = shownBalance(account.type, newBalance);
-  const remove = async (id: string) => {
-    await deleteManualTransaction(id);
-    toast({ title: t('transactions.deleted') });
-    setDeleted(true);
-  };
+  // A deleted transaction's own screen, under this one, goes too.
+  const remove = (id: string) => deleteManualTransaction(id).then(() => finish(t('transactions.deleted'), 2));
   return (
     <>
       <Segmented
@@ -78,8 +71,7 @@ function Form({ account, row }: { account: Account; row: Transaction | undefined
           onDelete={() => remove(row.id)}
         />
       )}
-      {/* A deleted transaction's own screen, under this one, goes too. */}
-      <DiscardGuard dirty={formState.isDirty} saved={saved || deleted} screensToLeave={deleted ? 2 : 1} />
+      <DiscardGuard dirty={formState.isDirty} screensToLeave={screensToLeave} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { checkThreshold } from '@bank/contract/alerts';
 import { toCents } from '@bank/contract/money';
 import type { AlertFields, BalanceAlert } from '@bank/contract/wire/alerts';
 import { inTransaction, type Database } from '../../core/database/connection';
+import { deleteOwn } from '../../core/database/own-rows';
 import { enforce, notFound } from '../../core/errors';
 import { readAccount } from '../accounts/queries';
 
@@ -36,10 +37,5 @@ export const editAlert = (db: Database, userId: string, id: string, changes: Par
     return readAlert(db, userId, id);
   });
 
-export async function deleteAlert(db: Database, userId: string, id: string): Promise<void> {
-  await db
-    .deleteFrom('balanceAlerts')
-    .where((eb) => eb.and({ id, userId }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => notFound('Alert'));
-}
+export const deleteAlert = (db: Database, userId: string, id: string): Promise<void> =>
+  deleteOwn(db, 'balanceAlerts', { id, userId }, 'Alert');

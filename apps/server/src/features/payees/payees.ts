@@ -2,12 +2,11 @@ import { checkPayee, tidyPayee } from '@bank/contract/payees';
 import type { Payee, PayeeFields } from '@bank/contract/wire/payees';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
+import { deleteOwn } from '../../core/database/own-rows';
 import { enforce, notFound } from '../../core/errors';
 
 const selectPayees = (db: Database, userId: string) =>
   db.selectFrom('payees').selectAll().where('userId', '=', userId);
-
-const missing = () => notFound('Payee');
 
 function validPayee(fields: PayeeFields) {
   const payee = tidyPayee(fields);
@@ -26,7 +25,7 @@ export const readPayee = (db: Database, userId: string, id: string, { lock = fal
   selectPayees(db, userId)
     .where('id', '=', id)
     .$if(lock, (query) => query.forNoKeyUpdate())
-    .executeTakeFirstOrThrow(missing);
+    .executeTakeFirstOrThrow(() => notFound('Payee'));
 
 export async function addPayee(db: Database, userId: string, fields: PayeeFields): Promise<string> {
   const added = db.insertInto('payees').values({ userId, ...validPayee(fields) });
@@ -44,10 +43,5 @@ export const editPayee = (db: Database, userId: string, id: string, changes: Par
       .executeTakeFirstOrThrow();
   });
 
-export async function deletePayee(db: Database, userId: string, id: string): Promise<void> {
-  await db
-    .deleteFrom('payees')
-    .where((eb) => eb.and({ id, userId }))
-    .returning('id')
-    .executeTakeFirstOrThrow(missing);
-}
+export const deletePayee = (db: Database, userId: string, id: string): Promise<void> =>
+  deleteOwn(db, 'payees', { id, userId }, 'Payee');

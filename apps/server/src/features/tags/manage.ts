@@ -3,10 +3,9 @@ import { tidy } from '@bank/contract/text';
 import type { Tag, TagFields } from '@bank/contract/wire/tags';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
-import { enforce, errorCode, HttpError, notFound } from '../../core/errors';
+import { deleteOwn } from '../../core/database/own-rows';
+import { enforce, HttpError, isUniqueViolation } from '../../core/errors';
 import { findTag, insertTag, readTag } from './queries';
-
-const UNIQUE_VIOLATION = '23505';
 
 async function nameInUse(db: Database, userId: string, name: string): Promise<HttpError> {
   const other = await findTag(db, userId, name);
@@ -34,19 +33,14 @@ export async function editTag(
       .where((eb) => eb.and({ id, userId }))
       .execute()
       .catch(async (error: unknown) => {
-        throw name && errorCode(error) === UNIQUE_VIOLATION ? await nameInUse(db, userId, name) : error;
+        throw name && isUniqueViolation(error) ? await nameInUse(db, userId, name) : error;
       });
   }
   return readTag(db, userId, id);
 }
 
-export async function deleteTag(db: Database, userId: string, id: string): Promise<void> {
-  await db
-    .deleteFrom('tags')
-    .where((eb) => eb.and({ id, userId }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => notFound('Tag'));
-}
+export const deleteTag = (db: Database, userId: string, id: string): Promise<void> =>
+  deleteOwn(db, 'tags', { id, userId }, 'Tag');
 
 export async function mergeTag(db: Database, userId: string, id: string, intoId: string): Promise<Tag> {
   await readTag(db, userId, id);

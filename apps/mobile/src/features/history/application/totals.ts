@@ -6,15 +6,12 @@ import { useMemo } from 'react';
 import { api } from '../../../core/api/api';
 import { networkError } from '../../../core/api/api-error';
 import { useOnline } from '../../../core/api/connectivity';
-import { queryClient } from '../../../core/query/query-client';
 import { savedMatches, useSavedRows } from '../../transactions/application/recent';
 import { transactionKeys } from '../../transactions/application/row-cache';
 
 const PHOTOS_PER_PAGE = 8;
 
 const totalsKey = [...transactionKeys.all, 'totals'] as const;
-
-export const refreshTotals = () => queryClient.invalidateQueries({ queryKey: totalsKey });
 
 /** Asks again whenever its screen comes back into view, since the screens above it edit rows. */
 function useFreshWhileShown() {

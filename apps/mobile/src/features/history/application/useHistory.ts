@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
 import { refreshAccounts } from '../../accounts/application/accounts';
+import { refreshTotals } from '../../transactions/application/row-cache';
 import { useTransactions } from '../../transactions/application/useTransactions';
 import { useBankToday } from '../../update-gate/application/bank-day';
 import { changeChoices, filterOf, NO_CHIPS, type Choices } from '../domain/choices';
-import { refreshTotals } from './totals';
 
 /** A list with its search and filters: of one account, or of all. */
 export function useHistory(accountId: string | undefined, initial?: Partial<Choices>) {
