@@ -34,6 +34,19 @@ async function choose(page, app, ...buffers) {
 const showsPicture = (image) =>
   expect.poll(() => image.evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
 
+/** Two fingers, side by side at the screen's centre, that go from one distance apart to another. */
+async function pinch(page, from, to) {
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, apart) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: apart ? [-1, 1].map((side, id) => ({ id, x: 195 + (side * apart) / 2, y: 400 })) : [],
+    });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 10; step++) await touch('touchMove', from + ((to - from) * step) / 10);
+  await touch('touchEnd');
+}
+
 test('acceptance 5: Transaction organising', async ({ page, app, bank }) => {
   const { openAccount, openRow, atBank } = await shopper(app, bank);
   await app.fill({ 'Add a tag': 'Groceries' });
@@ -55,6 +68,14 @@ test('acceptance 5: Transaction organising', async ({ page, app, bank }) => {
   await expect(app.field('Note')).toHaveValue('Weekly shop');
   await showsPicture(app.button('Receipt photo 1').locator('img'));
   await app.inspect('transaction');
+
+  await app.cutOffApi();
+  await app.restart();
+  await openAccount();
+  await openRow();
+  await app.tap('Receipt photo 1');
+  await expect(app.button('Share')).toBeEnabled();
+  await showsPicture(app.control('img', 'Photo 1 of 1'));
 });
 
 test('photos leave the app upright, small and without metadata, and the viewer swipes, zooms, saves and deletes', async ({
@@ -97,6 +118,11 @@ test('photos leave the app upright, small and without metadata, and the viewer s
   await app.tap('Previous photo');
   const box = () => app.control('img', 'Photo 1 of 2').boundingBox();
   await expect.poll(async () => Math.round((await box()).x)).toBe(0);
+  await pinch(page, 60, 300);
+  await expect.poll(async () => (await box()).width).toBeGreaterThan(2 * 390);
+  expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
+  await pinch(page, 340, 30);
+  await expect.poll(async () => Math.round((await box()).width)).toBe(390);
   await page.mouse.dblclick(195, 400, { delay: 20 });
   await expect.poll(async () => (await box()).width).toBeGreaterThan(700);
 

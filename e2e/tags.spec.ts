@@ -47,6 +47,37 @@ test('tags are added, found again and managed', async ({ app, bank, page }) => {
   await expect(app.button('Edit tag Dining')).toHaveCount(0);
 });
 
+test('a new customer goes from no tags and no rules to a first rule', async ({ app, bank, page }) => {
+  const user = await bank.customer({ checking: '0' });
+  await bank.post(user.checking, '-31.00', 'Northway Fuel #12');
+  await app.signIn(user);
+  await app.tab('More');
+  await app.tap('Manage tags');
+  await app.sees('No tags yet');
+  await app.tap(/^Tag rules/);
+  await app.sees('No rules yet');
+  await app.inspect('rules-empty');
+  await app.tap('Back');
+  await app.tap('New tag');
+  await app.fill({ Name: 'Car' });
+  await app.tap('Save');
+  await app.tap(/^Car/);
+  await app.sees('Nothing has this tag yet');
+  await app.inspect('tag-page-empty');
+
+  for (let depth = 0; depth < 2; depth++) await app.tap('Back');
+  await app.tab('Home');
+  await rowOf(page, user.checking.nickname).click();
+  await rowOf(page, 'Northway Fuel').click();
+  await app.tap('Add tag Car');
+  await app.sees(/transactions get the tag Car$/);
+  await app.inspect('rule-offer');
+  await app.tap(/^Always tag this merchant/);
+  await app.tap('Save rule');
+  await expect(app.text('Always tag this merchant')).toHaveCount(0);
+  expect((await user.get('/tag-rules')).body.items).toMatchObject([{ tag: { name: 'Car' } }]);
+});
+
 test('the list keeps its place and its search after row 300 is edited', async ({ app, bank, page }) => {
   const user = await bank.customer({ checking: '0' });
   await bank.sql(

@@ -18,8 +18,10 @@ test('raising the minimum blocks an open app at its next request, offline too, u
   bank,
   page,
 }) => {
-  await app.signIn(await bank.customer({ checking: '1234.56' }));
-  await app.sees('$1,234.56');
+  await app.signIn(await bank.customer({ checking: '1234.56', savings: '0' }));
+  await app.tab('Move money');
+  await app.fill({ Amount: '42.17' });
+  await app.tab('Home');
   await bank.cli(
     'min-version',
     '99.0.0',
@@ -30,11 +32,15 @@ test('raising the minimum blocks an open app at its next request, offline too, u
   await statusBecomes(bank, 426);
   await app.tap('Refresh');
   await app.sees('Update required');
-  await expect(page.getByText('$1,234.56')).toHaveCount(0);
+  await expect(app.text('$1,234.56')).toHaveCount(0);
+  await expect(page.getByRole('tab')).toHaveCount(0);
   await app.inspect('update-required');
 
   await bank.cli('min-version', '0.0.0');
   await expect(app.text('$1,234.56').first()).toBeVisible({ timeout: 15_000 });
+  await app.tab('Move money');
+  await expect(app.field('Amount')).toHaveValue('42.17');
+  await app.tab('Home');
 
   await bank.sql("update app_config set min_version = '99.0.0'");
   await statusBecomes(bank, 426);

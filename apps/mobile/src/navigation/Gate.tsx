@@ -4,8 +4,11 @@ import { Inert } from '../components/layout/Inert';
 import { OverlayHost } from '../components/overlays/Overlay';
 import { captureBack, leaveApp } from '../core/device/back-button';
 
-// Not `display: none`, which would lose scroll positions. Only the browser build knows `visibility`.
-const HIDDEN = { opacity: 0, visibility: 'hidden' };
+const HIDING = {
+  /** Keeps scroll positions, but the front must hold a phone's keyboard focus. Only a browser knows `visibility`. */
+  transparent: { opacity: 0, visibility: 'hidden' },
+  undrawn: { display: 'none' },
+} as const;
 
 /** A screen in front of the app, with dialogs of its own. Back leaves the app instead of reaching what is behind. */
 export function Barrier({ screen: Front }: { screen: ComponentType }) {
@@ -21,13 +24,14 @@ export function Barrier({ screen: Front }: { screen: ComponentType }) {
 
 interface Props {
   open: boolean;
+  hiding: keyof typeof HIDING;
   /** What shows while it is closed. */
   front: ComponentType | undefined;
   children: ReactNode;
 }
 
-/** Mounts its children only once it has opened. Closing again hides them, so that the user comes back to the same place. */
-export function Gate({ open, front, children }: Props) {
+/** Mounts its children only once it has opened. Closing again hides them, and they keep their state. */
+export function Gate({ open, hiding, front, children }: Props) {
   const [mounted, setMounted] = useState(open);
   if (open && !mounted) setMounted(true);
   // The keyboard's suggestions would show what was being typed.
@@ -35,7 +39,7 @@ export function Gate({ open, front, children }: Props) {
   return (
     <View style={styles.fill}>
       {mounted && (
-        <Inert when={!open} style={[styles.fill, !open && HIDDEN]}>
+        <Inert when={!open} style={[styles.fill, !open && HIDING[hiding]]}>
           {children}
         </Inert>
       )}

@@ -26,7 +26,7 @@ function LockGate() {
   // Behind the update block, Unlock would still prompt for a finger and take a keyboard's digits.
   const blocked = useVerdict() === 'blocked';
   return (
-    <Gate open={phase === 'open'} front={blocked ? undefined : LOCK_SCREENS[phase]}>
+    <Gate open={phase === 'open'} hiding="transparent" front={blocked ? undefined : LOCK_SCREENS[phase]}>
       <KeptApp />
     </Gate>
   );

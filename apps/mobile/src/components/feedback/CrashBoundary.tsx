@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { i18n } from '../../core/i18n/i18n';
 import { reportError } from '../../core/monitoring/reporter';
-import { queryClient } from '../../core/query/query-client';
+import { forgetAnswers } from '../../core/query/query-client';
 import { Button } from '../kit/Button';
 import { Screen } from '../layout/Screen';
 import { BankContactRows } from '../update-gate/BankContactRows';
@@ -18,9 +18,8 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
   }
 
   private restart = () => {
-    // An answer held in memory may be what the screen could not draw.
-    queryClient.removeQueries();
-    this.setState({ crashed: false });
+    // One of them may be what the screen could not draw.
+    void forgetAnswers().then(() => this.setState({ crashed: false }));
   };
 
   override render() {
@@ -28,6 +27,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     return (
       <Screen centered>
         <EmptyState
+          wholeScreen
           icon="alert-circle-outline"
           tone="error"
           title={i18n.t('crash.title')}

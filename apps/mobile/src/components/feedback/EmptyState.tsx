@@ -11,14 +11,16 @@ interface Props {
   tone?: Tone;
   title: string;
   body?: string;
+  /** The screen has no header, so this title is its heading. */
+  wholeScreen?: boolean;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone, title, body, children }: Props) {
+export function EmptyState({ icon, tone, title, body, wholeScreen, children }: Props) {
   return (
     <View style={styles.state}>
       <IconTile name={icon} tone={tone} size={80} />
-      <Text variant="heading" centered>
+      <Text variant={wholeScreen ? 'title' : 'heading'} role={wholeScreen ? 'heading' : undefined} centered>
         {title}
       </Text>
       {body !== undefined && (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SummaryState } from '../../features/history/application/totals';
@@ -22,6 +22,8 @@ interface Props {
   totals: SummaryState;
   /** What the list is of, for the name of an export. */
   subject?: string;
+  /** For a list whose filter the user cannot change. */
+  empty?: ReactElement;
   /** Above the rows, and scrolling with them. */
   children: ReactNode;
 }
@@ -35,7 +37,7 @@ function NoRows({ choices }: History) {
 }
 
 /** A list of transactions, with bulk tagging and export of its matches. */
-export function HistoryList({ history, totals, subject, children }: Props) {
+export function HistoryList({ history, totals, subject, empty, children }: Props) {
   const { t } = useTranslation();
   const { filter, list } = history;
   const bulk = useBulkTagging(filter);
@@ -52,7 +54,7 @@ export function HistoryList({ history, totals, subject, children }: Props) {
         selection={selection}
         onSelect={list.online || selection ? bulk.toggle : undefined}
         onRefresh={history.refresh}
-        empty={<NoRows {...history} />}
+        empty={empty ?? <NoRows {...history} />}
       >
         {children}
         {!list.online && (

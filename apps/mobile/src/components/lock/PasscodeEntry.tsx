@@ -57,7 +57,8 @@ export function PasscodeEntry({ icon, title, hint, notice, extraKey, paused, foo
   const { t } = useTranslation();
   const state = useLock();
   const { step, typed, problem, refusals } = state;
-  const compact = useWindowDimensions().height < COMPACT_BELOW;
+  const { height, fontScale } = useWindowDimensions();
+  const compact = height / fontScale < COMPACT_BELOW;
   const message = messageOf(state);
   const warning = useWipeWarning(state);
   const spoken = [message ?? title, warning?.title, warning?.detail].filter(Boolean).join(' ');

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { RefreshButton } from '../../components/feedback/refreshing';
 import { HistoryList } from '../../components/history/HistoryList';
@@ -24,6 +25,14 @@ export function TagPageScreen({ route, navigation }: ScreenProps<'TagPage'>) {
   const { summary } = totals;
   const openMonth = (month: string) =>
     navigation.push('Search', { tagIds: [tagId], period: monthWithin(month, filter) });
+  const emptiness = filter.from || filter.to ? 'emptyPeriod' : 'empty';
+  const empty = (
+    <EmptyState
+      icon="pricetag-outline"
+      title={t(`history.tagPage.${emptiness}Title`)}
+      body={t(`history.tagPage.${emptiness}Body`)}
+    />
+  );
   return (
     <Screen
       scrolls={false}
@@ -34,7 +43,7 @@ export function TagPageScreen({ route, navigation }: ScreenProps<'TagPage'>) {
         />
       }
     >
-      <HistoryList history={history} totals={totals} subject={tag?.name}>
+      <HistoryList history={history} totals={totals} subject={tag?.name} empty={empty}>
         <TotalCard
           spent={summary && (summary.byTag.find((total) => total.tagId === tagId)?.spent ?? '0')}
           detail={t('history.tagPage.totalDetail')}

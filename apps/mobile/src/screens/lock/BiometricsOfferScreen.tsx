@@ -24,7 +24,13 @@ export function BiometricsOfferScreen() {
           {t('lock.biometrics.offerBody')}
         </Text>
       </View>
-      {outcome === 'failed' && <Notice tone="warning" title={t('lock.biometrics.notTurnedOn', { name })} />}
+      {outcome === 'failed' && (
+        <Notice
+          tone="warning"
+          title={t('lock.biometrics.notTurnedOn', { name })}
+          detail={t('lock.biometrics.tryLater')}
+        />
+      )}
       <Button label={t('lock.biometrics.turnOn', { name })} onPress={() => void lock.answerOffer(true)} />
       <Button
         variant="link"

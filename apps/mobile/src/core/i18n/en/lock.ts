@@ -18,6 +18,7 @@ export const lock = {
     'Sign out, then sign in with your internet banking details to choose a new passcode. Notes and photos that have not been sent are discarded.',
   unavailableTitle: 'Secure storage is not available',
   unavailableBody: 'Nothing has been lost. Make sure the phone is unlocked and try again, or restart it.',
+  stillUnavailable: 'It still did not respond.',
   covered: 'Hidden while you are away',
   setup: { choose: 'Choose a passcode', repeat: 'Confirm your passcode' },
   change: {
@@ -56,6 +57,7 @@ export const lock = {
     turnOn: 'Turn on {{name}}',
     notNow: 'Not now',
     notTurnedOn: 'Unlocking with {{name}} was not turned on.',
+    tryLater: 'Try again, or turn it on later in More.',
     unlockWith: 'Unlock with {{name}}',
     unlockPrompt: 'Unlock your accounts',
     confirmPrompt: 'Confirm to turn on biometric unlock',

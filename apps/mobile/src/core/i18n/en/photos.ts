@@ -32,7 +32,7 @@ export const photos = {
   previous: 'Previous photo',
   next: 'Next photo',
   loadFailed: 'This photo did not load',
-  previewOnly: 'This is a small preview. The full photo has not been loaded on this phone.',
+  previewOnly: 'A small preview, until the full photo loads.',
   share: 'Share',
   saveToLibrary: 'Save to library',
   savedToLibrary: 'Saved to your photo library',

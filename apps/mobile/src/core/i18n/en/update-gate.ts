@@ -1,6 +1,6 @@
 export const updateGate = {
   title: 'Update required',
-  message: 'This version of the {{name}} app is no longer supported. Update it to continue.',
+  message: 'This version of the {{name}} app is no longer supported.',
   installed: 'Installed version',
   required: 'Required version',
   openStore: {
