@@ -1,4 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
+import { typeset } from '../src/features/statements/typeset';
 import { useBank } from './support/bank';
 import { pdfLines, pdfPages } from './support/pdf';
 
@@ -89,6 +90,63 @@ test("one statement's accented letters leave the next one's text whole", async (
   expect(lines).toContain('Feb 5, 2026 ω у office +$1.00 $2.00');
 });
 
+test('prints other scripts as text, with only the fonts that they need', async () => {
+  const texts = [
+    '王小明 北京烤鸭',
+    '臺灣 龜',
+    '東京ラーメン 髙橋',
+    '김민준',
+    'Nguyễn Phở',
+    'ร้านอาหาร',
+    'नमन',
+    'שרה כהן',
+    'محمد',
+    '🍕',
+  ];
+  const { user, account } = await customerWith(
+    ...texts.map((text) => ['2026-01-05', '1', text.normalize('NFD')]),
+    ['2026-02-05', '1', '王'],
+  );
+  const january = await fileOf(user, await publish(account, '2026-01'));
+  const lines = (await pdfLines(january)).filter((line) => line.startsWith('Jan 5'));
+  const described = lines.map((line) => line.slice('Jan 5, 2026 '.length, line.indexOf(' +$')));
+  const squeezed = (text) => text.replaceAll(' ', '');
+  expect(described.map(squeezed)).toEqual(texts.map(squeezed));
+
+  const february = await fileOf(user, await publish(account, '2026-02'));
+  expect(
+    new Set(february.toString('latin1').match(/(?<=\/FontName \/\w+\+)(DejaVu|noto-sans-\w+)/g)),
+  ).toEqual(new Set(['DejaVu', 'noto-sans-sc']));
+  expect(february.length).toBeLessThan(40_000);
+});
+
+// Each line's runs, from the left.
+test.each([
+  ['To שרה כהן now', 40, ['To |כהן| |שרה| now']],
+  ['مطعم (فرع) ١٢ Visa', 40, ['Visa| |١|٢| |(|فرع|)| |مطعم']],
+  ['Pay אב 🍕 גד', 40, ['Pay |גד| |🍕| |אב']],
+  ['אב גד הו', 6, ['גד| |אב', 'הו']],
+  ['supercalifragilistic', 8, ['supercal', 'ifragili', 'stic']],
+])('sets "%s" in reading order', (text, width, lines) => {
+  const set = typeset(text, { weight: 'regular', width, widthOf: (run) => run.text.length });
+  expect(set.map((line) => line.map((run) => run.text).join('|'))).toEqual(lines);
+});
+
+test('an old month goes only to accounts that existed then, and the month just ended to all', async () => {
+  const user = await bank.customer({ checking: '0', savings: '50.00', loan: '0' });
+  await bank.post(user.checking, '5.00', 'Backdated', '--date', '2024-06-30');
+  const monthsOf = async ({ id }) =>
+    (await user.get(`/statements?accountId=${id}`)).body.items.map(({ periodMonth }) => periodMonth);
+  for (const month of ['2024-05', '2024-06', '2024-07'])
+    await bank.cli('statements', 'publish', '--month', month);
+  expect(await monthsOf(user.checking)).toEqual(['2024-07-01', '2024-06-01']);
+  expect(await monthsOf(user.savings)).toEqual([]);
+  await expect(publish(user.loan, '2026-02')).rejects.toThrow(
+    'no transaction or statement in or before 2026-02',
+  );
+  expect(balances(await publish(user.savings, '2026-03'))).toEqual(['0.00', '0.00']);
+});
+
 test('two runs at once publish one statement and one file', async () => {
   const { account } = await customerWith(['2026-01-05', '1']);
   const before = (await bank.storedFiles()).length;
@@ -123,7 +181,7 @@ test("a run covers the bank's accounts only, and each customer reads just their 
     currentBalance: '5',
   };
   expect((await user.post('/accounts', outside)).status).toBe(201);
-  await bank.cli('statements', 'publish', '--month', '2020/6');
+  await bank.cli('statements', 'publish', '--month', '2026/3');
   const { items } = (await user.get('/statements')).body;
   expect(items.map(({ accountId }) => accountId)).toEqual([user.checking.id, user.savings.id]);
   expect((await other.get(`/statements?accountId=${user.checking.id}`)).body.items).toEqual([]);

@@ -11,6 +11,7 @@ describe.each(useClients())('$name', ({ customer }) => {
       [savings, '2025-03'],
       [checking, '2025-02'],
     ]) {
+      if (server) await server.post(account, '1.00', 'Interest', '--date', `${month}-01`);
       if (fake) addFakeStatement(fake.bank, account, `${month}-01`);
       else await server.cli('statements', 'publish', '--month', month, '--account', account.id);
     }

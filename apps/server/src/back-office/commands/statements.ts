@@ -1,12 +1,14 @@
 import { isDay, type Day } from '@bank/contract/days';
-import { firstOfMonth } from '@bank/contract/statements';
 import { InvalidArgumentError } from 'commander';
-import { bankToday } from '../../core/database/connection';
-import { UsageError } from '../../core/errors';
-import { withStagedFiles } from '../../core/files/staging';
-import { publishStatement } from '../../features/statements/publish';
+import { openDatabase } from '../../core/database/connection';
+import {
+  publishedStatements,
+  PUBLISHING_CONNECTIONS,
+  publishMonth,
+} from '../../features/statements/publish-month';
 import { idArgument } from '../arguments';
 import type { AddCommands } from '../office';
+import { printStream } from '../print-stream';
 import { bankAccount } from './ledger';
 
 function monthArgument(typed: string): Day {
@@ -25,23 +27,14 @@ export const statementCommands: AddCommands = (bank, office) => {
     .requiredOption('--month <YYYY-MM>', 'a month that has ended at the bank', monthArgument)
     .option('--account <id>', 'default: every account at the bank', idArgument)
     .action(async ({ month, account }: { month: Day; account?: string }) => {
-      const { db, files } = office;
-      if (month >= firstOfMonth(await bankToday(db)))
-        throw new UsageError(`${month.slice(0, 7)} has not ended at the bank yet`);
-      const accounts = account
-        ? [await bankAccount(db, account)]
-        : await db
-            .selectFrom('accounts')
-            .select('id')
-            .where('isExternal', '=', false)
-            .orderBy('seq')
-            .execute();
-      const published = [];
-      // Each commits by itself, so a run that is interrupted carries on when repeated.
-      for (const { id } of accounts)
-        published.push(
-          await withStagedFiles({ db, files }, (stage) => publishStatement(db, stage, id, month)),
-        );
-      office.print(published);
+      const run = { month, accountId: account };
+      if (account) await bankAccount(office.db, account);
+      const db = openDatabase(office.env.DATABASE_URL ?? '', PUBLISHING_CONNECTIONS);
+      await publishMonth({ db, files: office.files }, run).finally(() => db.destroy());
+      await printStream(
+        bank,
+        publishedStatements(office.db, run),
+        (count) => `Statements for ${month.slice(0, 7)}: ${count}`,
+      );
     });
 };

@@ -1,27 +1,55 @@
-import { createRequire } from 'node:module';
+import type { Font } from 'fontkit';
+import { dejaVu, notoSlices, type Weight } from './faces';
 
-interface Font {
-  characterSet: number[];
-  glyphForCodePoint: (codePoint: number) => unknown;
+const EMOJI = 'noto-emoji';
+
+/** For what DejaVu lacks. Each is a package of @fontsource-variable. */
+const FALLBACKS = [
+  ...'arabic devanagari bengali gujarati gurmukhi tamil telugu thai khmer ethiopic sc tc jp kr'
+    .split(' ')
+    .map((script) => `noto-sans-${script}`),
+  EMOJI,
+];
+
+const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
+
+function covers(font: Font, text: string): boolean {
+  const visible = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+  return Array.from(visible).every((character) => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
 }
 
-const load = createRequire(import.meta.url);
-// The copy that pdfkit itself lays text out with.
-const fontkit = createRequire(load.resolve('pdfkit'))('fontkit') as { openSync: (path: string) => Font };
-
-/** From here on are ligatures and joined forms, which must read back as the letters that they stand for. */
-const PRESENTATION_FORMS = 0xfb00;
-
-/** Parsed once for all documents, since parsing takes longer than drawing a statement. */
-function openFont(name: string) {
-  const font = fontkit.openSync(load.resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
-  // A glyph keeps the character that it was first asked for by. One first met as part
-  // of an accented letter would have none, and be missing from later documents' text.
-  for (const codePoint of font.characterSet)
-    if (codePoint < PRESENTATION_FORMS) font.glyphForCodePoint(codePoint);
-  // pdfkit takes a parsed font, which its published types do not say yet.
-  return font as unknown as PDFKit.Mixins.PDFFontSource;
+/** Families that come before DejaVu in this text, and the graphemes that they do so for. */
+function firstChoices(text: string, base: Font): [family: string, graphemes: RegExp][] {
+  const choices: [string, RegExp][] = [[EMOJI, /\p{Emoji_Presentation}|\ufe0f|\u20e3/u]];
+  // Japanese draws many Chinese characters in its own way.
+  if (KANA.test(text)) choices.push(['noto-sans-jp', /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}]/u]);
+  // Letters join only within one font, and DejaVu lacks some of Urdu's.
+  if (!covers(base, text.replace(/\P{sc=Arabic}/gu, '')))
+    choices.push(['noto-sans-arabic', /\p{scx=Arabic}/u]);
+  return choices;
 }
 
-/** Embedded, because the standard PDF fonts lack most alphabets and the phone's viewer carries none. */
-export const FONTS = { regular: openFont('DejaVuSansCondensed'), bold: openFont('DejaVuSansCondensed-Bold') };
+/** Gives the font for each grapheme of a text. A file is opened only if it may hold the grapheme. */
+export function fontChooser(text: string, weight: Weight): (grapheme: string) => Font {
+  const base = dejaVu(weight);
+  const choices = firstChoices(text, base);
+
+  function* within(families: string[], grapheme: string) {
+    for (const family of families)
+      for (const { holds, file } of notoSlices(family)) if (holds.test(grapheme)) yield file(weight);
+  }
+
+  function* candidates(grapheme: string) {
+    const first = choices.filter(([, graphemes]) => graphemes.test(grapheme)).map(([family]) => family);
+    yield* within(first, grapheme);
+    yield base;
+    yield* within(FALLBACKS, grapheme);
+  }
+
+  return (grapheme) => {
+    const [withoutMarks = ''] = grapheme;
+    for (const wanted of [grapheme, withoutMarks])
+      for (const font of candidates(grapheme)) if (covers(font, wanted)) return font;
+    return base;
+  };
+}

@@ -1,20 +1,21 @@
-import { buffer } from 'node:stream/consumers';
 import { addDays, type Day } from '@bank/contract/days';
 import { formatMoney, sum, type Cents } from '@bank/contract/money';
 import { monthAfter } from '@bank/contract/statements';
 import { tidy } from '@bank/contract/text';
-import PDFDocument from 'pdfkit';
 import type { StatementContent } from './content';
-import { FONTS } from './fonts';
+import { isPlain } from './faces';
+import { lineHeight, PAGE, Sheets, type Pen } from './sheets';
+import type { Line } from './typeset';
 
-type Pdf = PDFKit.PDFDocument;
-
-const MARGIN = 44;
-const RIGHT = 612 - MARGIN;
-const FOOT = 64;
-const ROW_GAP = 5;
-const TEXT_SIZE = 10.5;
+const LEFT = PAGE.margin;
+const RIGHT = PAGE.width - PAGE.margin;
+const ROW_GAP = 4.5;
 const INK = { main: '#1A1A1A', second: '#5C5C5C', brand: '#B2500D', rule: '#E0E0E0', tint: '#FDECE0' };
+
+const TEXT: Pen = { weight: 'regular', size: 10.5, ink: INK.main };
+const BOLD: Pen = { ...TEXT, weight: 'bold' };
+const QUIET: Pen = { ...TEXT, ink: INK.second };
+const SMALL: Pen = { ...QUIET, size: 9 };
 
 /** The right edges of the two figures, and the box that the description wraps in. */
 const COLUMNS = { description: { x: 128, width: 240 }, amount: 468, balance: RIGHT };
@@ -27,116 +28,100 @@ function dayFormat(options: Intl.DateTimeFormatOptions) {
 const formatDay = dayFormat({ dateStyle: 'medium' });
 const formatMonth = dayFormat({ month: 'long', year: 'numeric' });
 
-const pen = (pdf: Pdf, font: keyof typeof FONTS, size = TEXT_SIZE, ink = INK.main) =>
-  pdf.font(font).fontSize(size).fillColor(ink);
-
-/** One line that ends at `right`. It shrinks to fit, because a figure must never wrap or be cut. */
-function figure(pdf: Pdf, text: string, right: number, y: number): void {
-  const width = pdf.widthOfString(text);
-  const scale = Math.min(1, FIGURE_WIDTH / width);
-  pdf.fontSize(TEXT_SIZE * scale).text(text, right - width * scale, y, { lineBreak: false });
-  pdf.fontSize(TEXT_SIZE);
+function write(sheets: Sheets, text: string, pen: Pen, gapAfter = 0): void {
+  sheets.flow(sheets.wrap(tidy(text), pen, RIGHT - LEFT), pen, LEFT);
+  sheets.y += gapAfter;
 }
 
-function drawHeading(pdf: Pdf, content: StatementContent): void {
+/** Our own short text, on the line that `sheets` is at. */
+const label = (sheets: Sheets, text: string, pen: Pen, x: number) =>
+  sheets.place(sheets.wrap(text, pen, Infinity).flat(), pen, x);
+
+function addHeading(sheets: Sheets, content: StatementContent): void {
   const { bankName, periodMonth, nickname, type, last4, displayName, mailingAddress } = content;
   const lastDay = addDays(monthAfter(periodMonth), -1);
-  pen(pdf, 'bold', 22, INK.brand).text(bankName).moveDown(0.4);
-  pen(pdf, 'bold', 15)
-    .text(`Statement for ${formatMonth(periodMonth)}`)
-    .moveDown(0.3);
-  pen(pdf, 'regular', TEXT_SIZE, INK.second)
-    .text(`${tidy(nickname)}, ${type} account ending in ${last4}`)
-    .text(`${formatDay(periodMonth)} to ${formatDay(lastDay)}`)
-    .moveDown();
-  pen(pdf, 'bold').text(displayName);
-  pen(pdf, 'regular').text(mailingAddress).moveDown();
+  write(sheets, bankName, { ...BOLD, size: 22, ink: INK.brand }, 8);
+  write(sheets, `Statement for ${formatMonth(periodMonth)}`, { ...BOLD, size: 15 }, 4);
+  write(sheets, `${isolated(nickname)}, ${type} account ending in ${last4}`, QUIET);
+  write(sheets, `${formatDay(periodMonth)} to ${formatDay(lastDay)}`, QUIET, 12);
+  write(sheets, displayName, BOLD);
+  for (const line of mailingAddress.split('\n')) write(sheets, line, TEXT);
+  sheets.y += 12;
 }
 
-function drawSummary(pdf: Pdf, { openingBalance, closingBalance, rows }: StatementContent): void {
+/** Keeps a right-to-left name from turning round the sentence that it is in. */
+const isolated = (name: string) => (isPlain(name) ? name : `\u2068${tidy(name)}\u2069`);
+
+function addSummary(sheets: Sheets, { openingBalance, closingBalance, rows }: StatementContent): void {
   const amounts = rows.map(({ amount }) => amount);
-  const lines: [string, Cents][] = [
-    ['Opening balance', openingBalance],
-    ['Money in', sum(amounts.filter((amount) => amount > 0))],
-    ['Money out', sum(amounts.filter((amount) => amount < 0))],
-    ['Closing balance', closingBalance],
+  const lines: [string, Cents, Pen][] = [
+    ['Opening balance', openingBalance, TEXT],
+    ['Money in', sum(amounts.filter((amount) => amount > 0)), TEXT],
+    ['Money out', sum(amounts.filter((amount) => amount < 0)), TEXT],
+    ['Closing balance', closingBalance, BOLD],
   ];
-  const [top, padding, lineHeight] = [pdf.y, 14, 19];
-  const height = lines.length * lineHeight + padding * 1.5;
-  pdf.roundedRect(MARGIN, top, RIGHT - MARGIN, height, 8).fill(INK.tint);
-  lines.forEach(([label, amount], index) => {
-    const y = top + padding + index * lineHeight;
-    pen(pdf, index === lines.length - 1 ? 'bold' : 'regular').text(label, MARGIN + padding, y);
-    figure(pdf, formatMoney(amount), RIGHT - padding, y);
-  });
-  pdf.y = top + height + 8;
+  const [padding, spacing] = [14, 19];
+  const height = lines.length * spacing + padding * 1.5;
+  sheets.makeRoom(height);
+  const top = sheets.y;
+  sheets.add((pdf) => pdf.roundedRect(LEFT, top, RIGHT - LEFT, height, 8).fill(INK.tint));
+  sheets.y += padding;
+  for (const [name, amount, pen] of lines) {
+    label(sheets, name, pen, LEFT + padding);
+    sheets.figure(formatMoney(amount), pen, RIGHT - padding, FIGURE_WIDTH);
+    sheets.y += spacing;
+  }
+  sheets.y = top + height + 8;
   if (openingBalance < 0 || closingBalance < 0)
-    pen(pdf, 'regular', 9, INK.second).text('A negative balance is money that you owe.', MARGIN);
-  pdf.y += 14;
+    write(sheets, 'A negative balance is money that you owe.', SMALL);
+  sheets.y += 14;
 }
 
-function drawLine(pdf: Pdf, [date, description, amount, balance]: [string, string, string, string]): void {
-  const { y } = pdf;
-  pdf.text(date, MARGIN, y, { lineBreak: false });
-  figure(pdf, amount, COLUMNS.amount, y);
-  figure(pdf, balance, COLUMNS.balance, y);
+function addRow(
+  sheets: Sheets,
+  pen: Pen,
+  date: string,
+  description: Line[],
+  amount: string,
+  balance: string,
+): void {
+  label(sheets, date, pen, LEFT);
+  sheets.figure(amount, pen, COLUMNS.amount, FIGURE_WIDTH);
+  sheets.figure(balance, pen, COLUMNS.balance, FIGURE_WIDTH);
   // Last, since a long one flows on to the next page.
-  pdf.text(description || ' ', COLUMNS.description.x, y, { width: COLUMNS.description.width });
-  const foot = pdf.y + ROW_GAP;
-  pdf.moveTo(MARGIN, foot).lineTo(RIGHT, foot).lineWidth(0.5).stroke(INK.rule);
-  pdf.y = foot + ROW_GAP;
+  sheets.flow(description, pen, COLUMNS.description.x);
+  const foot = sheets.y + ROW_GAP;
+  sheets.add((pdf) => pdf.moveTo(LEFT, foot).lineTo(RIGHT, foot).lineWidth(0.5).stroke(INK.rule));
+  sheets.y = foot + ROW_GAP;
 }
 
-function drawRows(pdf: Pdf, { openingBalance, rows }: StatementContent): void {
-  const drawTitles = () => {
-    drawLine(pen(pdf, 'bold'), ['Date', 'Description', 'Amount', 'Balance']);
-    pen(pdf, 'regular');
-  };
-  drawTitles();
-  if (rows.length === 0) pdf.text('No transactions were posted in this period.', MARGIN);
+function addRows(sheets: Sheets, { openingBalance, rows }: StatementContent): void {
+  const describe = (text: string, pen: Pen) => sheets.wrap(tidy(text), pen, COLUMNS.description.width);
+  const addTitles = () => addRow(sheets, BOLD, 'Date', describe('Description', BOLD), 'Amount', 'Balance');
+  sheets.makeRoom(lineHeight(BOLD));
+  addTitles();
+  if (rows.length === 0) write(sheets, 'No transactions were posted in this period.', TEXT);
   let balance = openingBalance;
-  for (const { postedAt, amount, ...row } of rows) {
-    const description = tidy(row.description);
-    const height = pdf.heightOfString(description, { width: COLUMNS.description.width });
-    if (pdf.y + height + ROW_GAP > pdf.page.height - FOOT) {
-      pdf.addPage();
-      drawTitles();
-    }
+  for (const { postedAt, amount, description } of rows) {
+    const lines = describe(description, TEXT);
+    if (sheets.makeRoom(lines.length * lineHeight(TEXT) + ROW_GAP)) addTitles();
     balance = sum([balance, amount]);
-    drawLine(pdf, [
+    addRow(
+      sheets,
+      TEXT,
       formatDay(postedAt),
-      description,
+      lines,
       formatMoney(amount, { signed: true }),
       formatMoney(balance),
-    ]);
-  }
-}
-
-function drawFooters(pdf: Pdf, title: string): void {
-  const { count } = pdf.bufferedPageRange();
-  for (let page = 0; page < count; page++) {
-    pdf.switchToPage(page);
-    const y = pdf.page.height - MARGIN;
-    pen(pdf, 'regular', 9, INK.second).text(`${title}  ·  Page ${page + 1} of ${count}`, MARGIN, y, {
-      lineBreak: false,
-    });
+    );
   }
 }
 
 export function drawStatement(content: StatementContent): Promise<Buffer> {
-  const title = `${content.bankName} statement, ${formatMonth(content.periodMonth)}, account ending in ${content.last4}`;
-  const pdf = new PDFDocument({
-    size: 'LETTER',
-    margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: FOOT },
-    bufferPages: true,
-    lang: 'en-US',
-    info: { Title: title, Author: content.bankName },
-  });
-  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
-  drawHeading(pdf, content);
-  drawSummary(pdf, content);
-  drawRows(pdf, content);
-  drawFooters(pdf, title);
-  pdf.end();
-  return buffer(pdf);
+  const about = `statement, ${formatMonth(content.periodMonth)}, account ending in ${content.last4}`;
+  const sheets = new Sheets({ Title: `${content.bankName} ${about}`, Author: content.bankName });
+  addHeading(sheets, content);
+  addSummary(sheets, content);
+  addRows(sheets, content);
+  return sheets.finish(`${isolated(content.bankName)} ${about}`, SMALL);
 }

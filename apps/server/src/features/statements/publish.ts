@@ -1,32 +1,34 @@
 import type { Day } from '@bank/contract/days';
 import { toDecimal } from '@bank/contract/money';
-import type { Statement } from '@bank/contract/wire/statements';
 import { sql } from 'kysely';
-import { inTransaction, type Database } from '../../core/database/connection';
+import { inTransaction, selectValue, type Database } from '../../core/database/connection';
 import type { StageFile } from '../../core/files/staging';
 import { closeMonth } from './content';
 
-/** Publishes one account's statement for a month that has ended, or gives the one that is there. */
+/** Publishes one account's statement for a month that has ended, unless it is there. */
 export function publishStatement(
   db: Database,
   stage: StageFile,
   accountId: string,
   periodMonth: Day,
-): Promise<Statement> {
+  whenBusy: 'wait' | 'skip' = 'wait',
+): Promise<void> {
   return inTransaction(db, async (db) => {
     // Not the account's row, which would hold up its payments while the PDF is drawn.
-    await sql`select pg_advisory_xact_lock(hashtext('statements'), hashtext(${accountId}))`.execute(db);
+    const lock = sql`hashtext('statements'), hashtext(${accountId})`;
+    if (whenBusy === 'wait') await selectValue(db, sql`pg_advisory_xact_lock(${lock})`);
+    else if (!(await selectValue(db, sql<boolean>`pg_try_advisory_xact_lock(${lock})`))) return;
     const published = await db
       .selectFrom('statements')
-      .selectAll()
+      .select('id')
       .where((eb) => eb.and({ accountId, periodMonth }))
       .executeTakeFirst();
-    if (published) return published;
+    if (published) return;
 
     const content = await closeMonth(db, accountId, periodMonth);
     // Loaded here, so that no other command waits for the PDF library.
     const { drawStatement } = await import('./pdf');
-    return db
+    await db
       .insertInto('statements')
       .values({
         accountId,
@@ -35,7 +37,6 @@ export function publishStatement(
         closingBalance: toDecimal(content.closingBalance),
         filePath: await stage('statements', 'pdf', await drawStatement(content)),
       })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+      .execute();
   });
 }

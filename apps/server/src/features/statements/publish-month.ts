@@ -1,0 +1,86 @@
+import type { Day } from '@bank/contract/days';
+import { monthAfter, monthBefore } from '@bank/contract/statements';
+import pMap from 'p-map';
+import { bankToday, type Database } from '../../core/database/connection';
+import { UsageError } from '../../core/errors';
+import { withStagedFiles } from '../../core/files/staging';
+import type { FileStore } from '../../core/files/store';
+import { publishStatement } from './publish';
+
+/** Enough to keep a core drawing while other statements wait for the database and the file store. */
+const AT_ONCE = 6;
+
+/** Each statement holds one, and staging its file takes another for a moment. */
+export const PUBLISHING_CONNECTIONS = AT_ONCE + 2;
+
+const PAGE_SIZE = 500;
+
+/** A month, for one account or else for all at the bank. */
+export interface StatementRun {
+  month: Day;
+  accountId?: string;
+}
+
+/**
+ * The accounts that are still owed the month's statement. They record no opening day, so the month that has
+ * just ended is owed to all, and an older one to those that had a row or a statement by its end.
+ */
+async function* unpublished(db: Database, { month, accountId }: StatementRun, lastEnded: Day) {
+  const statements = db.selectFrom('statements').select('id');
+  const rows = db.selectFrom('transactions').select('id');
+  const owed = db
+    .selectFrom('accounts as a')
+    .select('a.id')
+    .where('isExternal', '=', false)
+    .$if(accountId !== undefined, (query) => query.where('a.id', '=', accountId ?? ''))
+    .where(({ not, exists, ref }) =>
+      not(exists(statements.where('accountId', '=', ref('a.id')).where('periodMonth', '=', month))),
+    )
+    .$if(month < lastEnded, (query) =>
+      query.where(({ or, exists, ref }) =>
+        or([
+          exists(statements.where('accountId', '=', ref('a.id')).where('periodMonth', '<', month)),
+          exists(rows.where('accountId', '=', ref('a.id')).where('postedAt', '<', monthAfter(month))),
+        ]),
+      ),
+    )
+    .orderBy('a.id')
+    .limit(PAGE_SIZE);
+  // In pages, since a cursor would hold one snapshot for the whole run.
+  let page = await owed.execute();
+  for (let last = page.at(-1); last; last = page.at(-1)) {
+    yield page.map(({ id }) => id);
+    page = await owed.where('a.id', '>', last.id).execute();
+  }
+}
+
+/** Each statement commits by itself, so a run that is interrupted carries on when repeated. */
+export async function publishMonth(storage: { db: Database; files: FileStore }, run: StatementRun) {
+  const { db } = storage;
+  const lastEnded = monthBefore(await bankToday(db));
+  if (run.month > lastEnded) throw new UsageError(`${run.month.slice(0, 7)} has not ended at the bank yet`);
+  // Runs side by side first leave each other's accounts alone, and then wait for any that is unfinished.
+  for (const whenBusy of ['skip', 'wait'] as const) {
+    const publish = (id: string) =>
+      withStagedFiles(storage, (stage) => publishStatement(db, stage, id, run.month, whenBusy));
+    for await (const ids of unpublished(db, run, lastEnded))
+      await pMap(ids, publish, { concurrency: AT_ONCE });
+  }
+  if (run.accountId && !(await statementsOf(db, run).executeTakeFirst()))
+    throw new UsageError(
+      `That account has no transaction or statement in or before ${run.month.slice(0, 7)}`,
+    );
+}
+
+function statementsOf(db: Database, { month, accountId }: StatementRun) {
+  const all = db
+    .selectFrom('statements')
+    .innerJoin('accounts', 'accounts.id', 'accountId')
+    .selectAll('statements')
+    .where('periodMonth', '=', month)
+    .orderBy('accounts.seq');
+  return accountId ? all.where('accountId', '=', accountId) : all;
+}
+
+export const publishedStatements = (db: Database, run: StatementRun) =>
+  statementsOf(db, run).stream(PAGE_SIZE);
