@@ -14,8 +14,8 @@ import { FieldFrame } from '../inputs/FieldFrame';
 import { TextBox } from '../inputs/TextBox';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
+import { ChipRow } from '../kit/ChipRow';
 import { Sheet } from '../overlays/Sheet';
-import { ChipRow } from './ChipRow';
 
 export type BulkMode = 'add' | 'remove';
 

@@ -7,7 +7,7 @@ import { hasChips, NO_CHIPS } from '../../features/history/domain/choices';
 import { space } from '../../theme/tokens';
 import { SearchField } from '../inputs/SearchField';
 import { Chip } from '../kit/Chip';
-import { ChipRow } from './ChipRow';
+import { ChipRow } from '../kit/ChipRow';
 import { PeriodChip } from './PeriodChip';
 import { TagsChip } from './TagsChip';
 

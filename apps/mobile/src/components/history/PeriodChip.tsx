@@ -11,8 +11,8 @@ import { bankToday } from '../../features/update-gate/application/bank-day';
 import { DayField } from '../inputs/DayField';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
+import { ChipRow } from '../kit/ChipRow';
 import { Sheet } from '../overlays/Sheet';
-import { ChipRow } from './ChipRow';
 
 interface Props {
   period: Period;

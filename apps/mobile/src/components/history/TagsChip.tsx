@@ -6,8 +6,8 @@ import { useTags } from '../../features/tags/application/tags';
 import { NotLoaded } from '../feedback/NotLoaded';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
+import { ChipRow } from '../kit/ChipRow';
 import { Sheet } from '../overlays/Sheet';
-import { ChipRow } from './ChipRow';
 
 interface Props {
   tagIds: string[];

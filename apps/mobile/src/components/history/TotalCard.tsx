@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Period } from '../../features/history/domain/period';
 import { Card } from '../kit/Card';
+import { ChipRow } from '../kit/ChipRow';
 import { Money } from '../kit/Money';
 import { Text } from '../kit/Text';
-import { ChipRow } from './ChipRow';
 import { PeriodChip } from './PeriodChip';
 
 interface Props {

@@ -1,7 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/tokens';
 import { Chip } from '../kit/Chip';
+import { ChipRow } from '../kit/ChipRow';
 import { FieldFrame } from './FieldFrame';
 import type { Choice } from './Segmented';
 import type { Bound } from './TextField';
@@ -19,7 +18,7 @@ export function ChoiceField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <ChipRow role="radiogroup" aria-label={label}>
         {choices.map(({ value, ...chip }) => (
           <Chip
             key={value}
@@ -29,9 +28,7 @@ export function ChoiceField<Values extends FieldValues>({
             onPress={() => field.onChange(value)}
           />
         ))}
-      </View>
+      </ChipRow>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s } });

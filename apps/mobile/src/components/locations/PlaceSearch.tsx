@@ -10,6 +10,7 @@ import { SettingsButton } from '../feedback/SettingsButton';
 import { SearchField } from '../inputs/SearchField';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
+import { ChipRow } from '../kit/ChipRow';
 
 /** Where to search near: a typed place, or the phone's position. */
 export function PlaceSearch({ placeError, suggestions, positionStatus, search, locate }: NearbyState) {
@@ -42,11 +43,11 @@ export function PlaceSearch({ placeError, suggestions, positionStatus, search, l
       />
       <ErrorNotice message={placeError ? errorMessage(placeError) : undefined} />
       {suggestions.length > 0 && (
-        <View style={styles.chips}>
+        <ChipRow>
           {suggestions.map((name) => (
             <Chip key={name} label={name} onPress={() => submit(name)} />
           ))}
-        </View>
+        </ChipRow>
       )}
       <View style={styles.buttons}>
         <Button
@@ -80,7 +81,6 @@ export function PlaceSearch({ placeError, suggestions, positionStatus, search, l
 
 const styles = StyleSheet.create({
   search: { gap: space.s },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   button: { flexGrow: 1 },
 });

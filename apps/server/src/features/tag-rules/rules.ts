@@ -4,13 +4,12 @@ import type { RulePreview, TagRule, TagRuleFields } from '@bank/contract/wire/ta
 import type { TagLabel } from '@bank/contract/wire/transactions';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
-import { enforce, errorCode, HttpError, notFound } from '../../core/errors';
+import { deleteOwn } from '../../core/database/own-rows';
+import { enforce, HttpError, isUniqueViolation, notFound } from '../../core/errors';
 import { inTurn } from '../bulk-tags/changes';
 import { readTag } from '../tags/queries';
 import { allMatches } from '../transactions/all-matches';
 import { byLookUp } from '../transactions/matching';
-
-const UNIQUE_VIOLATION = '23505';
 
 const rulesOf = (db: Database, userId: string) =>
   db
@@ -56,7 +55,7 @@ async function saveRule(
   enforce(checkRuleText(contains));
   await readTag(db, userId, tagId);
   const { id } = await write({ contains: tidy(contains), tagId }).catch((error: unknown) => {
-    throw errorCode(error) === UNIQUE_VIOLATION ? new HttpError(409, RULE_EXISTS) : error;
+    throw isUniqueViolation(error) ? new HttpError(409, RULE_EXISTS) : error;
   });
   if (applyToPast) {
     await sql`
@@ -97,10 +96,5 @@ export const editRule = (
     return readRule(db, userId, id);
   });
 
-export async function deleteRule(db: Database, userId: string, id: string): Promise<void> {
-  await db
-    .deleteFrom('tagRules')
-    .where((eb) => eb.and({ id, userId }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => notFound('Rule'));
-}
+export const deleteRule = (db: Database, userId: string, id: string): Promise<void> =>
+  deleteOwn(db, 'tagRules', { id, userId }, 'Rule');
