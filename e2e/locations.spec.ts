@@ -32,6 +32,13 @@ test('acceptance 12: Locations without permission', async ({ app, bank, context 
   await app.inspect('locations-ambiguous');
   await app.tap('Portland, OR');
   await expectFirst(app, ['Market Street']);
+
+  await app.fill({ 'ZIP code or city': 'boston' });
+  await app.tap('Search');
+  await app.sees('Showing Boston, MA. Or did you mean:');
+  await app.inspect('locations-namesakes');
+  await app.tap('Boston, GA');
+  await app.sees('Near Boston, GA');
 });
 
 test('with permission the nearest come first, also after an offline restart', async ({

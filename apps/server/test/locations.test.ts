@@ -39,6 +39,13 @@ test.each([
   ['city', 'O’Fallon, MO', 'O Fallon, MO'],
   ['city', 'winston salem', 'Winston-Salem, NC'],
   ['city', 'San José CA', 'San Jose, CA'],
+  ['zip', '00901', 'San Juan, PR 00901'],
+  ['zip', '96860', 'Jbphh, HI 96860'],
+  ['city', 'Mayagüez, Puerto Rico', 'Mayaguez, PR'],
+  ['city', 'Hagåtña, Guam', 'Hagatna, GU'],
+  ['city', 'Saint Thomas, U.S. Virgin Islands', 'St Thomas, VI'],
+  ['city', 'Saipan', 'Saipan, MP'],
+  ['zip', '96799', 'Pago Pago, AS 96799'],
 ])('reads the %s "%s"', async (field, typed, placeName) => {
   expect((await search({ [field]: typed })).body).toMatchObject({ placeName });
 });
@@ -55,6 +62,7 @@ test.each([
   [{ city: '🏦' }, 422, 'No US city named'],
   [{ city: ' ' }, 422, 'Enter a ZIP code or a city'],
   [{ city: 'Springfield' }, 422, 'More than one place is named “Springfield”'],
+  [{ city: 'Maine' }, 422, '“Maine” is a state or territory'],
   [{ city: 'x'.repeat(101) }, 400, 'at most 100 characters'],
   [{}, 400, 'Give one of'],
   [{ zip: '02134', lat: 1, lng: 1 }, 400, 'Give one of'],
@@ -69,6 +77,11 @@ test('an ambiguous name comes with places that can be searched for', async () =>
   const { suggestions } = (await search({ city: 'portland' })).body;
   expect(suggestions.slice(0, 2)).toEqual(['Portland, OR', 'Portland, ME']);
   for (const city of suggestions) expect((await search({ city })).body.placeName).toBe(city);
+});
+
+test('a name that is taken for the large city comes with its namesakes', async () => {
+  expect((await search({ city: 'boston' })).body.namesakes).toContain('Boston, GA');
+  expect((await search({ city: 'boston ma' })).body.namesakes).toEqual([]);
 });
 
 test('gives the nearest 100 of each kind, measured across the date line', async () => {

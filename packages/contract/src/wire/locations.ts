@@ -17,6 +17,7 @@ export type BankLocation = z.output<typeof location>;
 const nearby = listOf(location).extend({
   origin: point,
   placeName: z.string().nullable().describe('How a ZIP code or city was understood'),
+  namesakes: z.array(z.string()).describe('Much smaller places that the name could also mean'),
 });
 export type Nearby = z.output<typeof nearby>;
 

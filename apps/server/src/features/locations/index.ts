@@ -1,29 +1,21 @@
 import { LOCATION_KINDS, NEAREST_PER_KIND, nearestFirst, type Point } from '@bank/contract/locations';
-import { locationEndpoints, type LocationQuery, type Nearby } from '@bank/contract/wire/locations';
+import { locationEndpoints, type LocationQuery } from '@bank/contract/wire/locations';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { wholeList } from '../../core/database/paging';
 import { malformed } from '../../core/errors';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
-import { findPlace } from './find-place';
+import { findPlace, type FoundPlace } from './find-place';
 
-async function originOf({
-  lat,
-  lng,
-  zip,
-  city,
-}: LocationQuery): Promise<Pick<Nearby, 'origin' | 'placeName'>> {
+async function originOf({ lat, lng, zip, city }: LocationQuery): Promise<FoundPlace> {
   if ([lat ?? lng, zip, city].filter((given) => given !== undefined).length !== 1)
     throw malformed('Give one of: lat and lng, zip, or city');
   const typed = zip ?? city;
-  if (typed !== undefined) {
-    const { name, point } = await findPlace(typed, zip === undefined ? 'city' : 'zip');
-    return { origin: point, placeName: name };
-  }
+  if (typed !== undefined) return findPlace(typed, zip === undefined ? 'city' : 'zip');
   if (lat === undefined || lng === undefined)
     throw malformed('Give both lat and lng', lat === undefined ? 'lat' : 'lng');
-  return { origin: { lat, lng }, placeName: null };
+  return { origin: { lat, lng }, placeName: null, namesakes: [] };
 }
 
 async function nearestLocations(db: Database, origin: Point) {

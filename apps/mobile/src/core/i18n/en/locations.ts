@@ -9,6 +9,7 @@ export const locations = {
   nearYou: 'Near you',
   lastSearchNearYou: 'Your last search, by distance from you',
   nearPlace: 'Near {{place}}',
+  orDidYouMean: 'Showing {{place}}. Or did you mean:',
   nearLastPosition: 'Near your last position',
   miles: '{{miles}} mi',
   directions: 'Directions',

@@ -6,11 +6,11 @@ import { ApiError } from '../../../core/api/api-error';
 import { askForPosition, currentPosition } from '../../../core/device/position';
 import { queryClient } from '../../../core/query/query-client';
 import { placeQuery, positionQuery } from '../domain/search';
-import { lastSearch, type SavedSearch } from '../infrastructure/last-search';
+import { lastSearch } from '../infrastructure/last-search';
 
 const LAST_SEARCH = ['lastLocationSearch'];
 
-async function fetchNearby(query: LocationQuery, signal: AbortSignal): Promise<SavedSearch> {
+async function fetchNearby(query: LocationQuery, signal: AbortSignal) {
   const search = { ...(await api.call('GET /locations', { query, signal })), savedAt: Date.now() };
   queryClient.setQueryData(LAST_SEARCH, search);
   void lastSearch.write(search);
@@ -51,6 +51,8 @@ export function useNearby() {
     /** Why the typed place gave no list of its own. */
     placeError: place !== undefined && !answer.data && (refusal || unreachable) ? answer.error : null,
     suggestions: Array.isArray(suggestions) ? suggestions.map(String) : [],
+    /** Smaller places of the name that was typed. */
+    namesakes: answer.data?.namesakes ?? [],
     /** Undefined while a typed place is in use. */
     positionStatus: place === undefined ? position.data?.status : undefined,
     refresh,

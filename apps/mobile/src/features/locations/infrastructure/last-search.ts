@@ -1,7 +1,7 @@
 import type { Nearby } from '@bank/contract/wire/locations';
 import { userEntry } from '../../../core/storage/user-storage';
 
-export type SavedSearch = Nearby & { savedAt: number };
+export type SavedSearch = Omit<Nearby, 'namesakes'> & { savedAt: number };
 
 const entry = userEntry<SavedSearch>('last-location-search');
 
