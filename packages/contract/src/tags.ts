@@ -5,7 +5,7 @@ import { checkLine, nameKey } from './text';
 export const TAG_COLORS = ['orange', 'green', 'blue', 'purple', 'pink', 'teal', 'amber', 'grey'] as const;
 export type TagColor = (typeof TAG_COLORS)[number];
 
-export const MAX_TAG_LENGTH = 30;
+const MAX_TAG_LENGTH = 30;
 export const MAX_TAG_SUGGESTIONS = 12;
 
 const ONLY_INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060-\u2064]*$/;

@@ -42,4 +42,3 @@ export const errorBody = z.looseObject({
   field: z.string().optional(),
   requestId: z.string(),
 });
-export type ErrorBody = z.output<typeof errorBody>;

@@ -4,7 +4,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   save: 'Save',
   retry: 'Retry',
   refresh: 'Refresh',

@@ -5,7 +5,7 @@ import { usePolicyStore } from './policy';
 const TICK_MS = 30_000;
 
 /** The bank's clock, as of its last answer plus the time since. */
-export const bankNow = (): number => Date.now() + usePolicyStore.getState().policy.clockOffsetMs;
+const bankNow = (): number => Date.now() + usePolicyStore.getState().policy.clockOffsetMs;
 
 let latest = { key: '', day: '' };
 
