@@ -1,7 +1,9 @@
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from '@expo/plist';
+import { getConfig } from 'expo/config';
 import { AndroidConfig } from 'expo/config-plugins';
+import { vi } from 'vitest';
 import { mobileDir, root, run } from '../../../../scripts/lib/shell.js';
 import { RELEASE } from './export';
 
@@ -26,7 +28,14 @@ export function scratchProject({ version, files = {} }) {
   return {
     dir,
     /** What expo-constants gives the app. */
-    config: (settings?) => json(tool('expo', ['config', '--json', '--type', 'public'], settings)),
+    config(settings = {}) {
+      for (const [name, value] of Object.entries({ ...RELEASE, ...settings })) vi.stubEnv(name, value);
+      try {
+        return JSON.parse(JSON.stringify(getConfig(dir, { isPublicConfig: true }).exp));
+      } finally {
+        vi.unstubAllEnvs();
+      }
+    },
     prebuild: (settings?) => tool('expo', ['prebuild', '--no-install'], settings),
     /** The React Native libraries that a build would link. */
     async linked(platform) {

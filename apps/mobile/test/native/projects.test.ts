@@ -13,7 +13,7 @@ function useProject(contents, settings = {}) {
   beforeAll(async () => {
     Object.assign(project, scratchProject(contents));
     await project.prebuild(settings);
-    Object.assign(project, await readGenerated(project.dir), { constants: await project.config(settings) });
+    Object.assign(project, await readGenerated(project.dir), { constants: project.config(settings) });
   });
   afterAll(() => rmSync(project.dir, { recursive: true, force: true }));
   return project;
@@ -141,12 +141,12 @@ describe('a release with no keys', () => {
     [{ API_URL: '' }, 'needs API_URL to be an https:// address'],
     [{ APP_ENV: 'prod' }, 'APP_ENV must be release, development or browser'],
     [{ IOS_APP_STORE_ID: 'id123' }, 'IOS_APP_STORE_ID must be the number'],
-  ])('%o is refused', async (settings, reason) => {
-    await expect(project.config(settings)).rejects.toThrow(reason);
+  ])('%o is refused', (settings, reason) => {
+    expect(() => project.config(settings)).toThrow(reason);
   });
 
-  test('a development build may use plain HTTP', async () => {
-    const { extra, ios } = await project.config({
+  test('a development build may use plain HTTP', () => {
+    const { extra, ios } = project.config({
       APP_ENV: 'development',
       API_URL: 'http://127.0.0.1:3000/',
     });
