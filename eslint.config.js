@@ -59,7 +59,7 @@ export default typescript.config(
     },
   },
   {
-    files: ['apps/mobile/*.js', 'apps/mobile/{plugins,test}/**'],
+    files: ['apps/mobile/*.js', 'apps/mobile/{bundling,test}/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -70,7 +70,7 @@ function buildBrowserApp() {
     'app.config.ts',
     'package.json',
     'metro.config.js',
-    'write-pdf-viewer.js',
+    'bundling',
   ];
   const target = {
     label: "Building the app's browser build (about a minute the first time)",

@@ -66,8 +66,28 @@
       for (const target of [document, window])
         target.addEventListener('message', ({ data }) => show(data).catch(fail), { once: true });
 
+      async function unpack(base64) {
+        const gzip = new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]);
+        return new Response(gzip.stream().pipeThrough(new DecompressionStream('gzip'))).text();
+      }
+
+      /** The content policy runs the code only if it has the hash that the build wrote. */
+      const run = (textContent) =>
+        new Promise((resolve, reject) => {
+          addEventListener('ran', resolve, { once: true });
+          addEventListener('error', reject, { once: true });
+          document.head.append(
+            Object.assign(document.createElement('script'), { type: 'module', textContent }),
+          );
+        });
+
+      async function startLibrary() {
+        for (const { textContent } of document.querySelectorAll('script[type="application/gzip"]'))
+          await run(await unpack(textContent));
+      }
+
       // pdf.js does not start in an old WebView.
-      tell(window.pdfjsLib && window.pdfjsWorker ? 'ready' : 'failed');
+      startLibrary().then(() => tell('ready'), fail);
     </script>
   </body>
 </html>

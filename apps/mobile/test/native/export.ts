@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { mobileDir, run } from '../../../../scripts/lib/shell.js';
 
 /** Every setting is given, so that none comes from the shell or from a developer's .env file. */
@@ -18,12 +19,22 @@ export const RELEASE = {
 /** Exports release bundles with source maps. The result gives a platform's files, relative to `output`. */
 export async function exportBundles(output, platforms, ...flags) {
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
-  await run('expo', ['export', ...targets, '--source-maps', '--output-dir', output, ...flags], {
+  // Metro would leave a core idle, which on two cores is half of them.
+  const workers = ['--max-workers', String(availableParallelism())];
+  await run('expo', ['export', ...targets, ...workers, '--source-maps', '--output-dir', output, ...flags], {
     cwd: mobileDir,
-    env: RELEASE,
+    // Babel makes much short-lived garbage, and a larger young generation collects it less often.
+    env: { ...RELEASE, NODE_OPTIONS: '--max-semi-space-size=128' },
     quiet: true,
   });
   return JSON.parse(readFileSync(`${output}/metadata.json`, 'utf8')).fileMetadata;
 }
 
 export const readSourceMap = (bundle) => JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+
+/** Each distinct asset of a platform's export. */
+export const assetFiles = (output, { assets }) =>
+  [...new Set(assets.map(({ path }) => path))].map((path) => ({
+    path,
+    content: readFileSync(`${output}/${path}`),
+  }));

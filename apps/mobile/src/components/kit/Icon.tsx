@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { IconName } from './icon-name';
 import { useInk, type Ink } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface Props {
   name: IconName;
