@@ -201,6 +201,38 @@ test('after downtime, due items start oldest first, and one that funds no longer
   expect(await user.balances()).toEqual(['40.00/100.00', '0.00/0.00']);
 });
 
+test("a held account or a fault delays only that customer's due items, which then start in order", async () => {
+  const { user: held, tomorrow, nextDay } = await inJune('120.00');
+  const [faulty, other] = [await moneyCustomer(bank, '120.00'), await moneyCustomer(bank, '120.00')];
+  const users = [held, faulty, other];
+  // More than a batch each.
+  await bank.sql(
+    `insert into money_movements (user_id, kind, from_account_id, payee_id, amount, scheduled_for)
+     select user_id, 'payment', a.id, p.id, 1, $2 from generate_series(1, 130), accounts a join payees p using (user_id)
+     where a.id = any($1)`,
+    users.map(({ checking }) => checking.id),
+    tomorrow.scheduledFor,
+  );
+  const statusesOf = ({ userId }) =>
+    bank.sql('select status from money_movements where user_id = $1 order by seq', userId);
+  const times = (count, status) => Array(count).fill({ status });
+  const [waiting, started] = [times(130, 'scheduled'), [...times(120, 'processing'), ...times(10, 'failed')]];
+
+  await bank.restart(async () => {
+    await nextDay();
+    const release = await holdAccount(bank, held.savings);
+    await bank.sql(
+      `alter table transactions add constraint trap check (account_id <> '${faulty.checking.id}') not valid`,
+    );
+    await expect(runDueJob()).rejects.toThrow('trap');
+    expect(await Promise.all(users.map(statusesOf))).toEqual([waiting, waiting, started]);
+    await release();
+    await bank.sql('alter table transactions drop constraint trap');
+  });
+  await bank.jobsDone();
+  expect(await Promise.all(users.map(statusesOf))).toEqual([started, started, started]);
+});
+
 describe('parallel requests cannot', () => {
   test('overdraw', async () => {
     const user = await moneyCustomer(bank, '100.00');
@@ -257,7 +289,12 @@ describe('parallel requests cannot', () => {
     const answers = [await cancel(0)];
     const racing = items.slice(1, -1).map((_, index) => cancel(index + 1));
     await Promise.race(racing);
-    await Promise.all([runDueJob(), runDueJob(), runDueJob()]);
+    await Promise.all([
+      runDueJob(),
+      runDueJob(),
+      bank.runJob('start_due_movements'),
+      bank.runJob('start_due_movements'),
+    ]);
     answers.push(...(await Promise.all(racing)), await cancel(29));
 
     const statuses = (await user.get('/movements')).body.items.map(({ status }) => status);
