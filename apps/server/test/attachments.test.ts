@@ -1,13 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, inject, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { openFileStore } from '../src/core/files/store';
 import { useBank } from './support/bank';
 import { form } from './support/http';
 
 const bank = useBank();
-const onFolder = !inject('cluster').bucket;
+
+/** Has the bucket refuse the servers' key, or puts a file in the folder's place. Returns what mends it. */
+async function breakStore() {
+  const env = bank.env();
+  const { FILES_DIR: folder, S3_SECRET_ACCESS_KEY: secret } = env;
+  if (secret) {
+    const useSecret = (value) => bank.restart(() => (env.S3_SECRET_ACCESS_KEY = value));
+    await useSecret('not the secret');
+    return () => useSecret(secret);
+  }
+  renameSync(folder, `${folder}-away`);
+  writeFileSync(folder, '');
+  return () => {
+    rmSync(folder);
+    renameSync(`${folder}-away`, folder);
+  };
+}
 
 const blank = (width, height, background = 'grey') =>
   sharp({ create: { width, height, channels: 3, background } });
@@ -147,28 +163,19 @@ describe('refusals leave nothing behind', () => {
     expect((await user.post(path, { kind: 'check' })).body.message).toMatch(/multipart/);
   });
 
-  test.runIf(onFolder)(
-    'a disk that cannot be written gives an error and no row, and the same key works later',
-    async () => {
-      const [row, key, folder] = [
-        await purchase(),
-        { 'idempotency-key': randomUUID() },
-        bank.env().FILES_DIR,
-      ];
-      await upload(await purchase());
-      renameSync(folder, `${folder}-away`);
-      writeFileSync(folder, '');
-      const answer = await upload(row, jpeg, key);
-      rmSync(folder);
-      renameSync(`${folder}-away`, folder);
-      expect(answer).toMatchObject({
-        status: 503,
-        body: { message: expect.stringMatching(/Nothing was saved/) },
-      });
-      expect((await detail(row)).attachmentCount).toBe(0);
-      expect((await upload(row, jpeg, key)).status).toBe(201);
-    },
-  );
+  test('a store that cannot be written gives an error and no row, and the same key works later', async () => {
+    const [row, key] = [await purchase(), { 'idempotency-key': randomUUID() }];
+    await upload(await purchase());
+    const mend = await breakStore();
+    const answer = await upload(row, jpeg, key);
+    await mend();
+    expect(answer).toMatchObject({
+      status: 503,
+      body: { message: expect.stringMatching(/Nothing was saved/) },
+    });
+    expect((await detail(row)).attachmentCount).toBe(0);
+    expect((await upload(row, jpeg, key)).status).toBe(201);
+  });
 });
 
 test('the limit of 5 holds under parallel uploads', async () => {
@@ -241,11 +248,11 @@ describe('files go with their row', () => {
     expect((await user.get(`/attachments/${photo.id}/file`)).status).toBe(404);
   });
 
-  test.runIf(onFolder)('an account whose file is missing can still be deleted', async () => {
+  test('an account whose file is missing can still be deleted', async () => {
     const [row, before] = [await manualRow(), await storedFiles()];
     const { body: photo } = await upload(row);
     const [{ path }] = await bank.sql('select storage_path as path from attachments where id = $1', photo.id);
-    rmSync(join(bank.env().FILES_DIR, path));
+    await openFileStore(bank.env()).remove(path);
     expect((await user.get(`/attachments/${photo.id}/file`)).status).toBe(404);
     expect((await user.delete(`/accounts/${row.accountId}`)).status).toBe(204);
     await bank.jobsDone();

@@ -128,6 +128,14 @@ describe('the rate limit', () => {
     await bank.setNow('2027-01-04T10:01:00Z');
     expect((await user.get('/me')).status).toBe(200);
   });
+
+  test('holds per address before sign-in', async () => {
+    await bank.setNow('2027-01-04T11:00:10Z');
+    const answers = await Promise.all(
+      Array.from({ length: 7 }, () => bank.http.post('/auth/refresh', { refreshToken: 'unknown' })),
+    );
+    expect(answers.map(({ status }) => status).sort()).toEqual([401, 401, 401, 401, 401, 429, 429]);
+  });
 });
 
 describe('a stuck transaction', () => {
@@ -159,10 +167,10 @@ describe('a stuck transaction', () => {
     ]);
     await bank.untilWaiting(4);
     expect((await user.get('/transactions')).body.code).toBe('busy');
-    await bank.untilWaiting(4);
     await holder.query('commit');
     holder.release();
     expect((await patient)[0].bytes.toString()).toContain('5.00');
+    expect(bank.logs.join('')).not.toContain('job failed');
   });
 
   test('a slow statement, an idle transaction and a full pool each end in a 503', async () => {
