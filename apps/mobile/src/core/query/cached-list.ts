@@ -1,4 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
+import { api } from '../api/api';
+import type { Answer } from '../api/api-client';
 import { readSavedList, saveList } from '../storage/list-cache';
 import { queryClient } from './query-client';
 
@@ -10,6 +12,16 @@ export interface CachedList<Item> {
   /** The field that says how old a row is, for a list that may lose its oldest rows to save space. */
   datedBy?: keyof Item & string;
 }
+
+/** The lists that the bank gives whole, in one answer. */
+type WholeListName = 'accounts' | 'alerts' | 'cards' | 'payees' | 'statements' | 'tag-rules' | 'tags';
+
+export const wholeCachedList = <Name extends WholeListName>(
+  name: Name,
+): CachedList<Answer<`GET /${Name}`>['items'][number]> => ({
+  name,
+  fetch: async (signal) => (await api.call<`GET /${WholeListName}`>(`GET /${name}`, { signal })).items,
+});
 
 export const listKey = ({ name }: { name: string }) => ['cached', name] as const;
 

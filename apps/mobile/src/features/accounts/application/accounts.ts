@@ -6,13 +6,10 @@ import {
   updateCachedList,
   useCachedList,
   withRow,
-  type CachedList,
+  wholeCachedList,
 } from '../../../core/query/cached-list';
 
-const accounts: CachedList<Account> = {
-  name: 'accounts',
-  fetch: async (signal) => (await api.call('GET /accounts', { signal })).items,
-};
+const accounts = wholeCachedList('accounts');
 
 export const useAccounts = () => useCachedList(accounts);
 

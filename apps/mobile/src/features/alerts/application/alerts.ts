@@ -1,12 +1,9 @@
-import type { AlertFields, BalanceAlert } from '@bank/contract/wire/alerts';
+import type { AlertFields } from '@bank/contract/wire/alerts';
 import { api } from '../../../core/api/api';
 import { unlessAlreadyGone } from '../../../core/api/api-error';
-import { updateCachedList, useCachedList, withRow, type CachedList } from '../../../core/query/cached-list';
+import { updateCachedList, useCachedList, withRow, wholeCachedList } from '../../../core/query/cached-list';
 
-const alerts: CachedList<BalanceAlert> = {
-  name: 'alerts',
-  fetch: async (signal) => (await api.call('GET /alerts', { signal })).items,
-};
+const alerts = wholeCachedList('alerts');
 
 export const useAlerts = () => useCachedList(alerts);
 

@@ -6,13 +6,10 @@ import {
   updateCachedList,
   useCachedList,
   withRow,
-  type CachedList,
+  wholeCachedList,
 } from '../../../core/query/cached-list';
 
-const cards: CachedList<DebitCard> = {
-  name: 'cards',
-  fetch: async (signal) => (await api.call('GET /cards', { signal })).items,
-};
+const cards = wholeCachedList('cards');
 
 export const useCards = () => useCachedList(cards);
 

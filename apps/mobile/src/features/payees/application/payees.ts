@@ -6,13 +6,10 @@ import {
   updateCachedList,
   useCachedList,
   withRow,
-  type CachedList,
+  wholeCachedList,
 } from '../../../core/query/cached-list';
 
-const payees: CachedList<Payee> = {
-  name: 'payees',
-  fetch: async (signal) => (await api.call('GET /payees', { signal })).items,
-};
+const payees = wholeCachedList('payees');
 
 export const usePayees = () => useCachedList(payees);
 

@@ -1,12 +1,8 @@
-import type { Statement } from '@bank/contract/wire/statements';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../../core/api/api';
-import { useCachedList, type CachedList } from '../../../core/query/cached-list';
+import { useCachedList, wholeCachedList } from '../../../core/query/cached-list';
 
-const statements: CachedList<Statement> = {
-  name: 'statements',
-  fetch: async (signal) => (await api.call('GET /statements', { signal })).items,
-};
+const statements = wholeCachedList('statements');
 
 export const useStatements = () => useCachedList(statements);
 

@@ -1,4 +1,4 @@
-import type { TagRule, TagRuleFields } from '@bank/contract/wire/tag-rules';
+import type { TagRuleFields } from '@bank/contract/wire/tag-rules';
 import { api } from '../../../core/api/api';
 import { unlessAlreadyGone } from '../../../core/api/api-error';
 import {
@@ -6,15 +6,12 @@ import {
   updateCachedList,
   useCachedList,
   withRow,
-  type CachedList,
+  wholeCachedList,
 } from '../../../core/query/cached-list';
 import { refreshTags } from '../../tags/application/tags';
 import { refreshTransactions } from '../../transactions/application/row-cache';
 
-const ruleList: CachedList<TagRule> = {
-  name: 'tag-rules',
-  fetch: async (signal) => (await api.call('GET /tag-rules', { signal })).items,
-};
+const ruleList = wholeCachedList('tag-rules');
 
 export const useRules = () => useCachedList(ruleList);
 
