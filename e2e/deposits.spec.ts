@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+import { form } from '../apps/server/test/support/http';
 import { checkImage } from '../apps/server/test/support/money';
 import { unlock } from './support/lock';
 import { expect, test } from './support/test';
@@ -8,7 +10,27 @@ async function startDeposit(app) {
   await app.tap('Continue');
 }
 
-test('acceptance 8: Deposit images required', async ({ app, bank, context }) => {
+/** Loopback is too quick to show progress, so the upload reports 60% until it is let go. */
+async function stallNextUpload(page) {
+  const finish = await page.evaluateHandle(() => {
+    const { send } = XMLHttpRequest.prototype;
+    let resume;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (!(body instanceof FormData)) return send.call(this, body);
+      XMLHttpRequest.prototype.send = send;
+      const progress = { lengthComputable: true, loaded: 60, total: 100 };
+      const timer = setInterval(
+        () => this.upload.dispatchEvent(new ProgressEvent('progress', progress)),
+        100,
+      );
+      resume = () => (clearInterval(timer), send.call(this, body));
+    };
+    return () => resume();
+  });
+  return () => finish.evaluate((resume) => resume());
+}
+
+test('acceptance 8: Deposit images required', async ({ app, bank, context }, testInfo) => {
   await context.grantPermissions(['camera']);
   const user = await bank.customer({ checking: '200.00' });
   await app.signIn(user);
@@ -34,6 +56,10 @@ test('acceptance 8: Deposit images required', async ({ app, bank, context }) => 
 
   const { items } = (await user.get('/deposits')).body;
   expect(items).toMatchObject([{ amount: '240.00', status: 'submitted' }]);
+  // The back was turned, and so trimmed to the finder's shape again.
+  const { back } = await bank.cli('deposit', items[0].id, 'images', testInfo.outputPath());
+  const { width, height } = await sharp(back).metadata();
+  expect(width / height).toBeCloseTo(4 / 3);
   await bank.cli('deposit', items[0].id, 'under_review');
   await bank.cli('deposit', items[0].id, 'rejected', '--reason', 'The back is not signed');
   await app.tap('Refresh');
@@ -70,7 +96,11 @@ test('without a camera the browser takes files, and a deposit cut off by a resta
   await unlock(page);
   await app.sees('Your deposit has not reached the bank');
   await app.inspect('deposit-unsent');
+  const finishUpload = await stallNextUpload(page);
   await app.tap('Send again');
+  await app.sees('Uploading the photos: 60%');
+  await app.inspect('deposit-sending');
+  await finishUpload();
   await app.sees('Deposit submitted');
   expect((await user.get('/deposits')).body.items).toHaveLength(1);
 
@@ -81,8 +111,16 @@ test('without a camera the browser takes files, and a deposit cut off by a resta
     await app.tap(next);
   }
   await app.sees('This may be a repeat');
-  await app.cutOffApi();
   await page.context().setOffline(true);
   await app.sees("You're offline");
   await expect(app.button('Submit')).toBeDisabled();
+  await page.context().setOffline(false);
+
+  // Another phone uses up the day's limit first.
+  const image = await checkImage();
+  for (const amount of ['5000', '4700'])
+    await user.post('/deposits', form({ accountId: user.checking.id, amount, front: image, back: image }));
+  await app.tap('Submit');
+  await app.sees(/Exceeds the daily deposit limit/);
+  await app.inspect('deposit-refused');
 });

@@ -3,9 +3,11 @@ import { Platform } from 'react-native';
 import { depositHandlers } from '../../src/core/api/fake/handlers/deposits';
 import { addFakeMovement } from '../../src/core/api/fake/handlers/movements';
 import { addFakePayee } from '../../src/core/api/fake/handlers/payees';
+import { takePicture } from '../../src/core/device/camera';
+import { prepareImage } from '../../src/core/device/images';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 import { pickDay } from '../device/@react-native-community+datetimepicker';
-import { camera } from '../device/expo-camera';
+import { camera, CameraView } from '../device/expo-camera';
 import { contacts } from '../device/expo-contacts+legacy';
 import { appFiles } from '../device/expo-file-system';
 import { readPicture } from '../device/expo-image-manipulator';
@@ -238,6 +240,15 @@ describe('depositing a check', () => {
     await tap('Continue');
   }
 
+  test.each([
+    ...[0, 90, 180, 270].map((tilt) => ({ tilt })),
+    ...[0, 270].map((tilt) => ({ tilt, turnsPixels: true })),
+  ])('a photo is turned back to what the screen showed: %j', async (held) => {
+    Object.assign(camera, held);
+    const { uri, rotate } = await takePicture(new CameraView({}));
+    expect(await readPicture((await prepareImage(uri, { rotate })).uri)).toMatchObject({ turned: 0 });
+  });
+
   test('a denied camera offers Settings, opens once it is allowed there, and closes behind the lock', async () => {
     camera.answer = false;
     await signIn(bankWithAccounts().api);
@@ -273,7 +284,9 @@ describe('depositing a check', () => {
     await tap('Next');
     await sees('Back of check');
     expect(screen.queryByRole('button', { name: /Review|Submit/ })).toBeNull();
+    camera.tilt = 90;
     await tap('Take photo');
+    await tap('Rotate');
     await tap('Rotate');
     await tap('Review');
     expect(appFiles()).toEqual([]);
@@ -295,9 +308,11 @@ describe('depositing a check', () => {
     expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
     await act(async () => answer());
     await tap('Done');
+    const finder = { format: 'jpeg', width: 1600, height: 1200 };
+    const rows = Platform.OS === 'android' ? [882, 3150] : undefined;
     expect(received).toEqual([
-      { name: 'shot 2', format: 'jpeg', width: 1600, height: 1200 },
-      { name: 'shot 3', format: 'jpeg', width: 1200, height: 1600 },
+      { name: 'shot 2', ...finder, rows, turned: 0 },
+      { name: 'shot 3', ...finder, rows, turned: 180 },
     ]);
     expect(new Set(keysSent(api, 'POST /deposits')).size).toBe(1);
     expect(appFiles()).toEqual([]);

@@ -5,7 +5,8 @@ import { deviceState } from '../support/device-state';
 /** `failures` is how many of the next conversions fail. With `hangs` they never end. `held` counts bitmaps that were not released. */
 export const manipulator = deviceState('manipulator', () => ({ failures: 0, hangs: false, held: 0 }));
 
-/** A picture here is a file in the cache that holds its description as JSON: `{width, height, name?, gps?}`. */
+/** A picture here is a file in the cache that holds its description as JSON: `{width, height, name?, gps?}`.
+ * A camera's also has `turned`, its degrees clockwise from upright, and once cropped the `rows` that are left of it. */
 export function writePicture(folder, picture) {
   const directory = new Directory(Paths.cache, folder);
   if (!directory.exists) directory.create();
@@ -28,9 +29,14 @@ export const ImageManipulator = {
     const steps = [];
     const context = holding({
       rotate(degrees) {
-        steps.push(({ width, height }) =>
-          degrees % 180 ? { width: height, height: width } : { width, height },
-        );
+        steps.push(({ width, height, turned }) => ({
+          ...(degrees % 180 && { width: height, height: width }),
+          ...(turned !== undefined && { turned: (turned + degrees) % 360 }),
+        }));
+        return context;
+      },
+      crop({ originY, width, height }) {
+        steps.push(() => ({ width, height, rows: [originY, originY + height] }));
         return context;
       },
       // As on a phone, it enlarges, and stretches when given both sides.
@@ -44,8 +50,12 @@ export const ImageManipulator = {
       async renderAsync() {
         if (manipulator.hangs) await new Promise(() => {});
         if (manipulator.failures > 0 && manipulator.failures--) throw new Error('Could not load the image');
-        const { name, width, height } = await readPicture(uri);
-        const size = steps.reduce((current, step) => step(current), { width, height });
+        const { name, width, height, turned } = await readPicture(uri);
+        const size = steps.reduce((current, step) => ({ ...current, ...step(current) }), {
+          width,
+          height,
+          turned,
+        });
         const saveAsync = async ({ format }) => ({
           ...size,
           uri: writePicture('ImageManipulator', { name, format, ...size }),

@@ -64,7 +64,7 @@ export function CaptureStep({ side, photo, busy, failed, capture, rotate, retake
               icon="image-outline"
               label={t('deposits.chooseFile')}
               disabled={busy}
-              onPress={() => capture(pickFile)}
+              onPress={() => capture(async () => ({ uri: await pickFile() }))}
             />
           )}
           <Text variant="detail" ink="second" centered>

@@ -12,6 +12,8 @@ import { EmptyState } from '../feedback/EmptyState';
 import { Button } from '../kit/Button';
 import { CheckGuide } from './CheckGuide';
 
+const FINDER_SHAPE = 4 / 3;
+
 export function CheckCamera({ busy, capture }: Pick<CheckPhotoControls, 'busy' | 'capture'>) {
   const { t } = useTranslation();
   const allowed = useCameraAccess();
@@ -40,7 +42,8 @@ export function CheckCamera({ busy, capture }: Pick<CheckPhotoControls, 'busy' |
   const shoot = () => {
     const view = camera.current;
     haptics.tap();
-    if (view) capture(() => takePicture(view));
+    // iOS cuts the photo to the finder itself. Android and browsers keep what lies above and below it.
+    if (view) capture(async () => ({ ...(await takePicture(view)), trimTo: FINDER_SHAPE }));
   };
   return (
     <>
@@ -69,5 +72,10 @@ export function CheckCamera({ busy, capture }: Pick<CheckPhotoControls, 'busy' |
 }
 
 const styles = StyleSheet.create({
-  finder: { aspectRatio: 4 / 3, borderRadius: radius.card, overflow: 'hidden', backgroundColor: 'black' },
+  finder: {
+    aspectRatio: FINDER_SHAPE,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: 'black',
+  },
 });

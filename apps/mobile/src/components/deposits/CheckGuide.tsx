@@ -24,7 +24,7 @@ const CORNERS = [
   },
 ];
 
-/** Only a guide: what a preview hides differs by phone, so the photo is never cropped to it. */
+/** The photo keeps the whole finder, so that a corner just outside the guide is not lost. */
 export function CheckGuide() {
   const { accent, backdrop } = useColors();
   const shade = <View style={[styles.shade, { backgroundColor: backdrop }]} />;

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { Text } from '../kit/Text';
 
 export function UploadProgress({ share }: { share: number }) {
   const { t } = useTranslation();
@@ -15,11 +16,16 @@ export function UploadProgress({ share }: { share: number }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: skeleton }]}
+      style={styles.block}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: accent }]} />
+      <View style={[styles.bar, { backgroundColor: skeleton }]}>
+        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: accent }]} />
+      </View>
+      <Text variant="detail" ink="second" centered>
+        {t('movements.sending.uploaded', { percent })}
+      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { height: 8, borderRadius: radius.pill } });
+const styles = StyleSheet.create({ block: { gap: space.s }, bar: { height: 8, borderRadius: radius.pill } });

@@ -1,11 +1,14 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { JPEG_QUALITY, sizeToSend, type PreparedImage, type PrepareOptions } from './image-size';
+import { JPEG_QUALITY, sizeToSend, trimmedSize, type PreparedImage, type PrepareOptions } from './image-size';
 
 /**
  * Writes a picture anew from its pixels, as an upright JPEG of at most 1600 px with no metadata. It does so
  * even for a small one, since iOS hands over HEIC and Android keeps the GPS position. The result is a temporary file.
  */
-export async function prepareImage(uri: string, { rotate = 0 }: PrepareOptions = {}): Promise<PreparedImage> {
+export async function prepareImage(
+  uri: string,
+  { rotate = 0, trimTo }: PrepareOptions = {},
+): Promise<PreparedImage> {
   const context = ImageManipulator.manipulate(uri);
   // Each of these holds a full-size bitmap until it is released.
   const held: { release: () => void }[] = [context];
@@ -18,11 +21,12 @@ export async function prepareImage(uri: string, { rotate = 0 }: PrepareOptions =
     if (rotate % 360 !== 0) context.rotate(rotate);
     // Only a render tells the size after the photo's own orientation is applied.
     let image = await render();
-    const { width, height } = sizeToSend(image);
-    if (width < image.width || height < image.height) {
-      context.resize(width >= height ? { width } : { height });
-      image = await render();
-    }
+    const kept = trimmedSize(image, trimTo);
+    const { width, height } = sizeToSend(kept);
+    if (kept.height < image.height)
+      context.crop({ ...kept, originX: 0, originY: Math.floor((image.height - kept.height) / 2) });
+    if (width < kept.width || height < kept.height) context.resize(width >= height ? { width } : { height });
+    if (width < image.width || height < image.height) image = await render();
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     return { uri: saved.uri, width: saved.width, height: saved.height };
   } finally {

@@ -98,6 +98,7 @@ export const movements = {
     discard: 'Do not send',
     goBack: 'Go back',
     progress: 'Upload progress',
+    uploaded: 'Uploading the photos: {{percent}}%',
     repeatTitle: 'This may be a repeat',
     repeatBody: 'You made the same {{name}} at {{time}}. Go on only if you want a second one.',
     repeatUnchecked: 'Could not check for a repeat',

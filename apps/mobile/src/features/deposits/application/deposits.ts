@@ -4,13 +4,13 @@ import { api } from '../../../core/api/api';
 import { answerError } from '../../../core/api/api-error';
 import { i18n } from '../../../core/i18n/i18n';
 import { updateCachedList, useCachedList, type CachedList } from '../../../core/query/cached-list';
+import { withPlainCopy } from '../../photos/infrastructure/plain-copies';
 import { createSubmission } from '../../submissions/application/submission';
 import { useRepeatCheck } from '../../submissions/application/useRepeatCheck';
 import {
   readSavedPhotos,
   removeSavedPhotos,
   savePhotos,
-  withPlainFile,
   type CheckPhotos,
 } from '../infrastructure/check-photos';
 
@@ -40,8 +40,8 @@ export const depositSubmission = createSubmission<DepositRequest, Deposit>({
     // What the bank would answer to a request without them.
     if (!photos) throw answerError(422, { code: 'image_missing', message: i18n.t('deposits.photosGone') });
     showProgress(0);
-    return withPlainFile('front', photos.front, (front) =>
-      withPlainFile('back', photos.back, (back) =>
+    return withPlainCopy('check-front.jpg', photos.front, (front) =>
+      withPlainCopy('check-back.jpg', photos.back, (back) =>
         api.call('POST /deposits', {
           body: request,
           files: { front: { uri: front }, back: { uri: back } },

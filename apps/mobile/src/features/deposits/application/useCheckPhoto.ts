@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 import { useRef, useState } from 'react';
-import { importPhoto, rotatePhoto } from '../infrastructure/check-photos';
+import type { PrepareOptions } from '../../../core/device/image-size';
+import { importPhoto, preparePhoto } from '../infrastructure/check-photos';
 
 export interface CheckPhoto {
   jpeg: Uint8Array;
@@ -8,15 +9,13 @@ export interface CheckPhoto {
   uri: string;
 }
 
-/** Each turn starts from the photo as taken, so that it is not compressed again and again. */
-type Held = CheckPhoto & { taken: Uint8Array; degrees: number };
+/** Each turn starts from the photo as taken, so that it is not trimmed and compressed again and again. */
+type Held = CheckPhoto & { taken: Uint8Array; options: PrepareOptions };
 
-const hold = (taken: Uint8Array, degrees: number, jpeg: Uint8Array): Held => ({
-  taken,
-  degrees,
-  jpeg,
-  uri: `data:image/jpeg;base64,${base64.encode(jpeg)}`,
-});
+async function hold(taken: Uint8Array, options: PrepareOptions): Promise<Held> {
+  const jpeg = await preparePhoto(taken, options);
+  return { taken, options, jpeg, uri: `data:image/jpeg;base64,${base64.encode(jpeg)}` };
+}
 
 /** One side of a check. It is held in memory only, until the deposit is submitted. */
 export function useCheckPhoto() {
@@ -41,22 +40,17 @@ export function useCheckPhoto() {
     photo: photo as CheckPhoto | undefined,
     busy: status === 'busy',
     failed: status === 'failed',
-    /** `source` gives a temporary file, or nothing if the user backs out. */
-    capture: (source: () => Promise<string | undefined>) =>
+    /** `source` gives a temporary file, or none if the user backs out. */
+    capture: (source: () => Promise<PrepareOptions & { uri?: string }>) =>
       change(async () => {
-        const uri = await source();
-        const taken = uri === undefined ? undefined : await importPhoto(uri);
-        return taken && hold(taken, 0, taken);
+        const { uri, ...options } = await source();
+        return uri === undefined ? undefined : hold(await importPhoto(uri), options);
       }),
     rotate: () =>
       change(async () => {
         if (!photo) return undefined;
-        const degrees = (photo.degrees + 90) % 360;
-        return hold(
-          photo.taken,
-          degrees,
-          degrees === 0 ? photo.taken : await rotatePhoto(photo.taken, degrees),
-        );
+        const { taken, options } = photo;
+        return hold(taken, { ...options, rotate: ((options.rotate ?? 0) + 90) % 360 });
       }),
     retake: () => change(() => Promise.resolve(undefined)),
   };

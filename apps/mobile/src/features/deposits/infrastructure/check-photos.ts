@@ -1,37 +1,20 @@
 import { CHECK_SIDES, type CheckSide } from '@bank/contract/deposits';
+import type { PrepareOptions } from '../../../core/device/image-size';
 import { prepareImage } from '../../../core/device/images';
-import {
-  readFileBytes,
-  removeTemporaryFile,
-  writeTemporaryFile,
-} from '../../../core/storage/temporary-files';
+import { readFileBytes } from '../../../core/storage/temporary-files';
 import { userFile } from '../../../core/storage/user-files';
+import { thenRemove, withPlainCopy } from '../../photos/infrastructure/plain-copies';
 
 export type CheckPhotos = Record<CheckSide, Uint8Array>;
 
-/** A check shows an account number, so a plain file of it lasts only as long as the work on it. */
-async function thenRemove<Result>(uri: string, work: (uri: string) => Promise<Result>): Promise<Result> {
-  try {
-    return await work(uri);
-  } finally {
-    await removeTemporaryFile(uri);
-  }
-}
+/** Moves a camera's or picker's file into memory. */
+export const importPhoto = (uri: string): Promise<Uint8Array> => thenRemove(uri, readFileBytes);
 
-export const withPlainFile = async <Result>(
-  name: string,
-  jpeg: Uint8Array,
-  work: (uri: string) => Promise<Result>,
-) => thenRemove(await writeTemporaryFile(`check-${name}.jpg`, jpeg), work);
-
-const prepared = async (uri: string, rotate = 0) =>
-  thenRemove((await prepareImage(uri, { rotate })).uri, readFileBytes);
-
-/** Turns a camera's or picker's file into the JPEG to send, held in memory. */
-export const importPhoto = (uri: string): Promise<Uint8Array> => thenRemove(uri, prepared);
-
-export const rotatePhoto = (jpeg: Uint8Array, degrees: number): Promise<Uint8Array> =>
-  withPlainFile('turned', jpeg, (uri) => prepared(uri, degrees));
+/** The JPEG to send. */
+export const preparePhoto = (taken: Uint8Array, options: PrepareOptions): Promise<Uint8Array> =>
+  withPlainCopy('check.jpg', taken, async (uri) =>
+    thenRemove((await prepareImage(uri, options)).uri, readFileBytes),
+  );
 
 const savedPhoto = (side: CheckSide) => userFile(`check-${side}`);
 
