@@ -65,19 +65,25 @@ test('a debt is typed as a positive amount, and a lost answer does not add the a
   expect(api.bank.accounts).toMatchObject([{ currentBalance: '-1250.00' }]);
 });
 
-test('renaming an outside account sends no balance', async () => {
+test('renaming an outside account sends no balance, and leaves alone what another device changed', async () => {
   const api = createFakeApi();
   const institution = { id: 'lakeside', name: 'Lakeside', isHomeBank: false };
-  addFakeAccount(api.bank, '-5.00', { isExternal: true, institution, balanceAsOf: '2026-12-01' });
+  const account = addFakeAccount(api.bank, '-5.00', {
+    isExternal: true,
+    institution,
+    balanceAsOf: '2026-12-01',
+  });
   await signIn(api);
   await tap(/Balance entered Dec 1, 2026/);
   await tap('Edit account');
+  account.type = 'credit';
   await fill({ Nickname: 'Old checking' });
   await tap('Save');
   await sees('Old checking');
   expect(api.calls.find(({ name }) => name === 'PATCH /accounts/:id').input.body).not.toHaveProperty(
     'currentBalance',
   );
+  expect(account.type).toBe('credit');
 });
 
 test('an account that was never opened is readable after an offline restart, and the app recovers by itself', async () => {
@@ -100,7 +106,7 @@ test('an account that was never opened is readable after an offline restart, and
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
-test('correcting a description leaves alone a balance that another device entered meanwhile', async () => {
+test('correcting a description leaves alone a balance that another device entered, and takes back an unanswered edit', async () => {
   const api = createFakeApi();
   const account = addFakeAccount(api.bank, '50.00', { isExternal: true, balanceAsOf: '2026-12-01' });
   const row = addFakeTransaction(api.bank, account, { amount: '-50.00', description: 'Flowrs' });
@@ -109,9 +115,16 @@ test('correcting a description leaves alone a balance that another device entere
   await tap('Flowrs');
   await tap('Edit transaction');
   await api.call('PATCH /accounts/:id', { params: account, body: { currentBalance: '1000' } });
-  await fill({ Description: 'Flowers' });
+  await fill({ Description: 'Flowers', Amount: '500' });
+  api.loseNextAnswer('PATCH /transactions/:id');
   await tap('Save');
-  await waitFor(() => expect([row.description, account.currentBalance]).toEqual(['Flowers', '1000.00']));
+  await sees(/could not be reached/);
+  await setOffline(api, false);
+  await fill({ Amount: '50' });
+  await tap('Save');
+  await sees('Transaction saved');
+  expect([row.description, account.currentBalance]).toEqual(['Flowers', '1000.00']);
+  expect(row.amount).toBe('-50.00');
 });
 
 test('a manual transaction too old for any loaded list can be edited, and deleting it lowers its tag’s count', async () => {

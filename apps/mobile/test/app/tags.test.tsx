@@ -153,6 +153,15 @@ test('Manage tags creates, offers a merge on a rename, and says what a delete ta
   await sees('Not used yet');
   expect(api.bank.tags).toContainEqual(expect.objectContaining({ name: 'Gifts', color: 'teal' }));
 
+  await tap('Edit tag Gifts');
+  const gifts = api.bank.tags.at(-1);
+  gifts.name = 'GIFTS';
+  await press('radio', 'Pink');
+  await tap('Save');
+  await button('Edit tag GIFTS');
+  expect(gifts).toMatchObject({ name: 'GIFTS', color: 'pink' });
+  gifts.name = 'Gifts';
+
   await tap('Edit tag Food');
   await fill({ Name: 'TRAVEL' });
   await tap('Save');

@@ -6,11 +6,12 @@ import {
   isCashType,
 } from '@bank/contract/accounts';
 import { parseTypedAmount, toCents, toDecimal } from '@bank/contract/money';
-import type { Account } from '@bank/contract/wire/accounts';
+import type { Account, OutsideAccountFields } from '@bank/contract/wire/accounts';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { boolean, object, string, type InferType } from 'yup';
+import { useEdits } from '../../../core/api/useEdits';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
 import { phoneToday } from '../../../core/i18n/dates';
@@ -43,18 +44,23 @@ function valuesOf(account: Account | undefined): Values {
 }
 
 export function useOutsideAccountForm(account: Account | undefined, onSaved: () => void) {
-  // What the user saw, so that a balance that moved meanwhile is not mistaken for an edit.
+  // Kept from the opening, so that the form stays an edit if the account goes meanwhile.
   const [opened] = useState(account);
   const form = useForm<Values>({ resolver: yupResolver(schema), defaultValues: valuesOf(opened) });
   const withKey = useIdempotencyKey();
+  const editsOf = useEdits<Omit<OutsideAccountFields, 'balanceAsOf'>>(
+    opened && { ...opened, institutionName: opened.institution.name },
+  );
 
   const submit = submitter(form, async ({ balance, opposite, ...details }) => {
     const currentBalance = toDecimal(fromEntered(details.type, { amount: validAmount(balance), opposite }));
     const entered = { currentBalance, balanceAsOf: phoneToday() };
+    const edits = editsOf({ ...details, currentBalance });
     if (!opened) await withKey((key) => addOutsideAccount({ ...details, ...entered }, key));
-    else if (currentBalance === opened.currentBalance) await editOutsideAccount(opened.id, details);
+    else if (edits.currentBalance === undefined) await editOutsideAccount(opened.id, edits);
     else {
-      await editOutsideAccount(opened.id, { ...details, ...entered });
+      // The type gave the balance its sign.
+      await editOutsideAccount(opened.id, { ...edits, ...entered, type: details.type });
       // A new balance marks the account's rows as counted.
       void refreshTransactions();
     }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string, type InferType } from 'yup';
 import { hasCode } from '../../../core/api/api-error';
+import { useEdits } from '../../../core/api/useEdits';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { ruledText, submitter } from '../../../core/forms';
 import { createTag, editTag } from './manage';
@@ -26,11 +27,12 @@ export function useTagForm(tag: Tag | undefined, onSaved: () => void) {
     defaultValues: { name: tag?.name ?? '', color: tag?.color ?? leastUsedColor(tags) },
   });
   const withKey = useIdempotencyKey();
+  const editsOf = useEdits<TagValues>(tag);
   const [clashingId, setClashingId] = useState<unknown>();
 
   const submit = submitter(form, async (values) => {
     try {
-      await (tag ? editTag(tag.id, values) : withKey((key) => createTag(values, key)));
+      await (tag ? editTag(tag.id, editsOf(values)) : withKey((key) => createTag(values, key)));
       onSaved();
     } catch (error) {
       if (tag && hasCode(error, 'tag_exists')) {

@@ -9,12 +9,13 @@ import {
 } from '@bank/contract/money';
 import { checkDescription, checkManualAmount, countedByDefault } from '@bank/contract/transactions';
 import type { Account } from '@bank/contract/wire/accounts';
-import type { Transaction } from '@bank/contract/wire/transactions';
+import type { ManualTransactionFields, Transaction } from '@bank/contract/wire/transactions';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { boolean, object, string, type InferType } from 'yup';
 import { api } from '../../../core/api/api';
 import { unlessAlreadyGone } from '../../../core/api/api-error';
+import { useEdits } from '../../../core/api/useEdits';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { chosenDay, ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
 import { phoneToday } from '../../../core/i18n/dates';
@@ -77,6 +78,7 @@ export function useManualTransactionForm(
 ) {
   const form = useForm<Values>({ resolver: yupResolver(schema), defaultValues: valuesOf(row) });
   const withKey = useIdempotencyKey();
+  const editsOf = useEdits<ManualTransactionFields>(row);
   const [direction, typed, day, chosen] = useWatch({
     control: form.control,
     name: ['direction', 'amount', 'postedAt', 'alreadyCounted'],
@@ -93,17 +95,8 @@ export function useManualTransactionForm(
       alreadyCounted,
     };
     if (row) {
-      // Only what the user changed, since a balance entered on another device may have counted the row meanwhile.
-      const edits = Object.entries(body).filter(
-        ([field, value]) => row[field as keyof typeof body] !== value,
-      );
-      changeRow(
-        row.id,
-        await api.call('PATCH /transactions/:id', {
-          params: { id: row.id },
-          body: Object.fromEntries(edits),
-        }),
-      );
+      const edit = { params: { id: row.id }, body: editsOf(body) };
+      changeRow(row.id, await api.call('PATCH /transactions/:id', edit));
     } else {
       const params = { id: account.id };
       await withKey((idempotencyKey) =>
