@@ -1,6 +1,7 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { addFakeAttachment } from '../../src/core/api/fake/handlers/attachments';
+import { addFakePayee } from '../../src/core/api/fake/handlers/payees';
 import { addFakeTag } from '../../src/core/api/fake/handlers/tags';
 import { transactionHandlers } from '../../src/core/api/fake/handlers/transactions';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
@@ -84,6 +85,22 @@ test('renaming an outside account sends no balance, and leaves alone what anothe
     'currentBalance',
   );
   expect(account.type).toBe('credit');
+});
+
+test('renaming a payee leaves alone the account reference that another device corrected', async () => {
+  const api = createFakeApi();
+  addFakeAccount(api.bank, '50.00');
+  const payee = addFakePayee(api.bank, { kind: 'company', name: 'Power', accountRef: '1111' });
+  await signIn(api);
+  await tab('Move money');
+  await press('radio', 'Pay');
+  await tap(/^Payee/);
+  await tap('Edit Power');
+  payee.accountRef = '2222';
+  await fill({ Name: 'City Power' });
+  await tap('Save');
+  await sees('Payee saved');
+  expect(payee).toMatchObject({ name: 'City Power', accountRef: '2222' });
 });
 
 test('an account that was never opened is readable after an offline restart, and the app recovers by itself', async () => {

@@ -1,4 +1,5 @@
 import { addDays, type Day } from '@bank/contract/days';
+import { firstOfMonth, monthAfter, monthBefore } from '@bank/contract/statements';
 
 export const NAMED_PERIODS = ['all', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
 
@@ -11,10 +12,10 @@ export interface DayRange {
 export type Period = (typeof NAMED_PERIODS)[number] | DayRange;
 
 /** The month of a day, or of `YYYY-MM`. */
-export function wholeMonth(month: string): DayRange {
-  const from = `${month.slice(0, 7)}-01`;
-  return { from, to: addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1) };
-}
+export const wholeMonth = (month: string): DayRange => ({
+  from: firstOfMonth(month),
+  to: addDays(monthAfter(month), -1),
+});
 
 const wholeYear = (year: number): DayRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
@@ -24,7 +25,7 @@ export function rangeOf(period: Period, today: Day): Partial<DayRange> {
   return {
     all: {},
     thisMonth: wholeMonth(today),
-    lastMonth: wholeMonth(addDays(wholeMonth(today).from, -1)),
+    lastMonth: wholeMonth(monthBefore(today)),
     thisYear: wholeYear(year),
     lastYear: wholeYear(year - 1),
   }[period];

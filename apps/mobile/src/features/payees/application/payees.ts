@@ -33,7 +33,7 @@ export async function addPayee(body: PayeeFields, idempotencyKey: string): Promi
   for (const listener of addedListeners) listener(payee);
 }
 
-export async function editPayee(id: string, body: PayeeFields): Promise<void> {
+export async function editPayee(id: string, body: Partial<PayeeFields>): Promise<void> {
   show(await api.call('PATCH /payees/:id', { params: { id }, body }));
 }
 

@@ -5,6 +5,7 @@ import {
   checkPhone,
   PAYEE_KINDS,
   tidyPayee,
+  type PayeeDetails,
   type PayeeKind,
 } from '@bank/contract/payees';
 import type { Payee } from '@bank/contract/wire/payees';
@@ -12,6 +13,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { lazy, object, string } from 'yup';
+import { useEdits } from '../../../core/api/useEdits';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { pickContact } from '../../../core/device/contacts';
 import { ruledText, submitter } from '../../../core/forms';
@@ -44,9 +46,10 @@ const valuesOf = (payee: Payee | undefined): Values => ({
 export function usePayeeForm(payee: Payee | undefined, onSaved: () => void) {
   const form = useForm<Values>({ resolver: yupResolver(schema), defaultValues: valuesOf(payee) });
   const withKey = useIdempotencyKey();
+  const editsOf = useEdits<PayeeDetails>(payee);
   const submit = submitter(form, async (values) => {
     const details = detailsOf(values);
-    await (payee ? editPayee(payee.id, details) : withKey((key) => addPayee(details, key)));
+    await (payee ? editPayee(payee.id, editsOf(details)) : withKey((key) => addPayee(details, key)));
     onSaved();
   });
 
