@@ -124,6 +124,23 @@ describe('export', () => {
     );
   });
 
+  test('the CSV marks as text what a spreadsheet would turn into a number or a date', async () => {
+    const user = await bank.customer({ checking: '0' });
+    const changed = ['007', '1/2', '4111111111111111111', 'May 2026', '1e5', '9:30 pm', '(5)', '$5', 'true'];
+    const safe = ['2026', '7-Eleven', 'May', 'Room 12'];
+    await bank.sql(
+      'insert into transactions (account_id, amount, description) select $1, 1, unnest($2::text[])',
+      user.checking.id,
+      [...changed, ...safe],
+    );
+    const { bytes } = await user.get('/transactions/export?format=csv');
+    expect(
+      records(bytes)
+        .map(({ Description }) => Description)
+        .reverse(),
+    ).toEqual([...changed.map((text) => `'${text}`), ...safe]);
+  });
+
   test('the ZIP names each photo safely and once, and says which are missing', async () => {
     const user = await bank.customer({ checking: '0' });
     const post = (description) => bank.post(user.checking, '-4.35', description, '--date', '2026-03-01');

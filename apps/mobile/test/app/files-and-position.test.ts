@@ -1,5 +1,7 @@
+import { Platform } from 'react-native';
 import { requestCamera } from '../../src/core/device/camera';
 import { saveDocument, shareDocument } from '../../src/core/device/documents';
+import { createDownloadFile } from '../../src/core/device/download-file';
 import { currentPosition } from '../../src/core/device/position';
 import { sweepTemporaryFiles } from '../../src/core/storage/temporary-files';
 import { removeAllUserFiles, userFile, userFileNames } from '../../src/core/storage/user-files';
@@ -58,6 +60,35 @@ test('saving replaces nothing, and leaves nothing when it is cancelled or fails'
     ['report.pdf', 'first'],
     [expect.stringMatching(/^report \(\d\)\.pdf$/), 'second'],
   ]);
+});
+
+async function downloaded(text) {
+  fileSystem.network = () => text;
+  const file = createDownloadFile('Côte.csv', 'text/csv');
+  await file.fill({ url: 'export' });
+  return file;
+}
+
+test('a download is saved beside its namesakes, and a failed copy leaves them whole', async () => {
+  for (const text of ['first', 'second']) expect(await (await downloaded(text)).save()).toBe('saved');
+  const third = await downloaded('third');
+  fillDisk();
+  await expect(third.save()).rejects.toThrow('No space');
+  expect(savedDocuments().map(({ name, bytes }) => [name, textOf(bytes)])).toEqual([
+    ['Côte.csv', 'first'],
+    ['Côte (2).csv', 'second'],
+  ]);
+});
+
+test('a shared download stays only on Android, where the other app may read it late', async () => {
+  const file = await downloaded('rows');
+  await file.share();
+  file.discard();
+  expect(appFiles()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test("a proxy's page is not taken for a download", async () => {
+  await expect(downloaded('\n<!doctype html>')).rejects.toThrow('web page');
 });
 
 test('a position that never comes is given up on', async () => {

@@ -2,7 +2,7 @@ import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { addFakeAttachment } from '../../src/core/api/fake/handlers/attachments';
 import { addFakeTag } from '../../src/core/api/fake/handlers/tags';
 import { monthWithin, rangeOf } from '../../src/features/history/domain/period';
-import { fileSystem, savedDocuments } from '../device/expo-file-system';
+import { appFiles, fileSystem, savedDocuments } from '../device/expo-file-system';
 import { sharing } from '../device/expo-sharing';
 import {
   addFakeAccount,
@@ -129,17 +129,46 @@ test('a tag just added is offered as a rule, which can be edited and tags the pa
   expect(screen.queryByText('Always tag this merchant')).toBeNull();
 });
 
+function serveExport(api, network) {
+  fileSystem.network = network;
+  api.scripted['GET /transactions/export'] = (_bank, { into, signal, onProgress }) =>
+    into({ url: 'export', headers: {}, signal, onProgress });
+}
+
+test('an export leaves no copy in the app, whether it breaks off, is refused a folder or is saved', async () => {
+  const api = bankWith({ description: 'Inn' });
+  const copies = () => appFiles().filter((uri) => uri.endsWith('.csv'));
+  serveExport(api, () => Promise.reject(new Error('unexpected end of stream')));
+  await signIn(api);
+  await tap('Search');
+  await button(/^Inn/);
+  await tap('Export');
+  await tap('Save');
+  await sees(/^The download broke off/);
+  expect(copies()).toEqual([]);
+
+  fileSystem.network = () => 'Date,Account';
+  fileSystem.folderPicker = 'denied';
+  await tap('Save');
+  await sees(/^The file could not be saved there/);
+  fileSystem.folderPicker = 'picks';
+  await tap('Save');
+  await sees('Export saved');
+  expect(savedDocuments().map(({ bytes }) => Buffer.from(bytes).toString())).toEqual(['Date,Account']);
+  await waitFor(() => expect(copies()).toEqual([]));
+});
+
 test("a bar opens its tag's page, whose export shows progress and survives a closed folder picker", async () => {
   const api = bankWith({ description: 'Inn', amount: '-80.00' }, { description: 'Fuel' });
   const tag = addFakeTag(api.bank, 'Côte/2027');
   const inn = Object.assign(api.bank.transactions[1], { tags: [tag] });
   addFakeAttachment(api.bank, inn);
-  const file = { bytes: Uint8Array.of(80, 75), type: 'application/zip' };
+  const file = { bytes: Uint8Array.of(80, 75) };
   let finish;
-  api.scripted['GET /transactions/export'] = (_bank, { onProgress }) => {
-    onProgress(2_500_000);
-    return new Promise((resolve) => (finish = () => resolve(file)));
-  };
+  serveExport(api, (_url, { onProgress }) => {
+    onProgress({ bytesWritten: 2_500_000 });
+    return new Promise((resolve) => (finish = () => resolve(file.bytes)));
+  });
   await signIn(api);
   await tab('More');
   await tap('Spending by tag');

@@ -4,6 +4,18 @@ import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { useBank } from '../../../server/test/support/bank';
 import { httpClientAt } from './clients';
 
+/** Like the phone's own download, it says nothing of why it failed. */
+async function exported(api, query) {
+  let text;
+  const into = async ({ url, headers, signal }) => {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error('Unable to download');
+    text = await response.text();
+  };
+  await api.call('GET /transactions/export', { query: { format: 'csv', ...query }, into });
+  return text;
+}
+
 describe('against the real server', () => {
   const bank = useBank();
 
@@ -16,6 +28,17 @@ describe('against the real server', () => {
       { generation: 1 },
     ]);
     expect(api.held.tokens.refreshToken).not.toBe(user.refreshToken);
+  });
+
+  test("a download into a file refreshes its token, keeps its filter, and is refused in the bank's words", async () => {
+    const user = await bank.customer({ checking: '5.00' });
+    await bank.post(user.checking, '-1.00', 'Café & co');
+    const api = httpClientAt(bank.url(), { ...user, accessToken: 'lapsed' });
+    expect((await exported(api, { q: 'café &' })).match(/Café & co|Opening/g)).toEqual(['Café & co']);
+    await expect(exported(api, { from: 'May' })).rejects.toMatchObject({
+      status: 400,
+      body: { field: 'from' },
+    });
   });
 
   test('a refused refresh ends the sign-in', async () => {
@@ -65,6 +88,21 @@ describe('against a faulty network', () => {
       await expect(api.call('GET /me')).rejects.toMatchObject({ kind: 'network', endsSignIn: false });
     },
   );
+
+  test('a download that fails by itself is not fetched into memory instead', async () => {
+    const { api } = await clientOf((_request, response) => response.write(Buffer.alloc(200_000)));
+    const into = () => Promise.reject(new Error('No space'));
+    await expect(api.call('GET /transactions/export', { into })).rejects.toThrow('No space');
+  });
+
+  test('a download that stops moving counts as offline', async () => {
+    const { api, server } = await clientOf((_request, response) => response.write('Date'));
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const failure = exported(api).catch((error) => error);
+    await once(server, 'request');
+    await vi.advanceTimersByTimeAsync(15_000);
+    expect(await failure).toMatchObject({ kind: 'network' });
+  });
 
   test('a refresh that gets no answer keeps the sign-in', async () => {
     const { api } = await clientOf((request, response) =>

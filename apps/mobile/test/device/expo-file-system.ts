@@ -10,12 +10,14 @@ const pickedFolder = () =>
 /**
  * `files` maps each URI to its bytes. `folderPicker` is what the user does there: 'picks', 'cancels', or 'denied'
  * for a folder that may not be written. Set `fault` to a function of (call, uri) that may throw.
+ * `network` answers a download: given its URL and options, it gives the bytes or throws.
  */
 export const fileSystem = deviceState('file-system', () => ({
   files: new Map(),
   folders: new Set([CACHE, DOCUMENTS]),
   folderPicker: 'picks',
   fault: undefined,
+  network: undefined,
 }));
 
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
@@ -50,7 +52,17 @@ class Entry {
   }
 }
 
+export const FileMode = { ReadOnly: 'r' };
+
 export class File extends Entry {
+  /** Android writes as it receives, so a failure leaves a part behind. */
+  static async downloadFileAsync(url, file, options) {
+    if (file.exists && !options.idempotent) throw new Error('Destination already exists');
+    if (onAndroid()) file.write('part');
+    file.write(await fileSystem.network(url, options));
+    return file;
+  }
+
   get uri() {
     return this.path;
   }
@@ -75,6 +87,24 @@ export class File extends Entry {
 
   async text() {
     return Buffer.from(await this.bytes()).toString();
+  }
+
+  open() {
+    return { readBytes: (length) => fileSystem.files.get(this.path).slice(0, length), close() {} };
+  }
+
+  rename(name) {
+    void this.move(new File(parentOf(this.path), name));
+  }
+
+  /** Into a folder. Neither system replaces a file there or picks another name, and only Android gives a code. */
+  async copy(folder) {
+    const bytes = await this.bytes();
+    if (onAndroid() && savedDocuments().some(({ name }) => name === this.name))
+      throw Object.assign(new Error('Destination already exists'), {
+        code: 'ERR_DESTINATION_ALREADY_EXISTS',
+      });
+    folder.createFile(this.name).write(bytes);
   }
 
   async move(destination, { overwrite } = {}) {

@@ -11,6 +11,17 @@ export interface Download {
   type: string;
 }
 
+/** Makes a GET request and keeps its answer in a file. It fails on any answer but the file, and need not say why. */
+export type FileTransfer = (request: {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (received: number) => void;
+}) => Promise<void>;
+
+/** Its answer has no bound, so it goes `into` a file. */
+type UnboundedDownload = 'GET /transactions/export';
+
 export interface CallOptions {
   /** Give one to repeat a request safely. Without it, each call that creates something takes a new key. */
   idempotencyKey?: string;
@@ -27,10 +38,17 @@ export type InputOf<Name extends EndpointName> = Named<'params', PathParam<Name>
   Named<'files', FilePartOf<Endpoints[Name]>, Upload> &
   (Endpoints[Name] extends { query: unknown } ? { query?: QueryOf<Endpoints[Name]> } : unknown) &
   (Endpoints[Name] extends { body: unknown } ? { body: BodyOf<Endpoints[Name]> } : unknown) &
-  (Endpoints[Name] extends { download: unknown } ? { download: true } : unknown) &
+  (Name extends UnboundedDownload
+    ? { into: FileTransfer }
+    : Endpoints[Name] extends { download: unknown }
+      ? { download: true }
+      : unknown) &
   CallOptions;
 
-export type Answer<Name extends EndpointName> = AnswerOf<Endpoints[Name], Download>;
+export type Answer<Name extends EndpointName> = AnswerOf<
+  Endpoints[Name],
+  Name extends UnboundedDownload ? undefined : Download
+>;
 
 /** The whole API, as in `call('GET /accounts/:id/transactions', { params: { id } })`. Failures are `ApiError`s. */
 export interface ApiClient {
@@ -47,6 +65,7 @@ export interface AnyInput extends CallOptions {
   body?: Record<string, unknown>;
   files?: Record<string, Upload>;
   download?: true;
+  into?: FileTransfer;
 }
 
 export type Send = (name: EndpointName, input?: AnyInput) => Promise<unknown>;

@@ -3,7 +3,7 @@ import type { EndpointName } from '@bank/contract/wire/endpoints';
 import type { Tokens } from '@bank/contract/wire/session';
 import { typedClient, type AnyInput, type ApiClient } from './api-client';
 import { ApiError, cancelledError } from './api-error';
-import { exchange } from './transport';
+import { download, exchange } from './transport';
 
 export interface TokenSource {
   current: () => Tokens | undefined;
@@ -33,6 +33,7 @@ export function createHttpClient({ baseUrl, app, tokens, newId }: HttpClientOpti
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       ...(input.idempotencyKey && { 'Idempotency-Key': input.idempotencyKey }),
     };
+    if (input.into) return download(baseUrl + path, headers, input, input.into);
     // An empty object, because axios would otherwise label a bare POST as a form.
     return exchange(method, baseUrl + path, headers, method === 'POST' ? { body: {}, ...input } : input);
   }

@@ -1,10 +1,13 @@
 import type { Refusal } from '@bank/contract/refusal';
 import axios, { type AxiosProgressEvent, type AxiosResponse } from 'axios';
-import type { AnyInput } from './api-client';
+import type { AnyInput, CallOptions, FileTransfer } from './api-client';
 import { answerError, cancelledError, networkError } from './api-error';
 import { formPart } from './form-part';
 
 const TIMEOUT_MS = 15_000;
+
+/** No refusal is longer. */
+const REFUSAL_BYTES = 16_384;
 
 // Expo's `fetch` cannot send React Native's file parts, so phones must use XMLHttpRequest.
 const http = axios.create({
@@ -34,24 +37,35 @@ function readAnswer({ status, headers, data }: AxiosResponse<unknown>, { downloa
   throw 'code' in body && 'message' in body ? answerError(status, body as Refusal) : networkError();
 }
 
-/** One request. It times out after 15 s without progress, so a slow transfer that still moves goes on. */
-export async function exchange(
-  method: string,
-  url: string,
-  headers: Record<string, string>,
-  input: AnyInput,
-) {
-  const data = await requestBody(input);
+/** Ends a transfer when the caller gives up, or after 15 s without progress. A slow one that still moves goes on. */
+function watchTransfer({ signal, onProgress }: CallOptions) {
   const controller = new AbortController();
   const abort = () => controller.abort();
   let timer = setTimeout(abort, TIMEOUT_MS);
-  const progressed = ({ loaded, total }: AxiosProgressEvent) => {
-    clearTimeout(timer);
-    timer = setTimeout(abort, TIMEOUT_MS);
-    input.onProgress?.(loaded, total);
+  if (signal?.aborted) abort();
+  signal?.addEventListener('abort', abort);
+  return {
+    signal: controller.signal,
+    progressed: (done: number, total?: number) => {
+      clearTimeout(timer);
+      timer = setTimeout(abort, TIMEOUT_MS);
+      onProgress?.(done, total);
+    },
+    failure: () => (signal?.aborted ? cancelledError() : networkError()),
+    stop: () => {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    },
   };
-  if (input.signal?.aborted) abort();
-  input.signal?.addEventListener('abort', abort);
+}
+
+type Headers = Record<string, string>;
+
+/** One request, with its answer in memory. */
+export async function exchange(method: string, url: string, headers: Headers, input: AnyInput) {
+  const data = await requestBody(input);
+  const watch = watchTransfer(input);
+  const progressed = ({ loaded, total }: AxiosProgressEvent) => watch.progressed(loaded, total);
   const response = await http
     .request<unknown>({
       method,
@@ -59,16 +73,41 @@ export async function exchange(
       headers,
       data,
       params: input.query,
-      signal: controller.signal,
+      signal: watch.signal,
       ...(input.files && { onUploadProgress: progressed }),
       ...(input.download && { onDownloadProgress: progressed, responseType: 'arraybuffer' }),
     })
     .catch(() => {
-      throw input.signal?.aborted ? cancelledError() : networkError();
+      throw watch.failure();
     })
-    .finally(() => {
-      clearTimeout(timer);
-      input.signal?.removeEventListener('abort', abort);
-    });
+    .finally(watch.stop);
   return readAnswer(response, input);
+}
+
+/** Throws what the bank answers to a download, unless that is the file, which it breaks off. */
+async function throwIfRefused(url: string, headers: Headers, { query, signal }: AnyInput): Promise<void> {
+  const asking = new AbortController();
+  const abort = () => asking.abort();
+  const onProgress = (received: number) => received > REFUSAL_BYTES && abort();
+  signal?.addEventListener('abort', abort);
+  await exchange('GET', url, headers, { query, download: true, signal: asking.signal, onProgress })
+    .catch((error: unknown) => {
+      if (!asking.signal.aborted) throw error;
+    })
+    .finally(() => signal?.removeEventListener('abort', abort));
+}
+
+/** One request, with its answer in a file. The phone's download drops a refusal's body, so after a failure it is asked for. */
+export async function download(url: string, headers: Headers, input: AnyInput, into: FileTransfer) {
+  const watch = watchTransfer(input);
+  const { signal, progressed: onProgress } = watch;
+  try {
+    await into({ url: http.getUri({ url, params: input.query }), headers, signal, onProgress }).finally(
+      watch.stop,
+    );
+  } catch (error) {
+    if (signal.aborted) throw watch.failure();
+    await throwIfRefused(url, headers, input);
+    throw error;
+  }
 }

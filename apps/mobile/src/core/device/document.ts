@@ -1,3 +1,5 @@
+import type { FileTransfer } from '../api/api-client';
+
 export interface Document {
   /** With its extension, and no slash. */
   name: string;
@@ -6,3 +8,12 @@ export interface Document {
 }
 
 export type SaveOutcome = 'saved' | 'cancelled';
+
+/** A document that may be too large to hold in memory. */
+export interface DownloadFile {
+  fill: FileTransfer;
+  save: () => Promise<SaveOutcome>;
+  share: () => Promise<void>;
+  /** Removes the app's own copy. */
+  discard: () => void;
+}

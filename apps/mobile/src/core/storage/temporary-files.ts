@@ -6,12 +6,17 @@ const OUR_FOLDER = 'Temporary';
 /** The others are where the camera, the pickers and the image manipulator leave plain copies. */
 const FOLDERS = [OUR_FOLDER, 'ImagePicker', 'Camera', 'ImageManipulator', 'Contacts'];
 
+/** A place for a file that the phone itself will write. */
+export function newTemporaryFile(name: string): File {
+  const folder = new Directory(Paths.cache, OUR_FOLDER, newId());
+  folder.create({ intermediates: true });
+  return new File(folder, name);
+}
+
 /** A plain file for another library or app to read. Gives its URI, which ends in `name`. */
 export function writeTemporaryFile(name: string, bytes: Uint8Array): Promise<string> {
   return Promise.resolve().then(() => {
-    const folder = new Directory(Paths.cache, OUR_FOLDER, newId());
-    folder.create({ intermediates: true });
-    const file = new File(folder, name);
+    const file = newTemporaryFile(name);
     file.write(bytes);
     return file.uri;
   });

@@ -86,6 +86,7 @@ export const history = {
     kilobytes: 'Downloading… {{size}} KB',
     megabytes: 'Downloading… {{size}} MB',
     saved: 'Export saved',
+    downloadFailed: 'The download broke off. Check your connection and free space, then try again.',
     saveFailed: 'The file could not be saved there. Choose another folder, or use Share.',
     shareFailed: 'The file could not be shared. Use Save instead.',
   },

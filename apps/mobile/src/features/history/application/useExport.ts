@@ -3,7 +3,8 @@ import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { useEffect, useRef, useState } from 'react';
 import { api } from '../../../core/api/api';
 import { ApiError, hasCode } from '../../../core/api/api-error';
-import { saveDocument, shareDocument } from '../../../core/device/documents';
+import type { DownloadFile } from '../../../core/device/document';
+import { createDownloadFile } from '../../../core/device/download-file';
 import { i18n } from '../../../core/i18n/i18n';
 import { errorMessage } from '../../../core/i18n/messages';
 import { bankToday } from '../../update-gate/application/bank-day';
@@ -17,50 +18,65 @@ interface ExportState {
   failure?: string;
 }
 
-/** Downloads a result and hands it to the phone. Unmounting cancels the download. */
+/** Downloads a result and hands it to the phone. Unmounting cancels the download, and removes the app's copy. */
 export function useExport(filter: TransactionFilter, subject: string | undefined) {
   const [state, setState] = useState<ExportState>({});
   const download = useRef<AbortController>(undefined);
   // Kept, so that choosing another folder or Share does not download it again.
-  const file = useRef<{ request: string; bytes: Uint8Array }>(undefined);
-  useEffect(() => () => download.current?.abort(), []);
+  const kept = useRef<{ request: string; file: DownloadFile }>(undefined);
+  const lastRun = useRef(Promise.resolve(false));
+  useEffect(
+    () => () => {
+      download.current?.abort();
+      // The app may lock behind the folder picker, which still needs the file.
+      void lastRun.current.then(() => kept.current?.file.discard());
+    },
+    [],
+  );
 
-  async function fetchFile(format: ExportFormat): Promise<Uint8Array> {
+  async function fetchFile(format: ExportFormat): Promise<DownloadFile> {
     const query = { ...filter, format };
     const request = JSON.stringify(query);
-    if (file.current?.request !== request) {
-      download.current = new AbortController();
-      const { bytes } = await api.call('GET /transactions/export', {
+    if (kept.current?.request === request) return kept.current.file;
+    kept.current?.file.discard();
+    kept.current = undefined;
+    const file = createDownloadFile(exportFileName(format, bankToday(), subject), EXPORT_TYPES[format]);
+    download.current = new AbortController();
+    try {
+      await api.call('GET /transactions/export', {
         query,
-        download: true,
+        into: file.fill,
         signal: download.current.signal,
         onProgress: (received) => setState((held) => (held.running ? { ...held, received } : held)),
       });
-      file.current = { request, bytes };
+    } catch (error) {
+      file.discard();
+      throw error;
     }
-    return file.current.bytes;
+    kept.current = { request, file };
+    return file;
   }
 
-  /** Resolves to true once the file has been handed over. */
-  async function run(format: ExportFormat, destination: Destination): Promise<boolean> {
+  async function handOver(format: ExportFormat, destination: Destination): Promise<boolean> {
     setState({ running: destination });
     try {
-      const bytes = await fetchFile(format);
-      const document = {
-        name: exportFileName(format, bankToday(), subject),
-        type: EXPORT_TYPES[format],
-        bytes,
-      };
-      const outcome = await (destination === 'save' ? saveDocument(document) : shareDocument(document));
+      const outcome = await (await fetchFile(format))[destination]();
       setState({});
       return outcome !== 'cancelled';
     } catch (error) {
+      const step = kept.current ? destination : 'download';
       const failure =
-        error instanceof ApiError ? errorMessage(error) : i18n.t(`history.export.${destination}Failed`);
+        error instanceof ApiError ? errorMessage(error) : i18n.t(`history.export.${step}Failed`);
       setState(hasCode(error, 'cancelled') ? {} : { failure });
       return false;
     }
   }
 
-  return { ...state, run, cancel: () => download.current?.abort() };
+  return {
+    ...state,
+    /** Resolves to true once the file has been handed over. */
+    run: (format: ExportFormat, destination: Destination) =>
+      (lastRun.current = handOver(format, destination)),
+    cancel: () => download.current?.abort(),
+  };
 }
