@@ -186,6 +186,7 @@ test('a conflict shows both notes, long text is kept, and a file that is no imag
 
   await app.fill({ Note: 'Long story. '.repeat(43) });
   await app.sees('Remove 16 characters to save this note');
+  expect((await app.field('Note').boundingBox()).height).toBeGreaterThan(200);
   await app.tap('Add photo');
   await choose(page, app, Buffer.from('not a picture'));
   await app.sees(/could not be read as an image/);

@@ -29,6 +29,7 @@ import {
 import { enterPasscode, finishFirstSignIn, PASSCODE, unlock } from '../support/lock';
 import { expectNothingStored, MINUTE, movableClocks } from '../support/lock-phone';
 import { setOffline } from '../support/network';
+import { leaveTransferUnconfirmed } from '../support/transfer';
 
 const ios = Platform.OS === 'ios';
 const BALANCE = '$4,321.09';
@@ -89,13 +90,7 @@ test('unsent work outlives a lapsed sign-in, and a lockout warns before erasing 
   for (const text of ['Unsent secret', 'The last try was interrupted.']) await sees(text);
   await tap('Back');
 
-  await tab('Move money');
-  await fill({ Amount: '20' });
-  await tap('Review');
-  await waitFor(async () => expect(await button('Confirm')).toBeEnabled());
-  api.failNext('POST /movements', 500, { code: 'internal', message: '' });
-  await tap('Confirm');
-  await sees(/outcome .* is unknown/);
+  await leaveTransferUnconfirmed(api);
   await tap('Back');
   await tab('More');
   await tap('Sign out');

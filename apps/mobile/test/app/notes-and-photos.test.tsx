@@ -350,6 +350,10 @@ test('photos that were seen or sent show offline, and leave with the photo, its 
   api.bank.transactions = rows;
   await openRow();
   await waitFor(() => expect(keptFiles()).toHaveLength(2));
+  await setOffline(api, true);
+  await tap('Receipt photo 1');
+  await sees(/A small preview/);
+  expect(screen.getByLabelText('Photo 1 of 2')).toBeOnTheScreen();
   await act(() => appModule('features/session/application/session').signOut());
   expectNothingStored();
 });

@@ -7,19 +7,18 @@ import { secureStore } from '../device/expo-secure-store';
 import {
   addFakeAccount,
   addFakeTransaction,
-  button,
   createFakeApi,
   fill,
   launch,
   screen,
   sees,
   signIn,
-  tab,
   tap,
 } from '../support/app';
 import { resetDevice } from '../support/device-state';
 import { unlock } from '../support/lock';
 import { setOffline } from '../support/network';
+import { leaveTransferUnconfirmed } from '../support/transfer';
 
 const RELEASES = join(__dirname, '../releases');
 
@@ -38,13 +37,7 @@ async function useThePhone() {
   for (let depth = 0; depth < 2; depth++) await tap('Back');
   await sees('2 items not sent');
   await setOffline(api, false);
-  await tab('Move money');
-  await fill({ Amount: '20' });
-  await tap('Review');
-  await waitFor(async () => expect(await button('Confirm')).toBeEnabled());
-  api.failNext('POST /movements', 500, { code: 'internal', message: '' });
-  await tap('Confirm');
-  await sees(/outcome .* is unknown/);
+  await leaveTransferUnconfirmed(api);
   return {
     bank: api.bank,
     idempotencyKey: api.calls.find(({ name }) => name === 'POST /movements').input.idempotencyKey,

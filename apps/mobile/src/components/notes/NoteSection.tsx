@@ -2,7 +2,7 @@ import { checkNote, MAX_NOTE_LENGTH } from '@bank/contract/notes';
 import { countCharacters } from '@bank/contract/text';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { useNote } from '../../features/notes/application/useNote';
 import { space } from '../../theme/tokens';
 import { TextBox } from '../inputs/TextBox';
@@ -11,6 +11,9 @@ import { SectionCaption } from '../kit/RowGroup';
 import { Text } from '../kit/Text';
 import { NoteConflict } from './NoteConflict';
 import { NoteStatusMark } from './NoteStatusMark';
+
+// A phone's field grows by itself, and ignores this.
+const GROWS = { fieldSizing: 'content' } as TextStyle;
 
 export function NoteSection({ row }: { row: Transaction }) {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function NoteSection({ row }: { row: Transaction }) {
         onBlur={note.finish}
         // It grows, so that the page follows the caret. Too long a text scrolls, to keep its message in view.
         scrollEnabled={refused}
-        style={[styles.input, refused && styles.capped]}
+        style={[styles.input, GROWS, refused && styles.capped]}
       />
       {failure !== undefined && (
         <View style={styles.line}>
