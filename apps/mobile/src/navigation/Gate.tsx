@@ -4,11 +4,9 @@ import { Inert } from '../components/layout/Inert';
 import { OverlayHost } from '../components/overlays/Overlay';
 import { captureBack, leaveApp } from '../core/device/back-button';
 
-const HIDING = {
-  /** Keeps scroll positions, but the front must hold a phone's keyboard focus. Only a browser knows `visibility`. */
-  transparent: { opacity: 0, visibility: 'hidden' },
-  undrawn: { display: 'none' },
-} as const;
+// Not `display: none`, which loses scroll positions, and on iOS removes the stack's native screens.
+// Only the browser build knows `visibility`.
+const HIDDEN = { opacity: 0, visibility: 'hidden' };
 
 /** A screen in front of the app, with dialogs of its own. Back leaves the app instead of reaching what is behind. */
 export function Barrier({ screen: Front }: { screen: ComponentType }) {
@@ -24,14 +22,13 @@ export function Barrier({ screen: Front }: { screen: ComponentType }) {
 
 interface Props {
   open: boolean;
-  hiding: keyof typeof HIDING;
   /** What shows while it is closed. */
   front: ComponentType | undefined;
   children: ReactNode;
 }
 
 /** Mounts its children only once it has opened. Closing again hides them, and they keep their state. */
-export function Gate({ open, hiding, front, children }: Props) {
+export function Gate({ open, front, children }: Props) {
   const [mounted, setMounted] = useState(open);
   if (open && !mounted) setMounted(true);
   // The keyboard's suggestions would show what was being typed.
@@ -39,7 +36,7 @@ export function Gate({ open, hiding, front, children }: Props) {
   return (
     <View style={styles.fill}>
       {mounted && (
-        <Inert when={!open} style={[styles.fill, !open && HIDING[hiding]]}>
+        <Inert when={!open} style={[styles.fill, !open && HIDDEN]}>
           {children}
         </Inert>
       )}

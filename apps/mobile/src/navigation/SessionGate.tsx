@@ -1,4 +1,5 @@
 import { memo, useEffect, type ComponentType } from 'react';
+import { HardwareKeys } from '../components/lock/HardwareKeys';
 import { launchLock } from '../features/lock/application/launch';
 import { useLock } from '../features/lock/application/lock';
 import type { LockState } from '../features/lock/domain/lock';
@@ -21,12 +22,17 @@ const LOCK_SCREENS: Partial<Record<LockState['phase'], ComponentType>> = {
 
 const KeptApp = memo(SignedInApp);
 
+const ignore = () => undefined;
+
+/** Stands in for a lock screen behind the update block: no prompt and no guesses, but Tab still cannot pass it. */
+const KeyboardTrap = () => <HardwareKeys onDigit={ignore} onErase={ignore} />;
+
 function LockGate() {
   const phase = useLock((state) => state.phase);
-  // Behind the update block, Unlock would still prompt for a finger and take a keyboard's digits.
   const blocked = useVerdict() === 'blocked';
+  const front = LOCK_SCREENS[phase];
   return (
-    <Gate open={phase === 'open'} hiding="transparent" front={blocked ? undefined : LOCK_SCREENS[phase]}>
+    <Gate open={phase === 'open'} front={front && blocked ? KeyboardTrap : front}>
       <KeptApp />
     </Gate>
   );

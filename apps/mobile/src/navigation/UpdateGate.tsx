@@ -7,11 +7,7 @@ export function UpdateGate({ children }: { children: ReactNode }) {
   useEffect(watchPolicy, []);
   const verdict = useVerdict();
   return (
-    <Gate
-      open={verdict === 'open'}
-      hiding="undrawn"
-      front={verdict === 'blocked' ? UpdateRequiredScreen : undefined}
-    >
+    <Gate open={verdict === 'open'} front={verdict === 'blocked' ? UpdateRequiredScreen : undefined}>
       {children}
     </Gate>
   );

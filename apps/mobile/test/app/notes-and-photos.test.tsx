@@ -104,6 +104,11 @@ const everythingOnDisk = () =>
   ].join();
 
 const keptFiles = () => appFiles().filter((uri) => uri.includes('/user-cache/'));
+const idOfFile = (uri) =>
+  Buffer.from(uri.split('/').at(-1), 'base64url')
+    .toString()
+    .replace(/^photo-\w+-/, '');
+const keptPhotoIds = () => [...new Set(keptFiles().map(idOfFile))];
 
 test('a note saves by itself, a slow save never replaces newer text, and typing re-renders no row', async () => {
   const { api, row, writes } = await openPurchase();
@@ -336,13 +341,11 @@ test('photos that were seen or sent show offline, and leave with the photo, its 
   await waitFor(async () => expect(await button('Share')).toBeEnabled());
 
   // Another device deletes the first two, and later the transaction.
-  const before = keptFiles();
   for (const { id } of api.bank.attachments.slice(0, 2))
     attachmentHandlers['DELETE /attachments/:id'](api.bank, { params: { id } });
   api.offline = false;
   await restart(api);
-  await waitFor(() => expect(keptFiles()).toHaveLength(1));
-  expect(before).toEqual(expect.arrayContaining(keptFiles()));
+  await waitFor(() => expect(keptPhotoIds()).toEqual([api.bank.attachments[0].id]));
   const rows = api.bank.transactions.splice(0);
   await restart(api);
   await waitFor(() => expect(keptFiles()).toEqual([]));

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { answerError } from '../../src/core/api/api-error';
 import { updateGateHandlers } from '../../src/core/api/fake/handlers/update-gate';
@@ -22,7 +22,7 @@ import {
   signIn,
   tap,
 } from '../support/app';
-import { unlock } from '../support/lock';
+import { PASSCODE, unlock } from '../support/lock';
 import { setOffline } from '../support/network';
 
 const ios = Platform.OS === 'ios';
@@ -366,7 +366,8 @@ describe('with a sign-in', () => {
     await appState('background');
     jest.setSystemTime(Date.now() + 6 * 60_000);
     await appState('active');
-    // Nor is there a pad behind the block for a keyboard to type into.
+    const keyboard = screen.getByTestId('hardware-keys', { includeHiddenElements: true });
+    await act(async () => fireEvent.changeText(keyboard, PASSCODE));
     for (const text of ['Corner Cafe', 'Enter your passcode'])
       expect(screen.queryByText(text, { includeHiddenElements: true })).toBeNull();
     expect([showing(), shown('$1,234.56'), shown('Corner Cafe')]).toEqual(['gate', false, false]);
