@@ -1,4 +1,5 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import { oneAtATime } from '../one-at-a-time';
 import { readSecret, writeSecret } from './secrets';
 
 /** Thrown for any use of the user's storage after the wipe, or before a sign-in. */
@@ -10,7 +11,7 @@ export interface Cipher {
 }
 
 let cipher: Cipher | undefined;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 function adoptKey(key: AESEncryptionKey): void {
   cipher = {
@@ -36,18 +37,16 @@ export async function createVault(): Promise<void> {
 /** Refuses all further work, and waits for the piece under way, so that nothing lands after the wipe. */
 export async function closeVault(): Promise<void> {
   cipher = undefined;
-  await queue;
+  await inTurn(() => Promise.resolve());
 }
 
 /** Runs `work` on the user's storage, in the order asked. It must not call `inVault` itself. */
 export function inVault<Result>(work: (cipher: Cipher) => Promise<Result>): Promise<Result> {
   const opened = cipher;
-  const result = queue.then(async () => {
+  return inTurn(async () => {
     if (!opened || opened !== cipher) throw new VaultClosedError();
     const value = await work(opened);
     if (opened !== cipher) throw new VaultClosedError();
     return value;
   });
-  queue = result.catch(() => undefined);
-  return result;
 }

@@ -6,6 +6,7 @@ import { connectivity } from '../../../core/api/connectivity';
 import { prepareImage } from '../../../core/device/images';
 import { i18n } from '../../../core/i18n/i18n';
 import { newId } from '../../../core/ids';
+import { oneAtATime } from '../../../core/one-at-a-time';
 import { readFileBytes } from '../../../core/storage/temporary-files';
 import {
   dropDraft,
@@ -20,7 +21,6 @@ import {
 } from '../../drafts/application/drafts';
 import { failureOf } from '../../drafts/application/failure';
 import type { PhotoDraft, Subject } from '../../drafts/domain/draft';
-import { oneAtATime } from '../domain/one-at-a-time';
 import { keepFile, keepPhoto } from '../infrastructure/kept-photos';
 import { thenRemove, withPlainCopy } from '../infrastructure/plain-copies';
 import { showAttachment } from './attachments';
