@@ -92,8 +92,12 @@ export const startDueMovements = ({ db }: { db: Database }): Promise<void> =>
     // Two runs would only pass over each other's users.
     if (!(await selectValue(db, sql<boolean>`pg_try_advisory_lock(${RUN_LOCK})`))) return;
     try {
+      // A machine that vanishes leaves its connection open for hours, and this lock with it.
+      await sql`set idle_session_timeout = '1min'; set idle_in_transaction_session_timeout = '1min'`.execute(
+        db,
+      );
       await startInBatches(db);
     } finally {
-      await selectValue(db, sql`pg_advisory_unlock(${RUN_LOCK})`);
+      await sql`select pg_advisory_unlock(${RUN_LOCK}); reset all`.execute(db);
     }
   });
