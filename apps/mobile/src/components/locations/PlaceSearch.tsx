@@ -10,10 +10,13 @@ import { SettingsButton } from '../feedback/SettingsButton';
 import { SearchField } from '../inputs/SearchField';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
+import { Text } from '../kit/Text';
 import { ChipRow } from '../kit/ChipRow';
 
 /** Where to search near: a typed place, or the phone's position. */
-export function PlaceSearch({ placeError, suggestions, positionStatus, search, locate }: NearbyState) {
+export function PlaceSearch(nearby: NearbyState) {
+  const { found, placeError, suggestions, namesakes, positionStatus, search, locate } = nearby;
+  const choices = [...suggestions, ...namesakes];
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const submit = (text: string) => {
@@ -42,9 +45,14 @@ export function PlaceSearch({ placeError, suggestions, positionStatus, search, l
         onSubmitEditing={() => submit(typed)}
       />
       <ErrorNotice message={placeError ? errorMessage(placeError) : undefined} />
-      {suggestions.length > 0 && (
+      {namesakes.length > 0 && (
+        <Text variant="caption" ink="second">
+          {t('locations.orDidYouMean', { place: found?.placeName ?? '' })}
+        </Text>
+      )}
+      {choices.length > 0 && (
         <ChipRow>
-          {suggestions.map((name) => (
+          {choices.map((name) => (
             <Chip key={name} label={name} onPress={() => submit(name)} />
           ))}
         </ChipRow>

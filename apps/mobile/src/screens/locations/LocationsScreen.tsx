@@ -13,7 +13,6 @@ import { Header } from '../../components/layout/Header';
 import { Screen, useBottomClearance } from '../../components/layout/Screen';
 import { LocationRow } from '../../components/locations/LocationRow';
 import { LocationsMap } from '../../components/locations/LocationsMap';
-import { Namesakes } from '../../components/locations/Namesakes';
 import { PlaceSearch } from '../../components/locations/PlaceSearch';
 import { useNearby, type NearbyState } from '../../features/locations/application/useNearby';
 import { space } from '../../theme/tokens';
@@ -44,7 +43,6 @@ export function LocationsScreen() {
   const top = (
     <View style={styles.top}>
       <PlaceSearch {...nearby} />
-      <Namesakes {...nearby} />
       {found && (
         <>
           <Segmented

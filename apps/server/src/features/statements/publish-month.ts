@@ -1,5 +1,6 @@
 import type { Day } from '@bank/contract/days';
 import { monthAfter, monthBefore } from '@bank/contract/statements';
+import { sql } from 'kysely';
 import pMap from 'p-map';
 import { bankToday, type Database } from '../../core/database/connection';
 import { UsageError } from '../../core/errors';
@@ -26,21 +27,20 @@ export interface StatementRun {
  * just ended is owed to all, and an older one to those that had a row or a statement by its end.
  */
 async function* unpublished(db: Database, { month, accountId }: StatementRun, lastEnded: Day) {
-  const statements = db.selectFrom('statements').select('id');
-  const rows = db.selectFrom('transactions').select('id');
+  const ofAccount = sql<boolean>`account_id = a.id`;
+  const statements = db.selectFrom('statements').select('id').where(ofAccount);
+  const rows = db.selectFrom('transactions').select('id').where(ofAccount);
   const owed = db
     .selectFrom('accounts as a')
     .select('a.id')
     .where('isExternal', '=', false)
     .$if(accountId !== undefined, (query) => query.where('a.id', '=', accountId ?? ''))
-    .where(({ not, exists, ref }) =>
-      not(exists(statements.where('accountId', '=', ref('a.id')).where('periodMonth', '=', month))),
-    )
+    .where((eb) => eb.not(eb.exists(statements.where('periodMonth', '=', month))))
     .$if(month < lastEnded, (query) =>
-      query.where(({ or, exists, ref }) =>
-        or([
-          exists(statements.where('accountId', '=', ref('a.id')).where('periodMonth', '<', month)),
-          exists(rows.where('accountId', '=', ref('a.id')).where('postedAt', '<', monthAfter(month))),
+      query.where((eb) =>
+        eb.or([
+          eb.exists(statements.where('periodMonth', '<', month)),
+          eb.exists(rows.where('postedAt', '<', monthAfter(month))),
         ]),
       ),
     )
