@@ -210,6 +210,17 @@ describe('starting and stopping', () => {
       await bank.restart(async () => expect(await locked()).toEqual([]));
   });
 
+  test('a failed run of a scheduled job is dropped, and a job that has tries left is kept', async () => {
+    await bank.sql(
+      `select graphile_worker.reschedule_jobs(array[(graphile_worker.add_job('tried', max_attempts := tries)).id],
+         run_at := now() + interval '1 day', attempts := 1) from unnest('{1, 2}'::int[]) tries`,
+    );
+    await bank.runJob('drop_failed_runs');
+    expect(
+      await bank.sql("select max_attempts from graphile_worker.jobs where task_identifier = 'tried'"),
+    ).toEqual([{ max_attempts: 2 }]);
+  });
+
   test('two migrations at once both succeed', async () => {
     const url = await createDatabase('template0');
     await expect(Promise.all([migrate(url), migrate(url)])).resolves.toHaveLength(2);

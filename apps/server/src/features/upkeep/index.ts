@@ -23,6 +23,16 @@ export const upkeep: Feature = {
         );
       },
     },
+    // A scheduled job has one attempt, and the queue would keep each failed one for good.
+    drop_failed_runs: {
+      schedule: '29 * * * *',
+      run: async ({ db }) => {
+        await sql`select graphile_worker.complete_jobs(array(
+          select id from graphile_worker.jobs where max_attempts = 1 and attempts = 1 and locked_at is null))`.execute(
+          db,
+        );
+      },
+    },
     drop_expired_keys: {
       schedule: '17 * * * *',
       run: async ({ db }) => {
