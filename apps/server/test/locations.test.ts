@@ -31,6 +31,8 @@ test.each([
   ['city', 'Boston', 'Boston, MA'],
   ['city', 'Boston GA', 'Boston, GA'],
   ['city', 'new york', 'New York, NY'],
+  ['city', 'New York City', 'New York, NY'],
+  ['city', 'new york city, ny', 'New York, NY'],
   ['city', 'West New York', 'West New York, NJ'],
   ['city', 'Washington, D.C.', 'Washington, DC'],
   ['city', 'Charleston West Virginia', 'Charleston, WV'],

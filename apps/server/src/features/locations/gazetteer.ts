@@ -71,6 +71,8 @@ async function load(): Promise<Gazetteer> {
     if (stateCode && !states.has(placeKey([stateCode.toLowerCase()])))
       for (const spelling of [stateCode, stateName]) states.set(placeKey(placeWords(spelling)), stateCode);
   }
+  // The postal name has no "City".
+  cities.set('newyorkcity', cities.get('newyork') ?? []);
   for (const spelling of ['usvi', 'usvirginislands']) states.set(spelling, 'VI');
   return { zips, cities, states };
 }
