@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { selectValue, type Database } from '../../core/database/connection';
 import { readAccount } from '../accounts/queries';
 import { candidates, rowAtPlace } from './candidates';
-import { amongLinks, byLookUp, inRange, inScope, passing, type Condition } from './matching';
+import { allOf, amongLinks, byLookUp, inRange, inScope, passing, type Condition } from './matching';
 import { lookUpWords } from './search-index';
 
 type Rows = RawBuilder<unknown>;
@@ -31,6 +31,12 @@ function lookUpsAreQuicker(db: Database, scope: Condition, passes: Condition, pl
   );
 }
 
+/** A tag for a trip or a project covers a stretch of the history, and only that needs reading. */
+function whileInUse(tagId: string): Condition {
+  const links = sql`from transaction_tags where tag_id = ${tagId}`;
+  return sql`transactions.posted_at between (select min(posted_at) ${links}) and (select max(posted_at) ${links})`;
+}
+
 /** The condition on `transactions` for all of a user's rows that pass a filter. Its twin is `transactionMatcher`. */
 export async function allMatches(
   db: Database,
@@ -45,5 +51,9 @@ export async function allMatches(
   return places && (await lookUpsAreQuicker(db, scope, passes, places))
     ? sql`transactions.id = any(array(
         select id from (${places}) place, ${rowAtPlace(userId, filter)} transactions where ${passes}))`
-    : sql`(${scope} and ${passing(userId, filter, amongLinks(inRange(filter)))})`;
+    : allOf([
+        scope,
+        ...(filter.tagId ?? []).map(whileInUse),
+        passing(userId, filter, amongLinks(inRange(filter))),
+      ]);
 }
