@@ -6,6 +6,7 @@ import { migrate } from './core/database/migrate';
 import { openFileStore } from './core/files/store';
 import { createApp, type LogStream } from './core/http/app';
 import { mount } from './core/http/mount';
+import { customerTurns } from './core/http/turns';
 import { JOB_CONCURRENCY, startJobs } from './core/jobs';
 import type { Services } from './core/services';
 import { features } from './features';
@@ -52,9 +53,8 @@ export async function startServer(env: Environment, options: ServerOptions = {})
   };
   try {
     for (const feature of features) await feature.setUp?.(app, services);
-    const authenticate = authenticator(services);
-    for (const route of features.flatMap((feature) => feature.routes))
-      mount(app, route, services, authenticate);
+    const admission = { authenticate: authenticator(services), takeTurn: customerTurns(config) };
+    for (const route of features.flatMap((feature) => feature.routes)) mount(app, route, services, admission);
     await options.beforeListening?.(app, patientServices);
     stopJobs = await startJobs(
       Object.fromEntries(features.flatMap(({ jobs }) => Object.entries(jobs ?? {}))),

@@ -4,7 +4,8 @@ import { startDueMovements } from '../src/features/movements/due';
 import { useBank } from './support/bank';
 import { holdAccount, inParallel, moneyCustomer, outcome } from './support/money';
 
-const bank = useBank();
+// A customer may hold half of the pool, and one test lines up six requests in the database.
+const bank = useBank({ DATABASE_POOL_SIZE: '12' });
 afterEach(() => bank.setNow());
 
 // Its own pool, standing for the job on other servers.

@@ -154,6 +154,20 @@ describe('a stuck transaction', () => {
     expect((await user.get('/movements')).body.items).toHaveLength(1);
   });
 
+  test('holds up no other customer and no read, however many requests pile up behind it', async () => {
+    const [user, other] = [await moneyCustomer(bank), await moneyCustomer(bank)];
+    const release = await holdAccount(bank, user.checking);
+    const blocked = Promise.all(Array.from({ length: 30 }, () => user.transfer('1')));
+    await bank.untilWaiting(1);
+    expect(await outcome(other.transfer('1'))).toBe('processing');
+    expect((await user.get('/movements')).body.items).toEqual([]);
+    expect((await blocked).map(({ status, body }) => [status, body.code])).toEqual(
+      Array(30).fill([503, 'busy']),
+    );
+    await release();
+    expect(await outcome(user.transfer('1'))).toBe('processing');
+  });
+
   test('is waited out by an export, a job, a command and a migration', async () => {
     const user = await bank.customer({ checking: '5.00' });
     await bank.jobsDone();

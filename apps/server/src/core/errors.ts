@@ -21,6 +21,9 @@ export const notFound = (thing: string) =>
 export const conflict = (code: string, message: string, details?: Record<string, unknown>) =>
   new HttpError(409, { code, message }, details);
 
+export const bankBusy = () =>
+  new HttpError(503, { code: 'busy', message: 'The bank is busy right now. Try again shortly' });
+
 export const malformed = (message: string, field?: string) =>
   new HttpError(400, { code: 'malformed', message, field });
 

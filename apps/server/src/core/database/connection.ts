@@ -31,7 +31,7 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
  * For requests, so that one stuck transaction cannot take every connection. A lock is given up on first, which frees
  * a connection for whoever is waiting for one.
  */
-export const boundedWaits = (timeoutMs: number): pg.PoolConfig => ({
+export const boundedWaits = (timeoutMs: number) => ({
   lock_timeout: Math.round(timeoutMs / 3),
   connectionTimeoutMillis: Math.round(timeoutMs / 2),
   statement_timeout: timeoutMs,

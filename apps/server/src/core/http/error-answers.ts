@@ -1,7 +1,7 @@
 import { MAX_JSON_BYTES } from '@bank/contract/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
-import { conflict, errorCode, HttpError, loggable, malformed, notFound } from '../errors';
+import { bankBusy, conflict, errorCode, HttpError, loggable, malformed, notFound } from '../errors';
 
 const databaseDown = () =>
   new HttpError(503, {
@@ -26,9 +26,7 @@ function fromDatabase({ code = '', message, hint }: pg.DatabaseError): HttpError
   if (code === '23503') return notFound('Item');
   if (code === '23505') return conflict('already_exists', 'That already exists');
   // A wait for a lock, a statement or a pause inside a transaction ran out of time.
-  if (['55P03', '57014', '25P03'].includes(code)) {
-    return new HttpError(503, { code: 'busy', message: 'The bank is busy right now. Try again shortly' });
-  }
+  if (['55P03', '57014', '25P03'].includes(code)) return bankBusy();
   return /^(08|40|53|57)/.test(code) ? databaseDown() : undefined;
 }
 

@@ -6,6 +6,7 @@ import type { Services } from '../services';
 import { createOnce, readIdempotencyKey } from './idempotency';
 import { limitAnonymous } from './rate-limit';
 import type { AnyCall, Caller, ClientInfo, Download, Route } from './routes';
+import type { TakeTurn } from './turns';
 import { readUploads } from './uploads';
 
 export type Authenticate = (request: FastifyRequest) => Promise<Caller>;
@@ -36,7 +37,7 @@ export function mount(
   app: FastifyInstance,
   route: Route,
   services: Services,
-  authenticate: Authenticate,
+  { authenticate, takeTurn }: { authenticate: Authenticate; takeTurn: TakeTurn },
 ): void {
   const { name, endpoint, handler } = route;
   const [method = '', url = ''] = name.split(' ');
@@ -68,20 +69,25 @@ export function mount(
       const input = endpoint.files
         ? await readUploads(request, endpoint)
         : { body: request.body, uploads: {} };
+      const caller = callers.get(request);
       const call = {
         ...services,
-        ...callers.get(request),
+        ...caller,
         ...input,
         params,
         query,
         client: clientInfo(request),
       };
       const key = method === 'POST' && !isPublic ? readIdempotencyKey(request, endpoint) : undefined;
-      if (typeof handler !== 'function')
-        return reply.code(201).send(await createOnce(route, handler, call as AnyCall, key));
-      const answer = await handler({ ...call, idempotencyKey: key } as AnyCall);
+      const work = () =>
+        typeof handler === 'function'
+          ? handler({ ...call, idempotencyKey: key } as AnyCall)
+          : createOnce(route, handler, call as AnyCall, key);
+      const answer = await (caller && method !== 'GET' ? takeTurn(caller.userId, work) : work());
       if (endpoint.download) return sendDownload(reply, answer as Download);
-      return endpoint.response ? answer : reply.code(204).send();
+      return endpoint.response
+        ? reply.code(endpoint.creates ? 201 : 200).send(answer)
+        : reply.code(204).send();
     },
   });
 }
