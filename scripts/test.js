@@ -1,7 +1,7 @@
 // Every check, from a fresh clone. Name layers to run only those: npm test -- lint server
 import { spawnSync } from 'node:child_process';
 import { findChromium } from './lib/chromium.js';
-import { main, mobileDir, run } from './lib/shell.js';
+import { FOR_COMPILERS, main, mobileDir, run } from './lib/shell.js';
 import { buildEverything, buildServer, installDependencies } from './lib/targets.js';
 
 function installChromium() {
@@ -12,16 +12,19 @@ function installChromium() {
   if (!findChromium()) throw new Error('Install Chromium or Chrome, or set CHROMIUM to its path');
 }
 
+const compiling = { env: FOR_COMPILERS };
+
 /** @type {Record<string, () => Promise<unknown>>} */
 const layers = {
   lint: () =>
     Promise.all([
-      run('eslint', ['--max-warnings=0', '.']),
+      run('eslint', ['--max-warnings=0', '.'], compiling),
       run('prettier', ['--check', '--log-level=warn', '.']),
     ]),
-  types: () => Promise.all([run('tsc', ['-p', '.']), run('tsc', ['-p', 'apps/mobile'])]),
+  types: () =>
+    Promise.all([run('tsc', ['-p', '.'], compiling), run('tsc', ['-p', 'apps/mobile'], compiling)]),
   server: () => run('vitest', ['run', '--project=rules', '--project=server']),
-  app: () => run('jest', [], { cwd: mobileDir }),
+  app: () => run('jest', [], { ...compiling, cwd: mobileDir }),
   native: () => run('vitest', ['run', '--project=native']),
   browser: async () => {
     installChromium();

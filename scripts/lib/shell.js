@@ -5,6 +5,9 @@ import { fileURLToPath } from 'node:url';
 export const root = fileURLToPath(new URL('../..', import.meta.url));
 export const mobileDir = join(root, 'apps/mobile');
 
+/** Compilers make much short-lived garbage, and a larger young generation collects it less often. */
+export const FOR_COMPILERS = { NODE_OPTIONS: `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}` };
+
 const toolEnvironment = {
   PATH: `${join(root, 'node_modules/.bin')}${delimiter}${process.env.PATH}`,
   EXPO_OFFLINE: '1',

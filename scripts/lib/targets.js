@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { expoExport } from './expo-export.js';
 import { publishByRename, refresh } from './freshness.js';
-import { mobileDir, root, run } from './shell.js';
+import { root, run } from './shell.js';
 
 const SHARED_INPUTS = ['package-lock.json', 'packages/contract/src', 'scripts/lib/targets.js'];
 
@@ -80,11 +81,7 @@ function buildBrowserApp() {
   };
   return refresh(target, (output) =>
     publishByRename(output, (draft) =>
-      run('expo', ['export', '--platform', 'web', '--output-dir', draft], {
-        cwd: mobileDir,
-        env: { APP_ENV: 'browser' },
-        quiet: true,
-      }),
+      expoExport(draft, { platforms: ['web'], env: { APP_ENV: 'browser' } }),
     ),
   );
 }

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
-import { mobileDir, run } from '../../../../scripts/lib/shell.js';
+import { expoExport } from '../../../../scripts/lib/expo-export.js';
 
 /** Every setting is given, so that none comes from the shell or from a developer's .env file. */
 export const RELEASE = {
@@ -18,15 +17,7 @@ export const RELEASE = {
 
 /** Exports release bundles with source maps. The result gives a platform's files, relative to `output`. */
 export async function exportBundles(output, platforms, ...flags) {
-  const targets = platforms.flatMap((platform) => ['--platform', platform]);
-  // Metro would leave a core idle, which on two cores is half of them.
-  const workers = ['--max-workers', String(availableParallelism())];
-  await run('expo', ['export', ...targets, ...workers, '--source-maps', '--output-dir', output, ...flags], {
-    cwd: mobileDir,
-    // Babel makes much short-lived garbage, and a larger young generation collects it less often.
-    env: { ...RELEASE, NODE_OPTIONS: '--max-semi-space-size=128' },
-    quiet: true,
-  });
+  await expoExport(output, { platforms, env: RELEASE, flags: ['--source-maps', ...flags] });
   return JSON.parse(readFileSync(`${output}/metadata.json`, 'utf8')).fileMetadata;
 }
 
