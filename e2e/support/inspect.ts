@@ -40,6 +40,11 @@ const enlargeText = (page) =>
         before: { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight },
       };
     });
+    texts.push({
+      element: document.documentElement,
+      enlarged: { fontSize: '200%' },
+      before: { fontSize: '' },
+    });
     for (const { element, enlarged } of texts) Object.assign(element.style, enlarged);
     return () => texts.forEach(({ element, before }) => Object.assign(element.style, before));
   });

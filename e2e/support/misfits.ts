@@ -1,4 +1,4 @@
-/** Runs in the page. Each text or control that is cut off, or that no scrolling brings out from under something. */
+/** Runs in the page. Each text or control that is cut off or split, or that no scrolling brings out from under something. */
 function findMisfits({ dock }) {
   const ancestors = (element) =>
     element.parentElement ? [element.parentElement, ...ancestors(element.parentElement)] : [];
@@ -19,6 +19,23 @@ function findMisfits({ dock }) {
     }
     return false;
   };
+
+  // A longer run of letters may have nowhere else to go.
+  const ORDINARY_WORD = /(?<!\S)(\p{L}{2,14}(?!\p{L})|[-+]?\$[\d,.]*\d)/gu;
+  const splitsAWord = (text) =>
+    [...text.childNodes]
+      .filter((node) => node instanceof Text)
+      .some((node) =>
+        [...node.data.matchAll(ORDINARY_WORD)].some(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return (
+            new Set([...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top)).size >
+            1
+          );
+        }),
+      );
 
   // A toast and the privacy cover go by themselves, and the dock makes way for a phone's keyboard.
   const passing = `[data-testid^=toast], [data-testid=privacy-cover]${dock ? '' : ', [role=tablist]'}`;
@@ -52,6 +69,7 @@ function findMisfits({ dock }) {
     ...all('[dir=auto]')
       .filter((text) => text.scrollWidth > text.clientWidth + 1 && /^\W*\$[\d,.]+$/.test(text.textContent))
       .map(named('an amount is shortened')),
+    ...all('[dir=auto], [dir=auto] span').filter(splitsAWord).map(named('a word is split')),
     ...all('button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]')
       .filter(isCovered)
       .map(named('out of reach')),

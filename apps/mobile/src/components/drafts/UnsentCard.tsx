@@ -10,6 +10,7 @@ import { space } from '../../theme/tokens';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { Money } from '../kit/Money';
+import { SideBySide } from '../kit/SideBySide';
 import { Text } from '../kit/Text';
 import { Dialog } from '../overlays/Dialog';
 import { PhotoStrip } from '../photos/PhotoStrip';
@@ -32,15 +33,12 @@ export function UnsentCard({ subject, drafts, onOpen }: Props) {
   const failures = new Set(drafts.flatMap(({ failure }) => (busy ? [] : (failure ?? []))));
   return (
     <Card>
-      <View style={styles.line}>
-        <View style={styles.fill}>
-          <Text variant="row">{subject.description}</Text>
-          <Text variant="detail" ink="second">
-            {formatDay(subject.postedAt)}
-          </Text>
-        </View>
-        <Money signed amount={toCents(subject.amount)} />
-      </View>
+      <SideBySide beside={<Money signed amount={toCents(subject.amount)} />}>
+        <Text variant="row">{subject.description}</Text>
+        <Text variant="detail" ink="second">
+          {formatDay(subject.postedAt)}
+        </Text>
+      </SideBySide>
       {note && <Text selectable>{storedNote(note.text) ?? t('drafts.noteCleared')}</Text>}
       {photos.length > 0 && <PhotoStrip transactionId={subject.id} photos={photos} />}
       {[...failures].map((failure) => (

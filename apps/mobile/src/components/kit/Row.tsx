@@ -4,6 +4,7 @@ import type { Tone } from '../../theme/colors';
 import { space } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { SideBySide } from './SideBySide';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -22,16 +23,18 @@ export function Row({ title, detail, icon, tone, trailing, ...control }: RowProp
     <>
       {icon && <IconTile name={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text variant="row" ink={tone === 'error' ? 'error' : 'main'}>
-          {title}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="detail" ink="second">
-            {detail}
+        <SideBySide beside={trailing}>
+          <Text variant="row" ink={tone === 'error' ? 'error' : 'main'}>
+            {title}
           </Text>
-        )}
+          {detail !== undefined && (
+            <Text variant="detail" ink="second">
+              {detail}
+            </Text>
+          )}
+        </SideBySide>
       </View>
-      {trailing ?? (control.onPress && <Icon name="chevron-forward" size={18} ink="third" />)}
+      {trailing === undefined && control.onPress && <Icon name="chevron-forward" size={18} ink="third" />}
     </>
   );
   if (!control.onPress) return <View style={styles.row}>{content}</View>;
@@ -51,5 +54,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.m,
   },
-  words: { flex: 1, gap: 1 },
+  words: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { IconTile } from '../kit/IconTile';
 import { Money } from '../kit/Money';
 import { Pill } from '../kit/Pill';
 import { RowGroup } from '../kit/RowGroup';
+import { SideBySide } from '../kit/SideBySide';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import type { Look } from '../movements/movement-looks';
@@ -35,12 +36,9 @@ export function StatusRow({ icon, tone, title, amount, day, status, reason, onPr
       <Frame onPress={onPress} style={styles.row}>
         <IconTile name={icon} tone={tone} />
         <View style={styles.words}>
-          <View style={styles.line}>
-            <Text variant="row" style={styles.title}>
-              {title}
-            </Text>
-            <Money amount={toCents(amount)} />
-          </View>
+          <SideBySide beside={<Money amount={toCents(amount)} />}>
+            <Text variant="row">{title}</Text>
+          </SideBySide>
           <View style={styles.line}>
             <Text variant="detail" ink="second">
               {formatDay(day)}
@@ -98,6 +96,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.s,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   action: { paddingHorizontal: 14, paddingBottom: space.m, alignItems: 'flex-end' },
 });

@@ -13,6 +13,7 @@ import { useSurface } from '../kit/Card';
 import { IconTile } from '../kit/IconTile';
 import { Money } from '../kit/Money';
 import { Pill } from '../kit/Pill';
+import { SideBySide } from '../kit/SideBySide';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { RowTags } from '../tags/RowTags';
@@ -60,14 +61,9 @@ export const TransactionRow = memo(function TransactionRow({
     >
       <IconTile {...(selectable ? selectionTile : tileOf(row))} round />
       <View style={styles.words}>
-        <View style={styles.top}>
-          <MarkedText
-            numberOfLines={2}
-            pieces={markMatches(row.description, words)}
-            style={styles.description}
-          />
-          <Money signed amount={toCents(row.amount)} style={styles.amount} />
-        </View>
+        <SideBySide align="baseline" beside={<Money signed amount={toCents(row.amount)} />}>
+          <MarkedText numberOfLines={2} pieces={markMatches(row.description, words)} />
+        </SideBySide>
         <View style={styles.details}>
           <Text variant="detail" ink="second">
             {[formatDay(row.postedAt), accountName].filter(Boolean).join(' · ')}
@@ -97,8 +93,5 @@ const styles = StyleSheet.create({
     ...shadow.row,
   },
   words: { flex: 1, gap: 2 },
-  top: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
-  description: { flex: 1, minWidth: 0 },
-  amount: { flexShrink: 0 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
 });

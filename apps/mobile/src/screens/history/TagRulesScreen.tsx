@@ -64,4 +64,4 @@ export function TagRulesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ tag: { maxWidth: '40%' } });
+const styles = StyleSheet.create({ tag: { maxWidth: '100%' } });
