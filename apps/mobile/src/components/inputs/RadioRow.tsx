@@ -8,5 +8,5 @@ export function RadioRow({ checked, ...row }: RowProps & { checked: boolean }) {
   ) : (
     <Icon name="radio-button-off" ink="third" size={22} />
   );
-  return <Row {...row} role="radio" aria-checked={checked} trailing={mark} />;
+  return <Row {...row} role="radio" aria-checked={checked} mark={mark} />;
 }

@@ -13,12 +13,15 @@ export interface RowProps extends Omit<TappableProps, 'children'> {
   detail?: string;
   icon?: IconName;
   tone?: Tone;
-  /** A tappable row without one shows a chevron. */
+  /** Beside the words, or under them with large text. */
   trailing?: ReactNode;
+  /** An icon that keeps to the edge. A tappable row with neither this nor `trailing` shows a chevron. */
+  mark?: ReactNode;
 }
 
 /** A line of a `RowGroup`. */
-export function Row({ title, detail, icon, tone, trailing, ...control }: RowProps) {
+export function Row({ title, detail, icon, tone, trailing, mark, ...control }: RowProps) {
+  const opens = control.onPress && trailing === undefined;
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} />}
@@ -34,7 +37,7 @@ export function Row({ title, detail, icon, tone, trailing, ...control }: RowProp
           )}
         </SideBySide>
       </View>
-      {trailing === undefined && control.onPress && <Icon name="chevron-forward" size={18} ink="third" />}
+      {mark ?? (opens && <Icon name="chevron-forward" size={18} ink="third" />)}
     </>
   );
   if (!control.onPress) return <View style={styles.row}>{content}</View>;
