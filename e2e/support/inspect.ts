@@ -40,6 +40,7 @@ const enlargeText = (page) =>
         before: { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight },
       };
     });
+    // Widths that grow with the text are in rem in the browser.
     texts.push({
       element: document.documentElement,
       enlarged: { fontSize: '200%' },

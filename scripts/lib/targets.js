@@ -75,7 +75,7 @@ function buildBrowserApp() {
   ];
   const target = {
     label: "Building the app's browser build (about a minute the first time)",
-    inputs: [...SHARED_INPUTS, ...files.map((name) => `apps/mobile/${name}`)],
+    inputs: [...SHARED_INPUTS, 'scripts/lib/expo-export.js', ...files.map((name) => `apps/mobile/${name}`)],
     output: 'dist/web',
     variant: process.env.BANK_NAME,
   };
