@@ -23,6 +23,7 @@ const layers = {
     ]),
   types: () =>
     Promise.all([run('tsc', ['-p', '.'], compiling), run('tsc', ['-p', 'apps/mobile'], compiling)]),
+  schema: () => run(process.execPath, ['scripts/schema.js', '--check']),
   server: () => run('vitest', ['run', '--project=rules', '--project=server']),
   app: () => run('jest', [], { ...compiling, cwd: mobileDir }),
   native: () => run('vitest', ['run', '--project=native']),

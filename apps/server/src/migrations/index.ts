@@ -14,6 +14,16 @@ import alerts from './013-alerts';
 import statements from './014-statements';
 import locations from './015-locations';
 import totalsIndexes from './016-totals-indexes';
+import trigramSearch from './017-trigram-search';
+import outsideAccounts from './018-outside-accounts';
+import ownTransfers from './019-own-transfers';
+import signIns from './020-sign-ins';
+import secrets from './021-secrets';
+import feed from './022-feed';
+import tagParts from './023-tag-parts';
+import receipts from './024-receipts';
+import everydayBanking from './025-everyday-banking';
+import changes from './026-changes';
 
 /** In order. A released step is never edited: a change is a new step. */
 export const migrations: Record<string, string> = {
@@ -33,4 +43,14 @@ export const migrations: Record<string, string> = {
   '014-statements': statements,
   '015-locations': locations,
   '016-totals-indexes': totalsIndexes,
+  '017-trigram-search': trigramSearch,
+  '018-outside-accounts': outsideAccounts,
+  '019-own-transfers': ownTransfers,
+  '020-sign-ins': signIns,
+  '021-secrets': secrets,
+  '022-feed': feed,
+  '023-tag-parts': tagParts,
+  '024-receipts': receipts,
+  '025-everyday-banking': everydayBanking,
+  '026-changes': changes,
 };

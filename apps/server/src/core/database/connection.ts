@@ -2,10 +2,10 @@ import type { Day } from '@bank/contract/days';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
-import type { Tables } from './tables';
+import type { DB } from './tables';
 
 /** The pool or an open transaction. */
-export type Database = Kysely<Tables>;
+export type Database = Kysely<DB>;
 
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -47,7 +47,7 @@ export function openDatabase(connectionString: string, poolSize = 2, waits: pg.P
     options: '-c jit=off',
     ...waits,
   });
-  return new Kysely<Tables>({
+  return new Kysely<DB>({
     dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });

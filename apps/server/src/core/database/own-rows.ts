@@ -1,10 +1,10 @@
 import { notFound } from '../errors';
 import type { Database } from './connection';
-import type { Tables } from './tables';
+import type { DB } from './tables';
 
 type OwnedTable = {
-  [Name in keyof Tables]: Tables[Name] extends { id: unknown; userId: unknown } ? Name : never;
-}[keyof Tables];
+  [Name in keyof DB]: DB[Name] extends { id: unknown; userId: unknown } ? Name : never;
+}[keyof DB];
 
 /** Deletes a user's row. `thing` names it in the 404 for one that is missing, or someone else's. */
 export async function deleteOwn(

@@ -1,16 +1,424 @@
-import type { Generated } from 'kysely';
+// Written by `npm run schema` from the migrations.
+import type { Platform } from '@bank/contract/access';
+import type { PayeeDetails } from '@bank/contract/payees';
+import type { Refusal } from '@bank/contract/refusal';
+import type { AppConfig as AppSettings } from '@bank/contract/wire/update-gate';
+import type { ColumnType } from 'kysely';
 
-/** Each feature adds its own tables to this interface, in its `tables.ts`. */
-export interface Tables {
-  idempotencyKeys: {
-    userId: string;
-    operation: string;
-    key: string;
-    fingerprint: string;
-    createdId: Generated<string | null>;
-    refusal: Generated<{ code: string; message: string; field?: string } | null>;
-    expiresAt: string | null;
-  };
-  looseFiles: { path: string; deleteAfter: string };
-  rateCounters: { bucket: string; minute: string; count: number };
+export type Generated<T> =
+  T extends ColumnType<infer S, infer I, infer U>
+    ? ColumnType<S, I | undefined, U>
+    : ColumnType<T, T | undefined, T>;
+
+export interface Accounts {
+  availableBalance: Generated<string>;
+  balanceAsOf: string | null;
+  currency: Generated<string>;
+  currentBalance: Generated<string>;
+  id: Generated<string>;
+  institutionId: Generated<string>;
+  isExternal: Generated<boolean>;
+  last4: string;
+  nickname: string;
+  seq: Generated<number>;
+  type: 'checking' | 'savings' | 'credit' | 'loan';
+  updatedAt: Generated<string>;
+  userId: string;
+}
+
+export interface AppConfig {
+  latestVersion: string | null;
+  message: string | null;
+  minVersion: Generated<string>;
+  onlyRow: Generated<boolean>;
+  scheduledFrom: string | null;
+  scheduledMinVersion: string | null;
+  supportPhone: string | null;
+  supportUrl: string | null;
+  timeZone: Generated<string>;
+}
+
+export interface AppConfigHistory {
+  changedAt: Generated<string>;
+  changedBy: Generated<string>;
+  id: Generated<number>;
+  newValue: string | null;
+  oldValue: string | null;
+  platform: string | null;
+  setting: string;
+}
+
+export interface AppPlatforms {
+  latestVersion: string | null;
+  minOsVersion: string | null;
+  minVersion: string | null;
+  platform: 'ios' | 'android' | 'web';
+  scheduledFrom: string | null;
+  scheduledMinVersion: string | null;
+  storeUrl: string | null;
+}
+
+export interface Attachments {
+  accountId: Generated<string>;
+  createdAt: Generated<string>;
+  id: Generated<string>;
+  kind: 'receipt' | 'check' | 'other';
+  postedAt: Generated<string>;
+  seq: Generated<number>;
+  storagePath: string;
+  thumbnailPath: string;
+  transactionId: string;
+}
+
+export interface BalanceAlerts {
+  accountId: string;
+  armed: Generated<boolean>;
+  enabled: Generated<boolean>;
+  id: Generated<string>;
+  lastFiredAt: string | null;
+  seq: Generated<number>;
+  threshold: string;
+  userId: Generated<string>;
+}
+
+export interface CardOrders {
+  cardId: string;
+  createdAt: Generated<string>;
+  id: Generated<string>;
+  mailingAddress: Generated<string>;
+  reason: 'lost' | 'damaged' | 'stolen';
+  replacementId: string | null;
+  status: Generated<'requested' | 'mailed'>;
+}
+
+export interface Cards {
+  accountId: string;
+  expiresOn: Generated<string>;
+  id: Generated<string>;
+  last4: Generated<string>;
+  seq: Generated<number>;
+  status: Generated<'active' | 'off' | 'reorder_pending' | 'closed'>;
+  userId: Generated<string>;
+}
+
+export interface Credentials {
+  lastOtpStep: Generated<number>;
+  locked: Generated<boolean>;
+  otpSecret: string | null;
+  passwordHash: string;
+  userId: string;
+  username: string;
+  usernameKey: Generated<string>;
+}
+
+export interface DeclinedTags {
+  tagId: string;
+  transactionId: string;
+}
+
+export interface Deposits {
+  accountId: string;
+  amount: string;
+  backPath: string;
+  creditId: string | null;
+  frontPath: string;
+  id: Generated<string>;
+  idempotencyKey: string | null;
+  rejectReason: string | null;
+  seq: Generated<number>;
+  status: Generated<'submitted' | 'under_review' | 'accepted' | 'rejected'>;
+  submittedAt: Generated<string>;
+  submittedOn: Generated<string>;
+  userId: string;
+}
+
+export interface DroppedTerms {
+  key: number;
+  userId: string;
+}
+
+export interface ExportBatches {
+  createdAt: Generated<string>;
+  exportId: string;
+  number: number;
+  transactionIds: string[];
+}
+
+export interface IdempotencyKeys {
+  createdId: string | null;
+  expiresAt: string | null;
+  fingerprint: string;
+  key: string;
+  operation: string;
+  refusal: Refusal | null;
+  userId: string;
+}
+
+export interface Institutions {
+  id: Generated<string>;
+  isHomeBank: Generated<boolean>;
+  name: string;
+  nameKey: Generated<string>;
+  userId: string | null;
+}
+
+export interface Locations {
+  address: string;
+  hours: string;
+  id: Generated<string>;
+  kind: 'branch' | 'atm';
+  lat: number;
+  lng: number;
+  name: string;
+}
+
+export interface LooseFiles {
+  deleteAfter: string;
+  path: string;
+}
+
+export interface MoneyMovements {
+  amount: string;
+  confirmationCode: Generated<string>;
+  createdAt: Generated<string>;
+  creditId: string | null;
+  debitId: string | null;
+  failureReason: string | null;
+  failureSeen: Generated<boolean>;
+  fromAccountId: string;
+  id: Generated<string>;
+  idempotencyKey: string | null;
+  kind: 'transfer' | 'payment';
+  payee: PayeeDetails | null;
+  payeeId: string | null;
+  scheduledFor: Generated<string>;
+  seq: Generated<number>;
+  status: Generated<'scheduled' | 'processing' | 'completed' | 'failed' | 'cancelled'>;
+  toAccountId: string | null;
+  userId: string;
+}
+
+export interface OtpChallenges {
+  expiresAt: Generated<string>;
+  id: Generated<string>;
+  tries: Generated<number>;
+  userId: string;
+}
+
+export interface Payees {
+  accountRef: string | null;
+  email: string | null;
+  id: Generated<string>;
+  kind: 'company' | 'person';
+  name: string;
+  phone: string | null;
+  userId: string;
+}
+
+export interface PushDeliveries {
+  attempts: Generated<number>;
+  detail: string | null;
+  dueAt: Generated<string>;
+  id: Generated<string>;
+  platform: string;
+  pushId: string;
+  sessionId: string;
+  state: Generated<'pending' | 'sent' | 'recorded' | 'dropped' | 'failed'>;
+}
+
+export interface Pushes {
+  accountId: string;
+  alertId: string;
+  body: string;
+  createdAt: Generated<string>;
+  id: Generated<string>;
+  seq: Generated<number>;
+  title: string;
+  userId: string;
+}
+
+export interface PushTokens {
+  id: Generated<string>;
+  platform: 'ios' | 'android';
+  sessionId: string;
+  token: string;
+}
+
+export interface RateCounters {
+  bucket: string;
+  count: number;
+  minute: string;
+}
+
+export interface RefreshTokens {
+  generation: number;
+  sessionId: string;
+  tokenHash: Buffer;
+}
+
+export interface SchemaMigrations {
+  name: string;
+}
+
+export interface SearchTerms {
+  key: number;
+  term: string;
+  userId: string;
+}
+
+export interface Sessions {
+  appVersion: string | null;
+  createdAt: Generated<string>;
+  generation: Generated<number>;
+  id: Generated<string>;
+  lastUsedAt: Generated<string>;
+  platform: string | null;
+  revokedAt: string | null;
+  userId: string;
+}
+
+export interface SignInFailures {
+  failures: number;
+  usernameHash: Buffer;
+}
+
+export interface StatementEntries {
+  accountId: string;
+  amount: string;
+  periodMonth: string;
+  transactionId: string;
+}
+
+export interface Statements {
+  accountId: string;
+  closingBalance: string;
+  filePath: string;
+  id: Generated<string>;
+  openingBalance: string;
+  periodMonth: string;
+}
+
+export interface TagChangeParts {
+  added: boolean;
+  changeId: string;
+  tagId: string;
+  transactionIds: string[];
+  userId: string;
+}
+
+export interface TagChanges {
+  changed: Generated<number>;
+  createdAt: Generated<string>;
+  id: string;
+  undoneBy: string | null;
+  userId: string;
+}
+
+export interface TagRules {
+  contains: string;
+  id: Generated<string>;
+  phrase: Generated<string>;
+  tagId: string;
+  userId: string;
+}
+
+export interface Tags {
+  color: Generated<'orange' | 'green' | 'blue' | 'purple' | 'pink' | 'teal' | 'amber' | 'grey'>;
+  id: Generated<string>;
+  lastUsedAt: string | null;
+  name: string;
+  nameKey: Generated<string>;
+  searchText: Generated<string>;
+  userId: string;
+}
+
+export interface Transactions {
+  accountId: string;
+  alreadyCounted: Generated<boolean>;
+  amount: string;
+  description: string;
+  id: Generated<string>;
+  isManual: Generated<boolean>;
+  isReversed: Generated<boolean>;
+  isTransfer: Generated<boolean>;
+  note: string | null;
+  noteVersion: Generated<number>;
+  postedAt: Generated<string>;
+  reversalOf: string | null;
+  searchText: Generated<string>;
+  seq: Generated<number>;
+  status: Generated<'pending' | 'posted'>;
+  userId: Generated<string>;
+}
+
+export interface TransactionTags {
+  accountId: Generated<string>;
+  postedAt: Generated<string>;
+  seq: Generated<number>;
+  tagId: string;
+  transactionId: string;
+}
+
+export interface Users {
+  authSubject: Generated<string>;
+  createdAt: Generated<string>;
+  displayName: string;
+  enrolled: Generated<boolean>;
+  id: Generated<string>;
+  mailingAddress: Generated<string>;
+}
+
+export interface VersionPolicies {
+  latestVersion: string | null;
+  message: string | null;
+  minOsVersion: string | null;
+  minVersion: string;
+  platform: Platform | null;
+  scheduled: NonNullable<AppSettings['upcoming']>[] | null;
+  storeUrl: string | null;
+  supportPhone: string | null;
+  supportUrl: string | null;
+  timeZone: string;
+}
+
+export interface DB {
+  accounts: Accounts;
+  appConfig: AppConfig;
+  appConfigHistory: AppConfigHistory;
+  appPlatforms: AppPlatforms;
+  attachments: Attachments;
+  balanceAlerts: BalanceAlerts;
+  cardOrders: CardOrders;
+  cards: Cards;
+  credentials: Credentials;
+  declinedTags: DeclinedTags;
+  deposits: Deposits;
+  droppedTerms: DroppedTerms;
+  exportBatches: ExportBatches;
+  idempotencyKeys: IdempotencyKeys;
+  institutions: Institutions;
+  locations: Locations;
+  looseFiles: LooseFiles;
+  moneyMovements: MoneyMovements;
+  otpChallenges: OtpChallenges;
+  payees: Payees;
+  pushDeliveries: PushDeliveries;
+  pushes: Pushes;
+  pushTokens: PushTokens;
+  rateCounters: RateCounters;
+  refreshTokens: RefreshTokens;
+  schemaMigrations: SchemaMigrations;
+  searchTerms: SearchTerms;
+  sessions: Sessions;
+  signInFailures: SignInFailures;
+  statementEntries: StatementEntries;
+  statements: Statements;
+  tagChangeParts: TagChangeParts;
+  tagChanges: TagChanges;
+  tagRules: TagRules;
+  tags: Tags;
+  transactions: Transactions;
+  transactionTags: TransactionTags;
+  users: Users;
+  versionPolicies: VersionPolicies;
 }

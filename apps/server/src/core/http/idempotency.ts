@@ -6,7 +6,7 @@ import { IDEMPOTENCY_KEY } from '@bank/contract/wire/submissions';
 import type { FastifyRequest } from 'fastify';
 import { sql, type InsertObject } from 'kysely';
 import type { Database } from '../database/connection';
-import type { Tables } from '../database/tables';
+import type { DB } from '../database/tables';
 import { HttpError, malformed } from '../errors';
 import { withStagedFiles } from '../files/staging';
 import { toHttpError } from './error-answers';
@@ -34,7 +34,7 @@ const findKey = (db: Database, identity: { userId: string; operation: string; ke
     .where((eb) => eb.and(identity));
 
 /** Waits while another request holds the same key. Undefined if the key was taken. */
-const claimKey = (db: Database, row: InsertObject<Tables, 'idempotencyKeys'>) =>
+const claimKey = (db: Database, row: InsertObject<DB, 'idempotencyKeys'>) =>
   db
     .insertInto('idempotencyKeys')
     .values(row)

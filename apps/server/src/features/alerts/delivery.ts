@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import type { Services } from '../../core/services';
 import { sessionIsActive } from '../session/sessions';
 import { PUSH_LIFETIME_SECONDS, type Senders } from './senders/sender';
-import type { DeliveryState } from './tables';
+import type { PushDeliveries } from '../../core/database/tables';
 
 const FIRST_WAIT_SECONDS = 10;
 const LONGEST_WAIT_SECONDS = 3600;
@@ -40,8 +40,11 @@ export const deliver = ({ db, log }: Services, senders: Senders, id: string): Pr
     const push = await claim(db, id);
     if (!push) return;
     const update = db.updateTable('pushDeliveries').where('id', '=', id);
-    const finish = async (state: DeliveryState, detail: string | null, attempts = push.attempts) =>
-      void (await update.set({ state, detail, attempts }).execute());
+    const finish = async (
+      state: Selectable<PushDeliveries>['state'],
+      detail: string | null,
+      attempts = push.attempts,
+    ) => void (await update.set({ state, detail, attempts }).execute());
 
     const device = await deviceOf(db, push.sessionId);
     if (!device) return finish('dropped', 'signed out');

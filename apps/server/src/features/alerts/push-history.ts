@@ -1,9 +1,10 @@
+import type { Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../core/database/connection';
-import type { DeliveryState } from './tables';
+import type { PushDeliveries } from '../../core/database/tables';
 
 /** A firing takes the first of these that any of its phones is in. */
-const PRECEDENCE: DeliveryState[] = ['pending', 'sent', 'failed', 'dropped'];
+const PRECEDENCE: Selectable<PushDeliveries>['state'][] = ['pending', 'sent', 'failed', 'dropped'];
 
 /** One item per firing, oldest first. */
 export async function listPushes(db: Database, userId: string) {

@@ -1,11 +1,11 @@
 import { checkRoomForAttachment, PHOTO_ID_TAKEN, type AttachmentKind } from '@bank/contract/attachments';
 import type { ExpressionBuilder } from 'kysely';
 import type { Database } from '../../core/database/connection';
-import type { Tables } from '../../core/database/tables';
+import type { DB } from '../../core/database/tables';
 import { enforce, HttpError, notFound } from '../../core/errors';
 import type { PhotoPaths } from './files';
 
-const ownPhoto = (userId: string, id: string) => (eb: ExpressionBuilder<Tables, 'attachments'>) =>
+const ownPhoto = (userId: string, id: string) => (eb: ExpressionBuilder<DB, 'attachments'>) =>
   eb('attachments.id', '=', id).and(
     eb.exists(
       eb

@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../core/database/connection';
 import { keysetPage } from '../../core/database/paging';
-import type { TransactionsTable } from '../../core/database/tables';
+import type { Transactions } from '../../core/database/tables';
 import { readAccount } from '../accounts/queries';
 import { candidates, rowAtPlace } from './candidates';
 import { amongLinks, byLookUp, inScope, passing, type Condition, type HasLink } from './matching';
@@ -42,7 +42,7 @@ async function findRows(
   const firstPassing = (rows: RawBuilder<unknown>, hasLink: HasLink, order = inOrder) =>
     db
       .selectFrom(
-        sql<TransactionsTable>`(select transactions.* from ${rows} transactions
+        sql<Transactions>`(select transactions.* from ${rows} transactions
           where ${passing(userId, filter, hasLink)} ${order} limit ${count})`.as('transactions'),
       )
       .select([...rowColumns, 'seq'])

@@ -1,14 +1,16 @@
 import type { Platform } from '@bank/contract/access';
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { inTransaction, selectValue, type Database } from '../../core/database/connection';
+import type { AppConfig } from '../../core/database/tables';
 import { promoteDueMinimums } from './queries';
-import type { VersionColumns } from './tables';
+
+type VersionColumn = 'minVersion' | 'scheduledMinVersion' | 'scheduledFrom' | 'latestVersion';
 
 /** Changes one platform's versions, or the bank-wide ones. A schedule that is due counts as the plain minimum. */
 export function changeVersions(
   db: Database,
   platform: Platform | undefined,
-  change: Partial<VersionColumns>,
+  change: Pick<Updateable<AppConfig>, VersionColumn>,
 ): Promise<void> {
   return inTransaction(db, async (tx) => {
     await promoteDueMinimums(tx);

@@ -1,0 +1,1768 @@
+-- The schema as the migrations leave it. Written by `npm run schema`, for reading only.
+SET check_function_bodies = false;
+
+CREATE DOMAIN https_url AS text
+	CONSTRAINT must_start_with_https CHECK ((VALUE ~ '^https://[^/\s]\S*$'::text));
+
+CREATE TYPE ledger_entry AS (
+	account_id uuid,
+	amount numeric,
+	status text,
+	already_counted boolean,
+	direction integer
+);
+
+CREATE DOMAIN semver AS text
+	CONSTRAINT must_be_like_3_37_0 CHECK (((length(VALUE) <= 64) AND ((VALUE COLLATE "C") ~ '^(0|[1-9][0-9]{0,8})(\.(0|[1-9][0-9]{0,8})){2}(-(0|[1-9][0-9]{0,8}|[0-9]*[A-Za-z-][0-9A-Za-z-]*)(\.(0|[1-9][0-9]{0,8}|[0-9]*[A-Za-z-][0-9A-Za-z-]*))*)?(\+[0-9A-Za-z-]+(\.[0-9A-Za-z-]+)*)?$'::text)));
+
+CREATE FUNCTION admit_card() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare account accounts;
+begin
+  select * into account from accounts where id = new.account_id;
+  if not found then perform refuse(404, 'not_found', 'Account not found'); end if;
+  if account.is_external or account.type not in ('checking', 'savings') then
+    perform refuse(422, 'not_cash_account', 'A debit card belongs to a checking or savings account at the bank');
+  end if;
+  if new.status = 'reorder_pending' then
+    perform refuse(409, 'reorder_by_order', 'To reorder a card, insert a card order');
+  end if;
+  new.user_id := account.user_id;
+  -- Other digits than the account's earlier cards, so that a replacement can be told apart.
+  new.last4 := coalesce(new.last4, (
+    select digits from generate_series(0, 9999) n, to_char(n, 'FM0000') digits
+    where digits not in (select last4::text from cards where account_id = new.account_id)
+    order by random() limit 1));
+  return new;
+end $$;
+
+CREATE FUNCTION admit_deposit() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if not is_bank_cash_account(new.account_id, new.user_id) then
+    perform refuse(422, 'deposit_account_invalid', 'Deposit to a checking or savings account at the bank');
+  end if;
+  if new.status <> 'submitted' or new.credit_id is not null then
+    perform refuse(409, 'wrong_status', 'A deposit starts as submitted');
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION admit_movement() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if not is_bank_cash_account(new.from_account_id, new.user_id) then
+    perform refuse(422, 'source_invalid', 'Send from a checking or savings account at the bank');
+  end if;
+  if new.kind = 'transfer' then
+    perform from accounts where id = new.to_account_id and user_id = new.user_id and not is_external;
+    if not found then
+      perform refuse(422, 'destination_invalid', 'Transfers go only to your accounts at the bank');
+    end if;
+  else
+    select jsonb_build_object('kind', kind, 'name', name, 'accountRef', account_ref, 'phone', phone, 'email', email)
+      into new.payee from payees where id = new.payee_id and user_id = new.user_id;
+    if not found then perform refuse(404, 'not_found', 'Payee not found'); end if;
+  end if;
+  if new.status not in ('scheduled', 'processing') or coalesce(new.debit_id, new.credit_id) is not null then
+    perform refuse(409, 'wrong_status', 'A movement starts as scheduled or processing, by its date');
+  end if;
+  new.status := case when new.scheduled_for > bank_today() then 'scheduled' else 'processing' end;
+  if new.status = 'processing' then
+    new.debit_id := hold_funds(new);
+    if new.debit_id is null then perform refuse(422, 'insufficient_funds', 'Exceeds available balance'); end if;
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION admit_request(session_id uuid, seen_platform text, seen_version text, counted boolean) RETURNS TABLE(user_id uuid, requests integer)
+    LANGUAGE plpgsql
+    AS $$
+declare s sessions;
+begin
+  select * into s from sessions where id = session_id and revoked_at is null;
+  if not found then return; end if;
+  if s.last_used_at < bank_now() - interval '5 minutes' or seen_version <> coalesce(s.app_version, '') then
+    update sessions set last_used_at = bank_now(), platform = coalesce(seen_platform, platform),
+      app_version = coalesce(seen_version, app_version) where id = s.id;
+  end if;
+  user_id := s.user_id;
+  requests := case when counted then count_request(s.user_id::text) else 0 end;
+  return next;
+end $$;
+
+CREATE FUNCTION admit_transaction() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  select user_id, is_external into new.user_id, new.is_manual from accounts where id = new.account_id;
+  if not found then perform refuse(404, 'not_found', 'Account not found'); end if;
+  if new.is_reversed or (new.reversal_of is not null and pg_trigger_depth() = 1) then
+    perform refuse(409, 'reversal_by_flag', 'To reverse a transaction, set is_reversed on it');
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION advance_card_order() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if tg_op = 'DELETE' or (new.card_id, new.reason) <> (old.card_id, old.reason) then
+    perform refuse(409, 'order_fixed', 'A card order stays on record, with its card and its reason');
+  end if;
+  if new.status = old.status then return new; end if;
+  if old.status = 'mailed' then perform refuse(409, 'wrong_status', 'This order has already been mailed'); end if;
+  update cards set status = 'closed' where id = new.card_id;
+  insert into cards (account_id) select account_id from cards where id = new.card_id
+    returning id into new.replacement_id;
+  return new;
+end $$;
+
+CREATE FUNCTION advance_deposit() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare changeable text[] := '{status, reject_reason}';
+begin
+  if tg_op = 'DELETE' then perform refuse(409, 'deposit_fixed', 'A deposit is never deleted'); end if;
+  if to_jsonb(new) - changeable <> to_jsonb(old) - changeable then
+    perform refuse(409, 'deposit_fixed', 'Only the status of a deposit can change');
+  end if;
+  if new.status <> old.status and (old.status, new.status) not in
+      (('submitted', 'under_review'), ('under_review', 'accepted'), ('under_review', 'rejected')) then
+    perform refuse(409, 'wrong_status', format('A deposit cannot go from %s to %s', old.status, new.status));
+  end if;
+  if new.status = 'rejected' and coalesce(btrim(new.reject_reason), '') = '' then
+    perform refuse(422, 'reason_missing', 'A rejected deposit needs a reason');
+  end if;
+  if new.status = 'accepted' and old.status <> 'accepted' then
+    perform lock_money(new.user_id);
+    insert into transactions (account_id, amount, description) values (new.account_id, new.amount, 'Check deposit')
+    returning id into new.credit_id;
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION advance_movement() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare changeable text[] := '{status, failure_reason, failure_seen, payee_id}';
+begin
+  if tg_op = 'DELETE' then perform refuse(409, 'movement_fixed', 'A movement is never deleted'); end if;
+  if to_jsonb(new) - changeable <> to_jsonb(old) - changeable
+      or (new.payee_id is not null and new.payee_id is distinct from old.payee_id) then
+    perform refuse(409, 'movement_fixed', 'Only the status of a movement can change');
+  end if;
+  if new.status = old.status then return new; end if;
+
+  case old.status || ' to ' || new.status
+    when 'scheduled to cancelled', 'scheduled to failed' then null;
+    when 'scheduled to processing' then
+      if new.scheduled_for > bank_today() then
+        perform refuse(409, 'not_due', 'This movement is not due until ' || new.scheduled_for);
+      end if;
+      new.debit_id := hold_funds(new);
+      if new.debit_id is null then
+        new.status := 'failed';
+        new.failure_reason := 'The available balance was too low on the scheduled date';
+      end if;
+    when 'processing to completed' then
+      perform lock_money(new.user_id);
+      update transactions set status = 'posted' where id = new.debit_id;
+      if new.kind = 'transfer' then
+        insert into transactions (account_id, amount, description, is_transfer)
+        select new.to_account_id, new.amount, 'Transfer from ' || nickname, true
+        from accounts where id = new.from_account_id
+        returning id into new.credit_id;
+      end if;
+    when 'processing to failed' then
+      perform lock_money(new.user_id);
+      update transactions set is_reversed = true where id = new.debit_id;
+    else
+      perform refuse(409, 'wrong_status', format('A movement cannot go from %s to %s', old.status, new.status));
+  end case;
+  if new.status = 'failed' then
+    new.failure_reason := coalesce(new.failure_reason, 'The bank could not complete it');
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION apply_entries(entries ledger_entry[]) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+declare change record;
+begin
+  for change in
+    select account_id,
+      coalesce(sum(direction * amount) filter (where status = 'posted'), 0) as posted,
+      coalesce(sum(direction * amount) filter (where status = 'posted' or amount < 0), 0) as available
+    from unnest(entries) where not already_counted group by account_id order by account_id
+  loop
+    continue when change.posted = 0 and change.available = 0;
+    update accounts set current_balance = current_balance + change.posted,
+      available_balance = available_balance + change.available where id = change.account_id;
+  end loop;
+end $$;
+
+CREATE FUNCTION arm_alert() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  select user_id, available_balance >= new.threshold into new.user_id, new.armed
+    from accounts where id = new.account_id for share;
+  if not found then perform refuse(404, 'not_found', 'Account not found'); end if;
+  return new;
+end $$;
+
+CREATE FUNCTION bank_now() RETURNS timestamp with time zone
+    LANGUAGE sql STABLE
+    AS $$select now()$$;
+
+CREATE TABLE app_config (
+    only_row boolean DEFAULT true NOT NULL,
+    time_zone text DEFAULT 'America/New_York'::text NOT NULL,
+    min_version semver DEFAULT '0.0.0'::text NOT NULL,
+    scheduled_min_version semver,
+    scheduled_from timestamp with time zone,
+    latest_version semver,
+    message text,
+    support_phone text,
+    support_url https_url,
+    CONSTRAINT app_config_message_check CHECK (((btrim(message) <> ''::text) AND (length(message) <= 500))),
+    CONSTRAINT app_config_only_row_check CHECK (only_row),
+    CONSTRAINT app_config_scheduled_from_check CHECK (((scheduled_from >= '2000-01-01 00:00:00+00'::timestamp with time zone) AND (scheduled_from <= '2999-01-01 00:00:00+00'::timestamp with time zone))),
+    CONSTRAINT app_config_time_zone_check CHECK ((('2000-01-01 00:00:00+00'::timestamp with time zone AT TIME ZONE time_zone) IS NOT NULL)),
+    CONSTRAINT must_be_a_phone_number CHECK ((support_phone ~ '^\+?[ ().-]*([0-9][ ().-]*){3,15}$'::text)),
+    CONSTRAINT schedule_needs_version_and_date CHECK (((scheduled_min_version IS NULL) = (scheduled_from IS NULL)))
+);
+
+CREATE FUNCTION bank_today() RETURNS date
+    LANGUAGE sql STABLE
+    RETURN ((bank_now() AT TIME ZONE (SELECT app_config.time_zone FROM app_config)))::date;
+
+CREATE FUNCTION charge_card(card_id uuid, price numeric, merchant text) RETURNS uuid
+    LANGUAGE plpgsql
+    AS $$
+declare card cards; charge uuid;
+begin
+  select * into card from cards where id = card_id for share;
+  if not found then perform refuse(404, 'not_found', 'Card not found'); end if;
+  if card.status <> 'active' then
+    perform refuse(409, 'card_declined', 'Declined: the card is ' || replace(card.status, 'reorder_pending', 'being replaced'));
+  end if;
+  if card.expires_on < bank_today() then perform refuse(409, 'card_declined', 'Declined: the card has expired'); end if;
+  if price <= 0 then perform refuse(422, 'amount_not_positive', 'A price is more than 0.00'); end if;
+  insert into transactions (account_id, amount, description, status)
+    values (card.account_id, -price, merchant, 'pending') returning id into charge;
+  return charge;
+end $$;
+
+CREATE FUNCTION close_statement_month(account uuid, closing date) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+declare latest date := (select max(period_month) from statements where account_id = account);
+begin
+  if latest >= closing then return; end if;
+  insert into statement_entries
+  select t.id, account, case when own_month <= latest then closing else own_month end, t.amount
+  from transactions t, lateral (select date_trunc('month', t.posted_at::timestamp)::date as own_month) m
+  where t.account_id = account and t.status = 'posted' and t.posted_at < (closing + interval '1 month')::date
+    and not exists (select from statement_entries where transaction_id = t.id);
+end $$;
+
+CREATE FUNCTION copy_place() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  select account_id, posted_at, seq into new.account_id, new.posted_at, new.seq
+  from transactions where id = new.transaction_id for key share;
+  if not found then perform refuse(404, 'not_found', 'Transaction not found'); end if;
+  return new;
+end $$;
+
+CREATE FUNCTION count_request(counted text) RETURNS integer
+    LANGUAGE plpgsql
+    AS $$
+declare requests int;
+begin
+  insert into rate_counters as c values (counted, date_trunc('minute', bank_now()), 1)
+  on conflict (bucket) do update
+    set minute = excluded.minute, count = case when c.minute = excluded.minute then c.count + 1 else 1 end
+  returning c.count into requests;
+  return requests;
+end $$;
+
+CREATE FUNCTION drop_due_schedule() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if (new.scheduled_min_version, new.scheduled_from) = (old.scheduled_min_version, old.scheduled_from) then
+    new.scheduled_min_version := null;
+    new.scheduled_from := null;
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION drop_push_token() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  delete from push_tokens where session_id = new.id;
+  return null;
+end $$;
+
+CREATE FUNCTION end_sign_ins() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare ended_user uuid := to_jsonb(new) ->> tg_argv[0];
+begin
+  update sessions set revoked_at = bank_now() where user_id = ended_user and revoked_at is null;
+  delete from otp_challenges where user_id = ended_user;
+  return null;
+end $$;
+
+CREATE FUNCTION name_key(name text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN NORMALIZE(lower(upper(lower((NORMALIZE(btrim(regexp_replace(name, '\s+'::text, ' '::text, 'g'::text)), NFKC) COLLATE "und-x-icu")))), NFKC);
+
+CREATE TABLE institutions (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid,
+    name text NOT NULL,
+    name_key text GENERATED ALWAYS AS (name_key(name)) STORED NOT NULL,
+    is_home_bank boolean DEFAULT false NOT NULL,
+    CONSTRAINT institutions_check CHECK ((is_home_bank = (user_id IS NULL))),
+    CONSTRAINT institutions_name_check CHECK ((name <> ''::text))
+);
+
+CREATE FUNCTION home_bank_id() RETURNS uuid
+    LANGUAGE sql STABLE
+    RETURN (SELECT institutions.id FROM institutions WHERE institutions.is_home_bank);
+
+CREATE TABLE accounts (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    user_id uuid NOT NULL,
+    institution_id uuid DEFAULT home_bank_id() NOT NULL,
+    nickname text NOT NULL,
+    type text NOT NULL,
+    last4 character(4) NOT NULL,
+    available_balance numeric(14,2) DEFAULT 0 NOT NULL,
+    current_balance numeric(14,2) DEFAULT 0 NOT NULL,
+    currency character(3) DEFAULT 'USD'::bpchar NOT NULL,
+    is_external boolean DEFAULT false NOT NULL,
+    balance_as_of date,
+    updated_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    CONSTRAINT accounts_available_balance_check CHECK ((available_balance <> 'NaN'::numeric)),
+    CONSTRAINT accounts_check CHECK ((is_external = (balance_as_of IS NOT NULL))),
+    CONSTRAINT accounts_check1 CHECK (((NOT is_external) OR (available_balance = current_balance))),
+    CONSTRAINT accounts_currency_check CHECK ((currency = 'USD'::bpchar)),
+    CONSTRAINT accounts_current_balance_check CHECK ((current_balance <> 'NaN'::numeric)),
+    CONSTRAINT accounts_last4_check CHECK ((last4 ~ '^[0-9]{4}$'::text)),
+    CONSTRAINT accounts_nickname_check CHECK ((nickname <> ''::text)),
+    CONSTRAINT accounts_type_check CHECK ((type = ANY (ARRAY['checking'::text, 'savings'::text, 'credit'::text, 'loan'::text])))
+)
+WITH (fillfactor='80');
+
+CREATE TABLE balance_alerts (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    user_id uuid NOT NULL,
+    account_id uuid NOT NULL,
+    threshold numeric(14,2) NOT NULL,
+    enabled boolean DEFAULT true NOT NULL,
+    armed boolean NOT NULL,
+    last_fired_at timestamp with time zone,
+    CONSTRAINT balance_alerts_threshold_check CHECK ((threshold <> 'NaN'::numeric))
+);
+
+CREATE FUNCTION fire_alert(alert balance_alerts, account accounts) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+declare push uuid;
+begin
+  update balance_alerts set last_fired_at = bank_now() where id = alert.id;
+  -- No amount: the text crosses Apple or Google, and shows on the lock screen.
+  insert into pushes (user_id, alert_id, account_id, title, body)
+  values (alert.user_id, alert.id, account.id, 'Balance alert',
+    format('%s •••• %s %s the amount you set.', account.nickname, account.last4,
+      case when account.type in ('credit', 'loan') and alert.threshold <= 0 then 'now owes more than'
+        else 'has fallen below' end))
+  returning id into push;
+  insert into push_deliveries (push_id, session_id, platform)
+    select push, s.id, t.platform from sessions s join push_tokens t on t.session_id = s.id
+    where s.user_id = alert.user_id and session_is_active(s);
+end $$;
+
+CREATE FUNCTION follow_changed_terms() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if tg_op = 'UPDATE' then perform learn_terms(new.user_id, array[new.search_text]); end if;
+  insert into dropped_terms select old.user_id, search_key(old.user_id, term)
+  from unnest(terms_of(old.search_text)) term where term <> all(coalesce(terms_of(new.search_text), '{}'));
+  return null;
+end $$;
+
+CREATE FUNCTION follow_delivery() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform queue_delivery(new);
+  return null;
+end $$;
+
+CREATE FUNCTION follow_ledger() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare entries ledger_entry[] := '{}';
+begin
+  if tg_op <> 'DELETE' then
+    entries := array(select (account_id, amount, status, already_counted, 1)::ledger_entry from new_rows);
+  end if;
+  if tg_op <> 'INSERT' then
+    entries := entries || array(select (account_id, amount, status, already_counted, -1)::ledger_entry from old_rows);
+  end if;
+  perform apply_entries(entries);
+  return null;
+end $$;
+
+CREATE FUNCTION forget_terms(owner uuid) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if not pg_try_advisory_xact_lock(terms_lock(owner)) then return; end if;
+  with dropped as (delete from dropped_terms where user_id = owner returning key)
+  delete from search_terms where key = any(array(
+    select key from (select distinct key from dropped) candidate
+    where not exists (select from transactions
+      where row_keys(user_id, search_text, description, amount) && array[candidate.key] offset 0)));
+end $$;
+
+CREATE FUNCTION guard_account() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if tg_op = 'DELETE' then
+    if not old.is_external then perform refuse(409, 'bank_account', 'An account at the bank cannot be deleted'); end if;
+    return old;
+  end if;
+  if tg_op = 'UPDATE' and (new.id, new.user_id, new.is_external) <> (old.id, old.user_id, old.is_external) then
+    perform refuse(409, 'account_fixed', 'An account keeps its id, its owner and its side of the bank');
+  end if;
+  if new.is_external = (new.institution_id = home_bank_id()) then
+    perform refuse(422, 'wrong_institution', 'Outside accounts, and only those, belong to another institution');
+  end if;
+  -- The ledger's own trigger is one level deeper than a direct write.
+  if not new.is_external and pg_trigger_depth() = 1 and (new.available_balance, new.current_balance)
+      <> (coalesce(old.available_balance, 0), coalesce(old.current_balance, 0)) then
+    perform refuse(409, 'balance_from_ledger', 'A balance at the bank follows from its ledger: insert a transaction');
+  end if;
+  new.updated_at := bank_now();
+  return new;
+end $$;
+
+CREATE FUNCTION guard_card() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if (new.id, new.user_id, new.account_id) <> (old.id, old.user_id, old.account_id) then
+    perform refuse(409, 'card_fixed', 'A card keeps its id and its account');
+  end if;
+  -- The bank may close any card.
+  if new.status in (old.status, 'closed') then return new; end if;
+  perform require_card_in_use(old.status);
+  if new.status = 'reorder_pending' and pg_trigger_depth() = 1 then
+    perform refuse(409, 'reorder_by_order', 'To reorder a card, insert a card order');
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION guard_deposit_row() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if exists (select from deposits where credit_id = old.id) then
+    perform refuse(409, 'belongs_to_deposit', 'This transaction belongs to a deposit, and follows its status');
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION guard_movement_row() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if exists (select from money_movements where debit_id = old.id or credit_id = old.id) then
+    perform refuse(409, 'belongs_to_movement', 'This transaction belongs to a movement: change the movement''s status');
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION guard_transaction() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if tg_op = 'DELETE' then
+    if not old.is_manual then
+      perform refuse(409, 'ledger_is_permanent', 'The bank never deletes a transaction: set is_reversed instead');
+    end if;
+    return old;
+  end if;
+  if (new.id, new.account_id, new.user_id, new.is_manual, new.reversal_of)
+      is distinct from (old.id, old.account_id, old.user_id, old.is_manual, old.reversal_of) then
+    perform refuse(409, 'transaction_fixed', 'A transaction keeps its id and its account');
+  end if;
+  if not old.is_manual and old.status = 'posted' and (new.amount <> old.amount or new.status <> 'posted') then
+    perform refuse(409, 'already_posted', 'A posted transaction keeps its amount and status');
+  end if;
+  if new.is_reversed <> old.is_reversed then
+    if old.is_reversed or old.reversal_of is not null then
+      perform refuse(409, 'already_reversed', 'A reversal cannot be undone');
+    end if;
+    new.status := 'posted';
+  end if;
+  if new.note is distinct from old.note then new.note_version := old.note_version + 1; end if;
+  return new;
+end $$;
+
+CREATE FUNCTION version_key(version text) RETURNS bytea
+    LANGUAGE sql STABLE STRICT
+    RETURN convert_to(((SELECT string_agg(lpad(p.part, 9, '0'::text), ''::text ORDER BY p.place) AS string_agg FROM unnest(string_to_array("substring"(version_key.version, '^[^-+]*'::text), '.'::text)) WITH ORDINALITY p(part, place)) || COALESCE((SELECT string_agg(CASE WHEN (p.part ~ '^[0-9]+$'::text) THEN ('#'::text || lpad(p.part, 9, '0'::text)) ELSE ('$'::text || p.part) END, ' '::text ORDER BY p.place) AS string_agg FROM unnest(string_to_array("substring"(version_key.version, '^[^-+]*-([^+]*)'::text), '.'::text)) WITH ORDINALITY p(part, place)), '~'::text)), 'UTF8'::name);
+
+CREATE FUNCTION highest_version(VARIADIC versions text[]) RETURNS text
+    LANGUAGE sql STABLE
+    RETURN (SELECT version.version FROM unnest(highest_version.versions) version(version) ORDER BY (version_key(version.version)) DESC NULLS LAST LIMIT 1);
+
+CREATE TABLE money_movements (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    user_id uuid NOT NULL,
+    kind text NOT NULL,
+    from_account_id uuid NOT NULL,
+    to_account_id uuid,
+    payee_id uuid,
+    payee jsonb,
+    amount numeric(14,2) NOT NULL,
+    scheduled_for date DEFAULT bank_today() NOT NULL,
+    status text DEFAULT 'scheduled'::text NOT NULL,
+    failure_reason text,
+    failure_seen boolean DEFAULT false NOT NULL,
+    confirmation_code text DEFAULT upper(((substr((gen_random_uuid())::text, 5, 9) || '-'::text) || "right"((gen_random_uuid())::text, 4))) NOT NULL,
+    idempotency_key text,
+    debit_id uuid,
+    credit_id uuid,
+    created_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    CONSTRAINT money_movements_amount_check CHECK (((amount > (0)::numeric) AND (amount <> 'NaN'::numeric))),
+    CONSTRAINT money_movements_check CHECK ((to_account_id <> from_account_id)),
+    CONSTRAINT money_movements_check1 CHECK (((kind = 'transfer'::text) = (to_account_id IS NOT NULL))),
+    CONSTRAINT money_movements_check2 CHECK (((kind = 'payment'::text) = (payee IS NOT NULL))),
+    CONSTRAINT money_movements_check3 CHECK (((status = 'failed'::text) = (failure_reason IS NOT NULL))),
+    CONSTRAINT money_movements_failure_reason_check CHECK ((failure_reason <> ''::text)),
+    CONSTRAINT money_movements_kind_check CHECK ((kind = ANY (ARRAY['transfer'::text, 'payment'::text]))),
+    CONSTRAINT money_movements_scheduled_for_check CHECK (((scheduled_for >= '1900-01-01'::date) AND (scheduled_for <= '2999-12-31'::date))),
+    CONSTRAINT money_movements_status_check CHECK ((status = ANY (ARRAY['scheduled'::text, 'processing'::text, 'completed'::text, 'failed'::text, 'cancelled'::text])))
+);
+
+CREATE FUNCTION hold_funds(item money_movements) RETURNS uuid
+    LANGUAGE plpgsql
+    AS $$
+declare hold uuid;
+begin
+  perform lock_money(item.user_id);
+  insert into transactions (account_id, amount, description, status, is_transfer)
+  select id, -item.amount,
+    coalesce('Payment to ' || (item.payee ->> 'name'),
+      'Transfer to ' || (select nickname from accounts where id = item.to_account_id)),
+    'pending', item.kind = 'transfer'
+  from accounts where id = item.from_account_id and available_balance >= item.amount
+  returning id into hold;
+  return hold;
+end $$;
+
+CREATE FUNCTION is_bank_cash_account(account uuid, owner uuid) RETURNS boolean
+    LANGUAGE sql STABLE
+    RETURN (EXISTS (SELECT FROM accounts WHERE ((accounts.id = is_bank_cash_account.account) AND (accounts.user_id = is_bank_cash_account.owner) AND (NOT accounts.is_external) AND (accounts.type = ANY (ARRAY['checking'::text, 'savings'::text])))));
+
+CREATE FUNCTION judge_alerts() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare account accounts; alert balance_alerts;
+begin
+  -- Not NEW, which may be a step inside the transaction.
+  select * into account from accounts where id = new.id;
+  for alert in
+    update balance_alerts set armed = not armed
+    where account_id = account.id and armed <> (account.available_balance >= threshold) returning *
+  loop
+    if alert.enabled and not alert.armed then perform fire_alert(alert, account); end if;
+  end loop;
+  return null;
+end $$;
+
+CREATE FUNCTION keep_due_minimum() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if new.scheduled_min_version <> old.scheduled_min_version and new.min_version is not distinct from old.min_version then
+    new.min_version := highest_version(old.min_version, old.scheduled_min_version);
+  end if;
+  return new;
+end $$;
+
+CREATE FUNCTION learn_inserted_terms() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform learn_terms(user_id, array_agg(search_text)) from new_rows group by user_id;
+  return null;
+end $$;
+
+CREATE FUNCTION learn_terms(owner uuid, texts text[]) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform pg_advisory_xact_lock_shared(terms_lock(owner));
+  insert into search_terms
+  select owner, seen.term, search_key(owner, seen.term)
+  from (select distinct unnest(terms_of(content)) as term from unnest(texts) content) seen
+  where not exists (select from search_terms known
+    where known.key = search_key(owner, seen.term) and known.term = seen.term offset 0);
+end $$;
+
+CREATE FUNCTION lock_money(owner uuid) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform from accounts where user_id = owner and not is_external order by id for no key update;
+end $$;
+
+CREATE FUNCTION search_fold(content text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN CASE WHEN (octet_length(content) = length(content)) THEN lower((content COLLATE "C")) ELSE (NORMALIZE(replace(translate(lower((regexp_replace(NORMALIZE(content, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text) COLLATE "und-x-icu")), '‘’“”ςłøđı'::text, '''''""σlodi'::text), 'ß'::text, 'ss'::text), NFC) COLLATE "C") END;
+
+CREATE FUNCTION merchant_of(description text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN regexp_replace((search_fold(description) COLLATE "C"), '[ *#]+[^ *#]*[0-9][^ *#]*'::text, ''::text, 'g'::text);
+
+CREATE FUNCTION merge_tag_rules(from_id uuid, into_id uuid) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  update tag_rules set tag_id = into_id
+  where tag_id = from_id and phrase not in (select phrase from tag_rules where tag_id = into_id);
+  insert into declined_tags select transaction_id, into_id from declined_tags where tag_id = from_id
+  on conflict do nothing;
+  -- The two tags' links can no longer be told apart, so undoing a change to either could take the other's.
+  delete from tag_changes where (user_id, id) in (
+    select user_id, change_id from tag_change_parts where tag_id in (from_id, into_id));
+end $$;
+
+CREATE FUNCTION merge_tags(from_id uuid, into_id uuid) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  -- The lock keeps new links off both tags until the merge commits.
+  if not (select count(*) = 2 and count(distinct user_id) = 1
+      from (select user_id from tags where id in (from_id, into_id) order by id for update) pair) then
+    perform refuse(404, 'not_found', 'Tag not found');
+  end if;
+  -- "is true" and "offset 0" make this one primary-key probe per link,
+  -- however stale the planner's idea of either tag's size.
+  update transaction_tags moved set tag_id = into_id where tag_id = from_id and not exists (
+    select from transaction_tags where transaction_id = moved.transaction_id and (tag_id = into_id) is true offset 0);
+  update tags set last_used_at = (select max(last_used_at) from tags where id in (from_id, into_id))
+    where id = into_id;
+  perform merge_tag_rules(from_id, into_id);
+  delete from tags where id = from_id;
+end $$;
+
+CREATE FUNCTION move_place() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  update transaction_tags set posted_at = new.posted_at where transaction_id = new.id;
+  update attachments set posted_at = new.posted_at where transaction_id = new.id;
+  return null;
+end $$;
+
+CREATE FUNCTION note_declined_tags() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  insert into declined_tags
+  select transaction_id, tag_id from old_rows join tags on tags.id = tag_id
+  where transaction_id in (select id from transactions where status = 'pending')
+  on conflict do nothing;
+  return null;
+end $$;
+
+CREATE FUNCTION piece_keys(user_id uuid, term text, shortest integer) RETURNS bigint[]
+    LANGUAGE plpgsql IMMUTABLE COST 10000
+    SET search_path TO '$user', 'public'
+    AS $$
+declare keys bigint[] := '{}';
+begin
+  for size in shortest..3 loop
+    for start in 1..length(term) - size + 1 loop
+      keys := keys || search_key(user_id, substr(term, start, size));
+    end loop;
+  end loop;
+  return keys;
+end $$;
+
+CREATE FUNCTION place_card_order() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare card cards;
+begin
+  select * into card from cards where id = new.card_id for no key update;
+  if not found then perform refuse(404, 'not_found', 'Card not found'); end if;
+  perform require_card_in_use(card.status);
+  if new.status <> 'requested' then perform refuse(409, 'wrong_status', 'A card order starts as requested'); end if;
+  update cards set status = case new.reason when 'stolen' then 'closed' else 'reorder_pending' end where id = card.id;
+  new.mailing_address := (select mailing_address from users where id = card.user_id);
+  return new;
+end $$;
+
+CREATE FUNCTION post_reversal() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  insert into transactions (account_id, posted_at, amount, description, is_transfer, reversal_of)
+  values (new.account_id, greatest(bank_today(), new.posted_at), -new.amount, 'Reversal: ' || new.description,
+    new.is_transfer, new.id);
+  return null;
+end $$;
+
+CREATE FUNCTION promote_due_minimums() RETURNS void
+    LANGUAGE sql
+    AS $$
+  update app_config set min_version = highest_version(min_version, scheduled_min_version) where scheduled_from <= bank_now();
+  update app_platforms set min_version = highest_version(min_version, scheduled_min_version) where scheduled_from <= bank_now();
+$$;
+
+CREATE TABLE push_deliveries (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    push_id uuid NOT NULL,
+    session_id uuid NOT NULL,
+    platform text NOT NULL,
+    state text DEFAULT 'pending'::text NOT NULL,
+    attempts integer DEFAULT 0 NOT NULL,
+    due_at timestamp with time zone DEFAULT now() NOT NULL,
+    detail text,
+    CONSTRAINT push_deliveries_state_check CHECK ((state = ANY (ARRAY['pending'::text, 'sent'::text, 'recorded'::text, 'dropped'::text, 'failed'::text])))
+);
+
+CREATE FUNCTION queue_delivery(delivery push_deliveries) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform graphile_worker.add_job('send_push', json_build_object('deliveryId', delivery.id),
+    run_at => delivery.due_at, job_key => 'push ' || delivery.id);
+end $$;
+
+CREATE FUNCTION record_config_change() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  insert into app_config_history (platform, setting, old_value, new_value)
+  select to_jsonb(new) ->> 'platform', key, was.value, becomes.value
+  from jsonb_each_text(to_jsonb(old)) was join jsonb_each_text(to_jsonb(new)) becomes using (key)
+  where was.value is distinct from becomes.value order by key;
+  return null;
+end $$;
+
+CREATE FUNCTION refuse(status integer, code text, message text) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  raise exception using errcode = 'BK' || status, message = message, hint = code;
+end $$;
+
+CREATE FUNCTION refuse_config_removal() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform refuse(409, 'config_required', 'Rows of ' || tg_table_name || ' cannot be removed. Update them instead');
+  return null;
+end $$;
+
+CREATE FUNCTION require_card_in_use(status text) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if status = 'closed' then perform refuse(409, 'card_closed', 'This card is closed'); end if;
+  if status = 'reorder_pending' then
+    perform refuse(409, 'reorder_pending', 'A replacement for this card is already on order');
+  end if;
+end $$;
+
+CREATE FUNCTION row_keys(user_id uuid, search_text text, description text, amount numeric) RETURNS bigint[]
+    LANGUAGE plpgsql IMMUTABLE COST 10000
+    SET search_path TO '$user', 'public'
+    AS $$
+declare
+  keys bigint[] := array[search_key(user_id, 'amount ' || abs(amount)::text),
+    search_key(user_id, 'merchant ' || merchant_of(description))];
+  term text;
+begin
+  foreach term in array terms_of(search_text) loop keys := keys || search_key(user_id, term); end loop;
+  return keys;
+end $$;
+
+CREATE FUNCTION rule_fold(content text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN search_fold(btrim(regexp_replace(content, '[ \t\n\r\f\v\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]+'::text, ' '::text, 'g'::text)));
+
+CREATE FUNCTION search_key(user_id uuid, term text) RETURNS bigint
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN hashtextextended((term COLLATE "C"), uuid_hash_extended(user_id, (0)::bigint));
+
+CREATE TABLE sessions (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid NOT NULL,
+    platform text,
+    app_version text,
+    generation integer DEFAULT 0 NOT NULL,
+    created_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    last_used_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    revoked_at timestamp with time zone
+);
+
+CREATE FUNCTION session_is_active(s sessions) RETURNS boolean
+    LANGUAGE sql STABLE
+    RETURN (((s).revoked_at IS NULL) AND ((s).last_used_at > (bank_now() - '90 days'::interval)));
+
+CREATE FUNCTION tag_new_rows() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  insert into transaction_tags (transaction_id, tag_id)
+  select added.id, tags.id
+  from (select id, user_id, rule_fold(description) as folded from new_rows
+    where user_id in (select user_id from tag_rules) offset 0) added
+  join tag_rules rule on rule.user_id = added.user_id and strpos(folded, phrase) > 0
+  join tags on tags.id = rule.tag_id
+  for key share of tags
+  on conflict do nothing;
+  return null;
+end $$;
+
+CREATE FUNCTION tag_settled_row() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  insert into transaction_tags (transaction_id, tag_id)
+  select new.id, tags.id from tag_rules rule join tags on tags.id = rule.tag_id
+  where rule.user_id = new.user_id
+    and strpos(rule_fold(new.description), phrase) > 0 and strpos(rule_fold(old.description), phrase) = 0
+    and not exists (select from declined_tags where transaction_id = new.id and tag_id = tags.id)
+  for key share of tags
+  on conflict do nothing;
+  if new.status = 'posted' then delete from declined_tags where transaction_id = new.id; end if;
+  return null;
+end $$;
+
+CREATE FUNCTION terms_lock(user_id uuid) RETURNS bigint
+    LANGUAGE sql IMMUTABLE
+    RETURN hashtextextended('search terms'::text, ((uuid_hash(user_id) & 63))::bigint);
+
+CREATE FUNCTION terms_of(search_text text) RETURNS text[]
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN array_remove(string_to_array(replace(search_text, '
+'::text, ' '::text), ' '::text), ''::text);
+
+CREATE FUNCTION track_files() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare column_name text;
+begin
+  foreach column_name in array tg_argv loop
+    if tg_op = 'INSERT' then
+      delete from loose_files where path = to_jsonb(new) ->> column_name;
+      if not found then
+        perform refuse(503, 'storage_unavailable', 'The file was not stored in time. Try again');
+      end if;
+    else
+      insert into loose_files values (to_jsonb(old) ->> column_name, now()) on conflict do nothing;
+    end if;
+  end loop;
+  -- One sweep per transaction is enough, however many rows went.
+  if tg_op = 'DELETE' and current_setting('bank.sweep_queued', true) is distinct from 'yes' then
+    perform set_config('bank.sweep_queued', 'yes', true), graphile_worker.add_job('sweep_files');
+  end if;
+  return null;
+end $$;
+
+CREATE FUNCTION username_hash(username text) RETURNS bytea
+    LANGUAGE sql STABLE
+    RETURN sha256(convert_to(name_key(username), 'UTF8'::name));
+
+ALTER TABLE accounts ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME accounts_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE app_config_history (
+    id bigint NOT NULL,
+    changed_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    changed_by text DEFAULT SESSION_USER NOT NULL,
+    platform text,
+    setting text NOT NULL,
+    old_value text,
+    new_value text
+);
+
+ALTER TABLE app_config_history ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME app_config_history_id_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE app_platforms (
+    platform text NOT NULL,
+    min_version semver,
+    scheduled_min_version semver,
+    scheduled_from timestamp with time zone,
+    latest_version semver,
+    min_os_version text,
+    store_url https_url,
+    CONSTRAINT app_platforms_min_os_version_check CHECK ((min_os_version ~ '^[0-9]{1,3}(\.[0-9]{1,3}){0,2}$'::text)),
+    CONSTRAINT app_platforms_platform_check CHECK ((platform = ANY (ARRAY['ios'::text, 'android'::text, 'web'::text]))),
+    CONSTRAINT app_platforms_scheduled_from_check CHECK (((scheduled_from >= '2000-01-01 00:00:00+00'::timestamp with time zone) AND (scheduled_from <= '2999-01-01 00:00:00+00'::timestamp with time zone))),
+    CONSTRAINT schedule_needs_version_and_date CHECK (((scheduled_min_version IS NULL) = (scheduled_from IS NULL)))
+);
+
+CREATE TABLE attachments (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    transaction_id uuid NOT NULL,
+    kind text NOT NULL,
+    storage_path text NOT NULL,
+    thumbnail_path text NOT NULL,
+    created_at timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+    account_id uuid NOT NULL,
+    posted_at date NOT NULL,
+    seq bigint NOT NULL,
+    CONSTRAINT attachments_kind_check CHECK ((kind = ANY (ARRAY['receipt'::text, 'check'::text, 'other'::text])))
+);
+
+ALTER TABLE balance_alerts ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME balance_alerts_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE card_orders (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    card_id uuid NOT NULL,
+    reason text NOT NULL,
+    status text DEFAULT 'requested'::text NOT NULL,
+    mailing_address text NOT NULL,
+    replacement_id uuid,
+    created_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    CONSTRAINT card_orders_reason_check CHECK ((reason = ANY (ARRAY['lost'::text, 'damaged'::text, 'stolen'::text]))),
+    CONSTRAINT card_orders_status_check CHECK ((status = ANY (ARRAY['requested'::text, 'mailed'::text])))
+);
+
+CREATE TABLE cards (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    user_id uuid NOT NULL,
+    account_id uuid NOT NULL,
+    last4 character(4) NOT NULL,
+    status text DEFAULT 'active'::text NOT NULL,
+    expires_on date DEFAULT (date_trunc('month'::text, (bank_today())::timestamp without time zone) + '4 years 1 mon -1 days'::interval) NOT NULL,
+    CONSTRAINT cards_last4_check CHECK ((last4 ~ '^[0-9]{4}$'::text)),
+    CONSTRAINT cards_status_check CHECK ((status = ANY (ARRAY['active'::text, 'off'::text, 'reorder_pending'::text, 'closed'::text])))
+);
+
+ALTER TABLE cards ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME cards_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE credentials (
+    user_id uuid NOT NULL,
+    username text NOT NULL,
+    username_key text GENERATED ALWAYS AS (name_key(username)) STORED NOT NULL,
+    password_hash text NOT NULL,
+    otp_secret text,
+    last_otp_step bigint DEFAULT 0 NOT NULL,
+    locked boolean DEFAULT false NOT NULL,
+    CONSTRAINT credentials_password_hash_check CHECK ((password_hash ~~ '$argon2id$%'::text)),
+    CONSTRAINT credentials_username_check CHECK ((name_key(username) <> ''::text))
+);
+
+CREATE TABLE declined_tags (
+    transaction_id uuid NOT NULL,
+    tag_id uuid NOT NULL
+);
+
+CREATE TABLE deposits (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    user_id uuid NOT NULL,
+    account_id uuid NOT NULL,
+    amount numeric(14,2) NOT NULL,
+    front_path text NOT NULL,
+    back_path text NOT NULL,
+    status text DEFAULT 'submitted'::text NOT NULL,
+    reject_reason text,
+    idempotency_key text,
+    credit_id uuid,
+    submitted_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    submitted_on date DEFAULT bank_today() NOT NULL,
+    CONSTRAINT deposits_amount_check CHECK (((amount > (0)::numeric) AND (amount <> 'NaN'::numeric))),
+    CONSTRAINT deposits_check CHECK (((status = 'rejected'::text) = (reject_reason IS NOT NULL))),
+    CONSTRAINT deposits_status_check CHECK ((status = ANY (ARRAY['submitted'::text, 'under_review'::text, 'accepted'::text, 'rejected'::text])))
+);
+
+ALTER TABLE deposits ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME deposits_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE dropped_terms (
+    user_id uuid NOT NULL,
+    key bigint NOT NULL
+);
+
+CREATE UNLOGGED TABLE export_batches (
+    export_id uuid NOT NULL,
+    number integer NOT NULL,
+    transaction_ids uuid[] NOT NULL,
+    created_at timestamp with time zone DEFAULT now() NOT NULL
+);
+
+CREATE TABLE idempotency_keys (
+    user_id uuid NOT NULL,
+    operation text NOT NULL,
+    key text NOT NULL,
+    fingerprint text NOT NULL,
+    created_id uuid,
+    refusal jsonb,
+    expires_at timestamp with time zone
+);
+
+CREATE TABLE locations (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    kind text NOT NULL,
+    name text NOT NULL,
+    address text NOT NULL,
+    lat double precision NOT NULL,
+    lng double precision NOT NULL,
+    hours text NOT NULL,
+    CONSTRAINT locations_address_check CHECK ((address <> ''::text)),
+    CONSTRAINT locations_hours_check CHECK ((hours <> ''::text)),
+    CONSTRAINT locations_kind_check CHECK ((kind = ANY (ARRAY['branch'::text, 'atm'::text]))),
+    CONSTRAINT locations_lat_check CHECK (((lat >= ('-90'::integer)::double precision) AND (lat <= (90)::double precision))),
+    CONSTRAINT locations_lng_check CHECK (((lng >= ('-180'::integer)::double precision) AND (lng <= (180)::double precision))),
+    CONSTRAINT locations_name_check CHECK ((name <> ''::text))
+);
+
+CREATE TABLE loose_files (
+    path text NOT NULL,
+    delete_after timestamp with time zone NOT NULL
+);
+
+ALTER TABLE money_movements ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME money_movements_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE otp_challenges (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid NOT NULL,
+    tries integer DEFAULT 0 NOT NULL,
+    expires_at timestamp with time zone DEFAULT (bank_now() + '00:05:00'::interval) NOT NULL
+);
+
+CREATE TABLE payees (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid NOT NULL,
+    kind text NOT NULL,
+    name text NOT NULL,
+    account_ref text,
+    phone text,
+    email text,
+    CONSTRAINT payees_account_ref_check CHECK ((account_ref <> ''::text)),
+    CONSTRAINT payees_check CHECK ((
+CASE kind
+    WHEN 'company'::text THEN account_ref
+    ELSE COALESCE(phone, email)
+END IS NOT NULL)),
+    CONSTRAINT payees_email_check CHECK ((email <> ''::text)),
+    CONSTRAINT payees_kind_check CHECK ((kind = ANY (ARRAY['company'::text, 'person'::text]))),
+    CONSTRAINT payees_name_check CHECK ((name <> ''::text)),
+    CONSTRAINT payees_phone_check CHECK ((phone <> ''::text))
+);
+
+CREATE TABLE push_tokens (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    session_id uuid NOT NULL,
+    platform text NOT NULL,
+    token text NOT NULL,
+    CONSTRAINT push_tokens_platform_check CHECK ((platform = ANY (ARRAY['ios'::text, 'android'::text])))
+);
+
+CREATE TABLE pushes (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    user_id uuid NOT NULL,
+    alert_id uuid NOT NULL,
+    account_id uuid NOT NULL,
+    title text NOT NULL,
+    body text NOT NULL,
+    created_at timestamp with time zone DEFAULT bank_now() NOT NULL
+);
+
+ALTER TABLE pushes ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME pushes_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE UNLOGGED TABLE rate_counters (
+    bucket text NOT NULL,
+    minute timestamp with time zone NOT NULL,
+    count integer NOT NULL
+)
+WITH (fillfactor='50');
+
+CREATE TABLE refresh_tokens (
+    session_id uuid NOT NULL,
+    generation integer NOT NULL,
+    token_hash bytea NOT NULL
+);
+
+CREATE TABLE schema_migrations (
+    name text NOT NULL
+);
+
+CREATE TABLE search_terms (
+    user_id uuid NOT NULL,
+    term text NOT NULL COLLATE pg_catalog."C",
+    key bigint NOT NULL
+);
+
+CREATE TABLE sign_in_failures (
+    username_hash bytea NOT NULL,
+    failures integer NOT NULL
+);
+
+CREATE TABLE statement_entries (
+    transaction_id uuid NOT NULL,
+    account_id uuid NOT NULL,
+    period_month date NOT NULL,
+    amount numeric(14,2) NOT NULL
+);
+
+CREATE TABLE statements (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    account_id uuid NOT NULL,
+    period_month date NOT NULL,
+    opening_balance numeric(14,2) NOT NULL,
+    closing_balance numeric(14,2) NOT NULL,
+    file_path text NOT NULL,
+    CONSTRAINT statements_period_month_check CHECK ((EXTRACT(day FROM period_month) = (1)::numeric))
+);
+
+CREATE TABLE tag_change_parts (
+    user_id uuid NOT NULL,
+    change_id uuid NOT NULL,
+    tag_id uuid NOT NULL,
+    added boolean NOT NULL,
+    transaction_ids uuid[] NOT NULL
+);
+
+CREATE TABLE tag_changes (
+    user_id uuid NOT NULL,
+    id uuid NOT NULL,
+    changed integer DEFAULT 0 NOT NULL,
+    undone_by uuid,
+    created_at timestamp with time zone DEFAULT now() NOT NULL
+);
+
+CREATE TABLE tag_rules (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid NOT NULL,
+    tag_id uuid NOT NULL,
+    contains text NOT NULL,
+    phrase text GENERATED ALWAYS AS (rule_fold(contains)) STORED NOT NULL COLLATE pg_catalog."C",
+    CONSTRAINT tag_rules_phrase_check CHECK ((phrase <> ''::text))
+);
+
+CREATE TABLE tags (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid NOT NULL,
+    name text NOT NULL,
+    name_key text GENERATED ALWAYS AS (name_key(name)) STORED NOT NULL,
+    search_text text GENERATED ALWAYS AS (search_fold(name)) STORED NOT NULL COLLATE pg_catalog."C",
+    color text DEFAULT 'orange'::text NOT NULL,
+    last_used_at timestamp with time zone,
+    CONSTRAINT tags_color_check CHECK ((color = ANY (ARRAY['orange'::text, 'green'::text, 'blue'::text, 'purple'::text, 'pink'::text, 'teal'::text, 'amber'::text, 'grey'::text]))),
+    CONSTRAINT tags_name_check CHECK ((name <> ''::text))
+);
+
+CREATE TABLE transaction_tags (
+    transaction_id uuid NOT NULL,
+    tag_id uuid NOT NULL,
+    account_id uuid NOT NULL,
+    posted_at date NOT NULL,
+    seq bigint NOT NULL
+);
+
+CREATE TABLE transactions (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    account_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    posted_at date DEFAULT bank_today() NOT NULL,
+    amount numeric(14,2) NOT NULL,
+    description text NOT NULL,
+    status text DEFAULT 'posted'::text NOT NULL,
+    note text,
+    note_version integer DEFAULT 0 NOT NULL,
+    is_manual boolean DEFAULT false NOT NULL,
+    already_counted boolean DEFAULT false NOT NULL,
+    is_transfer boolean DEFAULT false NOT NULL,
+    is_reversed boolean DEFAULT false NOT NULL,
+    reversal_of uuid,
+    search_text text GENERATED ALWAYS AS (search_fold(((description || '
+'::text) || COALESCE(note, ''::text)))) STORED NOT NULL COLLATE pg_catalog."C",
+    CONSTRAINT transactions_amount_check CHECK (((amount <> (0)::numeric) AND (amount <> 'NaN'::numeric))),
+    CONSTRAINT transactions_check CHECK ((is_manual OR (NOT already_counted))),
+    CONSTRAINT transactions_check1 CHECK (((NOT is_manual) OR ((status = 'posted'::text) AND (NOT is_reversed)))),
+    CONSTRAINT transactions_description_check CHECK ((description <> ''::text)),
+    CONSTRAINT transactions_note_check CHECK ((note <> ''::text)),
+    CONSTRAINT transactions_posted_at_check CHECK (((posted_at >= '1900-01-01'::date) AND (posted_at <= '2999-12-31'::date))),
+    CONSTRAINT transactions_status_check CHECK ((status = ANY (ARRAY['pending'::text, 'posted'::text])))
+);
+
+ALTER TABLE transactions ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME transactions_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE users (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    auth_subject text DEFAULT gen_random_uuid() NOT NULL,
+    display_name text NOT NULL,
+    mailing_address text DEFAULT ''::text NOT NULL,
+    enrolled boolean DEFAULT true NOT NULL,
+    created_at timestamp with time zone DEFAULT bank_now() NOT NULL
+);
+
+CREATE VIEW version_policies AS
+ SELECT p.platform,
+    in_force.min_version,
+    highest_version(VARIADIC ARRAY[(c.latest_version)::text, (p.latest_version)::text]) AS latest_version,
+    ( SELECT jsonb_agg(jsonb_build_object('minVersion', s.version, 'from', to_char((s.starts AT TIME ZONE 'UTC'::text), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'::text)) ORDER BY s.starts) AS jsonb_agg
+           FROM ( VALUES (c.scheduled_min_version,c.scheduled_from), (p.scheduled_min_version,p.scheduled_from)) s(version, starts)
+          WHERE (version_key((s.version)::text) > version_key(in_force.min_version))) AS scheduled,
+    p.min_os_version,
+    p.store_url,
+    c.message,
+    c.support_phone,
+    c.support_url,
+    c.time_zone
+   FROM (((app_config c
+     CROSS JOIN ( VALUES (NULL::text), ('ios'::text), ('android'::text), ('web'::text)) caller(platform))
+     LEFT JOIN app_platforms p USING (platform))
+     CROSS JOIN LATERAL ( SELECT highest_version(VARIADIC ARRAY[(c.min_version)::text, (p.min_version)::text,
+                CASE
+                    WHEN (c.scheduled_from <= bank_now()) THEN (c.scheduled_min_version)::text
+                    ELSE NULL::text
+                END,
+                CASE
+                    WHEN (p.scheduled_from <= bank_now()) THEN (p.scheduled_min_version)::text
+                    ELSE NULL::text
+                END]) AS min_version) in_force)
+  WHERE ((p.platform IS NOT NULL) OR (caller.platform IS NULL));
+
+ALTER TABLE ONLY accounts
+    ADD CONSTRAINT accounts_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY app_config_history
+    ADD CONSTRAINT app_config_history_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY app_config
+    ADD CONSTRAINT app_config_pkey PRIMARY KEY (only_row);
+
+ALTER TABLE ONLY app_platforms
+    ADD CONSTRAINT app_platforms_pkey PRIMARY KEY (platform);
+
+ALTER TABLE ONLY attachments
+    ADD CONSTRAINT attachments_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY balance_alerts
+    ADD CONSTRAINT balance_alerts_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY card_orders
+    ADD CONSTRAINT card_orders_card_id_key UNIQUE (card_id);
+
+ALTER TABLE ONLY card_orders
+    ADD CONSTRAINT card_orders_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY cards
+    ADD CONSTRAINT cards_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY credentials
+    ADD CONSTRAINT credentials_pkey PRIMARY KEY (user_id);
+
+ALTER TABLE ONLY credentials
+    ADD CONSTRAINT credentials_username_key_key UNIQUE (username_key);
+
+ALTER TABLE ONLY declined_tags
+    ADD CONSTRAINT declined_tags_pkey PRIMARY KEY (transaction_id, tag_id);
+
+ALTER TABLE ONLY deposits
+    ADD CONSTRAINT deposits_credit_id_key UNIQUE (credit_id);
+
+ALTER TABLE ONLY deposits
+    ADD CONSTRAINT deposits_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY deposits
+    ADD CONSTRAINT deposits_user_id_idempotency_key_key UNIQUE (user_id, idempotency_key);
+
+ALTER TABLE ONLY export_batches
+    ADD CONSTRAINT export_batches_pkey PRIMARY KEY (export_id, number);
+
+ALTER TABLE ONLY idempotency_keys
+    ADD CONSTRAINT idempotency_keys_pkey PRIMARY KEY (user_id, operation, key);
+
+ALTER TABLE ONLY institutions
+    ADD CONSTRAINT institutions_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY institutions
+    ADD CONSTRAINT institutions_user_id_name_key_key UNIQUE (user_id, name_key);
+
+ALTER TABLE ONLY locations
+    ADD CONSTRAINT locations_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY loose_files
+    ADD CONSTRAINT loose_files_pkey PRIMARY KEY (path);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_confirmation_code_key UNIQUE (confirmation_code);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_credit_id_key UNIQUE (credit_id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_debit_id_key UNIQUE (debit_id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_user_id_idempotency_key_key UNIQUE (user_id, idempotency_key);
+
+ALTER TABLE ONLY otp_challenges
+    ADD CONSTRAINT otp_challenges_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY payees
+    ADD CONSTRAINT payees_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY push_deliveries
+    ADD CONSTRAINT push_deliveries_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY push_deliveries
+    ADD CONSTRAINT push_deliveries_push_id_session_id_key UNIQUE (push_id, session_id);
+
+ALTER TABLE ONLY push_tokens
+    ADD CONSTRAINT push_tokens_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY push_tokens
+    ADD CONSTRAINT push_tokens_session_id_key UNIQUE (session_id);
+
+ALTER TABLE ONLY push_tokens
+    ADD CONSTRAINT push_tokens_token_key UNIQUE (token);
+
+ALTER TABLE ONLY pushes
+    ADD CONSTRAINT pushes_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY rate_counters
+    ADD CONSTRAINT rate_counters_pkey PRIMARY KEY (bucket);
+
+ALTER TABLE ONLY refresh_tokens
+    ADD CONSTRAINT refresh_tokens_pkey PRIMARY KEY (session_id, generation);
+
+ALTER TABLE ONLY refresh_tokens
+    ADD CONSTRAINT refresh_tokens_token_hash_key UNIQUE (token_hash);
+
+ALTER TABLE ONLY schema_migrations
+    ADD CONSTRAINT schema_migrations_pkey PRIMARY KEY (name);
+
+ALTER TABLE ONLY sessions
+    ADD CONSTRAINT sessions_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY sign_in_failures
+    ADD CONSTRAINT sign_in_failures_pkey PRIMARY KEY (username_hash);
+
+ALTER TABLE ONLY statement_entries
+    ADD CONSTRAINT statement_entries_pkey PRIMARY KEY (transaction_id);
+
+ALTER TABLE ONLY statements
+    ADD CONSTRAINT statements_account_id_period_month_key UNIQUE (account_id, period_month);
+
+ALTER TABLE ONLY statements
+    ADD CONSTRAINT statements_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY tag_change_parts
+    ADD CONSTRAINT tag_change_parts_pkey PRIMARY KEY (user_id, change_id, tag_id);
+
+ALTER TABLE ONLY tag_changes
+    ADD CONSTRAINT tag_changes_pkey PRIMARY KEY (user_id, id);
+
+ALTER TABLE ONLY tag_rules
+    ADD CONSTRAINT tag_rules_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY tags
+    ADD CONSTRAINT tags_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY tags
+    ADD CONSTRAINT tags_user_id_name_key_key UNIQUE (user_id, name_key);
+
+ALTER TABLE ONLY transaction_tags
+    ADD CONSTRAINT transaction_tags_pkey PRIMARY KEY (transaction_id, tag_id);
+
+ALTER TABLE ONLY transactions
+    ADD CONSTRAINT transactions_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY users
+    ADD CONSTRAINT users_auth_subject_key UNIQUE (auth_subject);
+
+ALTER TABLE ONLY users
+    ADD CONSTRAINT users_pkey PRIMARY KEY (id);
+
+CREATE INDEX accounts_institution_id_idx ON accounts USING btree (institution_id) WHERE is_external;
+
+CREATE INDEX accounts_user_id_idx ON accounts USING btree (user_id);
+
+CREATE INDEX attachments_in_order ON attachments USING btree (account_id, posted_at DESC, seq DESC);
+
+CREATE INDEX attachments_transaction_id_idx ON attachments USING btree (transaction_id);
+
+CREATE INDEX balance_alerts_account_id_idx ON balance_alerts USING btree (account_id);
+
+CREATE INDEX balance_alerts_user_id_idx ON balance_alerts USING btree (user_id);
+
+CREATE INDEX card_orders_created_at_idx ON card_orders USING btree (created_at) WHERE (status = 'requested'::text);
+
+CREATE INDEX cards_account_id_idx ON cards USING btree (account_id);
+
+CREATE INDEX cards_user_id_idx ON cards USING btree (user_id);
+
+CREATE INDEX declined_tags_tag_id_idx ON declined_tags USING btree (tag_id);
+
+CREATE INDEX deposits_account_id_idx ON deposits USING btree (account_id);
+
+CREATE INDEX deposits_user_id_seq_idx ON deposits USING btree (user_id, seq DESC);
+
+CREATE INDEX deposits_user_id_submitted_on_idx ON deposits USING btree (user_id, submitted_on);
+
+CREATE INDEX deposits_waiting ON deposits USING btree (seq) WHERE (status = ANY (ARRAY['submitted'::text, 'under_review'::text]));
+
+CREATE INDEX dropped_terms_user_id_idx ON dropped_terms USING btree (user_id);
+
+CREATE INDEX idempotency_keys_expires_at_idx ON idempotency_keys USING btree (expires_at) WHERE (expires_at IS NOT NULL);
+
+CREATE INDEX loose_files_delete_after_idx ON loose_files USING btree (delete_after);
+
+CREATE INDEX money_movements_from_account_id_idx ON money_movements USING btree (from_account_id);
+
+CREATE INDEX money_movements_payee_id_idx ON money_movements USING btree (payee_id);
+
+CREATE INDEX money_movements_to_account_id_idx ON money_movements USING btree (to_account_id);
+
+CREATE INDEX money_movements_user_id_scheduled_for_idx ON money_movements USING btree (user_id, scheduled_for);
+
+CREATE INDEX money_movements_user_id_seq_idx ON money_movements USING btree (user_id, seq DESC);
+
+CREATE INDEX movements_waiting ON money_movements USING btree (scheduled_for) WHERE (status = ANY (ARRAY['scheduled'::text, 'processing'::text]));
+
+CREATE INDEX notes_by_account ON transactions USING btree (account_id, posted_at DESC, seq DESC) WHERE (note IS NOT NULL);
+
+CREATE INDEX notes_by_user ON transactions USING btree (user_id, posted_at DESC, seq DESC) WHERE (note IS NOT NULL);
+
+CREATE UNIQUE INDEX one_home_bank ON institutions USING btree (is_home_bank) WHERE is_home_bank;
+
+CREATE INDEX otp_challenges_user_id_idx ON otp_challenges USING btree (user_id);
+
+CREATE INDEX payees_user_id_idx ON payees USING btree (user_id);
+
+CREATE INDEX push_deliveries_due_at_idx ON push_deliveries USING btree (due_at) WHERE (state = 'pending'::text);
+
+CREATE INDEX pushes_user_id_idx ON pushes USING btree (user_id);
+
+CREATE INDEX search_terms_by_piece ON search_terms USING gin (piece_keys(user_id, term, 1)) WITH (gin_pending_list_limit='256');
+
+CREATE INDEX search_terms_key_idx ON search_terms USING btree (key);
+
+CREATE INDEX sessions_user_id_idx ON sessions USING btree (user_id);
+
+CREATE INDEX statement_entries_account_id_period_month_amount_idx ON statement_entries USING btree (account_id, period_month) INCLUDE (amount);
+
+CREATE INDEX tag_change_parts_tag_id_idx ON tag_change_parts USING btree (tag_id);
+
+CREATE INDEX tag_changes_created_at_idx ON tag_changes USING btree (created_at);
+
+CREATE UNIQUE INDEX tag_rules_tag_id_md5_idx ON tag_rules USING btree (tag_id, md5(phrase));
+
+CREATE INDEX tag_rules_user_id_idx ON tag_rules USING btree (user_id);
+
+CREATE INDEX transaction_tags_in_order ON transaction_tags USING btree (tag_id, posted_at DESC, seq DESC) INCLUDE (account_id);
+
+CREATE INDEX transactions_by_account ON transactions USING btree (account_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, reversal_of);
+
+CREATE INDEX transactions_by_key ON transactions USING gin (row_keys(user_id, search_text, description, amount)) WITH (gin_pending_list_limit='256');
+
+CREATE UNIQUE INDEX transactions_by_user ON transactions USING btree (user_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, reversal_of);
+
+CREATE INDEX transactions_pending ON transactions USING btree (id) WHERE (status = 'pending'::text);
+
+CREATE UNIQUE INDEX transactions_reversal_of_idx ON transactions USING btree (reversal_of) WHERE (reversal_of IS NOT NULL);
+
+CREATE TRIGGER admit BEFORE INSERT ON cards FOR EACH ROW EXECUTE FUNCTION admit_card();
+
+CREATE TRIGGER admit BEFORE INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION admit_deposit();
+
+CREATE TRIGGER admit BEFORE INSERT ON money_movements FOR EACH ROW EXECUTE FUNCTION admit_movement();
+
+CREATE TRIGGER admit BEFORE INSERT ON transactions FOR EACH ROW EXECUTE FUNCTION admit_transaction();
+
+CREATE TRIGGER advance BEFORE DELETE OR UPDATE ON card_orders FOR EACH ROW EXECUTE FUNCTION advance_card_order();
+
+CREATE TRIGGER advance BEFORE DELETE OR UPDATE ON deposits FOR EACH ROW EXECUTE FUNCTION advance_deposit();
+
+CREATE TRIGGER advance BEFORE DELETE OR UPDATE ON money_movements FOR EACH ROW EXECUTE FUNCTION advance_movement();
+
+CREATE TRIGGER apply_rules AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION tag_new_rows();
+
+CREATE TRIGGER apply_rules_on_settling AFTER UPDATE ON transactions FOR EACH ROW WHEN (((old.status = 'pending'::text) AND ((new.status = 'posted'::text) OR (new.description <> old.description)))) EXECUTE FUNCTION tag_settled_row();
+
+CREATE TRIGGER arm BEFORE INSERT OR UPDATE OF user_id, account_id, threshold ON balance_alerts FOR EACH ROW EXECUTE FUNCTION arm_alert();
+
+CREATE TRIGGER copy_place BEFORE INSERT OR UPDATE OF transaction_id ON attachments FOR EACH ROW EXECUTE FUNCTION copy_place();
+
+CREATE TRIGGER copy_place BEFORE INSERT OR UPDATE OF transaction_id ON transaction_tags FOR EACH ROW EXECUTE FUNCTION copy_place();
+
+CREATE TRIGGER drop_due_schedule BEFORE UPDATE OF min_version ON app_config FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION drop_due_schedule();
+
+CREATE TRIGGER drop_due_schedule BEFORE UPDATE OF min_version ON app_platforms FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION drop_due_schedule();
+
+CREATE TRIGGER drop_push_token AFTER UPDATE OF revoked_at ON sessions FOR EACH ROW WHEN ((new.revoked_at IS NOT NULL)) EXECUTE FUNCTION drop_push_token();
+
+CREATE TRIGGER end_sign_ins AFTER UPDATE ON credentials FOR EACH ROW WHEN (((old.password_hash <> new.password_hash) OR (new.locked AND (NOT old.locked)))) EXECUTE FUNCTION end_sign_ins('user_id');
+
+CREATE TRIGGER end_sign_ins AFTER UPDATE ON users FOR EACH ROW WHEN ((old.enrolled AND (NOT new.enrolled))) EXECUTE FUNCTION end_sign_ins('id');
+
+CREATE TRIGGER follow AFTER INSERT OR UPDATE OF due_at ON push_deliveries FOR EACH ROW WHEN ((new.state = 'pending'::text)) EXECUTE FUNCTION follow_delivery();
+
+CREATE TRIGGER follow_changed_terms AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.search_text <> old.search_text)) EXECUTE FUNCTION follow_changed_terms();
+
+CREATE TRIGGER follow_deleted_terms AFTER DELETE ON transactions FOR EACH ROW EXECUTE FUNCTION follow_changed_terms();
+
+CREATE TRIGGER follow_deletes AFTER DELETE ON transactions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
+
+CREATE TRIGGER follow_inserts AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
+
+CREATE TRIGGER follow_updates AFTER UPDATE ON transactions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
+
+CREATE TRIGGER guard BEFORE INSERT OR DELETE OR UPDATE ON accounts FOR EACH ROW EXECUTE FUNCTION guard_account();
+
+CREATE TRIGGER guard BEFORE UPDATE ON cards FOR EACH ROW EXECUTE FUNCTION guard_card();
+
+CREATE TRIGGER guard BEFORE DELETE OR UPDATE ON transactions FOR EACH ROW EXECUTE FUNCTION guard_transaction();
+
+CREATE TRIGGER guard_deposit_row BEFORE UPDATE ON transactions FOR EACH ROW WHEN (((new.is_reversed <> old.is_reversed) OR (new.is_transfer <> old.is_transfer))) EXECUTE FUNCTION guard_deposit_row();
+
+CREATE TRIGGER guard_movement_row BEFORE UPDATE ON transactions FOR EACH ROW WHEN (((pg_trigger_depth() = 0) AND ((new.status <> old.status) OR (new.amount <> old.amount) OR (new.is_reversed <> old.is_reversed) OR (new.is_transfer <> old.is_transfer)))) EXECUTE FUNCTION guard_movement_row();
+
+CREATE CONSTRAINT TRIGGER judge_alerts AFTER UPDATE ON accounts DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN ((new.available_balance <> old.available_balance)) EXECUTE FUNCTION judge_alerts();
+
+CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_config FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
+
+CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_platforms FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
+
+CREATE TRIGGER learn_terms AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION learn_inserted_terms();
+
+CREATE TRIGGER move_place AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.posted_at <> old.posted_at)) EXECUTE FUNCTION move_place();
+
+CREATE TRIGGER note_declined AFTER DELETE ON transaction_tags REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION note_declined_tags();
+
+CREATE TRIGGER place BEFORE INSERT ON card_orders FOR EACH ROW EXECUTE FUNCTION place_card_order();
+
+CREATE TRIGGER post_reversal AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.is_reversed AND (NOT old.is_reversed))) EXECUTE FUNCTION post_reversal();
+
+CREATE TRIGGER record_change AFTER UPDATE ON app_config FOR EACH ROW EXECUTE FUNCTION record_config_change();
+
+CREATE TRIGGER record_change AFTER UPDATE ON app_platforms FOR EACH ROW EXECUTE FUNCTION record_config_change();
+
+CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_config FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
+
+CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_platforms FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
+
+CREATE TRIGGER track_files AFTER INSERT OR DELETE ON attachments FOR EACH ROW EXECUTE FUNCTION track_files('storage_path', 'thumbnail_path');
+
+CREATE TRIGGER track_files AFTER INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION track_files('front_path', 'back_path');
+
+CREATE TRIGGER track_files AFTER INSERT OR DELETE ON statements FOR EACH ROW EXECUTE FUNCTION track_files('file_path');
+
+ALTER TABLE ONLY accounts
+    ADD CONSTRAINT accounts_institution_id_fkey FOREIGN KEY (institution_id) REFERENCES institutions(id);
+
+ALTER TABLE ONLY accounts
+    ADD CONSTRAINT accounts_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY attachments
+    ADD CONSTRAINT attachments_transaction_id_fkey FOREIGN KEY (transaction_id) REFERENCES transactions(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY balance_alerts
+    ADD CONSTRAINT balance_alerts_account_id_fkey FOREIGN KEY (account_id) REFERENCES accounts(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY balance_alerts
+    ADD CONSTRAINT balance_alerts_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY card_orders
+    ADD CONSTRAINT card_orders_card_id_fkey FOREIGN KEY (card_id) REFERENCES cards(id);
+
+ALTER TABLE ONLY card_orders
+    ADD CONSTRAINT card_orders_replacement_id_fkey FOREIGN KEY (replacement_id) REFERENCES cards(id);
+
+ALTER TABLE ONLY cards
+    ADD CONSTRAINT cards_account_id_fkey FOREIGN KEY (account_id) REFERENCES accounts(id);
+
+ALTER TABLE ONLY cards
+    ADD CONSTRAINT cards_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY credentials
+    ADD CONSTRAINT credentials_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY declined_tags
+    ADD CONSTRAINT declined_tags_tag_id_fkey FOREIGN KEY (tag_id) REFERENCES tags(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY declined_tags
+    ADD CONSTRAINT declined_tags_transaction_id_fkey FOREIGN KEY (transaction_id) REFERENCES transactions(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY deposits
+    ADD CONSTRAINT deposits_account_id_fkey FOREIGN KEY (account_id) REFERENCES accounts(id);
+
+ALTER TABLE ONLY deposits
+    ADD CONSTRAINT deposits_credit_id_fkey FOREIGN KEY (credit_id) REFERENCES transactions(id);
+
+ALTER TABLE ONLY deposits
+    ADD CONSTRAINT deposits_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY idempotency_keys
+    ADD CONSTRAINT idempotency_keys_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY institutions
+    ADD CONSTRAINT institutions_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_credit_id_fkey FOREIGN KEY (credit_id) REFERENCES transactions(id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_debit_id_fkey FOREIGN KEY (debit_id) REFERENCES transactions(id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_from_account_id_fkey FOREIGN KEY (from_account_id) REFERENCES accounts(id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_payee_id_fkey FOREIGN KEY (payee_id) REFERENCES payees(id) ON DELETE SET NULL;
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_to_account_id_fkey FOREIGN KEY (to_account_id) REFERENCES accounts(id);
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY otp_challenges
+    ADD CONSTRAINT otp_challenges_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY payees
+    ADD CONSTRAINT payees_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY push_deliveries
+    ADD CONSTRAINT push_deliveries_push_id_fkey FOREIGN KEY (push_id) REFERENCES pushes(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY push_tokens
+    ADD CONSTRAINT push_tokens_session_id_fkey FOREIGN KEY (session_id) REFERENCES sessions(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY pushes
+    ADD CONSTRAINT pushes_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY refresh_tokens
+    ADD CONSTRAINT refresh_tokens_session_id_fkey FOREIGN KEY (session_id) REFERENCES sessions(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY sessions
+    ADD CONSTRAINT sessions_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY statement_entries
+    ADD CONSTRAINT statement_entries_transaction_id_fkey FOREIGN KEY (transaction_id) REFERENCES transactions(id);
+
+ALTER TABLE ONLY statements
+    ADD CONSTRAINT statements_account_id_fkey FOREIGN KEY (account_id) REFERENCES accounts(id);
+
+ALTER TABLE ONLY tag_change_parts
+    ADD CONSTRAINT tag_change_parts_tag_id_fkey FOREIGN KEY (tag_id) REFERENCES tags(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY tag_change_parts
+    ADD CONSTRAINT tag_change_parts_user_id_change_id_fkey FOREIGN KEY (user_id, change_id) REFERENCES tag_changes(user_id, id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY tag_changes
+    ADD CONSTRAINT tag_changes_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY tag_rules
+    ADD CONSTRAINT tag_rules_tag_id_fkey FOREIGN KEY (tag_id) REFERENCES tags(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY tag_rules
+    ADD CONSTRAINT tag_rules_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY tags
+    ADD CONSTRAINT tags_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY transaction_tags
+    ADD CONSTRAINT transaction_tags_tag_id_fkey FOREIGN KEY (tag_id) REFERENCES tags(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY transaction_tags
+    ADD CONSTRAINT transaction_tags_transaction_id_fkey FOREIGN KEY (transaction_id) REFERENCES transactions(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY transactions
+    ADD CONSTRAINT transactions_account_id_fkey FOREIGN KEY (account_id) REFERENCES accounts(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY transactions
+    ADD CONSTRAINT transactions_reversal_of_fkey FOREIGN KEY (reversal_of) REFERENCES transactions(id);
