@@ -1,16 +1,7 @@
 // Every check, from a fresh clone. Name layers to run only those: npm test -- lint server
-import { spawnSync } from 'node:child_process';
-import { findChromium } from './lib/chromium.js';
+import { installChromium } from './lib/chromium.js';
 import { FOR_COMPILERS, main, mobileDir, run } from './lib/shell.js';
 import { buildEverything, buildServer, installDependencies } from './lib/targets.js';
-
-function installChromium() {
-  if (findChromium()) return;
-  const sudo = process.getuid?.() === 0 ? '' : `sudo ${process.stdin.isTTY ? '' : '-n '}`;
-  const line = `${sudo}apt-get update -qq && ${sudo}env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq chromium`;
-  spawnSync(line, { shell: true, stdio: 'inherit' });
-  if (!findChromium()) throw new Error('Install Chromium or Chrome, or set CHROMIUM to its path');
-}
 
 const compiling = { env: FOR_COMPILERS };
 

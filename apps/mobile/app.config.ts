@@ -82,6 +82,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     version,
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: BRAND,
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: bundleId,

@@ -1,8 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { IconName } from './icon-name';
 import { useInk, type Ink } from './Text';
 
-export type { IconName };
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;
