@@ -1,3 +1,4 @@
+import { runningSandboxSettings } from '../apps/server/src/sandbox/data-dir';
 import { startCommand } from '../apps/server/test/support/process';
 import { expect, test } from './support/test';
 
@@ -14,10 +15,8 @@ test('a killed sandbox starts again with its data, seeds nothing twice, and keep
 });
 
 test('a production server offers neither the demo users nor the browser build', async ({ bank }) => {
-  const { url: DATABASE_URL } = await bank.cli('sql-url');
   const settings = {
-    DATABASE_URL,
-    FILES_DIR: `${bank.dataDir}/files`,
+    ...runningSandboxSettings({ DATA_DIR: bank.dataDir }),
     SIGNING_KEY: 'k'.repeat(32),
     PORT: '0',
   };

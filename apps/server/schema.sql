@@ -1001,12 +1001,18 @@ CREATE TABLE credentials (
     user_id uuid NOT NULL,
     username text NOT NULL,
     username_key text GENERATED ALWAYS AS (name_key(username)) STORED NOT NULL,
-    password_hash text NOT NULL,
+    password_hash text,
     otp_secret text,
     last_otp_step bigint DEFAULT 0 NOT NULL,
     locked boolean DEFAULT false NOT NULL,
-    CONSTRAINT credentials_password_hash_check CHECK ((password_hash ~~ '$argon2id$%'::text)),
+    CONSTRAINT credentials_password_hash_check CHECK ((password_hash ~ '^\$(argon2id|2[aby])\$'::text)),
     CONSTRAINT credentials_username_check CHECK ((name_key(username) <> ''::text))
+);
+
+CREATE TABLE data_key (
+    only_row boolean DEFAULT true NOT NULL,
+    fingerprint bytea NOT NULL,
+    CONSTRAINT data_key_only_row_check CHECK (only_row)
 );
 
 CREATE TABLE declined_tags (
@@ -1338,11 +1344,17 @@ ALTER TABLE ONLY card_orders
 ALTER TABLE ONLY cards
     ADD CONSTRAINT cards_pkey PRIMARY KEY (id);
 
+ALTER TABLE credentials
+    ADD CONSTRAINT credentials_otp_secret_sealed CHECK ((otp_secret ~~ 'v1.%'::text)) NOT VALID;
+
 ALTER TABLE ONLY credentials
     ADD CONSTRAINT credentials_pkey PRIMARY KEY (user_id);
 
 ALTER TABLE ONLY credentials
     ADD CONSTRAINT credentials_username_key_key UNIQUE (username_key);
+
+ALTER TABLE ONLY data_key
+    ADD CONSTRAINT data_key_pkey PRIMARY KEY (only_row);
 
 ALTER TABLE ONLY declined_tags
     ADD CONSTRAINT declined_tags_pkey PRIMARY KEY (transaction_id, tag_id);

@@ -1,6 +1,7 @@
 import type { DemoUser } from '@bank/contract/wire/session';
 import type { FastifyInstance } from 'fastify';
 import { readConfig, type Environment } from './core/config';
+import { openDataKey } from './core/data-key';
 import { boundedWaits, openDatabase } from './core/database/connection';
 import { migrate } from './core/database/migrate';
 import { openFileStore } from './core/files/store';
@@ -42,9 +43,6 @@ export async function startServer(env: Environment, options: ServerOptions = {})
   const patientDb = openDatabase(config.DATABASE_URL, JOB_CONCURRENCY + EXPORT_CONNECTIONS, {
     connectionTimeoutMillis: PATIENT_POOL_WAIT_MS,
   });
-  const demoUsers = options.demoUsers ?? [];
-  const services: Services = { config, env, db, patientDb, files, log: app.log, demoUsers };
-  const patientServices = { ...services, db: patientDb };
 
   let stopJobs: (() => Promise<void>) | undefined;
   const stop = async () => {
@@ -52,6 +50,10 @@ export async function startServer(env: Environment, options: ServerOptions = {})
     await Promise.all([db.destroy(), patientDb.destroy()]);
   };
   try {
+    const dataKey = await openDataKey(patientDb, env);
+    const demoUsers = options.demoUsers ?? [];
+    const services: Services = { config, env, db, patientDb, files, dataKey, log: app.log, demoUsers };
+    const patientServices = { ...services, db: patientDb };
     for (const feature of features) await feature.setUp?.(app, services);
     const admission = { authenticate: authenticator(services), takeTurn: customerTurns(config) };
     for (const route of features.flatMap((feature) => feature.routes)) mount(app, route, services, admission);

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { startServer } from '../src/server';
-import { createDatabase, useBank } from './support/bank';
+import { createDatabase, DATA_KEY, useBank } from './support/bank';
 import { customerWithEverything, readAll } from './support/full-customer';
 import { httpClient } from './support/http';
 import { operator } from './support/operator';
@@ -30,6 +30,7 @@ async function expectToOpenWhole(backup) {
     DATABASE_URL: await createDatabase('template0'),
     FILES_DIR: scratchFolder(),
     SIGNING_KEY: randomUUID(),
+    DATA_KEY,
     PORT: '0',
     LOG_LEVEL: 'silent',
   };

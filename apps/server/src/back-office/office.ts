@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import type { Environment } from '../core/config';
+import type { DataKey } from '../core/data-key';
 import type { Database } from '../core/database/connection';
 import type { FileStore } from '../core/files/store';
 
@@ -8,6 +9,7 @@ export interface Office {
   readonly env: Environment;
   readonly db: Database;
   readonly files: FileStore;
+  readonly dataKey: DataKey;
   /** Prints the affected row or list: as JSON under `--json`, else as `text` or a table. */
   print: (result: object, text?: string) => void;
 }

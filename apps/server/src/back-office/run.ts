@@ -1,8 +1,9 @@
 import { Command, CommanderError } from 'commander';
 import pg from 'pg';
 import type { Environment } from '../core/config';
+import { openDataKey, type DataKey } from '../core/data-key';
 import { openDatabase, type Database } from '../core/database/connection';
-import { HttpError, UsageError } from '../core/errors';
+import { errorCode, HttpError, UsageError } from '../core/errors';
 import { openFileStore } from '../core/files/store';
 import { toHttpError } from '../core/http/error-answers';
 import { runningSandboxSettings } from '../sandbox/data-dir';
@@ -20,7 +21,11 @@ const terminal: Output = {
   writeErr: (text) => process.stderr.write(text),
 };
 
+const UNDEFINED_TABLE = '42P01';
+
 function explain(error: unknown): string {
+  if (errorCode(error) === UNDEFINED_TABLE)
+    return 'This database is empty or from an earlier release. Start the server once to bring it up to date';
   if (error instanceof UsageError || error instanceof HttpError || error instanceof pg.DatabaseError)
     return error.message;
   if (toHttpError(error)?.status === 503) return 'The database is not reachable';
@@ -35,6 +40,7 @@ export async function runBank(args: string[], env: Environment, output = termina
     .configureOutput(output)
     .exitOverride();
   let db: Database | undefined;
+  let dataKey: DataKey;
   const office: Office = {
     get env() {
       return env.DATABASE_URL ? env : { ...env, ...runningSandboxSettings(env) };
@@ -45,9 +51,15 @@ export async function runBank(args: string[], env: Environment, output = termina
     get files() {
       return openFileStore(this.env);
     },
+    get dataKey() {
+      return dataKey;
+    },
     print: (result, text) =>
       output.writeOut(`${bank.opts().json ? JSON.stringify(result) : (text ?? asTable(result))}\n`),
   };
+  bank.hook('preAction', async () => {
+    dataKey = await openDataKey(office.db, office.env);
+  });
   for (const addCommands of commandGroups) addCommands(bank, office);
   try {
     await bank.parseAsync(args, { from: 'user' });

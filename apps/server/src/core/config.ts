@@ -4,6 +4,11 @@ import { UsageError } from './errors';
 
 const setting = (hint: string) => z.string({ error: `is not set (${hint})` });
 
+export const keySetting = setting('make one with: openssl rand -base64 48').min(
+  32,
+  'must have at least 32 characters',
+);
+
 const listenSettings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
@@ -16,7 +21,8 @@ const serverSettings = listenSettings.extend({
   DATABASE_URL: setting("the bank's PostgreSQL connection string"),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1000).max(3_600_000).default(9000),
-  SIGNING_KEY: setting('make one with: openssl rand -base64 48').min(32, 'must have at least 32 characters'),
+  SIGNING_KEY: keySetting,
+  DATA_KEY: keySetting,
 });
 
 export type Environment = Record<string, string | undefined>;

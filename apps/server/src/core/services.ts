@@ -1,6 +1,7 @@
 import type { DemoUser } from '@bank/contract/wire/session';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Config, Environment } from './config';
+import type { DataKey } from './data-key';
 import type { Database } from './database/connection';
 import type { FileStore } from './files/store';
 
@@ -14,6 +15,7 @@ export interface Services {
   /** For work that may take long, and must not be cut short. */
   patientDb: Database;
   files: FileStore;
+  dataKey: DataKey;
   log: FastifyBaseLogger;
   /** Empty outside the sandbox. */
   demoUsers: DemoUser[];

@@ -28,6 +28,7 @@ beforeAll(async () => {
     DATABASE_URL: cluster.url,
     FILES_DIR: join(folder, 'files'),
     SIGNING_KEY: randomUUID(),
+    DATA_KEY: randomUUID(),
     RATE_LIMIT_PER_MINUTE: '0',
   };
   env.PORT = String(await freePort());

@@ -10,6 +10,8 @@ import { objectPaths, objectStoreSettings } from './object-store';
 import { operator } from './operator';
 import { startCommand } from './process';
 
+export const DATA_KEY = 'the key that every test bank seals with';
+
 /** A new database in the run's cluster. */
 export async function createDatabase(template = 'migrated') {
   const { url } = inject('cluster');
@@ -59,6 +61,7 @@ export function useBank(settings = {}) {
       FILES_DIR: join(scratch, 'files'),
       ...(inject('cluster').bucket && objectStoreSettings(inject('cluster').bucket, randomUUID())),
       SIGNING_KEY: randomUUID(),
+      DATA_KEY,
       PORT: '0',
       RATE_LIMIT_PER_MINUTE: '0',
       // Tests hold locks while they line up a race, however slow the machine is.

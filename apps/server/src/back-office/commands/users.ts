@@ -4,7 +4,8 @@ import { ask, hasTerminal } from '../../core/terminal';
 import { bankName } from '../../features/accounts/queries';
 import { addUser, findCredentials } from '../../features/session/credentials';
 import { clearFailures } from '../../features/session/lockout';
-import { hashPassword, newOtpSecret, oneTimeCodes } from '../../features/session/secrets';
+import { newSealedOtpSecret, oneTimeCodes } from '../../features/session/one-time-codes';
+import { hashPassword } from '../../features/session/password-hashes';
 import { endSessions } from '../../features/session/sessions';
 import { lineArgument, userNamed } from '../arguments';
 import type { AddCommands, Office } from '../office';
@@ -30,7 +31,9 @@ async function printUser(office: Office, name: string, { withOtpUri = false } = 
   const { userId, username, locked, otpSecret } = await userNamed(db, name);
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
   const setUp = withOtpUri &&
-    otpSecret && { otpUri: oneTimeCodes(otpSecret, username, await bankName(db)).toString() };
+    otpSecret && {
+      otpUri: oneTimeCodes(office.dataKey.open(otpSecret), username, await bankName(db)).toString(),
+    };
   office.print({ ...user, username, locked, otpRequired: otpSecret !== null, ...setUp });
 }
 
@@ -42,7 +45,11 @@ async function changeUser(office: Office, name: string, options: UserOptions): P
   await inTransaction(office.db, async (db) => {
     await db
       .updateTable('credentials')
-      .set({ userId, passwordHash, ...(options.newOtp && { otpSecret: newOtpSecret(), lastOtpStep: 0 }) })
+      .set({
+        userId,
+        passwordHash,
+        ...(options.newOtp && { otpSecret: newSealedOtpSecret(office.dataKey), lastOtpStep: 0 }),
+      })
       .where('userId', '=', userId)
       .execute();
     await db
@@ -71,7 +78,13 @@ export const userCommands: AddCommands = (bank, office) => {
       if (await findCredentials(office.db, username))
         throw new UsageError(`There is already a user named ${username}`);
       const profile = { displayName: name, mailingAddress: address, enrolled: !notEnrolled };
-      await addUser(office.db, { username, password: await requirePassword(password), otp, ...profile });
+      const otpSecret = otp ? newSealedOtpSecret(office.dataKey) : undefined;
+      await addUser(office.db, {
+        username,
+        password: await requirePassword(password),
+        otpSecret,
+        ...profile,
+      });
       await printUser(office, username, { withOtpUri: true });
     });
 
@@ -99,7 +112,7 @@ export const userCommands: AddCommands = (bank, office) => {
   command('code', 'print the current one-time code').action(async (name: string) => {
     const { otpSecret } = await userNamed(office.db, name);
     if (!otpSecret) throw new UsageError(`${name} signs in without a one-time code`);
-    const code = oneTimeCodes(otpSecret).generate({
+    const code = oneTimeCodes(office.dataKey.open(otpSecret)).generate({
       timestamp: Date.parse(await selectValue(office.db, bankNow)),
     });
     office.print({ code }, code);

@@ -105,10 +105,15 @@ export interface Credentials {
   lastOtpStep: Generated<number>;
   locked: Generated<boolean>;
   otpSecret: string | null;
-  passwordHash: string;
+  passwordHash: string | null;
   userId: string;
   username: string;
   usernameKey: Generated<string>;
+}
+
+export interface DataKey {
+  fingerprint: Buffer;
+  onlyRow: Generated<boolean>;
 }
 
 export interface DeclinedTags {
@@ -391,6 +396,7 @@ export interface DB {
   cardOrders: CardOrders;
   cards: Cards;
   credentials: Credentials;
+  dataKey: DataKey;
   declinedTags: DeclinedTags;
   deposits: Deposits;
   droppedTerms: DroppedTerms;

@@ -2,7 +2,7 @@ import { tidy } from '@bank/contract/text';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
 import { clearFailures } from './lockout';
-import { hashPassword, newOtpSecret } from './secrets';
+import { hashPassword } from './password-hashes';
 
 export const selectCredentials = (db: Database) =>
   db
@@ -23,20 +23,20 @@ interface NewUser {
   displayName?: string;
   mailingAddress?: string;
   enrolled?: boolean;
-  otp?: boolean;
+  /** Sealed. */
+  otpSecret?: string;
   locked?: boolean;
 }
 
 /** Returns the new user's id. */
 export async function addUser(
   db: Database,
-  { username, password, otp, locked, ...profile }: NewUser,
+  { username, password, otpSecret, locked, ...profile }: NewUser,
 ): Promise<string> {
   const passwordHash = await hashPassword(password);
   return inTransaction(db, async (db) => {
     const user = db.insertInto('users').values({ ...profile, displayName: profile.displayName ?? username });
     const { id } = await user.returning('id').executeTakeFirstOrThrow();
-    const otpSecret = otp ? newOtpSecret() : null;
     await db
       .insertInto('credentials')
       .values({ userId: id, username, passwordHash, otpSecret, locked })

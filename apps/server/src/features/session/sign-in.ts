@@ -2,12 +2,15 @@ import { tidy } from '@bank/contract/text';
 import { sql } from 'kysely';
 import { bankNow, inTransaction, type Database } from '../../core/database/connection';
 import { HttpError } from '../../core/errors';
+import type { Services } from '../../core/services';
 import { findCredentials, selectCredentials, type Credentials } from './credentials';
 import { accountLocked, clearFailures, countTry, uncountTry } from './lockout';
-import { passwordMatches, stepOfCode } from './secrets';
+import { stepOfCode } from './one-time-codes';
+import { hashPassword, matchesHash } from './password-hashes';
 import { openSession, type SessionCall } from './sessions';
 
 const MAX_CODE_TRIES = 5;
+const decoyHash = hashPassword('decoy');
 
 const incorrectCredentials = () =>
   new HttpError(401, { code: 'incorrect_credentials', message: 'Incorrect credentials' });
@@ -37,7 +40,10 @@ export async function signIn(call: SessionCall, typedUsername: string, password:
   const username = tidy(typedUsername);
   await countTry(call.db, username);
   const credentials = await findCredentials(call.db, username);
-  if (!(await passwordMatches(credentials?.passwordHash, password)) || !credentials)
+  if (
+    !(await matchesHash(credentials?.passwordHash ?? (await decoyHash), password)) ||
+    !credentials?.passwordHash
+  )
     throw incorrectCredentials();
   await uncountTry(call.db, username);
   return whileAllowed(call.db, credentials, async (db) => {
@@ -47,7 +53,7 @@ export async function signIn(call: SessionCall, typedUsername: string, password:
   });
 }
 
-export async function answerChallenge(call: SessionCall, challengeId: string, code: string) {
+export async function answerChallenge(call: SessionCall & Services, challengeId: string, code: string) {
   const challenge = await call.db
     .updateTable('otpChallenges')
     .set({ tries: sql`tries + 1` })
@@ -68,7 +74,7 @@ export async function answerChallenge(call: SessionCall, challengeId: string, co
     field: 'code',
   });
   const step = credentials.otpSecret
-    ? stepOfCode(credentials.otpSecret, code, Date.parse(challenge.now))
+    ? stepOfCode(call.dataKey.open(credentials.otpSecret), code, Date.parse(challenge.now))
     : undefined;
   if (step === undefined) throw incorrectCode;
   return whileAllowed(call.db, credentials, async (db) => {
