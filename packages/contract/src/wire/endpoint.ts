@@ -5,8 +5,10 @@ export interface Endpoint {
   summary: string;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Names of the image parts. The request is then multipart, and `body` describes its other fields. */
+  /** Names of the file parts. The request is then multipart, and `body` describes its other fields. */
   files?: readonly string[];
+  /** The largest part, where parts need not be images. */
+  maxFileBytes?: number;
   /** The JSON answer. With neither this nor `download`, the answer is 204. */
   response?: z.ZodType;
   /** Media types of a file answer. */

@@ -6,30 +6,38 @@ import { describeIssue } from './error-answers';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
-const tooLarge = () =>
-  new HttpError(413, {
-    code: 'image_too_large',
-    message: `An image can be at most ${MAX_IMAGE_BYTES / 2 ** 20} MB`,
-  });
-
-/** Reads a multipart request: its files into memory, and its other fields through the endpoint's schema. */
-export async function readUploads(request: FastifyRequest, { files = [], body }: Endpoint) {
+/**
+ * Reads a multipart request: its files into memory, and its other fields through the endpoint's schema. A file's own
+ * name stands in for the field `fileName`.
+ */
+export async function readUploads(request: FastifyRequest, { files = [], body, maxFileBytes }: Endpoint) {
+  const kind = maxFileBytes ? 'file' : 'image';
+  const fileSize = maxFileBytes ?? MAX_IMAGE_BYTES;
+  const tooLarge = () =>
+    new HttpError(413, {
+      code: `${kind}_too_large`,
+      message: `${maxFileBytes ? 'A file' : 'An image'} can be at most ${fileSize / 2 ** 20} MB`,
+    });
   if (!request.isMultipart()) {
     throw new HttpError(415, {
       code: 'unsupported_type',
       message: 'Send this request as multipart/form-data',
     });
   }
-  if (Number(request.headers['content-length']) > files.length * MAX_IMAGE_BYTES + FORM_OVERHEAD_BYTES)
+  if (Number(request.headers['content-length']) > files.length * fileSize + FORM_OVERHEAD_BYTES)
     throw tooLarge();
 
   const fields = new Map<string, unknown>();
   const received = new Map<string, Buffer>();
-  const limits = { fileSize: MAX_IMAGE_BYTES, files: files.length, fields: 20, fieldSize: 1024 };
+  const limits = { fileSize, files: files.length, fields: 20, fieldSize: 1024 };
   try {
     for await (const part of request.parts({ limits })) {
-      if (part.type === 'file') received.set(part.fieldname, await part.toBuffer());
-      else fields.set(part.fieldname, part.value);
+      if (part.type === 'field') {
+        fields.set(part.fieldname, part.value);
+        continue;
+      }
+      received.set(part.fieldname, await part.toBuffer());
+      if (!fields.has('fileName')) fields.set('fileName', part.filename);
     }
   } catch (error) {
     if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
@@ -42,7 +50,11 @@ export async function readUploads(request: FastifyRequest, { files = [], body }:
   const uploads = files.map((field) => {
     const bytes = received.get(field);
     if (!bytes)
-      throw new HttpError(422, { code: 'image_missing', message: `The ${field} image is required`, field });
+      throw new HttpError(422, {
+        code: `${kind}_missing`,
+        message: `${maxFileBytes ? 'A file' : `The ${field} image`} is required`,
+        field,
+      });
     return [field, bytes] as const;
   });
   return { body: parsed?.data, uploads: Object.fromEntries(uploads) };
