@@ -233,6 +233,8 @@ describe('the back office', () => {
   test.each([
     [['min-version', '3.37'], 'Give three numbers'],
     [['min-version', '1.0.0', '--from', '2030-02-30'], 'Give a real day'],
+    [['min-version', '1.0.0', '--from', '2020-03-15'], 'is in the past'],
+    [['min-version', '1.0.0', '--from', '2020-03-15T09:00Z', '--force', '--dry-run'], 'is in the past'],
     [['min-version', '1.0.0', '--platform', 'palm'], 'Choose from ios'],
     [['app-config', '--support-url', 'http://bank.example'], 'https://'],
     [['app-config', '--min-os', '17'], 'need --platform'],

@@ -135,7 +135,9 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'DELETE /tags/{id}': at(ids.tag),
     'DELETE /transactions/{id}': at(ids.manualRow),
     'DELETE /accounts/{id}': at(ids.outside),
+    'POST /sessions/{id}/recognize': at(ids.session),
     'DELETE /sessions/{id}': at(ids.session),
+    'POST /sessions/end-others': plain,
     'POST /auth/logout': sending({ refreshToken: spare.refreshToken }),
   };
 }

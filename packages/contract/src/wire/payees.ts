@@ -11,7 +11,11 @@ export const payeeDetails = z.object({
   email: z.string().nullable(),
 });
 
-const payee = payeeDetails.extend({ id, userId: id });
+const payee = payeeDetails.extend({
+  id,
+  userId: id,
+  paidBefore: z.boolean().describe('Whether the user has confirmed a payment to these details'),
+});
 export type Payee = z.output<typeof payee>;
 
 const payeeFields = z.object({

@@ -17,20 +17,34 @@ const user = z.object({
 });
 export type User = z.output<typeof user>;
 
-const signedInDevice = z.object({
+const device = z.object({
   id,
   platform: z.string().nullable(),
+  model: z.string().nullable().describe('As the device gave it in X-Device-Model'),
   appVersion: z.string().nullable(),
   createdAt: instant,
   lastUsedAt: instant,
-  current: z.boolean(),
 });
+export type Device = z.output<typeof device>;
+
+const newSignIn = device.extend({ active: z.boolean() });
+export type NewSignIn = z.output<typeof newSignIn>;
+
+const signedInDevice = device.extend({ current: z.boolean() });
 export type SignedInDevice = z.output<typeof signedInDevice>;
 
 const demoUser = z.object({ username: z.string(), password: z.string(), purpose: z.string() });
 export type DemoUser = z.output<typeof demoUser>;
 
 const refreshToken = z.object({ refreshToken: text.max(200) });
+
+const logout = z.union([
+  refreshToken,
+  z.object({
+    tokenHash: z.hash('sha256').describe('Of a refresh token. It can end the sign-in, but not use it'),
+  }),
+]);
+export type Logout = z.output<typeof logout>;
 
 export const sessionEndpoints = {
   'POST /auth/login': {
@@ -44,9 +58,14 @@ export const sessionEndpoints = {
     response: tokens,
   },
   'POST /auth/refresh': { summary: 'Exchange a refresh token', body: refreshToken, response: tokens },
-  'POST /auth/logout': { summary: 'End a sign-in', body: refreshToken },
+  'POST /auth/logout': { summary: 'End a sign-in', body: logout },
   'GET /demo-users': { summary: 'The demo sign-ins; empty outside the sandbox', response: listOf(demoUser) },
   'GET /me': { summary: 'The signed-in user', response: user },
-  'GET /sessions': { summary: 'Signed-in devices', response: listOf(signedInDevice) },
+  'GET /sessions': {
+    summary: 'Signed-in devices, and the later sign-ins that this one has not answered for',
+    response: listOf(signedInDevice).extend({ newSignIns: z.array(newSignIn) }),
+  },
   'DELETE /sessions/:id': { summary: "End a device's sign-in" },
+  'POST /sessions/end-others': { summary: 'End every sign-in but this one' },
+  'POST /sessions/:id/recognize': { summary: "Tell that a new sign-in was the user's own" },
 } as const satisfies EndpointTable;

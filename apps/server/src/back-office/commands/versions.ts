@@ -3,7 +3,7 @@ import { isBelowMinimum, isOlder } from '@bank/contract/versions';
 import { Option } from 'commander';
 import { inTransaction, type Database } from '../../core/database/connection';
 import { UsageError } from '../../core/errors';
-import { changeVersions, resolveInstant } from '../../features/update-gate/policy-changes';
+import { changeVersions, resolveStart } from '../../features/update-gate/policy-changes';
 import { selectPolicies } from '../../features/update-gate/queries';
 import { signInsByVersion } from '../../features/update-gate/usage';
 import { oneOf } from '../arguments';
@@ -78,7 +78,7 @@ export const versionCommands: AddCommands = (bank, office) => {
     .option('--dry-run', 'say how many it would block, and change nothing')
     .option('--force', 'allow a minimum above the latest published version')
     .action(async (version: string, { platform, from, message, dryRun, force }: MinimumOptions) => {
-      const scheduledFrom = from && (await resolveInstant(office.db, from));
+      const scheduledFrom = from && (await resolveStart(office.db, from));
       const counts = await countBlocked(office.db, version, platform);
       await inTransaction(office.db, async (db) => {
         if (!force) await refuseUnpublished(db, version, platform);

@@ -1,4 +1,5 @@
 import { isPublicEndpoint, PLATFORMS } from '@bank/contract/access';
+import { tidyModel } from '@bank/contract/devices';
 import { errorBody, id } from '@bank/contract/wire/common';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -16,6 +17,7 @@ export function clientInfo({ headers }: FastifyRequest): ClientInfo {
   return {
     platform: PLATFORMS.find((platform) => platform === headers['x-app-platform']) ?? null,
     appVersion: typeof version === 'string' && /^[\w.+-]{1,64}$/.test(version) ? version : null,
+    model: tidyModel(String(headers['x-device-model'] ?? '')) ?? null,
   };
 }
 

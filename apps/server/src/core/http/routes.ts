@@ -27,6 +27,7 @@ export interface Caller {
 export interface ClientInfo {
   platform: Platform | null;
   appVersion: string | null;
+  model: string | null;
 }
 
 type PublicName = `${string} /${`auth/${string}` | 'health' | 'config' | 'demo-users'}`;

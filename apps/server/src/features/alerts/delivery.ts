@@ -1,7 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import type { Services } from '../../core/services';
-import { sessionIsActive } from '../session/sessions';
+import { sessionIsActive } from '../session/devices';
 import { PUSH_LIFETIME_SECONDS, type Senders } from './senders/sender';
 import type { PushDeliveries } from '../../core/database/tables';
 

@@ -6,7 +6,7 @@ import type { PushDeliveries } from '../../core/database/tables';
 /** A firing takes the first of these that any of its phones is in. */
 const PRECEDENCE: Selectable<PushDeliveries>['state'][] = ['pending', 'sent', 'failed', 'dropped'];
 
-/** One item per firing, oldest first. */
+/** One item per firing of an alert, oldest first. */
 export async function listPushes(db: Database, userId: string) {
   const pushes = await db
     .selectFrom('pushes')
@@ -21,6 +21,7 @@ export async function listPushes(db: Database, userId: string) {
       ).as('deliveries'),
     )
     .where('userId', '=', userId)
+    .where('alertId', 'is not', null)
     .orderBy('seq')
     .execute();
   return pushes.map((push) => ({

@@ -5,7 +5,9 @@ import { wholeList } from '../../core/database/paging';
 import { notFound } from '../../core/errors';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
-import { endSessions, refreshSession, sessionIsActive, sessionOfToken } from './sessions';
+import { listDevices } from './devices';
+import { dropNotices, listNewSignIns } from './new-sign-ins';
+import { endSessions, logOut, refreshSession } from './sessions';
 import { answerChallenge, signIn } from './sign-in';
 
 export const session: Feature = {
@@ -13,27 +15,31 @@ export const session: Feature = {
     'POST /auth/login': (call) => signIn(call, call.body.username, call.body.password),
     'POST /auth/otp': (call) => answerChallenge(call, call.body.challengeId, call.body.code),
     'POST /auth/refresh': (call) => refreshSession(call, call.body.refreshToken),
-    'POST /auth/logout': async ({ db, body }) => {
-      await endSessions(db).where('id', 'in', sessionOfToken(db, body.refreshToken)).execute();
-    },
+    'POST /auth/logout': ({ db, body }) => logOut(db, body),
     'GET /demo-users': ({ demoUsers }) => Promise.resolve(wholeList(demoUsers)),
     'GET /me': ({ db, userId }) =>
       db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(),
-    'GET /sessions': async ({ db, userId, sessionId }) => {
-      const devices = await db
-        .selectFrom('sessions')
-        .select(['id', 'platform', 'appVersion', 'createdAt', 'lastUsedAt'])
-        .where('userId', '=', userId)
-        .where(sessionIsActive)
-        .orderBy('lastUsedAt', 'desc')
-        .execute();
-      return wholeList(devices.map((device) => ({ ...device, current: device.id === sessionId })));
-    },
-    'DELETE /sessions/:id': async ({ db, userId, params }) => {
-      await endSessions(db)
+    'GET /sessions': async (call) => ({
+      ...wholeList(await listDevices(call.db, call)),
+      newSignIns: await listNewSignIns(call.db, call.sessionId),
+    }),
+    'DELETE /sessions/:id': async ({ db, userId, sessionId, params }) => {
+      const ended = await endSessions(db)
         .where((eb) => eb.and({ id: params.id, userId }))
         .returning('id')
-        .executeTakeFirstOrThrow(() => notFound('Device'));
+        .executeTakeFirst();
+      await dropNotices(db, sessionId).where('newSessionId', '=', params.id).execute();
+      if (!ended) throw notFound('Device');
+    },
+    'POST /sessions/end-others': async ({ db, userId, sessionId }) => {
+      await endSessions(db).where('userId', '=', userId).where('id', '<>', sessionId).execute();
+      await dropNotices(db, sessionId).execute();
+    },
+    'POST /sessions/:id/recognize': async ({ db, sessionId, params }) => {
+      await dropNotices(db, sessionId)
+        .where('newSessionId', '=', params.id)
+        .returning('newSessionId')
+        .executeTakeFirstOrThrow(() => notFound('New sign-in'));
     },
   }),
   jobs: {

@@ -1,8 +1,9 @@
-import type { Tokens } from '@bank/contract/wire/session';
-import { sql } from 'kysely';
+import type { Logout, Tokens } from '@bank/contract/wire/session';
 import { bankNow, inTransaction, type Database } from '../../core/database/connection';
 import type { ClientInfo } from '../../core/http/routes';
 import type { Services } from '../../core/services';
+import { sessionIsActive } from './devices';
+import { announceSignIn } from './new-sign-ins';
 import {
   hashToken,
   newRefreshToken,
@@ -19,14 +20,16 @@ interface Owner {
   authSubject: string;
 }
 
-export const sessionIsActive = sql<boolean>`session_is_active(sessions)`;
-
 /** Narrow it with `where` to say which sign-ins end. */
 export const endSessions = (db: Database) =>
-  db.updateTable('sessions').set({ revokedAt: bankNow }).where('revokedAt', 'is', null);
+  db.updateTable('sessions').set({ revokedAt: bankNow, disowned: true }).where('revokedAt', 'is', null);
 
-export const sessionOfToken = (db: Database, refreshToken: string) =>
-  db.selectFrom('refreshTokens').select('sessionId').where('tokenHash', '=', hashToken(refreshToken));
+export async function logOut(db: Database, proof: Logout): Promise<void> {
+  const tokenHash =
+    'tokenHash' in proof ? Buffer.from(proof.tokenHash, 'hex') : hashToken(proof.refreshToken);
+  const owning = db.selectFrom('refreshTokens').select('sessionId').where('tokenHash', '=', tokenHash);
+  await endSessions(db).where('id', 'in', owning).execute();
+}
 
 async function grant(
   call: SessionCall,
@@ -46,11 +49,14 @@ async function grant(
 }
 
 export async function openSession(call: SessionCall, owner: Owner): Promise<Tokens> {
-  const session = call.db
+  const session = { userId: owner.userId, ...call.client };
+  const { id } = await call.db
     .insertInto('sessions')
-    .values({ userId: owner.userId, ...call.client })
-    .returning('id');
-  return grant(call, owner, (await session.executeTakeFirstOrThrow()).id, 0, newRefreshToken());
+    .values(session)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await announceSignIn(call.db, { ...session, id });
+  return grant(call, owner, id, 0, newRefreshToken());
 }
 
 /** The token before the newest still works, because phones lose answers. An older one means theft. */
@@ -60,12 +66,21 @@ export async function refreshSession(call: SessionCall, refreshToken: string): P
       .selectFrom('refreshTokens')
       .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['sessionId', 'userId', 'authSubject', 'revokedAt', sessionIsActive.as('active')])
+      .select([
+        'sessionId',
+        'userId',
+        'authSubject',
+        'model',
+        'revokedAt',
+        'disowned',
+        sessionIsActive.as('active'),
+      ])
       .select(['refreshTokens.generation as presented', 'sessions.generation as newest'])
       .where('tokenHash', '=', hashToken(refreshToken))
       .forNoKeyUpdate('sessions')
       .executeTakeFirst();
-    if (!session || session.revokedAt) return undefined;
+    if (!session || session.disowned) return undefined;
+    if (session.revokedAt) throw sessionRevoked({ reason: 'credentials_changed' });
     if (!session.active) throw sessionExpired();
     const { sessionId, presented, newest } = session;
     if (presented < newest - 1) {
@@ -75,7 +90,7 @@ export async function refreshSession(call: SessionCall, refreshToken: string): P
     const generation = presented + 1;
     await db
       .updateTable('sessions')
-      .set({ generation, lastUsedAt: bankNow })
+      .set({ generation, lastUsedAt: bankNow, model: session.model ?? call.client.model })
       .where('id', '=', sessionId)
       .execute();
     return grant(

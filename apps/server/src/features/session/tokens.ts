@@ -7,7 +7,8 @@ const ACCESS_TOKEN_LIFE = '15m';
 const unauthorised = (code: string, message: string) => new HttpError(401, { code, message });
 export const notSignedIn = () => unauthorised('not_signed_in', 'Sign in to continue');
 export const sessionExpired = () => unauthorised('session_expired', 'Your sign-in has expired');
-export const sessionRevoked = () => unauthorised('session_revoked', 'This sign-in was ended');
+export const sessionRevoked = (details?: { reason: 'credentials_changed' }) =>
+  new HttpError(401, { code: 'session_revoked', message: 'This sign-in was ended' }, details);
 
 export function signAccessToken(signingKey: string, authSubject: string, sessionId: string): Promise<string> {
   return new SignJWT({ sid: sessionId })

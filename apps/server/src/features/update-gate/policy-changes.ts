@@ -2,6 +2,7 @@ import type { Platform } from '@bank/contract/access';
 import { sql, type Updateable } from 'kysely';
 import { inTransaction, selectValue, type Database } from '../../core/database/connection';
 import type { AppConfig } from '../../core/database/tables';
+import { UsageError } from '../../core/errors';
 import { promoteDueMinimums } from './queries';
 
 type VersionColumn = 'minVersion' | 'scheduledMinVersion' | 'scheduledFrom' | 'latestVersion';
@@ -20,12 +21,16 @@ export function changeVersions(
   });
 }
 
-/** A day or a time without an offset is the bank's. */
-export function resolveInstant(db: Database, text: string): Promise<string> {
-  return selectValue(
+/** When a scheduled minimum starts. A day or a time without an offset is the bank's. */
+export async function resolveStart(db: Database, text: string): Promise<string> {
+  const start = await selectValue(
     db,
     /[T ].*[Z+-]/.test(text)
       ? sql<string>`${text}::timestamptz`
       : sql<string>`${text}::timestamp at time zone (select time_zone from app_config)`,
+  );
+  if (await selectValue(db, sql<boolean>`${start}::timestamptz > bank_now()`)) return start;
+  throw new UsageError(
+    `--from ${text} is in the past (${start}), so nobody would be warned. Give a later time, or leave out --from to enforce it now`,
   );
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../../core/database/connection';
-import { sessionIsActive } from '../session/sessions';
+import { sessionIsActive } from '../session/devices';
 import { isOlder, isVersion } from '@bank/contract/versions';
 
 const sortable = (version: string | null) => (isVersion(version) ? version : '0.0.0-0');

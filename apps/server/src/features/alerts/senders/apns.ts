@@ -1,5 +1,5 @@
 import apn from '@parse/node-apn';
-import { PUSH_LIFETIME_SECONDS, SEND_TIMEOUT_MS, type Outcome, type Sender } from './sender';
+import { PUSH_LIFETIME_SECONDS, SEND_TIMEOUT_MS, targetOf, type Outcome, type Sender } from './sender';
 
 export interface ApnsSettings {
   token: { key: string; keyId: string; teamId: string };
@@ -36,7 +36,7 @@ export function apnsSender({ token, topic, url, ca }: ApnsSettings): Sender {
         expiry: Math.floor(Date.now() / 1000) + PUSH_LIFETIME_SECONDS,
         alert: { title, body },
         sound: 'default',
-        payload: { body: { accountId } },
+        payload: { body: targetOf(accountId) },
       });
       const [failure] = (await provider.send(notification, encodeURIComponent(deviceToken))).failed;
       return failure ? outcomeOf(failure) : { result: 'sent' };

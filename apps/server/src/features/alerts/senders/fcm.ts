@@ -1,7 +1,14 @@
 import { ALERT_CHANNEL } from '@bank/contract/alerts';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
-import { PUSH_LIFETIME_SECONDS, SEND_TIMEOUT_MS, type Outcome, type Push, type Sender } from './sender';
+import {
+  PUSH_LIFETIME_SECONDS,
+  SEND_TIMEOUT_MS,
+  targetOf,
+  type Outcome,
+  type Push,
+  type Sender,
+} from './sender';
 
 export interface FcmSettings {
   account: { project_id: string; client_email: string; private_key: string; token_uri: string };
@@ -39,7 +46,7 @@ async function outcomeOf(response: Response): Promise<Outcome> {
 const messageFor = (token: string, { id, accountId, title, body }: Push) => ({
   token,
   notification: { title, body },
-  data: { accountId },
+  data: targetOf(accountId),
   android: {
     priority: 'HIGH',
     ttl: `${PUSH_LIFETIME_SECONDS}s`,

@@ -8,10 +8,14 @@ export const SEND_TIMEOUT_MS = 10_000;
 export interface Push {
   /** Also the collapse key, so a push repeated after a lost answer replaces itself on the phone. */
   id: string;
-  accountId: string;
+  /** Null when it tells of a new sign-in. */
+  accountId: string | null;
   title: string;
   body: string;
 }
+
+/** What a tap on the push opens. */
+export const targetOf = (accountId: Push['accountId']) => (accountId ? { accountId } : { screen: 'home' });
 
 export interface Outcome {
   /** `dead`: the token will never work again. `refused`: this push never will. `retry`: it may, later. */
