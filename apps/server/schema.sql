@@ -638,6 +638,22 @@ begin
   perform from accounts where user_id = owner and not is_external order by id for no key update;
 end $$;
 
+CREATE FUNCTION mark_payee_changed() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  new.paid_before := false;
+  return new;
+end $$;
+
+CREATE FUNCTION mark_payee_paid() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  update payees set paid_before = true where id = new.payee_id and not paid_before;
+  return null;
+end $$;
+
 CREATE FUNCTION search_fold(content text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN CASE WHEN (octet_length(content) = length(content)) THEN lower((content COLLATE "C")) ELSE (NORMALIZE(replace(translate(lower((regexp_replace(NORMALIZE(content, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text) COLLATE "und-x-icu")), '‘’“”ςłøđı'::text, '''''""σlodi'::text), 'ß'::text, 'ss'::text), NFC) COLLATE "C") END;
@@ -828,7 +844,9 @@ CREATE TABLE sessions (
     generation integer DEFAULT 0 NOT NULL,
     created_at timestamp with time zone DEFAULT bank_now() NOT NULL,
     last_used_at timestamp with time zone DEFAULT bank_now() NOT NULL,
-    revoked_at timestamp with time zone
+    revoked_at timestamp with time zone,
+    model text,
+    disowned boolean DEFAULT false NOT NULL
 );
 
 CREATE FUNCTION session_is_active(s sessions) RETURNS boolean
@@ -1115,6 +1133,7 @@ CREATE TABLE payees (
     account_ref text,
     phone text,
     email text,
+    paid_before boolean DEFAULT false NOT NULL,
     CONSTRAINT payees_account_ref_check CHECK ((account_ref <> ''::text)),
     CONSTRAINT payees_check CHECK ((
 CASE kind
@@ -1139,11 +1158,12 @@ CREATE TABLE pushes (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     seq bigint NOT NULL,
     user_id uuid NOT NULL,
-    alert_id uuid NOT NULL,
-    account_id uuid NOT NULL,
+    alert_id uuid,
+    account_id uuid,
     title text NOT NULL,
     body text NOT NULL,
-    created_at timestamp with time zone DEFAULT bank_now() NOT NULL
+    created_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    CONSTRAINT pushes_check CHECK (((alert_id IS NULL) = (account_id IS NULL)))
 );
 
 ALTER TABLE pushes ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
@@ -1181,6 +1201,11 @@ CREATE TABLE search_terms (
 CREATE TABLE sign_in_failures (
     username_hash bytea NOT NULL,
     failures integer NOT NULL
+);
+
+CREATE TABLE sign_in_notices (
+    session_id uuid NOT NULL,
+    new_session_id uuid NOT NULL
 );
 
 CREATE TABLE statement_entries (
@@ -1443,6 +1468,9 @@ ALTER TABLE ONLY sessions
 ALTER TABLE ONLY sign_in_failures
     ADD CONSTRAINT sign_in_failures_pkey PRIMARY KEY (username_hash);
 
+ALTER TABLE ONLY sign_in_notices
+    ADD CONSTRAINT sign_in_notices_pkey PRIMARY KEY (session_id, new_session_id);
+
 ALTER TABLE ONLY statement_entries
     ADD CONSTRAINT statement_entries_pkey PRIMARY KEY (transaction_id);
 
@@ -1545,6 +1573,8 @@ CREATE INDEX search_terms_key_idx ON search_terms USING btree (key);
 
 CREATE INDEX sessions_user_id_idx ON sessions USING btree (user_id);
 
+CREATE INDEX sign_in_notices_new_session_id_idx ON sign_in_notices USING btree (new_session_id);
+
 CREATE INDEX statement_entries_account_id_period_month_amount_idx ON statement_entries USING btree (account_id, period_month) INCLUDE (amount);
 
 CREATE INDEX tag_change_parts_tag_id_idx ON tag_change_parts USING btree (tag_id);
@@ -1630,6 +1660,12 @@ CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_co
 CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_platforms FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
 
 CREATE TRIGGER learn_terms AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION learn_inserted_terms();
+
+CREATE TRIGGER mark_payee_changed BEFORE UPDATE ON payees FOR EACH ROW WHEN ((((((new.kind IS DISTINCT FROM old.kind) OR (new.name IS DISTINCT FROM old.name)) OR (new.account_ref IS DISTINCT FROM old.account_ref)) OR (new.phone IS DISTINCT FROM old.phone)) OR (new.email IS DISTINCT FROM old.email))) EXECUTE FUNCTION mark_payee_changed();
+
+CREATE TRIGGER mark_payee_paid AFTER INSERT ON money_movements FOR EACH ROW WHEN (((new.payee_id IS NOT NULL) AND (new.idempotency_key IS NOT NULL))) EXECUTE FUNCTION mark_payee_paid();
+
+COMMENT ON TRIGGER mark_payee_paid ON money_movements IS 'Only a payment that the user confirmed has a key';
 
 CREATE TRIGGER move_place AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.posted_at <> old.posted_at)) EXECUTE FUNCTION move_place();
 
@@ -1742,6 +1778,12 @@ ALTER TABLE ONLY refresh_tokens
 
 ALTER TABLE ONLY sessions
     ADD CONSTRAINT sessions_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY sign_in_notices
+    ADD CONSTRAINT sign_in_notices_new_session_id_fkey FOREIGN KEY (new_session_id) REFERENCES sessions(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY sign_in_notices
+    ADD CONSTRAINT sign_in_notices_session_id_fkey FOREIGN KEY (session_id) REFERENCES sessions(id) ON DELETE CASCADE;
 
 ALTER TABLE ONLY statement_entries
     ADD CONSTRAINT statement_entries_transaction_id_fkey FOREIGN KEY (transaction_id) REFERENCES transactions(id);

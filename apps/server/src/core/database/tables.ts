@@ -216,6 +216,7 @@ export interface Payees {
   id: Generated<string>;
   kind: 'company' | 'person';
   name: string;
+  paidBefore: Generated<boolean>;
   phone: string | null;
   userId: string;
 }
@@ -232,8 +233,8 @@ export interface PushDeliveries {
 }
 
 export interface Pushes {
-  accountId: string;
-  alertId: string;
+  accountId: string | null;
+  alertId: string | null;
   body: string;
   createdAt: Generated<string>;
   id: Generated<string>;
@@ -274,9 +275,11 @@ export interface SearchTerms {
 export interface Sessions {
   appVersion: string | null;
   createdAt: Generated<string>;
+  disowned: Generated<boolean>;
   generation: Generated<number>;
   id: Generated<string>;
   lastUsedAt: Generated<string>;
+  model: string | null;
   platform: string | null;
   revokedAt: string | null;
   userId: string;
@@ -285,6 +288,11 @@ export interface Sessions {
 export interface SignInFailures {
   failures: number;
   usernameHash: Buffer;
+}
+
+export interface SignInNotices {
+  newSessionId: string;
+  sessionId: string;
 }
 
 export interface StatementEntries {
@@ -417,6 +425,7 @@ export interface DB {
   searchTerms: SearchTerms;
   sessions: Sessions;
   signInFailures: SignInFailures;
+  signInNotices: SignInNotices;
   statementEntries: StatementEntries;
   statements: Statements;
   tagChangeParts: TagChangeParts;
