@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -41,6 +42,23 @@ const restrict = (files, ...patterns) => ({
 });
 const restrictApp = (folder, ...patterns) => restrict([`${APP}/${folder}/**`], ...HOUSE_RULES, ...patterns);
 const VIEWS = ['screens', 'components', 'navigation'];
+
+/** A feature may import only those before it here. One that no other imports need not be listed. */
+const FEATURE_ORDER = [
+  ...['update-gate', 'session', 'lock'],
+  ...['accounts', 'transactions', 'drafts', 'tags', 'notes', 'photos'],
+  ...['submissions', 'payees'],
+];
+const oneWay = (feature) => {
+  const place = FEATURE_ORDER.indexOf(feature);
+  const allowed = place < 0 ? FEATURE_ORDER : FEATURE_ORDER.slice(0, place);
+  const regex = `^\\.\\./\\.\\./(?!(${['\\.\\.', ...allowed].join('|')})/)`;
+  const message = 'Features import one way: see FEATURE_ORDER in eslint.config.js.';
+  return {
+    files: [`${APP}/features/${feature}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+  };
+};
 
 export default typescript.config(
   { ignores: ['dist', '.cache', '.data', 'test-results', '**/.expo', 'apps/mobile/{ios,android}'] },
@@ -95,6 +113,7 @@ export default typescript.config(
   }),
   restrictApp('{core,theme}', STORAGE, upward(...VIEWS, 'features')),
   restrictApp('core/storage', upward(...VIEWS, 'features')),
+  readdirSync(new URL(`${APP}/features`, import.meta.url)).map(oneWay),
   restrict(['apps/server/src/core/**'], upward('features', 'back-office', 'sandbox')),
   restrict(['apps/server/src/features/**'], upward('back-office', 'sandbox')),
 );

@@ -1,20 +1,16 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/feedback/CrashBoundary';
 import { AppFrame } from './components/layout/AppFrame';
 import { PrivacyCover } from './components/lock/PrivacyCover';
-import { watchConnectivity } from './core/api/connectivity-watch';
 import { i18n } from './core/i18n/i18n';
 import { queryClient } from './core/query/query-client';
-import './features/alerts/application/forget-pushes-on-wipe';
 import { SessionGate } from './navigation/SessionGate';
 import { UpdateGate } from './navigation/UpdateGate';
 
 export function App() {
-  useEffect(watchConnectivity, []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

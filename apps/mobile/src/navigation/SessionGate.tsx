@@ -1,6 +1,5 @@
-import { memo, useEffect, type ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { HardwareKeys } from '../components/lock/HardwareKeys';
-import { launchLock } from '../features/lock/application/launch';
 import { useLock } from '../features/lock/application/lock';
 import type { LockState } from '../features/lock/domain/lock';
 import { useSession } from '../features/session/application/session';
@@ -40,7 +39,6 @@ function LockGate() {
 
 export function SessionGate() {
   const session = useSession();
-  useEffect(launchLock, []);
   if (session.status === 'starting') return null;
   if (session.status === 'unavailable') return <Barrier screen={StorageUnavailableScreen} />;
   return session.status === 'signedIn' ? <LockGate /> : <SignInScreen ending={session} />;

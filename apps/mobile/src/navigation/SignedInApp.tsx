@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { ToastHost } from '../components/feedback/toast';
 import { OverlayHost } from '../components/overlays/Overlay';
-import { useRestoreDrafts } from '../features/drafts/application/useRestoreDrafts';
+import { useRestoreDrafts } from '../features/unsent/application/useRestoreDrafts';
 import { useTidyKeptPhotos } from '../features/photos/application/useTidyKeptPhotos';
 import { useKeepRecentSaved } from '../features/transactions/application/recent';
 import { useColors, useIsDark } from '../theme/useColors';

@@ -90,7 +90,6 @@ test('a screen that throws is reported with the user id, and there is a way back
   const [user] = api.bank.users;
   addFakeAccount(api.bank, '1234.00');
   await launch(api);
-  start();
   await submitCredentials(user);
   await finishFirstSignIn();
   await sees('$1,234.00');

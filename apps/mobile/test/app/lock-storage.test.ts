@@ -22,6 +22,7 @@ async function coldStart() {
   jest.resetModules();
   startLifecycle();
   appModule('core/api/api').installApi(api);
+  appModule('features/session/application/session').watchForEndedSignIn();
   appModule('features/lock/application/launch').launchLock();
   await settle();
 }

@@ -441,7 +441,7 @@ describe('warnings', () => {
 
   test("the bank's day turns at the bank's midnight", async () => {
     await launchWith({ now: '2027-01-16T04:59:00.000Z' });
-    const { bankToday } = appModule('features/update-gate/application/bank-day');
+    const { bankToday } = appModule('core/bank-day');
     expect(bankToday()).toBe('2027-01-15');
     await pass(60_000);
     expect(bankToday()).toBe('2027-01-16');

@@ -69,14 +69,17 @@ export async function launch(api) {
   startLifecycle();
   // A killed app sends and hears nothing more.
   let alive = true;
-  disconnect = () => (alive = false);
   const ifAlive = (next) => (alive ? next() : new Promise(() => {}));
   const call = (...args) =>
     ifAlive(() => api.call(...args)).then(
       (answer) => ifAlive(() => answer),
       (error) => ifAlive(() => Promise.reject(error)),
     );
-  appModule('core/api/api').installApi({ call });
+  const stop = appModule('start').startApp({ call });
+  disconnect = () => {
+    alive = false;
+    stop();
+  };
   const { App } = appModule('App');
   render(<App />);
   await act(async () => {});

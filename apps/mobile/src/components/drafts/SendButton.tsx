@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { sendDrafts } from '../../features/drafts/application/send-drafts';
+import { sendDrafts } from '../../features/unsent/application/send-drafts';
 import { toast } from '../feedback/toast';
 import { Button } from '../kit/Button';
 

@@ -7,7 +7,7 @@ import { chosenDay } from '../../core/forms';
 import { formatDay, formatMonth } from '../../core/i18n/dates';
 import { i18n } from '../../core/i18n/i18n';
 import { NAMED_PERIODS, rangeOf, wholeMonth, type Period } from '../../features/history/domain/period';
-import { bankToday } from '../../features/update-gate/application/bank-day';
+import { bankToday } from '../../core/bank-day';
 import { DayField } from '../inputs/DayField';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';

@@ -1,7 +1,8 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '../api/api';
 import type { Answer } from '../api/api-client';
-import { readSavedList, saveList } from '../storage/list-cache';
+import { connectivity } from '../api/connectivity';
+import { dropSavedLists, readSavedList, saveList } from '../storage/list-cache';
 import { queryClient } from './query-client';
 
 /** A list that is kept on the phone, so that it shows at once and offline. */
@@ -89,6 +90,12 @@ export function updateCachedList<Item>(list: CachedList<Item>, change: (items: I
 
 export const refreshCachedList = (list: { name: string }) =>
   queryClient.invalidateQueries({ queryKey: listKey(list) });
+
+/** Drops the bank's answers, and their saved copies too unless the phone is offline and could not replace them. */
+export async function forgetAnswers(): Promise<void> {
+  if (connectivity.getState().online) await dropSavedLists(() => true);
+  queryClient.removeQueries();
+}
 
 /** Replaces the row with the same id, or adds it at the end. */
 export const withRow = <Row extends { id: string }>(rows: Row[], row: Row): Row[] =>

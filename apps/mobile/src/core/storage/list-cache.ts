@@ -1,5 +1,5 @@
+import { perSignIn } from '../sign-in';
 import { userEntry, userEntryNames } from './user-storage';
-import { onWipe } from './wipe';
 
 const PREFIX = 'cache:';
 
@@ -62,9 +62,6 @@ function trim(lists: Measured[], budget: number): Set<Measured> {
   return shortened;
 }
 
-let known: Promise<Map<string, Measured>> | undefined;
-onWipe(() => (known = undefined));
-
 async function measureStored(): Promise<Map<string, Measured>> {
   const lists = new Map<string, Measured>();
   for (const name of (await userEntryNames(PREFIX).catch(() => [])).map((key) => key.slice(PREFIX.length))) {
@@ -74,11 +71,12 @@ async function measureStored(): Promise<Map<string, Measured>> {
   return lists;
 }
 
+const stored = perSignIn(async (signIn) => ({ signIn, lists: await measureStored() }));
+
 async function change(edit: (lists: Map<string, Measured>) => Promise<unknown>[]): Promise<void> {
-  const loading = (known ??= measureStored());
-  const lists = await loading;
+  const { signIn, lists } = await stored();
   // After a wipe these rows belong to nobody. And a cache that cannot be written costs only the offline copy.
-  if (loading === known) await Promise.allSettled(edit(lists));
+  if (!signIn.ended) await Promise.allSettled(edit(lists));
 }
 
 /** Saves a list whose rows are newest first, within the budget that all lists share. */

@@ -14,7 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { tagTone } from '../../components/tags/tag-looks';
 import { useSummary } from '../../features/history/application/totals';
 import { rangeOf, type Period } from '../../features/history/domain/period';
-import { useBankToday } from '../../features/update-gate/application/bank-day';
+import { useBankToday } from '../../core/bank-day';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {

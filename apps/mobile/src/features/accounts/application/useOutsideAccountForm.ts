@@ -16,7 +16,7 @@ import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
 import { phoneToday } from '../../../core/i18n/dates';
 import { i18n } from '../../../core/i18n/i18n';
-import { refreshTransactions } from '../../transactions/application/row-cache';
+import { refreshEverything } from '../../../core/query/query-client';
 import { fromEntered, toEntered } from '../domain/entered-balance';
 import { addOutsideAccount, editOutsideAccount } from './accounts';
 
@@ -62,7 +62,7 @@ export function useOutsideAccountForm(account: Account | undefined, onSaved: () 
       // The type gave the balance its sign.
       await editOutsideAccount(opened.id, { ...edits, ...entered, type: details.type });
       // A new balance marks the account's rows as counted.
-      void refreshTransactions();
+      void refreshEverything();
     }
     onSaved();
   });

@@ -4,7 +4,7 @@ import { api } from '../../../core/api/api';
 import { answerError } from '../../../core/api/api-error';
 import { i18n } from '../../../core/i18n/i18n';
 import { updateCachedList, useCachedList, type CachedList } from '../../../core/query/cached-list';
-import { withPlainCopy } from '../../photos/infrastructure/plain-copies';
+import { withPlainCopy } from '../../../core/storage/plain-copies';
 import { createSubmission } from '../../submissions/application/submission';
 import { useRepeatCheck } from '../../submissions/application/useRepeatCheck';
 import {

@@ -5,7 +5,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { submitter, typedAmount, validAmount } from '../../../core/forms';
-import { useBankToday } from '../../update-gate/application/bank-day';
+import { useBankToday } from '../../../core/bank-day';
 import { useDeposits } from './deposits';
 
 export function useDepositForm(firstAccountId: string, onContinue: (request: DepositRequest) => void) {

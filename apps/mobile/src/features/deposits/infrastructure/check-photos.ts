@@ -3,7 +3,7 @@ import type { PrepareOptions } from '../../../core/device/image-size';
 import { prepareImage } from '../../../core/device/images';
 import { readFileBytes } from '../../../core/storage/temporary-files';
 import { userFile } from '../../../core/storage/user-files';
-import { thenRemove, withPlainCopy } from '../../photos/infrastructure/plain-copies';
+import { thenRemove, withPlainCopy } from '../../../core/storage/plain-copies';
 
 export type CheckPhotos = Record<CheckSide, Uint8Array>;
 

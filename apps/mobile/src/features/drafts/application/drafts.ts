@@ -1,6 +1,6 @@
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { onWipe } from '../../../core/storage/wipe';
+import { perSignIn } from '../../../core/sign-in';
 import { draftsOf, type Activity, type Draft } from '../domain/draft';
 import {
   draftFile,
@@ -19,38 +19,32 @@ interface State {
 }
 
 /** Outside the screens, so that neither Back nor the lock touches it. */
-export const useDrafts = create<State>(() => ({ restored: false, drafts: {}, activities: {}, unkept: {} }));
+export const draftStore = perSignIn(() =>
+  createStore<State>(() => ({ restored: false, drafts: {}, activities: {}, unkept: {} })),
+);
+
+export const useDrafts = <Slice>(select: (state: State) => Slice): Slice => useStore(draftStore(), select);
 
 /** Pictures that could not be written, which can still be sent from memory. */
-const unwritten = new Map<string, Uint8Array>();
-let restoring: Promise<void> | undefined;
+const unwritten = perSignIn(() => new Map<string, Uint8Array>());
 
-onWipe(() => {
-  restoring = undefined;
-  unwritten.clear();
-  useDrafts.setState(useDrafts.getInitialState(), true);
-});
+export const findDraft = (id: string): Draft | undefined => draftStore().getState().drafts[id];
 
-export const findDraft = (id: string): Draft | undefined => useDrafts.getState().drafts[id];
-
-export const nextPosition = (): number => (draftsOf(useDrafts.getState().drafts).at(-1)?.position ?? 0) + 1;
+export const nextPosition = (): number =>
+  (draftsOf(draftStore().getState().drafts).at(-1)?.position ?? 0) + 1;
 
 /** Reads the saved drafts, once per sign-in. It sends nothing. */
-export function restoreDrafts(): Promise<void> {
-  const started: Promise<void> = (restoring ??= readSavedDrafts()
-    .catch(() => [])
-    .then((saved) => {
-      if (restoring !== started) return;
-      const byId = Object.fromEntries(saved.map((draft) => [draft.id, draft]));
-      useDrafts.setState(({ drafts }) => ({ restored: true, drafts: { ...byId, ...drafts } }));
-      removeStrayFiles((id) => findDraft(id) !== undefined).catch(() => undefined);
-    }));
-  return started;
-}
+export const restoreDrafts = perSignIn(async () => {
+  const store = draftStore();
+  const saved = await readSavedDrafts().catch(() => []);
+  const byId = Object.fromEntries(saved.map((draft) => [draft.id, draft]));
+  store.setState(({ drafts }) => ({ restored: true, drafts: { ...byId, ...drafts } }));
+  removeStrayFiles((id) => findDraft(id) !== undefined).catch(() => undefined);
+});
 
 /** Shows a draft without storing it, for a photo whose picture is not written yet. */
 export function showDraft(draft: Draft, activity: Activity | undefined): void {
-  useDrafts.setState(({ drafts, activities }) => ({
+  draftStore().setState(({ drafts, activities }) => ({
     drafts: { ...drafts, [draft.id]: draft },
     activities: { ...activities, [draft.id]: activity },
   }));
@@ -64,14 +58,14 @@ export async function keepDraft<Kind extends Draft>(
   const current = findDraft(id);
   if (!current) return;
   const draft = { ...current, ...changes };
-  showDraft(draft, useDrafts.getState().activities[id]);
+  showDraft(draft, draftStore().getState().activities[id]);
   const failed = await saveDraft(draft).then(
-    () => unwritten.has(id),
+    () => unwritten().has(id),
     () => true,
   );
-  const { unkept } = useDrafts.getState();
+  const { unkept } = draftStore().getState();
   if (findDraft(id) && Boolean(unkept[id]) !== failed)
-    useDrafts.setState({ unkept: { ...unkept, [id]: failed } });
+    draftStore().setState({ unkept: { ...unkept, [id]: failed } });
 }
 
 export function setActivity(id: string, activity: Activity | undefined): void {
@@ -81,17 +75,17 @@ export function setActivity(id: string, activity: Activity | undefined): void {
 
 export async function keepPicture(id: string, bytes: Uint8Array): Promise<void> {
   if (!findDraft(id)) return;
-  unwritten.set(id, bytes);
+  unwritten().set(id, bytes);
   await draftFile(id)
     .write(bytes)
     .then(
-      () => unwritten.delete(id),
+      () => unwritten().delete(id),
       () => undefined,
     );
 }
 
 export const readPicture = async (id: string): Promise<Uint8Array | undefined> =>
-  unwritten.get(id) ?? draftFile(id).read();
+  unwritten().get(id) ?? draftFile(id).read();
 
 const without = <Value>({ ...record }: Record<string, Value>, id: string) => {
   delete record[id];
@@ -100,8 +94,8 @@ const without = <Value>({ ...record }: Record<string, Value>, id: string) => {
 
 /** For a draft that was sent or discarded. One that fails to leave the disk is offered again, harmlessly. */
 export async function dropDraft({ id, type }: Draft): Promise<void> {
-  unwritten.delete(id);
-  useDrafts.setState(({ drafts, activities, unkept }) => ({
+  unwritten().delete(id);
+  draftStore().setState(({ drafts, activities, unkept }) => ({
     drafts: without(drafts, id),
     activities: without(activities, id),
     unkept: without(unkept, id),

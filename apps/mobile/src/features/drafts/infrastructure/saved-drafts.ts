@@ -1,8 +1,8 @@
+import { DRAFT_PREFIX } from '../../../core/storage/entry-names';
 import { userFile, userFileNames } from '../../../core/storage/user-files';
 import { userEntry, userEntryNames } from '../../../core/storage/user-storage';
 import type { Draft } from '../domain/draft';
 
-export const DRAFT_PREFIX = 'draft.';
 const FILE_PREFIX = 'draft-';
 
 /** Android writes a much longer entry, and then cannot read it back. */

@@ -7,7 +7,7 @@ import type { DownloadFile } from '../../../core/device/document';
 import { createDownloadFile } from '../../../core/device/download-file';
 import { i18n } from '../../../core/i18n/i18n';
 import { errorMessage } from '../../../core/i18n/messages';
-import { bankToday } from '../../update-gate/application/bank-day';
+import { bankToday } from '../../../core/bank-day';
 
 export type Destination = 'save' | 'share';
 

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { refreshAccounts } from '../../accounts/application/accounts';
 import { refreshTotals } from '../../transactions/application/row-cache';
 import { useTransactions } from '../../transactions/application/useTransactions';
-import { useBankToday } from '../../update-gate/application/bank-day';
+import { useBankToday } from '../../../core/bank-day';
 import { changeChoices, filterOf, NO_CHIPS, type Choices } from '../domain/choices';
 
 /** A list with its search and filters: of one account, or of all. */

@@ -1,10 +1,8 @@
 import { AppState, type AppStateStatus } from 'react-native';
 import { reportError } from '../../../core/monitoring/reporter';
-import { resumeSession } from '../../session/application/session';
+import { resumeSession, useSession } from '../../session/application/session';
 import { sweepLastRun } from '../infrastructure/launch-sweep';
 import { lock } from './lock';
-
-let launched = false;
 
 /** Tries again whatever the phone's storage refused. */
 export const retryStorage = () => Promise.all([resumeSession(), lock.resume()]);
@@ -16,8 +14,7 @@ function follow(status: AppStateStatus): void {
 
 /** Once for the life of the process and never undone, so that no remount can skip the lock or its timer. */
 export function launchLock(): void {
-  if (launched) return;
-  launched = true;
+  useSession.subscribe((session) => void lock.follow(session.status === 'signedIn' ? session : undefined));
   AppState.addEventListener('change', follow);
   follow(AppState.currentState);
   sweepLastRun().catch(reportError);

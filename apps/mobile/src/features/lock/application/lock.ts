@@ -1,7 +1,7 @@
 import { getRandomBytesAsync } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
-import { signOut, useSession } from '../../session/application/session';
+import { signOut } from '../../session/application/session';
 import { INITIAL_LOCK } from '../domain/lock';
 import { createLockMachine } from '../domain/lock-machine';
 import { biometrics } from '../infrastructure/biometrics';
@@ -21,5 +21,3 @@ export const lock = createLockMachine({
   wipe: signOut,
   publish: (state) => useLock.setState(state, true),
 });
-
-useSession.subscribe((session) => void lock.follow(session.status === 'signedIn' ? session : undefined));

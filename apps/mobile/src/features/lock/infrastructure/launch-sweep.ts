@@ -1,8 +1,6 @@
+import { PICK_UNDER_WAY } from '../../../core/storage/entry-names';
 import { sweepTemporaryFiles } from '../../../core/storage/temporary-files';
 import { userEntryNames } from '../../../core/storage/user-storage';
-
-/** Exists from opening the photo picker until its result has been collected. */
-const PICK_UNDER_WAY = 'photoPickTarget';
 
 /**
  * Removes the plain files that the last run left. If Android killed that run behind the picker, the picked

@@ -19,7 +19,7 @@ import { lazy, object } from 'yup';
 import { ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
 import { i18n } from '../../../core/i18n/i18n';
 import { onPayeeAdded, usePayees } from '../../payees/application/payees';
-import { useBankToday } from '../../update-gate/application/bank-day';
+import { useBankToday } from '../../../core/bank-day';
 import type { MovementDraft } from '../domain/draft';
 import { useMovements } from './movements';
 

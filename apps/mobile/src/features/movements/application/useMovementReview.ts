@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { api } from '../../../core/api/api';
 import { useRepeatCheck } from '../../submissions/application/useRepeatCheck';
-import { bankToday } from '../../update-gate/application/bank-day';
+import { bankToday } from '../../../core/bank-day';
 import { checkPolicy } from '../../update-gate/application/policy';
 import { draftOn, isRepeatOf, type MovementDraft } from '../domain/draft';
 import { movementSubmission } from './movements';

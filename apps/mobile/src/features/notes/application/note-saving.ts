@@ -1,10 +1,10 @@
 import { checkNote, storedNote, type CurrentNote } from '@bank/contract/notes';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { api } from '../../../core/api/api';
 import { hasCode } from '../../../core/api/api-error';
 import { connectivity } from '../../../core/api/connectivity';
 import { refusalMessage } from '../../../core/i18n/messages';
-import { onWipe } from '../../../core/storage/wipe';
+import { perSignIn } from '../../../core/sign-in';
 import { dropDraft, findDraft, keepDraft, setActivity } from '../../drafts/application/drafts';
 import { failureOf } from '../../drafts/application/failure';
 import type { NoteDraft } from '../../drafts/domain/draft';
@@ -14,17 +14,12 @@ const PAUSE_BEFORE_SAVING_MS = 700;
 const UNANSWERED_KEPT = 20;
 
 /** What this phone last saved, as typed. The field shows it until the row has caught up, so it never flickers. */
-export const useSavedNotes = create<Record<string, { text: string; noteVersion: number } | undefined>>(
-  () => ({}),
+export const savedNotes = perSignIn(() =>
+  createStore<Record<string, { text: string; noteVersion: number } | undefined>>(() => ({})),
 );
 
-const timers = new Map<string, ReturnType<typeof setTimeout>>();
-const saves = new Map<string, Promise<void>>();
-
-onWipe(() => {
-  for (const id of [...timers.keys()]) cancelSave(id);
-  useSavedNotes.setState({}, true);
-});
+const timers = perSignIn(() => new Map<string, ReturnType<typeof setTimeout>>());
+const saves = perSignIn(() => new Map<string, Promise<void>>());
 
 export function findNoteDraft(id: string): NoteDraft | undefined {
   const draft = findDraft(id);
@@ -33,13 +28,13 @@ export function findNoteDraft(id: string): NoteDraft | undefined {
 
 /** True if a save was waiting for the typing to pause. */
 export function cancelSave(id: string): boolean {
-  clearTimeout(timers.get(id));
-  return timers.delete(id);
+  clearTimeout(timers().get(id));
+  return timers().delete(id);
 }
 
 export function saveAfterPause(id: string): void {
   cancelSave(id);
-  timers.set(
+  timers().set(
     id,
     setTimeout(() => void saveNote(id), PAUSE_BEFORE_SAVING_MS),
   );
@@ -48,17 +43,17 @@ export function saveAfterPause(id: string): void {
 /** Saves a transaction's draft. Its saves go one at a time, so that they cannot overtake each other. */
 export function saveNote(id: string): Promise<void> {
   cancelSave(id);
-  const save = saves.get(id) ?? saveUntilCurrent(id).finally(() => saves.delete(id));
-  saves.set(id, save);
+  const save = saves().get(id) ?? saveUntilCurrent(id).finally(() => saves().delete(id));
+  saves().set(id, save);
   return save;
 }
 
 async function saveUntilCurrent(id: string): Promise<void> {
-  for (let draft = findNoteDraft(id); draft && !timers.has(id); draft = findNoteDraft(id)) {
+  for (let draft = findNoteDraft(id); draft && !timers().has(id); draft = findNoteDraft(id)) {
     const sendable = !draft.theirs && !checkNote(draft.text) && connectivity.getState().online;
     if (!sendable || !(await send(draft))) break;
   }
-  setActivity(id, timers.has(id) ? { step: 'typing' } : undefined);
+  setActivity(id, timers().has(id) ? { step: 'typing' } : undefined);
 }
 
 /** False if the draft now waits for the user. */
@@ -101,7 +96,7 @@ function accept(sent: NoteDraft, current: CurrentNote): void {
     return;
   }
   cancelSave(id);
-  useSavedNotes.setState({ [id]: { text: latest.text, noteVersion: current.noteVersion } });
+  savedNotes().setState({ [id]: { text: latest.text, noteVersion: current.noteVersion } });
   void dropDraft(latest);
 }
 

@@ -1,11 +1,12 @@
 import { checkNote } from '@bank/contract/notes';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { connectivity } from '../../../core/api/connectivity';
 import { refusalMessage } from '../../../core/i18n/messages';
 import { dropDraft, keepDraft, nextPosition, showDraft, useDrafts } from '../../drafts/application/drafts';
 import { subjectOf, type NoteDraft } from '../../drafts/domain/draft';
-import { cancelSave, findNoteDraft, saveAfterPause, saveNote, useSavedNotes } from './note-saving';
+import { cancelSave, findNoteDraft, saveAfterPause, saveNote, savedNotes } from './note-saving';
 
 export type NoteStatus = 'untouched' | 'saving' | 'saved' | 'notSent';
 
@@ -30,14 +31,14 @@ export function useNote(row: Transaction) {
   const ready = useDrafts(({ restored }) => restored);
   const draft = useDrafts(() => findNoteDraft(id));
   const busy = useDrafts(({ activities }) => activities[id] !== undefined);
-  const lastSave = useSavedNotes((notes) => notes[id]);
+  const lastSave = useStore(savedNotes(), (notes) => notes[id]);
   const saved = lastSave && lastSave.noteVersion >= row.noteVersion ? lastSave : undefined;
   const atBank = saved ?? { text: row.note ?? '', noteVersion: row.noteVersion };
 
   useEffect(
     () => () => {
       saveIfTyping(id);
-      useSavedNotes.setState({ [id]: undefined });
+      savedNotes().setState({ [id]: undefined });
     },
     [id],
   );

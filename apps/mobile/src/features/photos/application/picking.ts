@@ -1,8 +1,9 @@
 import type { AttachmentKind } from '@bank/contract/attachments';
 import { pickFromLibrary, recoverPickedPhotos, takePhoto } from '../../../core/device/photo-picker';
+import { currentSignIn } from '../../../core/sign-in';
+import { PICK_UNDER_WAY } from '../../../core/storage/entry-names';
 import { removeTemporaryFile } from '../../../core/storage/temporary-files';
 import { userEntry } from '../../../core/storage/user-storage';
-import { onWipe } from '../../../core/storage/wipe';
 import type { Subject } from '../../drafts/domain/draft';
 import { addPhoto } from './uploads';
 
@@ -16,10 +17,7 @@ interface PickTarget {
 }
 
 /** Android can destroy the app behind the picker, and its result then comes with no hint of what it was for. */
-const savedTarget = userEntry<PickTarget>('photoPickTarget');
-
-let signInsEnded = 0;
-onWipe(() => signInsEnded++);
+const savedTarget = userEntry<PickTarget>(PICK_UNDER_WAY);
 
 /** With no target, the photos were picked under a sign-in that has ended. */
 function addPicked(uris: string[], target: PickTarget | undefined): void {
@@ -31,13 +29,13 @@ function addPicked(uris: string[], target: PickTarget | undefined): void {
 
 /** Resolves when the picker closes. Each photo then goes its own way, whichever screen is showing. */
 export async function pickPhotos(source: PhotoSource, target: PickTarget): Promise<'closed' | 'denied'> {
-  const signIn = signInsEnded;
+  const signIn = currentSignIn();
   // A full disk must not keep the user from the camera.
   await savedTarget.write(target).catch(() => undefined);
   try {
     const picked = source === 'camera' ? await takePhoto() : await pickFromLibrary(target.room);
     if (picked === 'denied') return picked;
-    addPicked(picked, signIn === signInsEnded ? target : undefined);
+    addPicked(picked, signIn.ended ? undefined : target);
     return 'closed';
   } finally {
     savedTarget.remove().catch(() => undefined);

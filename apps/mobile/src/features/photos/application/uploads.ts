@@ -9,6 +9,7 @@ import { newId } from '../../../core/ids';
 import { oneAtATime } from '../../../core/one-at-a-time';
 import { readFileBytes } from '../../../core/storage/temporary-files';
 import {
+  draftStore,
   dropDraft,
   findDraft,
   keepDraft,
@@ -17,12 +18,11 @@ import {
   readPicture,
   setActivity,
   showDraft,
-  useDrafts,
 } from '../../drafts/application/drafts';
 import { failureOf } from '../../drafts/application/failure';
 import type { PhotoDraft, Subject } from '../../drafts/domain/draft';
 import { keepFile, keepPhoto } from '../infrastructure/kept-photos';
-import { thenRemove, withPlainCopy } from '../infrastructure/plain-copies';
+import { thenRemove, withPlainCopy } from '../../../core/storage/plain-copies';
 import { showAttachment } from './attachments';
 
 // Photos take turns at each step, which keeps their order, holds one full-size picture in memory, and suits a weak signal.
@@ -119,7 +119,7 @@ export async function addPhoto(subject: Subject, kind: AttachmentKind, originalU
 /** Tries a waiting photo again, from the step that failed. */
 export async function sendPhoto(id: string): Promise<void> {
   const draft = findPhotoDraft(id);
-  if (!draft || useDrafts.getState().activities[id]) return;
+  if (!draft || draftStore().getState().activities[id]) return;
   if (!draft.converted) {
     setActivity(id, { step: 'preparing' });
     await withPicture(draft, (uri) => convert(draft, uri));

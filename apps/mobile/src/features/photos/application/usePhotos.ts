@@ -1,11 +1,12 @@
 import { MAX_ATTACHMENTS, type AttachmentKind } from '@bank/contract/attachments';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useDrafts } from '../../drafts/application/drafts';
 import { draftsOf, type PhotoDraft } from '../../drafts/domain/draft';
 import type { ShownTransaction } from '../../transactions/application/useTransaction';
 import { photosOf } from '../domain/kept-photo';
-import { keepListing, useKeptPhotos } from '../infrastructure/kept-photos';
+import { keepListing, keptPhotos } from '../infrastructure/kept-photos';
 import { finishUpload } from './uploads';
 
 export interface ShownPhoto {
@@ -21,7 +22,10 @@ export function usePhotos({ id, attachments, attachmentCount }: ShownTransaction
     useShallow((state) => draftsOf(state.drafts, id).filter((draft) => draft.type === 'photo')),
   );
 
-  const kept = useKeptPhotos(useShallow((state) => photosOf(state.kept, id)));
+  const kept = useStore(
+    keptPhotos(),
+    useShallow((state) => photosOf(state.kept, id)),
+  );
   useEffect(() => void (attachments && keepListing(id, attachments)), [id, attachments]);
 
   // An upload whose answer was lost shows up among the bank's photos, and needs no retry.

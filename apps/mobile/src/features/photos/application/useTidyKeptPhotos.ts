@@ -6,7 +6,7 @@ import { listOptions } from '../../../core/query/cached-list';
 import { useAccounts } from '../../accounts/application/accounts';
 import { recentList } from '../../transactions/application/recent';
 import { photosOf } from '../domain/kept-photo';
-import { dropKeptPhotos, keepListing, restoreKeptPhotos, useKeptPhotos } from '../infrastructure/kept-photos';
+import { dropKeptPhotos, keepListing, restoreKeptPhotos, keptPhotos } from '../infrastructure/kept-photos';
 
 /** Undefined until every account's rows are known. */
 const allRows = (lists: { data: Transaction[] | undefined }[]) =>
@@ -15,7 +15,7 @@ const allRows = (lists: { data: Transaction[] | undefined }[]) =>
 async function tidy(rows: Transaction[]): Promise<void> {
   const counts = new Map(rows.map(({ id, attachmentCount }) => [id, attachmentCount]));
   await dropKeptPhotos(({ transactionId }) => !counts.has(transactionId));
-  const { kept } = useKeptPhotos.getState();
+  const { kept } = keptPhotos().getState();
   for (const id of new Set(kept.map(({ transactionId }) => transactionId))) {
     if (photosOf(kept, id).length <= (counts.get(id) ?? 0)) continue;
     // A row only counts its photos, so the bank has to say which one went.

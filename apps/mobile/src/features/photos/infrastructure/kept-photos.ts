@@ -1,8 +1,8 @@
 import type { Attachment } from '@bank/contract/wire/transactions';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
+import { currentSignIn, perSignIn } from '../../../core/sign-in';
 import { cachedFile, removeCachedFilesExcept } from '../../../core/storage/user-files';
 import { userEntry } from '../../../core/storage/user-storage';
-import { onWipe } from '../../../core/storage/wipe';
 import { photosOf, withinBudget, withListing, type KeptPhoto, type PhotoSize } from '../domain/kept-photo';
 
 const index = userEntry<KeptPhoto[]>('keptPhotos');
@@ -12,44 +12,32 @@ const fileNames = (kept: KeptPhoto[]) =>
   kept.flatMap(({ id, bytes }) => Object.keys(bytes).map((size) => fileName(id, size)));
 
 /** The bank's photos that this phone keeps for offline viewing. Losing one costs only a download, so nothing here fails. */
-export const useKeptPhotos = create<{ kept: KeptPhoto[] }>(() => ({ kept: [] }));
+export const keptPhotos = perSignIn(() => createStore<{ kept: KeptPhoto[] }>(() => ({ kept: [] })));
 
 const ignore = () => undefined;
-const sweep = () => removeCachedFilesExcept(() => fileNames(useKeptPhotos.getState().kept));
-
-let restoring: Promise<void> | undefined;
-
-onWipe(() => {
-  restoring = undefined;
-  useKeptPhotos.setState({ kept: [] });
-});
+const sweep = () => removeCachedFilesExcept(() => fileNames(keptPhotos().getState().kept));
 
 /** Reads the index once per sign-in, and removes any file that a kill left out of it. */
-export function restoreKeptPhotos(): Promise<void> {
-  const started: Promise<void> = (restoring ??= index
-    .read()
-    .catch(ignore)
-    .then((kept = []) => {
-      if (restoring !== started) return;
-      useKeptPhotos.setState({ kept });
-      sweep().catch(ignore);
-    }));
-  return started;
-}
+export const restoreKeptPhotos = perSignIn(async (signIn) => {
+  const kept = (await index.read().catch(ignore)) ?? [];
+  if (signIn.ended) return;
+  keptPhotos().setState({ kept });
+  sweep().catch(ignore);
+});
 
 /** Edits the index and removes the files that it no longer names. `added` is written if the index then names it. */
 async function change(
   edit: (kept: KeptPhoto[]) => KeptPhoto[],
   added?: { name: string; bytes: Uint8Array },
 ): Promise<void> {
-  const restored = restoreKeptPhotos();
-  await restored;
+  const signIn = currentSignIn();
+  await restoreKeptPhotos();
   // After a wipe these photos belong to nobody.
-  if (restored !== restoring) return;
-  const before = useKeptPhotos.getState().kept;
+  if (signIn.ended) return;
+  const before = keptPhotos().getState().kept;
   const kept = withinBudget(edit(before));
   const changed = JSON.stringify(kept) !== JSON.stringify(before);
-  if (changed) useKeptPhotos.setState({ kept });
+  if (changed) keptPhotos().setState({ kept });
   const names = new Set(fileNames(kept));
   await Promise.allSettled([
     changed && index.write(kept),

@@ -12,6 +12,9 @@ export const beginSession = (tokens: Tokens): Promise<void> => sessionMachine.be
 /** The wipe: for signing out, the fifth wrong passcode, and a sign-in that was ended from elsewhere. */
 export const signOut = (reason?: EndReason): Promise<void> => sessionMachine.signOut(reason);
 
-onApiError((error) => {
-  if (error.endsSignIn) void (error.code === 'session_expired' ? sessionMachine.lapse() : signOut('revoked'));
-});
+export function watchForEndedSignIn(): void {
+  onApiError((error) => {
+    if (error.endsSignIn)
+      void (error.code === 'session_expired' ? sessionMachine.lapse() : signOut('revoked'));
+  });
+}

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { cancelSignedInCalls } from '../../../core/api/api';
+import { forgetPushes } from '../../../core/device/notifications';
 import { deviceEntry } from '../../../core/storage/device-storage';
 import { readSecret, removeSecret, writeSecret } from '../../../core/storage/secrets';
 import { createVault, inVault, openVault } from '../../../core/storage/vault';
@@ -22,7 +23,10 @@ export const sessionMachine = createSessionMachine({
   openStorage: openVault,
   createStorage: createVault,
   findUnsent: findUnsentWork,
-  erase: wipeUserStorage,
+  erase: () => {
+    forgetPushes();
+    return wipeUserStorage();
+  },
   cancelCalls: cancelSignedInCalls,
   endOnServer,
   publish: (session) => useSession.setState(session, true),

@@ -1,6 +1,5 @@
+import { ATTEMPT_PREFIX, DRAFT_PREFIX } from '../../../core/storage/entry-names';
 import { userEntryNames } from '../../../core/storage/user-storage';
-import { DRAFT_PREFIX } from '../../drafts/infrastructure/saved-drafts';
-import { ATTEMPT_PREFIX } from '../../submissions/infrastructure/saved-attempts';
 import type { UnsentWork } from '../domain/session';
 
 /** It reads only the entries' names, so it needs no key and learns no account data. */

@@ -1,12 +1,12 @@
 import type { MovementKind } from '@bank/contract/movements';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { ApiError } from '../../../core/api/api-error';
 import { i18n } from '../../../core/i18n/i18n';
 import { errorMessage } from '../../../core/i18n/messages';
 import { newId } from '../../../core/ids';
+import { currentSignIn, perSignIn } from '../../../core/sign-in';
+import { ATTEMPT_PREFIX } from '../../../core/storage/entry-names';
 import { userEntry } from '../../../core/storage/user-storage';
-import { onWipe } from '../../../core/storage/wipe';
-import { ATTEMPT_PREFIX } from '../infrastructure/saved-attempts';
 
 interface Attempt<Request> {
   key: string;
@@ -44,29 +44,26 @@ const ignore = () => undefined;
 export function createSubmission<Request, Item>(channel: Channel<Request, Item>) {
   type State = SubmissionState<Request, Item>;
   const saved = userEntry<Attempt<Request>>(ATTEMPT_PREFIX + channel.name);
-  const useStore = create<{ state: State; madeCount: number }>(() => ({
-    state: { phase: 'restoring' },
-    madeCount: 0,
-  }));
-  const current = () => useStore.getState().state;
-
-  // Work begun before a wipe must not show its request to whoever signs in next.
-  let signIn = { restored: false };
-  onWipe(() => {
-    signIn = { restored: false };
-    useStore.setState({ state: { phase: 'restoring' } });
-  });
+  const store = perSignIn(() =>
+    createStore<{ state: State; madeCount: number; restored: boolean }>(() => ({
+      state: { phase: 'restoring' },
+      madeCount: 0,
+      restored: false,
+    })),
+  );
+  const current = () => store().getState().state;
 
   function begin() {
-    const owner = signIn;
-    const show = (state: State) => void (owner === signIn && useStore.setState({ state }));
+    const owner = currentSignIn();
+    const { setState } = store();
+    const show = (state: State) => setState({ state });
     const settle = async (state: State) => {
-      if (owner !== signIn) return;
+      if (owner.ended) return;
       // If this fails, the next start looks the key up again, which is harmless.
       await saved.remove().then(channel.removeFiles).catch(ignore);
-      if (owner === signIn && state.phase === 'made') {
+      if (!owner.ended && state.phase === 'made') {
         channel.onMade(state.item);
-        useStore.setState(({ madeCount }) => ({ madeCount: madeCount + 1 }));
+        setState(({ madeCount }) => ({ madeCount: madeCount + 1 }));
       }
       show(state);
     };
@@ -109,14 +106,14 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
     name: channel.name,
     kindOf: channel.kindOf,
     current,
-    useSubmissionState: () => useStore(({ state }) => state),
+    useSubmissionState: () => useStore(store(), ({ state }) => state),
     /** Goes up with each one made, so that a form can start afresh. */
-    useMadeCount: () => useStore(({ madeCount }) => madeCount),
+    useMadeCount: () => useStore(store(), ({ madeCount }) => madeCount),
 
     /** Once per sign-in, looks up what an earlier run left unsettled. True if there was something. It never sends. */
     async restore(): Promise<boolean> {
-      if (signIn.restored) return false;
-      signIn.restored = true;
+      if (store().getState().restored) return false;
+      store().setState({ restored: true });
       const run = begin();
       const attempt = await saved.read().catch(() => null);
       // An unreadable entry is left for the next start. Meanwhile Review's repeat warning stands in for it.
@@ -155,7 +152,7 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
     /** The user has seen the result. */
     dismiss(): void {
       if (['made', 'refused', 'calledOff'].includes(current().phase))
-        useStore.setState({ state: { phase: 'idle' } });
+        store().setState({ state: { phase: 'idle' } });
     },
   };
 }

@@ -2,13 +2,13 @@ import { defaultTagColor, tagNamed } from '@bank/contract/tags';
 import { tidy } from '@bank/contract/text';
 import type { TagLabel, Transaction } from '@bank/contract/wire/transactions';
 import { notifyManager } from '@tanstack/react-query';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { api } from '../../../core/api/api';
 import { ApiError, cancelledError } from '../../../core/api/api-error';
 import { newId } from '../../../core/ids';
 import { listKey } from '../../../core/query/cached-list';
 import { queryClient } from '../../../core/query/query-client';
-import { onWipe } from '../../../core/storage/wipe';
+import { perSignIn } from '../../../core/sign-in';
 import { changeRow, refreshTotals, transactionKeys } from '../../transactions/application/row-cache';
 import { applyEdits, type TagEdit } from '../domain/tag-edits';
 import { refreshTags, tagList } from './tags';
@@ -17,18 +17,13 @@ import { refreshTags, tagList } from './tags';
  * Edits that the bank has not answered, by transaction. They are laid over a row as it is drawn and never written
  * to a cache, so a refresh cannot undo one, and rolling one back is just dropping it.
  */
-const usePendingEdits = create<Record<string, TagEdit[] | undefined>>(() => ({}));
+const pendingEdits = perSignIn(() => createStore<Record<string, TagEdit[] | undefined>>(() => ({})));
 
 /** Each row's edits go out one at a time, in order. A turn ends with the row's tags as the bank has them. */
-const turns = new Map<string, Promise<TagLabel[]>>();
-
-onWipe(() => {
-  usePendingEdits.setState({}, true);
-  turns.clear();
-});
+const turns = perSignIn(() => new Map<string, Promise<TagLabel[]>>());
 
 export function useShownTags(row: Transaction): TagLabel[] {
-  const edits = usePendingEdits((pending) => pending[row.id]);
+  const edits = useStore(pendingEdits(), (pending) => pending[row.id]);
   return edits ? applyEdits(row.tags, edits) : row.tags;
 }
 
@@ -43,22 +38,22 @@ async function send(id: string, { tag, action }: TagEdit, before: TagLabel[]): P
 }
 
 function dropEdit(id: string, edit: TagEdit): void {
-  usePendingEdits.setState(({ [id]: edits = [], ...others }) => {
+  pendingEdits().setState(({ [id]: edits = [], ...others }) => {
     const left = edits.filter((other) => other !== edit);
     return left.length > 0 ? { ...others, [id]: left } : others;
   }, true);
 }
 
 async function editTags({ id, tags }: Transaction, edit: TagEdit): Promise<void> {
-  usePendingEdits.setState((pending) => ({ [id]: [...(pending[id] ?? []), edit] }));
-  const previous = turns.get(id) ?? Promise.resolve(tags);
+  pendingEdits().setState((pending) => ({ [id]: [...(pending[id] ?? []), edit] }));
+  const previous = turns().get(id) ?? Promise.resolve(tags);
   const sent = previous.then((before) => {
     // Signing out empties the queue.
-    if (!usePendingEdits.getState()[id]?.includes(edit)) throw cancelledError();
+    if (!pendingEdits().getState()[id]?.includes(edit)) throw cancelledError();
     return send(id, edit, before);
   });
   const turn = sent.catch(() => previous);
-  turns.set(id, turn);
+  turns().set(id, turn);
   try {
     changeRow(id, { tags: await sent });
     void refreshTags();
@@ -72,7 +67,7 @@ async function editTags({ id, tags }: Transaction, edit: TagEdit): Promise<void>
   } finally {
     // In step with the caches telling their screens, or the chip would blink.
     notifyManager.schedule(() => {
-      if (turns.get(id) === turn) turns.delete(id);
+      if (turns().get(id) === turn) turns().delete(id);
       dropEdit(id, edit);
     });
   }

@@ -20,9 +20,8 @@ import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { chosenDay, ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
 import { phoneToday } from '../../../core/i18n/dates';
 import { i18n } from '../../../core/i18n/i18n';
-import { refreshAccounts } from '../../accounts/application/accounts';
-import { refreshTags } from '../../tags/application/tags';
-import { changeRow, changeRows, refreshTransactions } from './row-cache';
+import { refreshEverything } from '../../../core/query/query-client';
+import { changeRow, changeRows } from './row-cache';
 
 const schema = object({
   direction: string()
@@ -58,17 +57,10 @@ function valuesOf(row: Transaction | undefined): Values {
 const signed = (direction: Values['direction'], amount: Cents) =>
   direction === 'out' ? negate(magnitude(amount)) : amount;
 
-function refreshLedger(): void {
-  void refreshAccounts();
-  void refreshTransactions();
-  // A deleted row lowers its tags' counts, and a rule may tag a new one.
-  void refreshTags();
-}
-
 export async function deleteManualTransaction(id: string): Promise<void> {
   await api.call('DELETE /transactions/:id', { params: { id } }).catch(unlessAlreadyGone);
   changeRows((row) => (row.id === id ? undefined : row));
-  refreshLedger();
+  void refreshEverything();
 }
 
 export function useManualTransactionForm(
@@ -103,7 +95,7 @@ export function useManualTransactionForm(
         api.call('POST /accounts/:id/transactions', { params, body, idempotencyKey }),
       );
     }
-    refreshLedger();
+    void refreshEverything();
     onSaved();
   });
   return {

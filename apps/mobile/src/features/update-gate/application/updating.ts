@@ -4,7 +4,7 @@ import { appInfo } from '../../../core/config/app-info';
 import { adviceFor, type Advice } from '../domain/advice';
 import { storeLinks } from '../domain/links';
 import { openFirst, ownStorePage, phoneSystem } from '../infrastructure/phone';
-import { useBankToday } from './bank-day';
+import { useBankToday } from '../../../core/bank-day';
 import { checkPolicy, usePolicy, usePolicyStore } from './policy';
 
 /** `failed` says that the phone had no app for any of the links last tried. */

@@ -1,17 +1,28 @@
 import { dayInZone, type Day } from '@bank/contract/days';
 import { useSyncExternalStore } from 'react';
-import { usePolicyStore } from './policy';
+import { createStore } from 'zustand';
 
 const TICK_MS = 30_000;
 
+interface BankClock {
+  timeZone: string;
+  /** How far the bank's clock is ahead of the phone's. */
+  clockOffsetMs: number;
+}
+
+const clock = createStore<BankClock>(() => ({ timeZone: 'UTC', clockOffsetMs: 0 }));
+
+export const setBankClock = ({ timeZone, clockOffsetMs }: BankClock): void =>
+  clock.setState({ timeZone, clockOffsetMs });
+
 /** The bank's clock, as of its last answer plus the time since. */
-const bankNow = (): number => Date.now() + usePolicyStore.getState().policy.clockOffsetMs;
+export const bankNow = (): number => Date.now() + clock.getState().clockOffsetMs;
 
 let latest = { key: '', day: '' };
 
 /** The day at the bank, whatever the phone's clock and zone say. */
 export function bankToday(): Day {
-  const { timeZone } = usePolicyStore.getState().policy;
+  const { timeZone } = clock.getState();
   const now = bankNow();
   // Every render asks, and Intl is slow on a phone.
   const key = `${timeZone} ${Math.floor(now / 60_000)}`;
@@ -21,7 +32,7 @@ export function bankToday(): Day {
 
 function onBankClock(listener: () => void): () => void {
   const timer = setInterval(listener, TICK_MS);
-  const stop = usePolicyStore.subscribe(listener);
+  const stop = clock.subscribe(listener);
   return () => {
     clearInterval(timer);
     stop();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useAppHidden } from '../../lock/application/app-hidden';
 import { recoverPick } from '../../photos/application/picking';
-import { restoreDrafts } from './drafts';
+import { restoreDrafts } from '../../drafts/application/drafts';
 
 /** After each unlock: brings back the saved drafts, and a photo that Android kept from the app. */
 export function useRestoreDrafts(): void {

@@ -1,4 +1,4 @@
-import { removeTemporaryFile, writeTemporaryFile } from '../../../core/storage/temporary-files';
+import { removeTemporaryFile, writeTemporaryFile } from './temporary-files';
 
 /** Uses an unencrypted file, and removes it however that ends. The next launch sweeps one that stays. */
 export async function thenRemove<Result>(

@@ -1,0 +1,19 @@
+import { installApi } from './core/api/api';
+import type { ApiClient } from './core/api/api-client';
+import { watchConnectivity } from './core/api/connectivity-watch';
+import { startCrashReports } from './features/crash/application/crash-reports';
+import { launchLock } from './features/lock/application/launch';
+import { watchForEndedSignIn } from './features/session/application/session';
+import { followBankClock } from './features/update-gate/application/bank-clock';
+import { watchPolicy } from './features/update-gate/application/watch';
+
+/** Starts all that runs for the life of the process, before anything is drawn. Returns what stops its timers. */
+export function startApp(client: ApiClient): () => void {
+  startCrashReports();
+  installApi(client);
+  watchForEndedSignIn();
+  followBankClock();
+  launchLock();
+  const stops = [watchConnectivity(), watchPolicy()];
+  return () => stops.forEach((stop) => stop());
+}
