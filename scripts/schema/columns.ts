@@ -12,6 +12,7 @@ export const FILLED_BY_TRIGGER = [
   'cards.expires_on',
   'cards.last4',
   'cards.user_id',
+  'deposits.confirmation_code',
   'money_movements.confirmation_code',
   'transactions.user_id',
 ];

@@ -7,6 +7,12 @@ export type AccountType = (typeof ACCOUNT_TYPES)[number];
 /** Cash accounts make up the total. On the others a negative balance is money owed. */
 export const isCashType = (type: AccountType): boolean => type === 'checking' || type === 'savings';
 
+/** A closed account leaves the totals and takes no new money. Its history stays readable. */
+export const isOpen = ({ closedOn }: { closedOn?: string | null }): boolean => !closedOn;
+
+export const checkOpen = (account: { closedOn?: string | null }, field: string): Refusal | undefined =>
+  isOpen(account) ? undefined : refusal('account_closed', 'That account is closed', field);
+
 export const checkInstitutionName = (name: string) =>
   checkLine(name, { field: 'institutionName', label: 'Institution name', limit: 60 });
 

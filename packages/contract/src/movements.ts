@@ -1,3 +1,4 @@
+import { checkOpen } from './accounts';
 import { isDay, type Day } from './days';
 import { cents, sum, toCents, type Cents } from './money';
 import { checkDailyLimit, checkItemLimit, checkPositive, isBankCashAccount } from './money-rules';
@@ -19,7 +20,7 @@ const DAILY_PAYMENT_LIMIT = cents(2_500_00);
 
 export const NOT_CANCELLABLE = refusal('not_cancellable', 'Only a scheduled item can be cancelled');
 
-type Party = Pick<Account, 'id' | 'type' | 'isExternal' | 'availableBalance'>;
+type Party = Pick<Account, 'id' | 'type' | 'isExternal' | 'availableBalance' | 'closedOn'>;
 
 /** Failed and cancelled items moved nothing. */
 export const isLive = ({ status }: Pick<Movement, 'status'>): boolean =>
@@ -50,13 +51,13 @@ export function checkMovementDay(day: Day, today: Day): Refusal | undefined {
 }
 
 function checkSource(from: Party): Refusal | undefined {
-  if (isBankCashAccount(from)) return undefined;
+  if (isBankCashAccount(from)) return checkOpen(from, 'fromAccountId');
   return refusal('source_invalid', 'Send from a checking or savings account at the bank', 'fromAccountId');
 }
 
 export function checkDestination(to: Party, fromAccountId: string): Refusal | undefined {
   if (to.id === fromAccountId) return refusal('same_account', 'Choose two different accounts', 'toAccountId');
-  if (!to.isExternal) return undefined;
+  if (!to.isExternal) return checkOpen(to, 'toAccountId');
   return refusal('destination_invalid', 'Transfers go only to your accounts at the bank', 'toAccountId');
 }
 

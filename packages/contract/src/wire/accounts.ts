@@ -16,6 +16,7 @@ const account = z.object({
   currency: z.string(),
   isExternal: z.boolean(),
   balanceAsOf: day.nullable().describe('Outside accounts: the day on which the balance was last entered'),
+  closedOn: day.nullish().describe('Set from the day on which the bank closes the account'),
   updatedAt: instant,
 });
 export type Account = z.output<typeof account>;

@@ -25,7 +25,7 @@ export const cardCommands: AddCommands = (bank, office) => {
     });
   card
     .command('charge')
-    .description('make a purchase, which is declined unless the card is active')
+    .description('make a purchase, which is declined unless the card is active and the money is there')
     .argument('<card-id>', 'from "card list"', idArgument)
     .requiredOption('--amount <amount>', 'the price', amountArgument)
     .requiredOption('--description <text>', 'as the customer sees it', lineArgument)

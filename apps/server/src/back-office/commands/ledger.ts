@@ -2,7 +2,7 @@ import { ACCOUNT_TYPES, checkLast4, tidyLast4, type AccountType } from '@bank/co
 import { toCents } from '@bank/contract/money';
 import { checkManualAmount } from '@bank/contract/transactions';
 import { Option } from 'commander';
-import type { Database } from '../../core/database/connection';
+import { bankToday, type Database } from '../../core/database/connection';
 import { enforce, UsageError } from '../../core/errors';
 import { openBankAccount } from '../../features/accounts/bank-accounts';
 import { readAccount, selectAccounts } from '../../features/accounts/queries';
@@ -50,9 +50,22 @@ export const ledgerCommands: AddCommands = (bank, office) => {
     .option('--balance <amount>', 'the opening balance, negative for money owed', amountArgument, '0.00')
     .option('--nickname <text>', 'the name shown in the app', lineArgument)
     .option('--last4 <digits>', 'the end of the account number', last4Argument)
+    .option('--opened-on <day>', "the day of the opening balance; default: the bank's today", dayArgument)
     .action(async (name: string, options: { type: AccountType; balance: string }) => {
       const { userId } = await userNamed(office.db, name);
       office.print(await readAccount(office.db, userId, await openBankAccount(office.db, userId, options)));
+    });
+  account
+    .command('close')
+    .description('close an account at the bank: its scheduled items fail and its cards close')
+    .argument('<account-id>', 'from "account list"', idArgument)
+    .option('--date <day>', "default: the bank's today", dayArgument)
+    .action(async (id: string, { date }: { date?: string }) => {
+      const { userId, closedOn: stated } = await bankAccount(office.db, id);
+      const today = await bankToday(office.db);
+      const closedOn = date ?? (stated && stated < today ? stated : today);
+      await office.db.updateTable('accounts').set({ closedOn }).where('id', '=', id).execute();
+      office.print(await readAccount(office.db, userId, id));
     });
   account
     .command('list <name>')
@@ -60,8 +73,8 @@ export const ledgerCommands: AddCommands = (bank, office) => {
     .action(async (name: string) => {
       const accounts = await selectAccounts(office.db, (await userNamed(office.db, name)).userId).execute();
       const brief = accounts.map(
-        ({ id, institution, nickname, type, last4, availableBalance, currentBalance }) => {
-          return { id, institution, nickname, type, last4, availableBalance, currentBalance };
+        ({ id, institution, nickname, type, last4, availableBalance, currentBalance, closedOn }) => {
+          return { id, institution, nickname, type, last4, availableBalance, currentBalance, closedOn };
         },
       );
       office.print(accounts, asTable(brief));

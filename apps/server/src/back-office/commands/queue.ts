@@ -1,27 +1,47 @@
+import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { depositColumns } from '../../features/deposits/deposits';
 import { movementColumns } from '../../features/movements/queries';
 import type { AddCommands } from '../office';
 import { asTable } from '../table';
 
+/** Null for a row that the feed does not know. */
+const coreIdOf = (table: 'users' | 'accounts', id: string) =>
+  sql<string | null>`(select core_id from ${sql.table(table)} known where known.id = ${sql.ref(id)})`;
+
 /** Each kind oldest first, with `detail` for the operator's table. */
 async function waitingItems(db: Database) {
   const movements = await db
     .selectFrom('moneyMovements')
     .select(movementColumns)
+    .select([
+      coreIdOf('users', 'moneyMovements.userId').as('coreCustomerId'),
+      coreIdOf('accounts', 'fromAccountId').as('coreFromAccountId'),
+      coreIdOf('accounts', 'toAccountId').as('coreToAccountId'),
+    ])
     .where('status', '=', 'processing')
     .orderBy('seq')
     .execute();
   const deposits = await db
     .selectFrom('deposits')
     .select(depositColumns)
+    .select([
+      coreIdOf('users', 'deposits.userId').as('coreCustomerId'),
+      coreIdOf('accounts', 'accountId').as('coreAccountId'),
+    ])
     .where('status', 'in', ['submitted', 'under_review'])
     .orderBy('seq')
     .execute();
   const orders = await db
     .selectFrom('cardOrders')
-    .select(['id', 'cardId', 'reason', 'status', 'mailingAddress', 'createdAt'])
-    .where('status', '=', 'requested')
+    .innerJoin('cards', 'cards.id', 'cardId')
+    .select(['cardOrders.id', 'cardId', 'reason', 'cardOrders.status', 'mailingAddress', 'createdAt'])
+    .select([
+      coreIdOf('users', 'cards.userId').as('coreCustomerId'),
+      coreIdOf('accounts', 'accountId').as('coreAccountId'),
+      'cards.coreId as coreCardId',
+    ])
+    .where('cardOrders.status', '=', 'requested')
     .orderBy('createdAt')
     .execute();
   return [

@@ -19,23 +19,36 @@ interface NewAccount {
   balance: string;
   nickname?: string;
   last4?: string;
+  sealedNumber?: string;
   openedOn?: Day;
+}
+
+/** The ledger row of an opening balance: one, or none for 0.00. */
+export function openingRows(accountId: string, amount: string, postedAt: Day) {
+  // A debt that is brought forward is not spending.
+  const isTransfer = toCents(amount) < 0;
+  const row = { accountId, amount, postedAt, description: 'Opening balance', isOpening: true, isTransfer };
+  return toCents(amount) === 0 ? [] : [row];
 }
 
 /** Opens an account at the bank, with its opening balance as a ledger row. Returns its id. */
 export function openBankAccount(db: Database, userId: string, account: NewAccount): Promise<string> {
-  const { type, balance, nickname = NICKNAMES[type], last4 = randomLast4(), openedOn } = account;
+  const {
+    type,
+    balance,
+    nickname = NICKNAMES[type],
+    last4 = randomLast4(),
+    openedOn,
+    sealedNumber,
+  } = account;
   return inTransaction(db, async (db) => {
-    const opened = db.insertInto('accounts').values({ userId, type, nickname, last4 }).returning('id');
-    const { id } = await opened.executeTakeFirstOrThrow();
-    if (toCents(balance) !== 0) {
-      const opening = { accountId: id, amount: balance, description: 'Opening balance', postedAt: openedOn };
-      // A debt that is brought forward is not spending.
-      await db
-        .insertInto('transactions')
-        .values({ ...opening, isTransfer: toCents(balance) < 0 })
-        .execute();
-    }
-    return id;
+    const opened = await db
+      .insertInto('accounts')
+      .values({ userId, type, nickname, last4, openedOn, sealedNumber })
+      .returning(['id', 'openedOn'])
+      .executeTakeFirstOrThrow();
+    for (const row of openingRows(opened.id, balance, opened.openedOn))
+      await db.insertInto('transactions').values(row).execute();
+    return opened.id;
   });
 }

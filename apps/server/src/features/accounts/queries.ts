@@ -1,3 +1,4 @@
+import type { Day } from '@bank/contract/days';
 import type { Account } from '@bank/contract/wire/accounts';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
@@ -10,6 +11,7 @@ export const selectAccounts = (db: Database, userId: string) =>
     .innerJoin('institutions as i', 'i.id', 'accounts.institutionId')
     .select(['accounts.id', 'accounts.userId', 'institutionId', 'nickname', 'type', 'last4', 'currency'])
     .select(['availableBalance', 'currentBalance', 'isExternal', 'balanceAsOf', 'updatedAt'])
+    .select(sql<Day | null>`case when closed_on <= bank_today() then closed_on end`.as('closedOn'))
     .select(
       sql<
         Account['institution']

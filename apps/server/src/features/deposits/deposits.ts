@@ -19,6 +19,7 @@ export const depositColumns = [
   'amount',
   'status',
   'rejectReason',
+  'confirmationCode',
   'submittedAt',
   'submittedOn',
 ] as const;

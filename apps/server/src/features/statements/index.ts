@@ -5,13 +5,9 @@ import { wholeList } from '../../core/database/paging';
 import { notFound } from '../../core/errors';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
+import { selectStatements } from './queries';
 
-const statementsOf = (db: Database, userId: string) =>
-  db
-    .selectFrom('statements')
-    .innerJoin('accounts', 'accounts.id', 'accountId')
-    .selectAll('statements')
-    .where('userId', '=', userId);
+const statementsOf = (db: Database, userId: string) => selectStatements(db).where('userId', '=', userId);
 
 export const statements: Feature = {
   routes: routes(statementEndpoints, {

@@ -7,6 +7,7 @@ import { UsageError } from '../../core/errors';
 import { withStagedFiles } from '../../core/files/staging';
 import type { FileStore } from '../../core/files/store';
 import { publishStatement } from './publish';
+import { selectStatements } from './queries';
 
 /** Enough to keep a core drawing while other statements wait for the database and the file store. */
 const AT_ONCE = 6;
@@ -22,27 +23,23 @@ export interface StatementRun {
   accountId?: string;
 }
 
-/**
- * The accounts that are still owed the month's statement. They record no opening day, so the month that has
- * just ended is owed to all, and an older one to those that had a row or a statement by its end.
- */
-async function* unpublished(db: Database, { month, accountId }: StatementRun, lastEnded: Day) {
+/** The accounts that are still owed the month's statement: those open in it, by their own days or by their rows. */
+async function* unpublished(db: Database, { month, accountId }: StatementRun) {
   const ofAccount = sql<boolean>`account_id = a.id`;
   const statements = db.selectFrom('statements').select('id').where(ofAccount);
   const rows = db.selectFrom('transactions').select('id').where(ofAccount);
+  const nextMonth = monthAfter(month);
   const owed = db
     .selectFrom('accounts as a')
     .select('a.id')
     .where('isExternal', '=', false)
     .$if(accountId !== undefined, (query) => query.where('a.id', '=', accountId ?? ''))
     .where((eb) => eb.not(eb.exists(statements.where('periodMonth', '=', month))))
-    .$if(month < lastEnded, (query) =>
-      query.where((eb) =>
-        eb.or([
-          eb.exists(statements.where('periodMonth', '<', month)),
-          eb.exists(rows.where('postedAt', '<', monthAfter(month))),
-        ]),
-      ),
+    .where((eb) => eb('openedOn', '<', nextMonth).or(eb.exists(rows.where('postedAt', '<', nextMonth))))
+    .where((eb) =>
+      eb('closedOn', 'is', null)
+        .or('closedOn', '>=', month)
+        .or(eb.exists(rows.where('postedAt', '>=', month))),
     )
     .orderBy('a.id')
     .limit(PAGE_SIZE);
@@ -63,22 +60,14 @@ export async function publishMonth(storage: { db: Database; files: FileStore }, 
   for (const whenBusy of ['skip', 'wait'] as const) {
     const publish = (id: string) =>
       withStagedFiles(storage, (stage) => publishStatement(db, stage, id, run.month, whenBusy));
-    for await (const ids of unpublished(db, run, lastEnded))
-      await pMap(ids, publish, { concurrency: AT_ONCE });
+    for await (const ids of unpublished(db, run)) await pMap(ids, publish, { concurrency: AT_ONCE });
   }
   if (run.accountId && !(await statementsOf(db, run).executeTakeFirst()))
-    throw new UsageError(
-      `That account has no transaction or statement in or before ${run.month.slice(0, 7)}`,
-    );
+    throw new UsageError(`That account was not open in ${run.month.slice(0, 7)}`);
 }
 
 function statementsOf(db: Database, { month, accountId }: StatementRun) {
-  const all = db
-    .selectFrom('statements')
-    .innerJoin('accounts', 'accounts.id', 'accountId')
-    .selectAll('statements')
-    .where('periodMonth', '=', month)
-    .orderBy('accounts.seq');
+  const all = selectStatements(db).where('periodMonth', '=', month).orderBy('accounts.seq');
   return accountId ? all.where('accountId', '=', accountId) : all;
 }
 

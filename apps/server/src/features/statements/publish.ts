@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { inTransaction, selectValue, type Database } from '../../core/database/connection';
 import type { StageFile } from '../../core/files/staging';
 import { closeMonth } from './content';
+import { statementsLock } from './queries';
 
 /** Publishes one account's statement for a month that has ended, unless it is there. */
 export function publishStatement(
@@ -14,8 +15,7 @@ export function publishStatement(
   whenBusy: 'wait' | 'skip' = 'wait',
 ): Promise<void> {
   return inTransaction(db, async (db) => {
-    // Not the account's row, which would hold up its payments while the PDF is drawn.
-    const lock = sql`hashtext('statements'), hashtext(${accountId})`;
+    const lock = statementsLock(accountId);
     if (whenBusy === 'wait') await selectValue(db, sql`pg_advisory_xact_lock(${lock})`);
     else if (!(await selectValue(db, sql<boolean>`pg_try_advisory_xact_lock(${lock})`))) return;
     const published = await db

@@ -1,0 +1,67 @@
+import { beforeEach, expect, test } from 'vitest';
+import { useBank } from './support/bank';
+import { moneyCustomer, outcome } from './support/money';
+
+const bank = useBank();
+beforeEach(() => bank.setNow('2026-05-10T15:00:00Z'));
+
+const charge = ({ id }, amount) =>
+  bank.cli('card', 'charge', id, '--amount', amount, '--description', 'Books');
+
+test('a closed account takes no movement, deposit, charge or card, and keeps its history', async () => {
+  const user = await moneyCustomer(bank, '500.00', '100.00');
+  const card = await bank.cli('card', 'add', user.checking.id);
+  await bank.cli('account', 'close', user.checking.id);
+
+  const back = { fromAccountId: user.savings.id, toAccountId: user.checking.id };
+  for (const request of [user.transfer('1'), user.transfer('1', back), user.pay('1'), user.deposit('1')])
+    expect(await outcome(request)).toBe('account_closed');
+  await expect(charge(card, '1')).rejects.toThrow('the account is closed');
+  await expect(bank.cli('card', 'add', user.checking.id)).rejects.toThrow('That account is closed');
+
+  expect((await user.get('/accounts')).body.items).toMatchObject([
+    { closedOn: '2026-05-10' },
+    { closedOn: null },
+  ]);
+  expect((await user.get('/cards')).body.items).toMatchObject([{ status: 'closed' }]);
+  expect((await user.get(`/accounts/${user.checking.id}/transactions`)).body.items).toHaveLength(1);
+});
+
+test('closing fails the scheduled items from and to the account, with a reason', async () => {
+  const user = await moneyCustomer(bank, '500.00', '100.00');
+  const later = { scheduledFor: '2026-05-20' };
+  const items = [
+    await user.transfer('1', later),
+    await user.pay('1', { ...later, fromAccountId: user.savings.id }),
+    await user.pay('1', later),
+  ];
+  await bank.cli('account', 'close', user.savings.id);
+  const failed = { status: 'failed', failureReason: 'Savings is closed as of May 10, 2026' };
+  expect(await Promise.all(items.map(({ body }) => user.movement(body.id)))).toMatchObject([
+    failed,
+    failed,
+    { status: 'scheduled' },
+  ]);
+});
+
+test('an account that closes on a later day works until then', async () => {
+  const user = await moneyCustomer(bank);
+  await bank.cli('card', 'add', user.checking.id);
+  expect(await bank.cli('account', 'close', user.checking.id, '--date', '2026-05-15')).toMatchObject({
+    closedOn: null,
+  });
+  expect(await outcome(user.transfer('1'))).toBe('processing');
+  expect(await outcome(user.transfer('1', { scheduledFor: '2026-05-15' }))).toBe('account_closed');
+
+  await bank.setNow('2026-05-15T15:00:00Z');
+  expect(await outcome(user.transfer('1'))).toBe('account_closed');
+});
+
+test('charges are declined beyond the available balance, even when they come at once', async () => {
+  const user = await moneyCustomer(bank, '100.00');
+  const card = await bank.cli('card', 'add', user.checking.id);
+  await expect(charge(card, '100.01')).rejects.toThrow('Declined: it exceeds the available balance');
+  const tries = await Promise.allSettled([1, 2, 3, 4].map(() => charge(card, '50.00')));
+  expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(2);
+  expect(await user.balances()).toEqual(['0.00/100.00', '0.00/0.00']);
+});
