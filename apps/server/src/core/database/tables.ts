@@ -13,13 +13,18 @@ export type Generated<T> =
 export interface Accounts {
   availableBalance: Generated<string>;
   balanceAsOf: string | null;
+  closedOn: string | null;
+  coreId: string | null;
   currency: Generated<string>;
   currentBalance: Generated<string>;
+  fedFrom: string | null;
   id: Generated<string>;
   institutionId: Generated<string>;
   isExternal: Generated<boolean>;
   last4: string;
   nickname: string;
+  openedOn: Generated<string>;
+  sealedNumber: string | null;
   seq: Generated<number>;
   type: 'checking' | 'savings' | 'credit' | 'loan';
   updatedAt: Generated<string>;
@@ -31,6 +36,7 @@ export interface AppConfig {
   message: string | null;
   minVersion: Generated<string>;
   onlyRow: Generated<boolean>;
+  routingNumber: string | null;
   scheduledFrom: string | null;
   scheduledMinVersion: string | null;
   supportPhone: string | null;
@@ -93,6 +99,7 @@ export interface CardOrders {
 
 export interface Cards {
   accountId: string;
+  coreId: string | null;
   expiresOn: Generated<string>;
   id: Generated<string>;
   last4: Generated<string>;
@@ -125,6 +132,7 @@ export interface Deposits {
   accountId: string;
   amount: string;
   backPath: string;
+  confirmationCode: Generated<string>;
   creditId: string | null;
   frontPath: string;
   id: Generated<string>;
@@ -147,6 +155,11 @@ export interface ExportBatches {
   exportId: string;
   number: number;
   transactionIds: string[];
+}
+
+export interface FeedRuns {
+  finishedAt: string;
+  kind: string;
 }
 
 export interface IdempotencyKeys {
@@ -262,6 +275,14 @@ export interface RefreshTokens {
   tokenHash: Buffer;
 }
 
+export interface RowlessLines {
+  accountId: string;
+  coreId: string;
+  isReplaced: Generated<boolean>;
+  isVoid: Generated<boolean>;
+  reference: string | null;
+}
+
 export interface SchemaMigrations {
   name: string;
 }
@@ -307,6 +328,7 @@ export interface Statements {
   closingBalance: string;
   filePath: string;
   id: Generated<string>;
+  importedDigest: string | null;
   openingBalance: string;
   periodMonth: string;
 }
@@ -349,9 +371,12 @@ export interface Transactions {
   accountId: string;
   alreadyCounted: Generated<boolean>;
   amount: string;
+  coreAsOf: string | null;
+  coreId: string | null;
   description: string;
   id: Generated<string>;
   isManual: Generated<boolean>;
+  isOpening: Generated<boolean>;
   isReversed: Generated<boolean>;
   isTransfer: Generated<boolean>;
   note: string | null;
@@ -374,11 +399,18 @@ export interface TransactionTags {
 
 export interface Users {
   authSubject: Generated<string>;
+  coreId: string | null;
   createdAt: Generated<string>;
   displayName: string;
   enrolled: Generated<boolean>;
   id: Generated<string>;
   mailingAddress: Generated<string>;
+}
+
+export interface ValueTimes {
+  asOf: string;
+  field: string;
+  rowId: string;
 }
 
 export interface VersionPolicies {
@@ -409,6 +441,7 @@ export interface DB {
   deposits: Deposits;
   droppedTerms: DroppedTerms;
   exportBatches: ExportBatches;
+  feedRuns: FeedRuns;
   idempotencyKeys: IdempotencyKeys;
   institutions: Institutions;
   locations: Locations;
@@ -421,6 +454,7 @@ export interface DB {
   pushTokens: PushTokens;
   rateCounters: RateCounters;
   refreshTokens: RefreshTokens;
+  rowlessLines: RowlessLines;
   schemaMigrations: SchemaMigrations;
   searchTerms: SearchTerms;
   sessions: Sessions;
@@ -435,5 +469,6 @@ export interface DB {
   transactions: Transactions;
   transactionTags: TransactionTags;
   users: Users;
+  valueTimes: ValueTimes;
   versionPolicies: VersionPolicies;
 }
