@@ -1,3 +1,4 @@
+import { addDays, type Day } from './days';
 import { refusal, type Refusal } from './refusal';
 import { checkLine } from './text';
 
@@ -35,6 +36,23 @@ export function checkOutsideAccount(fields: { institutionName?: string; nickname
     (nickname === undefined ? undefined : checkNickname(nickname)) ??
     (last4 === undefined ? undefined : checkLast4(last4))
   );
+}
+
+/** The bank's tomorrow is allowed, since it is already today on a phone farther east. */
+export function checkBalanceDay(day: Day, today: Day): Refusal | undefined {
+  if (day <= addDays(today, 1)) return undefined;
+  return refusal('balance_in_future', 'A balance cannot be for a day that is still to come', 'balanceAsOf');
+}
+
+/** Whether a row is still part of the stated balance once it moves to `day`. Only crossing that balance's day changes it. */
+export function countedAfterMove(
+  row: { postedAt: Day; alreadyCounted: boolean },
+  day: Day,
+  balanceAsOf: Day,
+): boolean {
+  if (day < balanceAsOf && row.postedAt >= balanceAsOf) return true;
+  if (day > balanceAsOf && row.postedAt <= balanceAsOf) return false;
+  return row.alreadyCounted;
 }
 
 export const NOT_OUTSIDE_ACCOUNT = refusal(

@@ -15,8 +15,8 @@ const account = z.object({
   currentBalance: money,
   currency: z.string(),
   isExternal: z.boolean(),
-  balanceAsOf: day.nullable().describe('Outside accounts: the day on which the balance was last entered'),
   closedOn: day.nullish().describe('Set from the day on which the bank closes the account'),
+  balanceAsOf: day.nullable().describe('Outside accounts: the day of the latest balance stated'),
   updatedAt: instant,
 });
 export type Account = z.output<typeof account>;
@@ -27,7 +27,9 @@ const outsideAccount = z.object({
   type: z.enum(ACCOUNT_TYPES),
   last4: text,
   currentBalance: money.describe('Negative for money owed'),
-  balanceAsOf: day.optional(),
+  balanceAsOf: day
+    .optional()
+    .describe('The day of that balance, by default today. Later rows are added to it'),
 });
 export type OutsideAccountFields = z.output<typeof outsideAccount>;
 

@@ -4,6 +4,7 @@ import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
 import { addOutsideAccount, deleteOutsideAccount, editOutsideAccount } from './outside-accounts';
 import { readAccount, selectAccounts } from './queries';
+import { countDueRows } from './upcoming-rows';
 
 export const accounts: Feature = {
   routes: routes(accountEndpoints, {
@@ -15,4 +16,5 @@ export const accounts: Feature = {
     'PATCH /accounts/:id': ({ db, userId, params, body }) => editOutsideAccount(db, userId, params.id, body),
     'DELETE /accounts/:id': ({ db, userId, params }) => deleteOutsideAccount(db, userId, params.id),
   }),
+  jobs: { count_due_rows: { schedule: '* * * * *', run: countDueRows } },
 };

@@ -1,17 +1,27 @@
-import { checkOutsideAccount, NOT_OUTSIDE_ACCOUNT, tidyLast4 } from '@bank/contract/accounts';
+import {
+  checkBalanceDay,
+  checkOutsideAccount,
+  NOT_OUTSIDE_ACCOUNT,
+  tidyLast4,
+} from '@bank/contract/accounts';
+import type { Day } from '@bank/contract/days';
 import { tidy } from '@bank/contract/text';
 import type { Account, OutsideAccountFields } from '@bank/contract/wire/accounts';
 import { sql } from 'kysely';
-import { inTransaction, type Database } from '../../core/database/connection';
-import { enforce } from '../../core/errors';
+import { bankToday, inTransaction, type Database } from '../../core/database/connection';
+import { enforce, HttpError } from '../../core/errors';
 import { readAccount } from './queries';
 
-/** Holds the account until the transaction ends, so that changes to its balance take turns. */
-export async function lockOutsideAccount(db: Database, userId: string, id: string): Promise<Account> {
-  const account = await readAccount(db, userId, id, { lock: true });
-  enforce(account.isExternal ? undefined : NOT_OUTSIDE_ACCOUNT);
-  return account;
+export type OutsideAccount = Account & { balanceAsOf: Day };
+
+export function asOutsideAccount({ balanceAsOf, ...account }: Account): OutsideAccount {
+  if (balanceAsOf === null) throw new HttpError(422, NOT_OUTSIDE_ACCOUNT);
+  return { ...account, balanceAsOf };
 }
+
+/** Holds the account until the transaction ends, so that changes to its balance take turns. */
+export const lockOutsideAccount = async (db: Database, userId: string, id: string) =>
+  asOutsideAccount(await readAccount(db, userId, id, { lock: true }));
 
 /** An existing institution keeps its spelling, unless it is `respelled`. */
 async function institutionNamed(
@@ -49,11 +59,18 @@ async function dropInstitutionIfUnused(db: Database, id: string): Promise<void> 
     .execute();
 }
 
-const enteredBalance = (balance: string, day: string | undefined) => ({
-  currentBalance: balance,
-  availableBalance: balance,
-  balanceAsOf: day ?? sql<string>`bank_today()`,
-});
+async function balanceDay(db: Database, given: Day | undefined): Promise<Day> {
+  const today = await bankToday(db);
+  enforce(checkBalanceDay(given ?? today, today));
+  return given ?? today;
+}
+
+export const balanceInForce = (db: Database, accountId: string) =>
+  db
+    .selectFrom('statedBalances')
+    .select(['day', 'amount', 'importId'])
+    .where((eb) => eb.and({ accountId, inForce: true }))
+    .executeTakeFirstOrThrow();
 
 export async function addOutsideAccount(
   db: Database,
@@ -70,7 +87,9 @@ export async function addOutsideAccount(
       type: fields.type,
       last4: tidyLast4(fields.last4),
       isExternal: true,
-      ...enteredBalance(fields.currentBalance, fields.balanceAsOf),
+      currentBalance: fields.currentBalance,
+      availableBalance: fields.currentBalance,
+      balanceAsOf: await balanceDay(db, fields.balanceAsOf),
     })
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -87,13 +106,10 @@ export function editOutsideAccount(
     const before = await lockOutsideAccount(db, userId, id);
     enforce(checkOutsideAccount(fields));
     const { institutionName, nickname, type, last4, currentBalance, balanceAsOf } = fields;
-    if (currentBalance !== undefined) {
-      // A balance entered now takes in every transaction entered before it.
-      await db
-        .updateTable('transactions')
-        .set({ alreadyCounted: true })
-        .where((eb) => eb.and({ accountId: id, alreadyCounted: false }))
-        .execute();
+    if (currentBalance !== undefined || (balanceAsOf ?? before.balanceAsOf) !== before.balanceAsOf) {
+      const amount = currentBalance ?? (await balanceInForce(db, id)).amount;
+      const day = await balanceDay(db, balanceAsOf);
+      await db.insertInto('statedBalances').values({ accountId: id, day, amount }).execute();
     }
     const institutionId = institutionName
       ? await institutionNamed(db, userId, institutionName, before.institutionId)
@@ -101,7 +117,6 @@ export function editOutsideAccount(
     await db
       .updateTable('accounts')
       .set({ institutionId, type, nickname: nickname && tidy(nickname), last4: last4 && tidyLast4(last4) })
-      .set(currentBalance === undefined ? { balanceAsOf } : enteredBalance(currentBalance, balanceAsOf))
       .where('id', '=', id)
       .execute();
     if (institutionId !== before.institutionId) await dropInstitutionIfUnused(db, before.institutionId);

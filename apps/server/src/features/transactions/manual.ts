@@ -1,3 +1,4 @@
+import { countedAfterMove } from '@bank/contract/accounts';
 import { tidy } from '@bank/contract/text';
 import { checkManualTransaction, countedByDefault } from '@bank/contract/transactions';
 import type { ManualTransactionFields } from '@bank/contract/wire/transactions';
@@ -23,8 +24,8 @@ export async function addManualTransaction(
   return id;
 }
 
-async function lockAccountOf(db: Database, userId: string, transactionId: string): Promise<void> {
-  await lockOutsideAccount(db, userId, (await readTransaction(db, userId, transactionId)).accountId);
+async function lockAccountOf(db: Database, userId: string, transactionId: string) {
+  return lockOutsideAccount(db, userId, (await readTransaction(db, userId, transactionId)).accountId);
 }
 
 export function editManualTransaction(
@@ -34,13 +35,16 @@ export function editManualTransaction(
   fields: Partial<ManualTransactionFields>,
 ) {
   return inTransaction(db, async (db) => {
-    await lockAccountOf(db, userId, id);
+    const { balanceAsOf } = await lockAccountOf(db, userId, id);
     enforce(checkManualTransaction(fields));
     if (Object.keys(fields).length > 0) {
       const description = fields.description && tidy(fields.description);
+      const row = await readTransaction(db, userId, id);
+      const alreadyCounted =
+        fields.alreadyCounted ?? countedAfterMove(row, fields.postedAt ?? row.postedAt, balanceAsOf);
       await db
         .updateTable('transactions')
-        .set({ ...fields, description })
+        .set({ ...fields, description, alreadyCounted })
         .where('id', '=', id)
         .execute();
     }

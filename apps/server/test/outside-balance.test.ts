@@ -1,0 +1,86 @@
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { useBank } from './support/bank';
+import { outsideAccount } from './support/outside';
+
+const bank = useBank();
+const TODAY = '2026-11-20';
+let user;
+
+beforeEach(() => bank.setNow(`${TODAY}T17:00:00Z`));
+beforeAll(async () => {
+  await bank.setNow(`${TODAY}T17:00:00Z`);
+  user = await bank.customer();
+});
+
+test('a future row counts when its day comes', async () => {
+  const account = await outsideAccount(user);
+  const row = await account.type('2026-12-20', '900.00');
+  await account.edit({ currentBalance: '500.00' });
+  await user.patch(`/transactions/${row.id}`, { postedAt: '2026-11-21' });
+  await bank.runJob('count_due_rows');
+  expect(await account.balance()).toBe('500.00');
+
+  await bank.setNow('2026-11-21T05:00:00Z');
+  await bank.runJob('count_due_rows');
+  await bank.runJob('count_due_rows');
+  expect(await bank.sql('select current_balance from accounts where id = $1', account.id)).toEqual([
+    { current_balance: '1400.00' },
+  ]);
+});
+
+test('a balance stated for last week is followed by the rows since', async () => {
+  const account = await outsideAccount(user);
+  await account.type('2026-11-19', '-20.00');
+  await account.type('2026-11-13', '-7.00');
+  const { body } = await account.edit({ currentBalance: '600.00', balanceAsOf: '2026-11-13' });
+  expect(body).toMatchObject({
+    currentBalance: '580.00',
+    availableBalance: '580.00',
+    balanceAsOf: '2026-11-13',
+  });
+  expect((await account.rows()).map((row) => row.alreadyCounted)).toEqual([false, true]);
+
+  await account.edit({ balanceAsOf: '2026-11-01' });
+  expect(await account.balance()).toBe('573.00');
+});
+
+test("a row on the balance's day moves it only if it was typed later", async () => {
+  const account = await outsideAccount(user);
+  const earlier = await account.type(TODAY, '-25.00');
+  expect(await account.balance()).toBe('475.00');
+  await account.edit({ currentBalance: '475.00' });
+  await account.type(TODAY, '-5.00');
+  await user.delete(`/transactions/${earlier.id}`);
+  expect(await account.balance()).toBe('470.00');
+});
+
+test("a row that is moved across the balance's day follows the rule, and otherwise keeps the user's choice", async () => {
+  const account = await outsideAccount(user, { balanceAsOf: '2026-11-10' });
+  const row = await account.type('2026-11-12', '-25.00');
+  const balanceAfter = async (changes) => {
+    await user.patch(`/transactions/${row.id}`, changes);
+    return account.balance();
+  };
+  expect(await balanceAfter({ postedAt: '2026-11-02' })).toBe('500.00');
+  expect(await balanceAfter({ alreadyCounted: false })).toBe('475.00');
+  expect(await balanceAfter({ postedAt: '2026-11-03' })).toBe('475.00');
+  expect(await balanceAfter({ postedAt: '2026-12-03' })).toBe('500.00');
+  expect(await balanceAfter({ postedAt: TODAY })).toBe('475.00');
+});
+
+test('changing the type or the name touches no row', async () => {
+  const account = await outsideAccount(user, { type: 'savings' });
+  const row = await account.type(TODAY, '-25.00');
+  await account.edit({ type: 'credit', nickname: 'Card' });
+  await account.edit({ type: 'savings' });
+  await user.delete(`/transactions/${row.id}`);
+  expect(await account.balance()).toBe('500.00');
+});
+
+test('a balance cannot be for a day that is still to come', async () => {
+  const account = await outsideAccount(user);
+  expect(await account.edit({ currentBalance: '1.00', balanceAsOf: '2026-11-22' })).toMatchObject({
+    status: 422,
+    body: { code: 'balance_in_future', field: 'balanceAsOf' },
+  });
+});
