@@ -568,12 +568,43 @@ CREATE FUNCTION follow_ledger() RETURNS trigger
 declare entries ledger_entry[] := '{}';
 begin
   if tg_op <> 'DELETE' then
-    entries := array(select (account_id, amount, status, already_counted, 1)::ledger_entry from new_rows);
+    entries := array(
+      select (account_id, amount, status, already_counted, 1)::ledger_entry from new_rows where not is_upcoming);
   end if;
   if tg_op <> 'INSERT' then
-    entries := entries || array(select (account_id, amount, status, already_counted, -1)::ledger_entry from old_rows);
+    entries := entries || array(
+      select (account_id, amount, status, already_counted, -1)::ledger_entry from old_rows where not is_upcoming);
   end if;
   perform apply_entries(entries);
+  return null;
+end $$;
+
+CREATE FUNCTION follow_stated_balances() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare account uuid := coalesce(new.account_id, old.account_id); latest stated_balances; balance numeric;
+begin
+  perform from accounts where id = account for no key update;
+  if not found then return null; end if;
+  select * into latest from stated_balances
+  where account_id = account
+    and seq >= (select max(seq) from stated_balances where account_id = account and import_id is null)
+  order by day desc, seq desc, in_force desc limit 1;
+  if latest.in_force then return null; end if;
+
+  update stated_balances earlier set in_force = false, overrides = (
+    select coalesce(jsonb_object_agg(entry.id, already_counted), '{}') from transactions entry
+    where entry.account_id = account and already_counted <> takes_in(earlier, entry))
+  where account_id = account and in_force;
+  update stated_balances set in_force = true where id = latest.id;
+  update transactions entry set already_counted = not already_counted
+  where account_id = account
+    and already_counted <> coalesce((latest.overrides -> id::text)::boolean, takes_in(latest, entry));
+
+  select latest.amount + coalesce(sum(amount), 0) into balance from transactions
+  where account_id = account and not already_counted and not is_upcoming;
+  update accounts set current_balance = balance, available_balance = balance, balance_as_of = latest.day
+  where id = account;
   return null;
 end $$;
 
@@ -807,6 +838,14 @@ begin
   return null;
 end $$;
 
+CREATE FUNCTION mark_upcoming() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  new.is_upcoming := new.posted_at > bank_today();
+  return new;
+end $$;
+
 CREATE FUNCTION search_fold(content text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN CASE WHEN (octet_length(content) = length(content)) THEN lower((content COLLATE "C")) ELSE (NORMALIZE(replace(translate(lower((regexp_replace(NORMALIZE(content, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text) COLLATE "und-x-icu")), '‘’“”ςłøđı'::text, '''''""σlodi'::text), 'ß'::text, 'ss'::text), NFC) COLLATE "C") END;
@@ -1024,6 +1063,8 @@ CREATE TABLE transactions (
     reversal_of uuid,
     search_text text GENERATED ALWAYS AS (search_fold(((description || '
 '::text) || COALESCE(note, ''::text)))) STORED NOT NULL COLLATE pg_catalog."C",
+    is_upcoming boolean DEFAULT false NOT NULL,
+    sightings jsonb,
     core_id text COLLATE pg_catalog."C",
     core_as_of timestamp with time zone,
     is_opening boolean DEFAULT false NOT NULL,
@@ -1119,6 +1160,15 @@ begin
   return take_over_row(coalesce(side, movement.credit_id, deposit.credit_id), line, as_of);
 end $$;
 
+CREATE FUNCTION state_first_balance() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  insert into stated_balances (account_id, day, amount, in_force)
+  values (new.id, new.balance_as_of, new.current_balance, true);
+  return null;
+end $$;
+
 CREATE FUNCTION tag_new_rows() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1166,6 +1216,30 @@ begin
   end if;
   return 'changed';
 end $$;
+
+ALTER TABLE transactions ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME transactions_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
+CREATE TABLE stated_balances (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint DEFAULT nextval('transactions_seq_seq'::regclass) NOT NULL,
+    account_id uuid NOT NULL,
+    import_id uuid,
+    day date NOT NULL,
+    amount numeric(20,2) NOT NULL,
+    in_force boolean DEFAULT false NOT NULL,
+    overrides jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+
+CREATE FUNCTION takes_in(balance stated_balances, entry transactions) RETURNS boolean
+    LANGUAGE sql IMMUTABLE
+    RETURN (((entry).posted_at < (balance).day) OR (((entry).posted_at = (balance).day) AND (((entry).sightings IS NOT NULL) OR ((entry).seq < (balance).seq))));
 
 CREATE FUNCTION terms_lock(user_id uuid) RETURNS bigint
     LANGUAGE sql IMMUTABLE
@@ -1391,6 +1465,31 @@ CREATE TABLE idempotency_keys (
     expires_at timestamp with time zone
 );
 
+CREATE TABLE imports (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    seq bigint NOT NULL,
+    account_id uuid NOT NULL,
+    file_name text NOT NULL,
+    layout text NOT NULL,
+    choices jsonb NOT NULL,
+    last4 character(4),
+    first_day date,
+    last_day date,
+    added integer NOT NULL,
+    duplicates integer NOT NULL,
+    transaction_ids uuid[] NOT NULL,
+    created_at timestamp with time zone DEFAULT bank_now() NOT NULL
+);
+
+ALTER TABLE imports ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME imports_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
 CREATE TABLE locations (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     kind text NOT NULL,
@@ -1582,15 +1681,6 @@ CREATE TABLE transaction_tags (
     seq bigint NOT NULL
 );
 
-ALTER TABLE transactions ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
-    SEQUENCE NAME transactions_seq_seq
-    START WITH 1
-    INCREMENT BY 1
-    NO MINVALUE
-    NO MAXVALUE
-    CACHE 1
-);
-
 CREATE TABLE users (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     auth_subject text DEFAULT gen_random_uuid() NOT NULL,
@@ -1703,6 +1793,9 @@ ALTER TABLE ONLY feed_runs
 ALTER TABLE ONLY idempotency_keys
     ADD CONSTRAINT idempotency_keys_pkey PRIMARY KEY (user_id, operation, key);
 
+ALTER TABLE ONLY imports
+    ADD CONSTRAINT imports_pkey PRIMARY KEY (id);
+
 ALTER TABLE ONLY institutions
     ADD CONSTRAINT institutions_pkey PRIMARY KEY (id);
 
@@ -1778,6 +1871,12 @@ ALTER TABLE ONLY sign_in_failures
 ALTER TABLE ONLY sign_in_notices
     ADD CONSTRAINT sign_in_notices_pkey PRIMARY KEY (session_id, new_session_id);
 
+ALTER TABLE ONLY stated_balances
+    ADD CONSTRAINT stated_balances_import_id_key UNIQUE (import_id);
+
+ALTER TABLE ONLY stated_balances
+    ADD CONSTRAINT stated_balances_pkey PRIMARY KEY (id);
+
 ALTER TABLE ONLY statement_entries
     ADD CONSTRAINT statement_entries_pkey PRIMARY KEY (transaction_id);
 
@@ -1852,6 +1951,8 @@ CREATE INDEX dropped_terms_user_id_idx ON dropped_terms USING btree (user_id);
 
 CREATE INDEX idempotency_keys_expires_at_idx ON idempotency_keys USING btree (expires_at) WHERE (expires_at IS NOT NULL);
 
+CREATE INDEX imports_account_id_seq_idx ON imports USING btree (account_id, seq);
+
 CREATE INDEX loose_files_delete_after_idx ON loose_files USING btree (delete_after);
 
 CREATE INDEX money_movements_from_account_id_idx ON money_movements USING btree (from_account_id);
@@ -1890,6 +1991,8 @@ CREATE INDEX sessions_user_id_idx ON sessions USING btree (user_id);
 
 CREATE INDEX sign_in_notices_new_session_id_idx ON sign_in_notices USING btree (new_session_id);
 
+CREATE INDEX stated_balances_account_id_seq_idx ON stated_balances USING btree (account_id, seq);
+
 CREATE INDEX statement_entries_account_id_period_month_amount_idx ON statement_entries USING btree (account_id, period_month) INCLUDE (amount);
 
 CREATE INDEX tag_change_parts_tag_id_idx ON tag_change_parts USING btree (tag_id);
@@ -1913,6 +2016,8 @@ CREATE UNIQUE INDEX transactions_by_user ON transactions USING btree (user_id, p
 CREATE INDEX transactions_pending ON transactions USING btree (id) WHERE (status = 'pending'::text);
 
 CREATE UNIQUE INDEX transactions_reversal_of_idx ON transactions USING btree (reversal_of) WHERE (reversal_of IS NOT NULL);
+
+CREATE INDEX transactions_upcoming ON transactions USING btree (posted_at) WHERE is_upcoming;
 
 CREATE TRIGGER account_is_open BEFORE INSERT ON cards FOR EACH ROW WHEN ((new.status <> 'closed'::text)) EXECUTE FUNCTION refuse_closed_account('account_id');
 
@@ -1958,6 +2063,8 @@ CREATE TRIGGER fail_voided_item AFTER UPDATE OF is_reversed ON transactions FOR 
 
 CREATE TRIGGER follow AFTER INSERT OR UPDATE OF due_at ON push_deliveries FOR EACH ROW WHEN ((new.state = 'pending'::text)) EXECUTE FUNCTION follow_delivery();
 
+CREATE TRIGGER follow AFTER INSERT OR DELETE ON stated_balances FOR EACH ROW EXECUTE FUNCTION follow_stated_balances();
+
 CREATE TRIGGER follow_changed_terms AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.search_text <> old.search_text)) EXECUTE FUNCTION follow_changed_terms();
 
 CREATE TRIGGER follow_deleted_terms AFTER DELETE ON transactions FOR EACH ROW EXECUTE FUNCTION follow_changed_terms();
@@ -1985,6 +2092,10 @@ CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_co
 CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_platforms FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
 
 CREATE TRIGGER learn_terms AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION learn_inserted_terms();
+
+CREATE TRIGGER mark_moved_upcoming BEFORE UPDATE OF posted_at ON transactions FOR EACH ROW WHEN (new.is_manual) EXECUTE FUNCTION mark_upcoming();
+
+CREATE TRIGGER mark_new_upcoming BEFORE INSERT ON transactions FOR EACH ROW WHEN ((new.is_manual AND (new.posted_at > bank_today()))) EXECUTE FUNCTION mark_upcoming();
 
 CREATE TRIGGER mark_payee_changed BEFORE UPDATE ON payees FOR EACH ROW WHEN ((((((new.kind IS DISTINCT FROM old.kind) OR (new.name IS DISTINCT FROM old.name)) OR (new.account_ref IS DISTINCT FROM old.account_ref)) OR (new.phone IS DISTINCT FROM old.phone)) OR (new.email IS DISTINCT FROM old.email))) EXECUTE FUNCTION mark_payee_changed();
 
@@ -2015,6 +2126,8 @@ CREATE TRIGGER record_change AFTER UPDATE ON app_platforms FOR EACH ROW EXECUTE 
 CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_config FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
 
 CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_platforms FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
+
+CREATE TRIGGER state_first_balance AFTER INSERT ON accounts FOR EACH ROW WHEN (new.is_external) EXECUTE FUNCTION state_first_balance();
 
 CREATE TRIGGER track_files AFTER INSERT OR DELETE ON attachments FOR EACH ROW EXECUTE FUNCTION track_files('storage_path', 'thumbnail_path');
 
@@ -2072,6 +2185,9 @@ ALTER TABLE ONLY deposits
 ALTER TABLE ONLY idempotency_keys
     ADD CONSTRAINT idempotency_keys_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
 
+ALTER TABLE ONLY imports
+    ADD CONSTRAINT imports_account_id_fkey FOREIGN KEY (account_id) REFERENCES accounts(id) ON DELETE CASCADE;
+
 ALTER TABLE ONLY institutions
     ADD CONSTRAINT institutions_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
 
@@ -2122,6 +2238,12 @@ ALTER TABLE ONLY sign_in_notices
 
 ALTER TABLE ONLY sign_in_notices
     ADD CONSTRAINT sign_in_notices_session_id_fkey FOREIGN KEY (session_id) REFERENCES sessions(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY stated_balances
+    ADD CONSTRAINT stated_balances_account_id_fkey FOREIGN KEY (account_id) REFERENCES accounts(id) ON DELETE CASCADE;
+
+ALTER TABLE ONLY stated_balances
+    ADD CONSTRAINT stated_balances_import_id_fkey FOREIGN KEY (import_id) REFERENCES imports(id) ON DELETE CASCADE;
 
 ALTER TABLE ONLY statement_entries
     ADD CONSTRAINT statement_entries_transaction_id_fkey FOREIGN KEY (transaction_id) REFERENCES transactions(id);

@@ -10,6 +10,18 @@ export type Generated<T> =
     ? ColumnType<S, I | undefined, U>
     : ColumnType<T, T | undefined, T>;
 
+export type Json = JsonValue;
+
+export type JsonArray = JsonValue[];
+
+export type JsonObject = {
+  [x: string]: JsonValue | undefined;
+};
+
+export type JsonPrimitive = boolean | number | string | null;
+
+export type JsonValue = JsonArray | JsonObject | JsonPrimitive;
+
 export interface Accounts {
   availableBalance: Generated<string>;
   balanceAsOf: string | null;
@@ -172,6 +184,22 @@ export interface IdempotencyKeys {
   userId: string;
 }
 
+export interface Imports {
+  accountId: string;
+  added: number;
+  choices: Json;
+  createdAt: Generated<string>;
+  duplicates: number;
+  fileName: string;
+  firstDay: string | null;
+  id: Generated<string>;
+  last4: string | null;
+  lastDay: string | null;
+  layout: string;
+  seq: Generated<number>;
+  transactionIds: string[];
+}
+
 export interface Institutions {
   id: Generated<string>;
   isHomeBank: Generated<boolean>;
@@ -316,6 +344,17 @@ export interface SignInNotices {
   sessionId: string;
 }
 
+export interface StatedBalances {
+  accountId: string;
+  amount: string;
+  day: string;
+  id: Generated<string>;
+  importId: string | null;
+  inForce: Generated<boolean>;
+  overrides: Generated<Json>;
+  seq: Generated<number>;
+}
+
 export interface StatementEntries {
   accountId: string;
   amount: string;
@@ -379,12 +418,14 @@ export interface Transactions {
   isOpening: Generated<boolean>;
   isReversed: Generated<boolean>;
   isTransfer: Generated<boolean>;
+  isUpcoming: Generated<boolean>;
   note: string | null;
   noteVersion: Generated<number>;
   postedAt: Generated<string>;
   reversalOf: string | null;
   searchText: Generated<string>;
   seq: Generated<number>;
+  sightings: Json | null;
   status: Generated<'pending' | 'posted'>;
   userId: Generated<string>;
 }
@@ -443,6 +484,7 @@ export interface DB {
   exportBatches: ExportBatches;
   feedRuns: FeedRuns;
   idempotencyKeys: IdempotencyKeys;
+  imports: Imports;
   institutions: Institutions;
   locations: Locations;
   looseFiles: LooseFiles;
@@ -460,6 +502,7 @@ export interface DB {
   sessions: Sessions;
   signInFailures: SignInFailures;
   signInNotices: SignInNotices;
+  statedBalances: StatedBalances;
   statementEntries: StatementEntries;
   statements: Statements;
   tagChangeParts: TagChangeParts;
