@@ -822,6 +822,10 @@ begin
   perform from accounts where user_id = owner and not is_external order by id for no key update;
 end $$;
 
+CREATE FUNCTION lockout_end(failures integer) RETURNS timestamp with time zone
+    LANGUAGE sql STABLE
+    RETURN CASE WHEN (failures >= 100) THEN '9999-01-01 00:00:00+00'::timestamp with time zone WHEN ((failures % 10) = 0) THEN (bank_now() + ('00:15:00'::interval * ((2)::double precision ^ (((failures / 10) - 1))::double precision))) ELSE NULL::timestamp with time zone END;
+
 CREATE FUNCTION mark_payee_changed() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1511,6 +1515,17 @@ CREATE TABLE loose_files (
     delete_after timestamp with time zone NOT NULL
 );
 
+CREATE TABLE money_limits (
+    only_row boolean DEFAULT true NOT NULL,
+    transfer numeric(14,2) DEFAULT 10000 NOT NULL,
+    payment numeric(14,2) DEFAULT 2500 NOT NULL,
+    daily_payment numeric(14,2) DEFAULT 2500 NOT NULL,
+    deposit numeric(14,2) DEFAULT 5000 NOT NULL,
+    daily_deposit numeric(14,2) DEFAULT 10000 NOT NULL,
+    CONSTRAINT money_limits_only_row_check CHECK (only_row),
+    CONSTRAINT money_limits_positive CHECK (((LEAST(transfer, payment, daily_payment, deposit, daily_deposit) > (0)::numeric) AND (GREATEST(transfer, payment, daily_payment, deposit, daily_deposit) <> 'NaN'::numeric)))
+);
+
 ALTER TABLE money_movements ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
     SEQUENCE NAME money_movements_seq_seq
     START WITH 1
@@ -1598,6 +1613,12 @@ CREATE TABLE rowless_lines (
     is_void boolean DEFAULT false NOT NULL
 );
 
+CREATE TABLE running_backup (
+    only_row boolean DEFAULT true NOT NULL,
+    files_kept_until timestamp with time zone NOT NULL,
+    CONSTRAINT running_backup_only_row_check CHECK (only_row)
+);
+
 CREATE TABLE schema_migrations (
     name text NOT NULL
 );
@@ -1610,7 +1631,9 @@ CREATE TABLE search_terms (
 
 CREATE TABLE sign_in_failures (
     username_hash bytea NOT NULL,
-    failures integer NOT NULL
+    failures integer NOT NULL,
+    last_tried_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    locked_until timestamp with time zone
 );
 
 CREATE TABLE sign_in_notices (
@@ -1808,6 +1831,9 @@ ALTER TABLE ONLY locations
 ALTER TABLE ONLY loose_files
     ADD CONSTRAINT loose_files_pkey PRIMARY KEY (path);
 
+ALTER TABLE ONLY money_limits
+    ADD CONSTRAINT money_limits_pkey PRIMARY KEY (only_row);
+
 ALTER TABLE ONLY money_movements
     ADD CONSTRAINT money_movements_confirmation_code_key UNIQUE (confirmation_code);
 
@@ -1858,6 +1884,9 @@ ALTER TABLE ONLY refresh_tokens
 
 ALTER TABLE ONLY rowless_lines
     ADD CONSTRAINT rowless_lines_pkey PRIMARY KEY (account_id, core_id);
+
+ALTER TABLE ONLY running_backup
+    ADD CONSTRAINT running_backup_pkey PRIMARY KEY (only_row);
 
 ALTER TABLE ONLY schema_migrations
     ADD CONSTRAINT schema_migrations_pkey PRIMARY KEY (name);
@@ -2126,6 +2155,8 @@ CREATE TRIGGER record_change AFTER UPDATE ON app_platforms FOR EACH ROW EXECUTE 
 CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_config FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
 
 CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_platforms FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
+
+CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON money_limits FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
 
 CREATE TRIGGER state_first_balance AFTER INSERT ON accounts FOR EACH ROW WHEN (new.is_external) EXECUTE FUNCTION state_first_balance();
 

@@ -12,6 +12,7 @@ import { JOB_CONCURRENCY, startJobs } from './core/jobs';
 import type { Services } from './core/services';
 import { features } from './features';
 import { authenticator } from './features/session/authenticate';
+import { passwordChecker } from './features/session/passwords';
 
 const EXPORT_CONNECTIONS = 2;
 const PATIENT_POOL_WAIT_MS = 60_000;
@@ -51,8 +52,19 @@ export async function startServer(env: Environment, options: ServerOptions = {})
   };
   try {
     const dataKey = await openDataKey(patientDb, env);
+    const checkPassword = passwordChecker(db, config, env);
     const demoUsers = options.demoUsers ?? [];
-    const services: Services = { config, env, db, patientDb, files, dataKey, log: app.log, demoUsers };
+    const services: Services = {
+      config,
+      env,
+      db,
+      patientDb,
+      files,
+      dataKey,
+      checkPassword,
+      log: app.log,
+      demoUsers,
+    };
     const patientServices = { ...services, db: patientDb };
     for (const feature of features) await feature.setUp?.(app, services);
     const admission = { authenticate: authenticator(services), takeTurn: customerTurns(config) };

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { TOTP } from 'otpauth';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { startServer } from '../src/server';
 import { createDatabase, DATA_KEY, useBank } from './support/bank';
 import { customerWithEverything, readAll } from './support/full-customer';
 import { httpClient } from './support/http';
-import { operator } from './support/operator';
+import { operator, PASSWORD } from './support/operator';
 
 const RELEASES = join(import.meta.dirname, 'releases');
 const bank = useBank({ S3_URL: '' });
@@ -21,11 +22,8 @@ function scratchFolder() {
   return folder;
 }
 
-/** Restores a backup as the manual says, starts today's server on it, and compares all that the customer sees. */
-async function expectToOpenWhole(backup) {
-  const { username, refreshToken, answers } = JSON.parse(
-    fs.readFileSync(join(backup, 'expected.json'), 'utf8'),
-  );
+/** Restores a backup as the manual says, and returns the settings of a server for it. */
+async function restore(backup) {
   const env = {
     DATABASE_URL: await createDatabase('template0'),
     FILES_DIR: scratchFolder(),
@@ -42,7 +40,15 @@ async function expectToOpenWhole(backup) {
     join(backup, 'bank.dump'),
   );
   fs.cpSync(join(backup, 'files'), env.FILES_DIR, { recursive: true });
-  const server = await startServer(env);
+  return env;
+}
+
+/** Starts today's server on a restored backup, and compares all that the customer sees. */
+async function expectToOpenWhole(backup) {
+  const { username, refreshToken, answers } = JSON.parse(
+    fs.readFileSync(join(backup, 'expected.json'), 'utf8'),
+  );
+  const server = await startServer(await restore(backup));
   onTestFinished(server.stop);
 
   const url = () => server.url;
@@ -54,7 +60,7 @@ async function expectToOpenWhole(backup) {
   ).toBeLessThan(300);
 }
 
-test('a backup restores whole', async () => {
+test('a backup restores whole, even if a photo is deleted between the dump and the file copy', async () => {
   const user = await customerWithEverything(bank);
   const backup = process.env.KEEP_RELEASE ? join(RELEASES, process.env.KEEP_RELEASE) : scratchFolder();
   fs.mkdirSync(backup, { recursive: true });
@@ -64,6 +70,7 @@ test('a backup restores whole', async () => {
     answers: await readAll(user, user.paths),
   };
   fs.writeFileSync(join(backup, 'expected.json'), JSON.stringify(expected));
+  await bank.cli('backup', 'start');
   postgres(
     'pg_dump',
     '--format=custom',
@@ -71,8 +78,64 @@ test('a backup restores whole', async () => {
     `--file=${join(backup, 'bank.dump')}`,
     bank.env().DATABASE_URL,
   );
+  const [photo] = await bank.sql('select id, storage_path from attachments');
+  expect((await user.delete(`/attachments/${photo.id}`)).status).toBe(204);
+  await bank.runJob('sweep_files');
   fs.cpSync(bank.env().FILES_DIR, join(backup, 'files'), { recursive: true });
+  await bank.cli('backup', 'finish');
   await expectToOpenWhole(backup);
+
+  await bank.runJob('sweep_files');
+  expect(await bank.storedFiles()).not.toContain(photo.storage_path);
+});
+
+test('a backup that outlasts its hold on the files is told so', async () => {
+  await bank.cli('backup', 'start', '--hours', '1');
+  await bank.sql("update running_backup set files_kept_until = files_kept_until - interval '1 hour'");
+  expect(await bank.run('backup', 'finish')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('may lack'),
+  });
+});
+
+const dumpOf = ({ DATABASE_URL }) => postgres('pg_dump', DATABASE_URL).toString();
+
+test('a backup holds no one-time code secret', async () => {
+  const { otpUri } = await bank.cli('user', 'add', 'coded', '--password', PASSWORD, '--otp');
+  const dump = dumpOf(bank.env());
+  expect(dump).toContain('coded');
+  for (const secret of [new URL(otpUri).searchParams.get('secret'), DATA_KEY])
+    expect(dump).not.toContain(secret);
+});
+
+test("1.1.0's plain one-time code secret is sealed at start-up, and its codes still work", async () => {
+  const env = await restore(join(RELEASES, '1.1.0'));
+  const secret = 'JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP';
+  const enroll = `update credentials set otp_secret = '${secret}' returning username`;
+  const username = postgres('psql', '-qAt', '-c', enroll, env.DATABASE_URL).toString().trim();
+  const office = operator({ url: () => server.url, env: () => env });
+  expect((await office.run('user', 'code', username)).stderr).toContain('Start the server once');
+  const server = await startServer(env);
+  onTestFinished(server.stop);
+
+  expect(dumpOf(env)).not.toContain(secret);
+  const { challengeId } = await office.signIn(username);
+  const { now } = (await office.http.get('/config')).body;
+  const code = new TOTP({ secret }).generate({ timestamp: Date.parse(now) });
+  expect((await office.http.post('/auth/otp', { challengeId, code })).status).toBe(200);
+});
+
+test.each([
+  ['', 'DATA_KEY: is not set'],
+  ['short', 'DATA_KEY: must have at least 32'],
+  [`not ${DATA_KEY}`, 'DATA_KEY: is not the key'],
+])('the data key %j stops both the server and the back office', async (key, cause) => {
+  const env = { ...bank.env(), DATA_KEY: key };
+  await expect(startServer(env)).rejects.toThrow(cause);
+  expect(await operator({ env: () => env }).run('queue')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(cause),
+  });
 });
 
 test.each(fs.readdirSync(RELEASES))('what release %s stored opens whole', (version) =>

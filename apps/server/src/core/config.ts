@@ -2,18 +2,22 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { UsageError } from './errors';
 
-const setting = (hint: string) => z.string({ error: `is not set (${hint})` });
+export const setting = (hint: string) => z.string({ error: `is not set (${hint})` });
 
 export const keySetting = setting('make one with: openssl rand -base64 48').min(
   32,
   'must have at least 32 characters',
 );
 
+const port = z.coerce.number().int().min(0).max(65535);
+
 const listenSettings = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  PORT: port.default(8080),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
   TRUST_PROXY: z.string().optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

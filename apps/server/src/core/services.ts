@@ -1,5 +1,6 @@
 import type { DemoUser } from '@bank/contract/wire/session';
 import type { FastifyBaseLogger } from 'fastify';
+import type { CheckPassword } from '../features/session/passwords';
 import type { Config, Environment } from './config';
 import type { DataKey } from './data-key';
 import type { Database } from './database/connection';
@@ -16,6 +17,7 @@ export interface Services {
   patientDb: Database;
   files: FileStore;
   dataKey: DataKey;
+  checkPassword: CheckPassword;
   log: FastifyBaseLogger;
   /** Empty outside the sandbox. */
   demoUsers: DemoUser[];

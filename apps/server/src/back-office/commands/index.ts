@@ -1,4 +1,5 @@
 import type { AddCommands } from '../office';
+import { backupCommands } from './backups';
 import { cardCommands } from './cards';
 import { depositCommands } from './deposits';
 import { ledgerCommands } from './ledger';
@@ -21,4 +22,5 @@ export const commandGroups: AddCommands[] = [
   pushCommands,
   statementCommands,
   locationCommands,
+  backupCommands,
 ];

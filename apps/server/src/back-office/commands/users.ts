@@ -72,7 +72,7 @@ export const userCommands: AddCommands = (bank, office) => {
       .option('--address <address>', 'the mailing address')
       .option('--not-enrolled', 'keep the user out of the app');
 
-  editing('add', 'add a user; prompts for the password if none is given')
+  editing('add', 'add a user; prompts for the password unless one is given or LDAP_URL is set')
     .option('--otp', 'ask for a one-time code at sign-in')
     .action(async (username: string, { password, name, address, notEnrolled, otp }: UserOptions) => {
       if (await findCredentials(office.db, username))
@@ -81,7 +81,7 @@ export const userCommands: AddCommands = (bank, office) => {
       const otpSecret = otp ? newSealedOtpSecret(office.dataKey) : undefined;
       await addUser(office.db, {
         username,
-        password: await requirePassword(password),
+        password: office.env.LDAP_URL && !password ? undefined : await requirePassword(password),
         otpSecret,
         ...profile,
       });

@@ -223,6 +223,15 @@ export interface LooseFiles {
   path: string;
 }
 
+export interface MoneyLimits {
+  dailyDeposit: Generated<string>;
+  dailyPayment: Generated<string>;
+  deposit: Generated<string>;
+  onlyRow: Generated<boolean>;
+  payment: Generated<string>;
+  transfer: Generated<string>;
+}
+
 export interface MoneyMovements {
   amount: string;
   confirmationCode: Generated<string>;
@@ -311,6 +320,11 @@ export interface RowlessLines {
   reference: string | null;
 }
 
+export interface RunningBackup {
+  filesKeptUntil: string;
+  onlyRow: Generated<boolean>;
+}
+
 export interface SchemaMigrations {
   name: string;
 }
@@ -336,6 +350,8 @@ export interface Sessions {
 
 export interface SignInFailures {
   failures: number;
+  lastTriedAt: Generated<string>;
+  lockedUntil: string | null;
   usernameHash: Buffer;
 }
 
@@ -488,6 +504,7 @@ export interface DB {
   institutions: Institutions;
   locations: Locations;
   looseFiles: LooseFiles;
+  moneyLimits: MoneyLimits;
   moneyMovements: MoneyMovements;
   otpChallenges: OtpChallenges;
   payees: Payees;
@@ -497,6 +514,7 @@ export interface DB {
   rateCounters: RateCounters;
   refreshTokens: RefreshTokens;
   rowlessLines: RowlessLines;
+  runningBackup: RunningBackup;
   schemaMigrations: SchemaMigrations;
   searchTerms: SearchTerms;
   sessions: Sessions;

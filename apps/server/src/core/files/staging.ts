@@ -18,6 +18,9 @@ export type StageFile = (folder: string, extension: string, bytes: Buffer) => Pr
 
 const SWEEP_BATCH = 200;
 
+/** A dump may still hold a row that has gone since, so its file must stay until it is copied. */
+const noBackupRuns = sql<boolean>`not exists (select from running_backup where files_kept_until > now())`;
+
 /** Runs `work`, then deletes whichever of its staged files no row claimed. `db` must not be a transaction. */
 export async function withStagedFiles<Result>(storage: Storage, work: (stage: StageFile) => Promise<Result>) {
   const { db, files } = storage;
@@ -53,6 +56,7 @@ function deleteLooseFiles({ db, files }: Storage, paths?: string[]): Promise<num
       .selectFrom('looseFiles')
       .select('path')
       .where((eb) => (paths ? eb('path', 'in', paths) : eb('deleteAfter', '<=', sql<string>`now()`)))
+      .where(noBackupRuns)
       .limit(SWEEP_BATCH)
       .forUpdate()
       .skipLocked();

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_JSON_BYTES } from '@bank/contract/limits';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Config } from '../config';
 import { notFound } from '../errors';
 import { answerError } from './error-answers';
 import { serveOpenApi } from './openapi';
+import { isNearestProxy } from './origin';
 
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
@@ -23,7 +24,7 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: config.TRUST_PROXY,
+    trustProxy: config.TRUST_PROXY ?? isNearestProxy,
     return503OnClosing: false,
     genReqId: ({ headers: { 'x-request-id': given } }) =>
       typeof given === 'string' && /^[\w-]{1,64}$/.test(given) ? given : randomUUID(),
@@ -41,9 +42,12 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
     body === '' ? done(null) : void parseJson(request, body, done),
   );
 
+  const local = ["'self'", 'blob:', 'data:'];
+  const directives = { imgSrc: local, connectSrc: local, frameSrc: local, upgradeInsecureRequests: null };
+  const addSecurityHeaders = helmet({ contentSecurityPolicy: { directives } });
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers({ 'cache-control': 'no-store', 'x-request-id': request.id });
-    done();
+    addSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
@@ -52,9 +56,6 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
     done();
   });
 
-  const local = ["'self'", 'blob:', 'data:'];
-  const directives = { imgSrc: local, connectSrc: local, frameSrc: local, upgradeInsecureRequests: null };
-  await app.register(helmet, { contentSecurityPolicy: { directives } });
   await app.register(multipart);
   await serveOpenApi(app);
   return app;

@@ -5,10 +5,14 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Services } from '../services';
 import { createOnce, readIdempotencyKey } from './idempotency';
+import { originOf } from './origin';
 import { limitAnonymous } from './rate-limit';
 import type { AnyCall, Caller, ClientInfo, Download, Route } from './routes';
 import type { TakeTurn } from './turns';
 import { readUploads } from './uploads';
+
+/** Those who are not signed in share one customer's part of the pool. */
+const STRANGERS = 'strangers';
 
 export type Authenticate = (request: FastifyRequest) => Promise<Caller>;
 
@@ -64,7 +68,6 @@ export function mount(
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: async (request) => {
       if (!isPublic) callers.set(request, await authenticate(request));
-      else if (method === 'POST') await limitAnonymous(services, request.ip);
     },
     handler: async (request, reply) => {
       const { params, query } = request;
@@ -72,10 +75,13 @@ export function mount(
         ? await readUploads(request, endpoint)
         : { body: request.body, uploads: {} };
       const caller = callers.get(request);
+      const origin = isPublic ? originOf(request) : undefined;
+      if (origin && method === 'POST') await takeTurn(STRANGERS, () => limitAnonymous(services, origin));
       const call = {
         ...services,
         ...caller,
         ...input,
+        origin,
         params,
         query,
         client: clientInfo(request),

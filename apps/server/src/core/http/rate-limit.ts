@@ -12,9 +12,8 @@ export function enforceRate(requestsThisMinute: number, limit: number): void {
   });
 }
 
-/** Before sign-in there is no user to count by, so the address stands in. */
-export async function limitAnonymous({ db, config }: Services, address: string): Promise<void> {
+/** Before sign-in there is no user to count by, so `originOf` the request stands in. */
+export async function limitAnonymous({ db, config }: Services, origin: string): Promise<void> {
   const limit = config.RATE_LIMIT_PER_MINUTE;
-  if (limit > 0)
-    enforceRate(await selectValue(db, sql<number>`count_request(${address.slice(0, 64)})`), limit);
+  if (limit > 0) enforceRate(await selectValue(db, sql<number>`count_request(${origin})`), limit);
 }

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Platform } from '@bank/contract/access';
+import type { Platform, PublicEndpoint } from '@bank/contract/access';
 import type {
   AnswerOf,
   BodyOf,
@@ -30,7 +30,11 @@ export interface ClientInfo {
   model: string | null;
 }
 
-type PublicName = `${string} /${`auth/${string}` | 'health' | 'config' | 'demo-users'}`;
+/** Someone who is not signed in. */
+interface Stranger {
+  /** Tells one stranger's requests from another's. */
+  origin: string;
+}
 
 export type Call<Name, E> = Services & {
   params: Record<PathParam<Name>, string>;
@@ -39,7 +43,7 @@ export type Call<Name, E> = Services & {
   uploads: Record<FilePartOf<E>, Buffer>;
   client: ClientInfo;
   idempotencyKey?: string;
-} & (Name extends PublicName ? unknown : Caller);
+} & (Name extends PublicEndpoint ? Stranger : Caller);
 
 /** The steps of an endpoint that creates something, split so that a repeated request creates nothing. */
 export interface Creator<C, Answer> {

@@ -11,7 +11,7 @@ export function authenticator({ db, config }: Services): Authenticate {
   return async (request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw notSignedIn();
-    const sessionId = await readAccessToken(token);
+    const sessionId = readAccessToken(token);
     const { platform, appVersion } = clientInfo(request);
     const { rows } = await sql<{ userId: string; requests: number }>`
       select * from admit_request(${sessionId}, ${platform}, ${appVersion}, ${limit > 0})`.execute(db);

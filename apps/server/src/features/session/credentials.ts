@@ -19,7 +19,8 @@ export type Credentials = NonNullable<Awaited<ReturnType<typeof findCredentials>
 
 interface NewUser {
   username: string;
-  password: string;
+  /** None when the bank's directory checks passwords. */
+  password?: string;
   displayName?: string;
   mailingAddress?: string;
   enrolled?: boolean;
@@ -33,7 +34,7 @@ export async function addUser(
   db: Database,
   { username, password, otpSecret, locked, ...profile }: NewUser,
 ): Promise<string> {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = password === undefined ? null : await hashPassword(password);
   return inTransaction(db, async (db) => {
     const user = db.insertInto('users').values({ ...profile, displayName: profile.displayName ?? username });
     const { id } = await user.returning('id').executeTakeFirstOrThrow();

@@ -6,13 +6,14 @@ import { notFound } from '../../core/errors';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
 import { listDevices } from './devices';
+import { forgetOldFailures } from './lockout';
 import { dropNotices, listNewSignIns } from './new-sign-ins';
 import { endSessions, logOut, refreshSession } from './sessions';
 import { answerChallenge, signIn } from './sign-in';
 
 export const session: Feature = {
   routes: routes(sessionEndpoints, {
-    'POST /auth/login': (call) => signIn(call, call.body.username, call.body.password),
+    'POST /auth/login': async (call) => signIn(call, await call.checkPassword(call.origin, call.body)),
     'POST /auth/otp': (call) => answerChallenge(call, call.body.challengeId, call.body.code),
     'POST /auth/refresh': (call) => refreshSession(call, call.body.refreshToken),
     'POST /auth/logout': ({ db, body }) => logOut(db, body),
@@ -46,6 +47,7 @@ export const session: Feature = {
     drop_old_sign_ins: {
       schedule: '23 * * * *',
       run: async ({ db }) => {
+        await forgetOldFailures(db);
         await db.deleteFrom('otpChallenges').where('expiresAt', '<', bankNow).execute();
         await db
           .deleteFrom('sessions')

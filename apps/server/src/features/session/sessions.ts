@@ -44,7 +44,7 @@ async function grant(
     .values({ sessionId, generation, tokenHash })
     .onConflict((conflict) => conflict.columns(['sessionId', 'generation']).doUpdateSet({ tokenHash }))
     .execute();
-  const accessToken = await signAccessToken(call.config.SIGNING_KEY, owner.authSubject, sessionId);
+  const accessToken = signAccessToken(call.config.SIGNING_KEY, owner.authSubject, sessionId);
   return { accessToken, refreshToken, userId: owner.userId };
 }
 

@@ -1,19 +1,26 @@
-import { tidy } from '@bank/contract/text';
 import { sql } from 'kysely';
 import { bankNow, inTransaction, type Database } from '../../core/database/connection';
 import { HttpError } from '../../core/errors';
 import type { Services } from '../../core/services';
-import { findCredentials, selectCredentials, type Credentials } from './credentials';
-import { accountLocked, clearFailures, countTry, uncountTry } from './lockout';
+import { selectCredentials, type Credentials } from './credentials';
+import { accountLocked, clearFailures, countTry } from './lockout';
 import { stepOfCode } from './one-time-codes';
-import { hashPassword, matchesHash } from './password-hashes';
+import type { CheckPassword } from './passwords';
 import { openSession, type SessionCall } from './sessions';
 
 const MAX_CODE_TRIES = 5;
-const decoyHash = hashPassword('decoy');
 
 const incorrectCredentials = () =>
   new HttpError(401, { code: 'incorrect_credentials', message: 'Incorrect credentials' });
+const notEnrolled = () => new HttpError(403, { code: 'not_enrolled', message: 'Not enrolled' });
+const incorrectCode = () =>
+  new HttpError(401, { code: 'incorrect_code', message: 'Incorrect code', field: 'code' });
+const tooManyCodes = () =>
+  new HttpError(
+    401,
+    { code: 'challenge_expired', message: 'Too many wrong codes. Sign in again' },
+    { reason: 'too_many_codes' },
+  );
 const challengeExpired = () =>
   new HttpError(401, { code: 'challenge_expired', message: 'That code request has expired. Sign in again' });
 
@@ -26,7 +33,7 @@ function whileAllowed<Result>(db: Database, checked: Credentials, grant: (db: Da
       .executeTakeFirst();
     if (current?.passwordHash !== checked.passwordHash) throw incorrectCredentials();
     if (current.locked) throw accountLocked();
-    if (!current.enrolled) throw new HttpError(403, { code: 'not_enrolled', message: 'Not enrolled' });
+    if (!current.enrolled) throw notEnrolled();
     return grant(db);
   });
 }
@@ -36,16 +43,13 @@ async function issueTokens(call: SessionCall, credentials: Credentials) {
   return openSession(call, credentials);
 }
 
-export async function signIn(call: SessionCall, typedUsername: string, password: string) {
-  const username = tidy(typedUsername);
-  await countTry(call.db, username);
-  const credentials = await findCredentials(call.db, username);
-  if (
-    !(await matchesHash(credentials?.passwordHash ?? (await decoyHash), password)) ||
-    !credentials?.passwordHash
-  )
-    throw incorrectCredentials();
-  await uncountTry(call.db, username);
+export async function signIn(
+  call: SessionCall,
+  { isWrong, credentials }: Awaited<ReturnType<CheckPassword>>,
+) {
+  if (isWrong) throw incorrectCredentials();
+  // The directory knows people who are no customers here.
+  if (!credentials) throw notEnrolled();
   return whileAllowed(call.db, credentials, async (db) => {
     if (credentials.otpSecret === null) return issueTokens({ ...call, db }, credentials);
     const challenge = db.insertInto('otpChallenges').values({ userId: credentials.userId }).returning('id');
@@ -60,7 +64,7 @@ export async function answerChallenge(call: SessionCall & Services, challengeId:
     .where('id', '=', challengeId)
     .where('tries', '<', MAX_CODE_TRIES)
     .where('expiresAt', '>', bankNow)
-    .returning(['userId', bankNow.as('now')])
+    .returning(['userId', 'tries', bankNow.as('now')])
     .executeTakeFirst();
   if (!challenge) throw challengeExpired();
   const credentials = await selectCredentials(call.db)
@@ -68,15 +72,11 @@ export async function answerChallenge(call: SessionCall & Services, challengeId:
     .executeTakeFirstOrThrow();
   await countTry(call.db, credentials.username);
 
-  const incorrectCode = new HttpError(401, {
-    code: 'incorrect_code',
-    message: 'Incorrect code',
-    field: 'code',
-  });
+  const wrongCode = challenge.tries < MAX_CODE_TRIES ? incorrectCode : tooManyCodes;
   const step = credentials.otpSecret
     ? stepOfCode(call.dataKey.open(credentials.otpSecret), code, Date.parse(challenge.now))
     : undefined;
-  if (step === undefined) throw incorrectCode;
+  if (step === undefined) throw wrongCode();
   return whileAllowed(call.db, credentials, async (db) => {
     const spent = await db.deleteFrom('otpChallenges').where('id', '=', challengeId).executeTakeFirst();
     if (spent.numDeletedRows === 0n) throw challengeExpired();
@@ -86,7 +86,7 @@ export async function answerChallenge(call: SessionCall & Services, challengeId:
       .where('userId', '=', credentials.userId)
       .where('lastOtpStep', '<', step)
       .executeTakeFirst();
-    if (firstUse.numUpdatedRows === 0n) throw incorrectCode;
+    if (firstUse.numUpdatedRows === 0n) throw wrongCode();
     return issueTokens({ ...call, db }, credentials);
   });
 }

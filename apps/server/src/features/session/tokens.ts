@@ -1,6 +1,6 @@
-import { createHash, createHmac, randomBytes, webcrypto } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
-import { HttpError } from '../../core/errors';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createSigner, createVerifier, TOKEN_ERROR_CODES } from 'fast-jwt';
+import { errorCode, HttpError } from '../../core/errors';
 
 const ACCESS_TOKEN_LIFE = '15m';
 
@@ -10,24 +10,22 @@ export const sessionExpired = () => unauthorised('session_expired', 'Your sign-i
 export const sessionRevoked = (details?: { reason: 'credentials_changed' }) =>
   new HttpError(401, { code: 'session_revoked', message: 'This sign-in was ended' }, details);
 
-export function signAccessToken(signingKey: string, authSubject: string, sessionId: string): Promise<string> {
-  return new SignJWT({ sid: sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(authSubject)
-    .setIssuedAt()
-    .setExpirationTime(ACCESS_TOKEN_LIFE)
-    .sign(Buffer.from(signingKey));
+export function signAccessToken(signingKey: string, authSubject: string, sessionId: string): string {
+  const sign = createSigner({ key: signingKey, algorithm: 'HS256', expiresIn: ACCESS_TOKEN_LIFE });
+  return sign({ sub: authSubject, sid: sessionId });
 }
 
-/** Returns the function that checks an access token and gives its sign-in's id. */
-export function accessTokenReader(signingKey: string): (token: string) => Promise<string> {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key = webcrypto.subtle.importKey('raw', Buffer.from(signingKey), algorithm, false, ['verify']);
-  return async (token) => {
+/**
+ * Returns the function that checks an access token and gives its sign-in's id. It is synchronous, so it never waits
+ * for the worker threads that hash passwords and shrink photos.
+ */
+export function accessTokenReader(signingKey: string): (token: string) => string {
+  const verify = createVerifier({ key: signingKey, algorithms: ['HS256'], requiredClaims: ['sid', 'exp'] });
+  return (token) => {
     try {
-      return (await jwtVerify<{ sid: string }>(token, await key, { algorithms: ['HS256'] })).payload.sid;
+      return (verify(token) as { sid: string }).sid;
     } catch (error) {
-      throw error instanceof errors.JWTExpired ? sessionExpired() : notSignedIn();
+      throw errorCode(error) === TOKEN_ERROR_CODES.expired ? sessionExpired() : notSignedIn();
     }
   };
 }
