@@ -114,9 +114,9 @@ test('prints other scripts as text, with only the fonts that they need', async (
   expect(described.map(squeezed)).toEqual(texts.map(squeezed));
 
   const february = await fileOf(user, await publish(account, '2026-02'));
-  expect(
-    new Set(february.toString('latin1').match(/(?<=\/FontName \/\w+\+)(DejaVu|noto-sans-\w+)/g)),
-  ).toEqual(new Set(['DejaVu', 'noto-sans-sc']));
+  expect(new Set(february.toString('latin1').match(/(?<=\/FontName \/\w+\+)(DejaVu|Noto\w+)/g))).toEqual(
+    new Set(['DejaVu', 'NotoSansSC']),
+  );
   expect(february.length).toBeLessThan(40_000);
 });
 

@@ -8,6 +8,8 @@ import type { DB } from './tables';
 export type Database = Kysely<DB>;
 
 const CONNECT_TIMEOUT_MS = 5000;
+/** The system's own default is two hours, long after a firewall has dropped a quiet connection. */
+const KEEP_ALIVE_MS = 30_000;
 
 /** Days stay text, instants become ISO text, and counts become numbers. Money is text already. */
 function wireTypes() {
@@ -21,7 +23,12 @@ function wireTypes() {
 }
 
 export function openPool(config: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, ...config });
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    ...config,
+  });
   // A lost connection also fails its query, which reports it. Unheard, the event would end the process.
   const ignore = () => undefined;
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
@@ -38,14 +45,21 @@ export const boundedWaits = (timeoutMs: number) => ({
   idle_in_transaction_session_timeout: timeoutMs,
 });
 
-export function openDatabase(connectionString: string, poolSize = 2, waits: pg.PoolConfig = {}): Database {
+type Waits = Partial<ReturnType<typeof boundedWaits>>;
+
+export function openDatabase(connectionString: string, poolSize = 2, waits: Waits = {}): Database {
+  const { connectionTimeoutMillis = CONNECT_TIMEOUT_MS, ...timeouts } = waits;
   // Compiling a plan costs far more than any of our queries takes to run.
+  const settings = { ...timeouts, jit: 'off' };
   const pool = openPool({
     connectionString,
     max: poolSize,
     types: wireTypes(),
-    options: '-c jit=off',
-    ...waits,
+    connectionTimeoutMillis,
+    // Not as start-up parameters, which PgBouncer refuses or drops.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, whatever its types say.
+    onConnect: (client) =>
+      client.query('select set_config(key, value, false) from json_each_text($1)', [settings]),
   });
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool, cursor: Cursor }),

@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
 import { z } from 'zod';
+import { errorCode } from '../errors';
 import type { FileStore } from './store';
 
 const TIMEOUT_MS = 60_000;
+const PROBE = 'read-check';
 
 const required = z.string({ error: 'is needed with S3_URL' });
 
@@ -36,10 +38,17 @@ export function s3Store(settings: z.output<typeof s3Settings>): FileStore {
     throw Object.assign(new Error('The file store refused a request'), { code: `S3_${response.status}` });
   }
 
+  /** Without s3:ListBucket, AWS answers 403 for a missing object. It is missing if one that exists can be read. */
+  async function missingUnlessRefused(error: unknown): Promise<undefined> {
+    if (errorCode(error) !== 'S3_403') throw error;
+    await request('PUT', PROBE, Buffer.from(PROBE));
+    await (await request('GET', PROBE))?.cancel();
+  }
+
   return {
     write: async (path, bytes) => void (await request('PUT', path, bytes)),
     async read(path) {
-      const body = await request('GET', path);
+      const body = await request('GET', path).catch(missingUnlessRefused);
       return body ? Readable.fromWeb(body) : undefined;
     },
     remove: async (path) => void (await request('DELETE', path)),

@@ -36,7 +36,7 @@ export function fontChooser(text: string, weight: Weight): (grapheme: string) =>
 
   function* within(families: string[], grapheme: string) {
     for (const family of families)
-      for (const { holds, file } of notoSlices(family)) if (holds.test(grapheme)) yield file(weight);
+      for (const { holds, file } of notoSlices(family)) if (holds.test(grapheme)) yield file();
   }
 
   function* candidates(grapheme: string) {

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
-import { CopyablePdf } from './copyable-pdf';
+import PDFDocument from 'pdfkit';
 import { dejaVu, type Weight } from './faces';
-import { typeset, type Line, type Run } from './typeset';
+import { textToCopy, typeset, type Line, type Run } from './typeset';
 
 export interface Pen {
   weight: Weight;
@@ -20,11 +20,11 @@ export class Sheets {
   /** Where the next line starts, from the top of the last page. */
   y = PAGE.margin;
   private readonly pages: Drawing[][] = [[]];
-  private readonly pdf: CopyablePdf;
+  private readonly pdf: PDFKit.PDFDocument;
 
   constructor(info: PDFKit.DocumentInfo) {
     // With no font named, Helvetica's metrics would be loaded for nothing.
-    this.pdf = new CopyablePdf({ size: 'LETTER', autoFirstPage: false, font: '', lang: 'en-US', info });
+    this.pdf = new PDFDocument({ size: 'LETTER', autoFirstPage: false, font: '', lang: 'en-US', info });
   }
 
   /** Starts a new page unless `height` fits on this one, and says whether it did. */
@@ -95,12 +95,19 @@ export class Sheets {
 
   private drawLine(line: Line, pen: Pen, left: number, baseline: number): void {
     const { pdf } = this;
+    const actual = textToCopy(line);
+    if (actual) pdf.markContent('Span', { actual });
     let x = left;
     pdf.fillColor(pen.ink);
     for (const run of line) {
       const width = this.widthOf(run, pen);
-      pdf.run(run.text, x, baseline);
+      // Other fonts have no bold, so an outline thickens them.
+      const stroke = pen.weight === 'bold' && run.font !== dejaVu('bold');
+      if (stroke) pdf.strokeColor(pen.ink).lineWidth(pen.size / 30);
+      pdf.text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic', fill: true, stroke });
       x += width;
     }
+    // Readers place the mark by the axes in force where it ends, and those of text run upward.
+    if (actual) pdf.save().transform(1, 0, 0, -1, 0, PAGE.height).endMarkedContent().restore();
   }
 }

@@ -32,6 +32,8 @@ const bidi = bidiFactory();
 const RIGHT_TO_LEFT_SCRIPT = /^[\p{scx=Arabic}\p{scx=Hebrew}]/u;
 /** The bold and script alphabets of mathematics, which people paste as decoration. */
 const STYLED_LETTERS = /[\u{1d400}-\u{1d7ff}]/gu;
+/** The scripts of South and Southeast Asia, and emoji, whose glyphs are merged or reordered. */
+const RESHAPED = /[\u0900-\u0eff\u1780-\u17ff\p{Emoji_Presentation}\p{Extended_Pictographic}]|\u20e3/u;
 const INVISIBLE = /^[\p{Cc}\p{Default_Ignorable_Code_Point}]+$/u;
 
 const readsLeftward = ({ level }: Grapheme) => level % 2 === 1;
@@ -120,4 +122,11 @@ export function typeset(given: string, column: Column): Line[] {
       line.splice(from - start, 0, ...line.splice(from - start, to - from + 1).reverse());
     return runsOf(line);
   });
+}
+
+/** What to copy and search for a left-to-right line whose glyphs do not spell it. */
+export function textToCopy(line: Line): string | undefined {
+  const texts = line.map(({ text }) => text);
+  if (texts.some((text) => RIGHT_TO_LEFT_SCRIPT.test(text))) return undefined;
+  return texts.some((text) => RESHAPED.test(text)) ? texts.join('') : undefined;
 }
