@@ -1,11 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { brandIcons } from './bundling/icons';
 import { version } from './package.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
-const BRAND = '#EF7725';
+/** A bank changes these, or sets BANK_NAME, BANK_COLOR and BANK_ICON. */
+const BRAND = { name: 'Marigold Bank', color: '#EF7725', icon: 'assets/mark.svg' };
 
 /** What iOS shows when it asks. Plugins that share a permission must be given the same sentence. */
 const WHY = {
@@ -15,6 +17,9 @@ const WHY = {
   faceId: 'Face ID unlocks the app in place of your passcode.',
   contacts: 'The contact that you choose fills in the details of a person to pay.',
   location: 'Your location sorts branches and ATMs by distance.',
+  // Never shown. The location library links Apple's motion API, and the App Store rejects that without a sentence.
+  motion:
+    'The app does not read your motion. This comes with the library that finds nearby branches and ATMs.',
 };
 
 /** The template and the libraries add these by themselves, and nothing in the app uses them. */
@@ -33,11 +38,8 @@ const FIREBASE_PLUGINS: Plugins = [
   // Static frameworks cannot be linked with the Swift packages that Firebase otherwise comes as.
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-  ],
 ];
+const FIREBASE_LINKING = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
 
 function setting(name: string, form: RegExp, expected: string): string | undefined {
   const value = process.env[name]?.trim();
@@ -58,7 +60,12 @@ function readSettings() {
   return {
     isRelease: stage === 'release',
     apiUrl,
-    name: process.env.BANK_NAME || 'Marigold Bank',
+    name: process.env.BANK_NAME?.trim() || BRAND.name,
+    // In a .env file a # starts a comment, so it may be left out.
+    color:
+      setting('BANK_COLOR', /^#?[\da-f]{6}$/i, 'six hex digits, as in 0B3D91')?.replace(/^#?/, '#') ??
+      BRAND.color,
+    mark: process.env.BANK_ICON?.trim() || BRAND.icon,
     bundleId: process.env.IOS_BUNDLE_ID || 'com.example.personalbanking',
     androidPackage: process.env.ANDROID_PACKAGE || 'com.example.personalbanking',
     buildNumber: setting('BUILD_NUMBER', /^[1-9]\d{0,8}$/, 'a whole number above 0') ?? '1',
@@ -68,8 +75,9 @@ function readSettings() {
 }
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const { isRelease, apiUrl, name, bundleId, androidPackage, buildNumber, appStoreId, mapKey } =
+  const { isRelease, apiUrl, name, color, mark, bundleId, androidPackage, buildNumber, appStoreId, mapKey } =
     readSettings();
+  const icons = brandIcons(mark, color);
   const ifPresent = (file: string) => (existsSync(join(projectRoot, file)) ? file : undefined);
   const firebase = {
     ios: ifPresent('./GoogleService-Info.plist'),
@@ -82,8 +90,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     version,
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
-    primaryColor: BRAND,
-    icon: './assets/icon.png',
+    primaryColor: color,
+    icon: icons.icon,
     ios: {
       bundleIdentifier: bundleId,
       buildNumber,
@@ -100,10 +108,12 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       predictiveBackGestureEnabled: false,
       blockedPermissions: BLOCKED_PERMISSIONS,
       googleServicesFile: firebase.android,
-      adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
+      adaptiveIcon: { foregroundImage: icons.foreground, backgroundColor: color },
     },
-    web: { output: 'single', favicon: './assets/icon.png' },
+    web: { output: 'single', favicon: icons.tile },
     plugins: [
+      // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true, ...(hasFirebase && FIREBASE_LINKING) } }],
       [
         'expo-camera',
         {
@@ -127,7 +137,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
           locationWhenInUsePermission: WHY.location,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: WHY.motion,
         },
       ],
       [
@@ -137,8 +147,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       [
         'expo-notifications',
         {
-          icon: './assets/mark.png',
-          color: BRAND,
+          icon: icons.foreground,
+          color,
           defaultChannel: 'alerts',
           mode: isRelease ? 'production' : 'development',
         },
@@ -147,7 +157,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       [
         'expo-splash-screen',
         {
-          image: './assets/splash.png',
+          image: icons.tile,
           imageWidth: 96,
           backgroundColor: '#FFFFFF',
           dark: { backgroundColor: '#1E1F22' },

@@ -9,7 +9,7 @@ const config = getDefaultConfig(__dirname);
 config.cacheStores = ({ FileStore }) => [new FileStore({ root: join(__dirname, '../../.cache/metro') })];
 
 // The browser build compiles these into expo-constants, whose cached copy would keep the old ones.
-const { name, version, primaryColor } = getConfig(__dirname).exp;
+const { name, version, primaryColor, web } = getConfig(__dirname).exp;
 config.cacheVersion = [name, version, primaryColor].join();
 
 // React Native's own defaults. Modules load at first use, so start-up pays only for the first screen, and Babel's
@@ -24,6 +24,7 @@ const pdfViewer = writePdfViewer();
 config.resolver.resolveRequest = (context, wanted, platform) => {
   const resolve = (target, from = context) => context.resolveRequest(from, target, platform);
   if (wanted === 'pdf-viewer-page') return resolve(pdfViewer);
+  if (wanted === 'brand-tile.png') return resolve(join(__dirname, web.favicon));
   // Its yup resolver requires it and the app imports it, which would bundle both of its published builds.
   if (wanted === 'react-hook-form') return resolve(wanted, { ...context, isESMImport: true });
   return resolve(wanted);

@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expoExport } from './expo-export.js';
 import { publishByRename, refresh } from './freshness.js';
-import { root, run } from './shell.js';
+import { mobileDir, root, run } from './shell.js';
 
 const SHARED_INPUTS = ['package-lock.json', 'packages/contract/src', 'scripts/lib/targets.js'];
 
@@ -72,12 +72,13 @@ function buildBrowserApp() {
     'package.json',
     'metro.config.js',
     'bundling',
+    ...['.env', '.env.local'].filter((name) => existsSync(join(mobileDir, name))),
   ];
   const target = {
     label: "Building the app's browser build (about a minute the first time)",
     inputs: [...SHARED_INPUTS, 'scripts/lib/expo-export.js', ...files.map((name) => `apps/mobile/${name}`)],
     output: 'dist/web',
-    variant: process.env.BANK_NAME,
+    variant: ['BANK_NAME', 'BANK_COLOR', 'BANK_ICON'].map((name) => process.env[name]).join(),
   };
   return refresh(target, (output) =>
     publishByRename(output, (draft) =>

@@ -1,5 +1,8 @@
-/** Text colours reach 4.5:1 on the page, on cards and on their own tint. A test holds them there. */
-export const lightColors = {
+import Constants from 'expo-constants';
+import { brandColors } from './brand';
+
+/** Text colors reach 4.5:1 on the page, on cards and on their own tint. A test holds them there. */
+const LIGHT = {
   page: '#FFFFFF',
   card: '#FFFFFF',
   field: '#FFFFFF',
@@ -9,13 +12,11 @@ export const lightColors = {
   text: '#1A1A1A',
   secondText: '#666666',
   thirdText: '#767676',
-  accent: '#EF7725',
-  onAccent: '#1A1A1A',
   offline: '#C4512D',
   onOffline: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   tones: {
-    accent: { text: '#B2500D', tint: '#FDECE0' },
+    orange: { text: '#B2500D', tint: '#FDECE0' },
     success: { text: '#0B7B56', tint: '#DEF5ED' },
     error: { text: '#D01212', tint: '#FDE5E5' },
     warning: { text: '#986206', tint: '#FEF1DD' },
@@ -27,11 +28,8 @@ export const lightColors = {
   },
 };
 
-export type Colors = typeof lightColors;
-export type Tone = keyof Colors['tones'];
-
-export const darkColors: Colors = {
-  ...lightColors,
+const DARK: typeof LIGHT = {
+  ...LIGHT,
   page: '#1E1F22',
   card: '#2B2D31',
   field: '#383A40',
@@ -43,7 +41,7 @@ export const darkColors: Colors = {
   thirdText: '#A4A5A7',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   tones: {
-    accent: { text: '#F28C46', tint: '#46372F' },
+    orange: { text: '#F28C46', tint: '#46372F' },
     success: { text: '#2CC06A', tint: '#2A3E37' },
     error: { text: '#F68588', tint: '#473034' },
     warning: { text: '#F0B232', tint: '#474031' },
@@ -54,3 +52,17 @@ export const darkColors: Colors = {
     neutral: { text: '#C4C8CE', tint: '#3A3C42' },
   },
 };
+
+function branded(theme: typeof LIGHT, brand: string) {
+  const { fill, label, ...accent } = brandColors(brand, theme);
+  return { ...theme, accent: fill, onAccent: label, tones: { ...theme.tones, accent } };
+}
+
+export type Colors = ReturnType<typeof branded>;
+export type Tone = keyof Colors['tones'];
+
+export const palettesFor = (brand: string) => ({ light: branded(LIGHT, brand), dark: branded(DARK, brand) });
+
+export const { light: lightColors, dark: darkColors } = palettesFor(
+  Constants.expoConfig?.primaryColor ?? LIGHT.text,
+);

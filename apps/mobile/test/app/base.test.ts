@@ -5,7 +5,7 @@ import { createVault } from '../../src/core/storage/vault';
 import { wipeUserStorage } from '../../src/core/storage/wipe';
 import { withinBudget } from '../../src/features/photos/domain/kept-photo';
 import { keepFile, keepListing, readKeptFile } from '../../src/features/photos/infrastructure/kept-photos';
-import { darkColors, lightColors } from '../../src/theme/colors';
+import { palettesFor } from '../../src/theme/colors';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 
 describe('the offline cache', () => {
@@ -62,10 +62,7 @@ describe('the offline cache', () => {
   });
 });
 
-describe.each([
-  ['light', lightColors],
-  ['dark', darkColors],
-])('the %s palette', (_name, colors) => {
+describe.each(['light', 'dark'])('the %s palette', (theme) => {
   const luminance = (hex) =>
     [0.2126, 0.7152, 0.0722].reduce((total, weight, index) => {
       const channel = parseInt(hex.slice(1 + index * 2, 3 + index * 2), 16) / 255;
@@ -76,16 +73,28 @@ describe.each([
     return (lighter + 0.05) / (darker + 0.05);
   };
 
-  test('has text at 4.5:1 and field outlines at 3:1', () => {
-    const tones = Object.values(colors.tones);
-    const inks = [colors.text, colors.secondText, colors.thirdText, ...tones.map(({ text }) => text)];
-    const pairs = [
-      ...inks.flatMap((ink) => [colors.page, colors.card, colors.field].map((ground) => [ink, ground])),
-      ...tones.map(({ text, tint }) => [text, tint]),
-      [colors.onAccent, colors.accent],
-      [colors.onOffline, colors.offline],
-    ];
-    expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
-    expect(contrast([colors.fieldOutline, colors.card])).toBeGreaterThanOrEqual(3);
+  const levels = ['00', '2B', '55', '7A', 'AA', 'D5', 'FF'];
+  const brands = levels.flatMap((red) =>
+    levels.flatMap((green) => levels.map((blue) => `#${red}${green}${blue}`)),
+  );
+
+  test("fills with the bank's own color where that shows", () => {
+    expect(palettesFor('#EF7725')[theme].accent).toBe('#ef7725');
+  });
+
+  test("has text at 4.5:1 and field outlines at 3:1, whatever the bank's color", () => {
+    for (const colors of brands.map((brand) => palettesFor(brand)[theme])) {
+      const tones = Object.values(colors.tones);
+      const inks = [colors.text, colors.secondText, colors.thirdText, ...tones.map(({ text }) => text)];
+      const pairs = [
+        ...inks.flatMap((ink) => [colors.page, colors.card, colors.field].map((ground) => [ink, ground])),
+        ...tones.map(({ text, tint }) => [text, tint]),
+        [colors.onAccent, colors.accent],
+        [colors.onOffline, colors.offline],
+      ];
+      expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
+      expect(contrast([colors.fieldOutline, colors.card])).toBeGreaterThanOrEqual(3);
+      expect(contrast([colors.accent, colors.card])).toBeGreaterThanOrEqual(2.5);
+    }
   });
 });

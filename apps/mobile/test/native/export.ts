@@ -8,6 +8,8 @@ export const RELEASE = {
   APP_ENV: '',
   API_URL: 'https://bank.example',
   BANK_NAME: '',
+  BANK_COLOR: '',
+  BANK_ICON: '',
   IOS_BUNDLE_ID: '',
   ANDROID_PACKAGE: '',
   BUILD_NUMBER: '',

@@ -2,16 +2,26 @@ import { cpSync, mkdirSync, mkdtempSync, readFileSync, symlinkSync, writeFileSyn
 import { join } from 'node:path';
 import plist from '@expo/plist';
 import { getConfig } from 'expo/config';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { vi } from 'vitest';
 import { mobileDir, root, run } from '../../../../scripts/lib/shell.js';
 import { RELEASE } from './export';
+
+/** What expo-constants gives the app. */
+export function releaseConfig(dir, settings = {}) {
+  for (const [name, value] of Object.entries({ ...RELEASE, ...settings })) vi.stubEnv(name, value);
+  try {
+    return JSON.parse(JSON.stringify(getConfig(dir, { isPublicConfig: true }).exp));
+  } finally {
+    vi.unstubAllEnvs();
+  }
+}
 
 /** A copy of the app's configuration, under the root so that it finds the packages. Nothing is ever built in it. */
 export function scratchProject({ version, files = {} }) {
   mkdirSync(join(root, '.cache'), { recursive: true });
   const dir = mkdtempSync(join(root, '.cache/native-'));
-  for (const name of ['app.config.ts', 'react-native.config.js', 'index.ts', 'assets']) {
+  for (const name of ['app.config.ts', 'react-native.config.js', 'index.ts', 'assets', 'bundling']) {
     cpSync(join(mobileDir, name), join(dir, name), { recursive: true });
   }
   symlinkSync(join(mobileDir, 'node_modules'), join(dir, 'node_modules'));
@@ -27,15 +37,7 @@ export function scratchProject({ version, files = {} }) {
   const json = async (output) => JSON.parse(/^\{.*\}$/m.exec(await output)[0]);
   return {
     dir,
-    /** What expo-constants gives the app. */
-    config(settings = {}) {
-      for (const [name, value] of Object.entries({ ...RELEASE, ...settings })) vi.stubEnv(name, value);
-      try {
-        return JSON.parse(JSON.stringify(getConfig(dir, { isPublicConfig: true }).exp));
-      } finally {
-        vi.unstubAllEnvs();
-      }
-    },
+    config: (settings?) => releaseConfig(dir, settings),
     prebuild: (settings?) => tool('expo', ['prebuild', '--no-install'], settings),
     /** The React Native libraries that a build would link. */
     async linked(platform) {
@@ -53,6 +55,7 @@ export async function readGenerated(dir) {
   const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
     join(dir, 'android/app/src/main/AndroidManifest.xml'),
   );
+  const name = IOSConfig.XcodeUtils.getProjectName(dir);
   const [application] = manifest.application;
   return {
     text,
@@ -61,7 +64,9 @@ export async function readGenerated(dir) {
     metaData: Object.fromEntries(
       application['meta-data'].map(({ $ }) => [$['android:name'], $['android:value']]),
     ),
-    info: parse('ios/MarigoldBank/Info.plist'),
-    entitlements: parse('ios/MarigoldBank/MarigoldBank.entitlements'),
+    info: parse(`ios/${name}/Info.plist`),
+    entitlements: parse(`ios/${name}/${name}.entitlements`),
+    appDelegate: text(`ios/${name}/AppDelegate.swift`),
+    xcodeProject: text(`ios/${name}.xcodeproj/project.pbxproj`),
   };
 }

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { isVersion } from '@bank/contract/versions';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { mobileDir, root } from '../../../../scripts/lib/shell.js';
 import manifest from '../../package.json';
@@ -30,6 +31,36 @@ function permissionsOfLibraries() {
       ])
       .map(([, permission]) => permission),
   );
+}
+
+function testIosKeys(project) {
+  test('iOS starts the app in a scene', () => {
+    const { UISceneConfigurations } = project.info.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: expect.stringContaining('SceneDelegate') },
+    ]);
+    expect(project.appDelegate).not.toContain('startReactNative');
+  });
+
+  test('iOS gets just the permissions that the app needs, each with a plain sentence', () => {
+    const { NSLocalNetworkUsageDescription: _debugOnly, ...info } = project.info;
+    const usages = Object.entries(info).flatMap(([key, sentence]) => {
+      const name = /^NS(\w+)UsageDescription$/.exec(key)?.[1];
+      return name ? [[name, sentence]] : [];
+    });
+    expect(Object.fromEntries(usages)).toEqual({
+      Camera: expect.stringContaining('checks'),
+      Contacts: expect.stringContaining('person to pay'),
+      FaceID: expect.stringContaining('unlocks'),
+      LocationWhenInUse: expect.stringContaining('ATMs'),
+      Motion: expect.stringContaining('does not read'),
+      PhotoLibrary: expect.stringContaining('attached'),
+      PhotoLibraryAdd: expect.stringContaining('saved'),
+    });
+    expect(info.UIBackgroundModes).toBeUndefined();
+    // The development client's own entry is deleted from every build but a debug one.
+    expect(project.xcodeProject).toContain('Delete :NSLocalNetworkUsageDescription');
+  });
 }
 
 test("the app's own version is one that the gate can compare", () => {
@@ -79,26 +110,7 @@ describe('a release with no keys', () => {
     ]);
   });
 
-  test('iOS gets just the permissions that the app needs, each with a plain sentence', () => {
-    const { NSLocalNetworkUsageDescription: _debugOnly, ...info } = project.info;
-    const usages = Object.entries(info).flatMap(([key, sentence]) => {
-      const name = /^NS(\w+)UsageDescription$/.exec(key)?.[1];
-      return name ? [[name, sentence]] : [];
-    });
-    expect(Object.fromEntries(usages)).toEqual({
-      Camera: expect.stringContaining('checks'),
-      Contacts: expect.stringContaining('person to pay'),
-      FaceID: expect.stringContaining('unlocks'),
-      LocationWhenInUse: expect.stringContaining('ATMs'),
-      PhotoLibrary: expect.stringContaining('attached'),
-      PhotoLibraryAdd: expect.stringContaining('saved'),
-    });
-    expect(info.UIBackgroundModes).toBeUndefined();
-    // The development client's own entry is deleted from every build but a debug one.
-    expect(project.text('ios/MarigoldBank.xcodeproj/project.pbxproj')).toContain(
-      'Delete :NSLocalNetworkUsageDescription',
-    );
-  });
+  testIosKeys(project);
 
   test('backups are off, and the Files app cannot see into the app', () => {
     expect(project.application.$).toMatchObject({
@@ -128,7 +140,7 @@ describe('a release with no keys', () => {
       hasMapKey: false,
     });
     expect(project.metaData['com.google.android.geo.API_KEY']).toBeUndefined();
-    expect(project.text('ios/MarigoldBank/AppDelegate.swift')).not.toContain('Firebase');
+    expect(project.appDelegate).not.toContain('Firebase');
     expect(project.text('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
     for (const linked of await Promise.all(['ios', 'android'].map(project.linked))) {
       expect(linked).toContain('react-native-maps');
@@ -139,6 +151,9 @@ describe('a release with no keys', () => {
   test.each([
     [{ API_URL: 'http://bank.example' }, 'needs API_URL to be an https:// address'],
     [{ API_URL: '' }, 'needs API_URL to be an https:// address'],
+    [{ BANK_COLOR: 'navy' }, 'BANK_COLOR must be six hex digits'],
+    [{ BANK_ICON: 'gone.svg' }, 'there is no such file'],
+    [{ BANK_ICON: 'index.ts' }, 'BANK_ICON must be an SVG or PNG file'],
     [{ APP_ENV: 'prod' }, 'APP_ENV must be release, development or browser'],
     [{ IOS_APP_STORE_ID: 'id123' }, 'IOS_APP_STORE_ID must be the number'],
   ])('%o is refused', (settings, reason) => {
@@ -155,21 +170,49 @@ describe('a release with no keys', () => {
   });
 });
 
-describe('a release with the Firebase files, a map key and a store number', () => {
+describe('a release with the Firebase files, a map key, a store number and a brand of its own', () => {
   const files = {
     'google-services.json': '{}',
     'GoogleService-Info.plist': '<plist version="1.0"><dict/></plist>',
+    'logo.svg':
+      '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 2 1"><rect width="2" height="1" fill="#FFCC00"/></svg>',
   };
   const project = useProject(
     { version: '1.0.0', files },
-    { ANDROID_MAPS_API_KEY: 'map-key', IOS_APP_STORE_ID: '1234567890' },
+    {
+      ANDROID_MAPS_API_KEY: 'map-key',
+      IOS_APP_STORE_ID: '1234567890',
+      BANK_NAME: 'Harbor & Pine',
+      BANK_COLOR: '0B3D91',
+      BANK_ICON: 'logo.svg',
+    },
   );
+
+  testIosKeys(project);
+
+  test('the name, color and mark reach both projects and the running app', async () => {
+    expect(project.constants).toMatchObject({ name: 'Harbor & Pine', primaryColor: '#0B3D91' });
+    expect(project.info.CFBundleDisplayName).toBe('Harbor & Pine');
+    expect(project.text('android/app/src/main/res/values/colors.xml')).toContain('"iconBackground">#0B3D91');
+    for (const path of [
+      'ios/HarborPine/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png',
+      'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.webp',
+    ]) {
+      const pixels = await sharp(join(project.dir, path))
+        .resize(9, 9, { kernel: 'nearest' })
+        .removeAlpha()
+        .raw()
+        .toBuffer();
+      const colors = pixels.toString('hex').match(/.{6}/g);
+      expect({ top: colors[4], middle: colors[40] }).toEqual({ top: '0b3d91', middle: 'ffcc00' });
+    }
+  });
 
   test('Crashlytics is linked and started on both platforms', async () => {
     expect(project.constants.extra.hasFirebase).toBe(true);
     expect(project.text('android/app/build.gradle')).toContain('com.google.firebase.crashlytics');
     expect(project.text('android/app/google-services.json')).toBe('{}');
-    expect(project.text('ios/MarigoldBank/AppDelegate.swift')).toContain('FirebaseApp.configure()');
+    expect(project.appDelegate).toContain('FirebaseApp.configure()');
     expect(project.text('ios/Podfile')).toContain('$RNFirebaseDisableSPM = true');
     expect(JSON.parse(project.text('ios/Podfile.properties.json'))['ios.useFrameworks']).toBe('static');
     for (const linked of await Promise.all(['ios', 'android'].map(project.linked)))

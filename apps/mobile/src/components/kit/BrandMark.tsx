@@ -1,5 +1,5 @@
 import { Image } from 'react-native';
-import tile from '../../../assets/splash.png';
+import tile from 'brand-tile.png';
 
 export function BrandMark({ size }: { size: number }) {
   return <Image source={tile} aria-hidden style={{ width: size, height: size }} />;

@@ -2,7 +2,7 @@ import type { TagColor } from '@bank/contract/tags';
 import type { Tone } from '../../theme/colors';
 
 const TONES: Record<TagColor, Tone> = {
-  orange: 'accent',
+  orange: 'orange',
   green: 'success',
   blue: 'info',
   purple: 'purple',
