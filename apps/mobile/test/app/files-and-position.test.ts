@@ -65,9 +65,21 @@ test('saving replaces nothing, and leaves nothing when it is cancelled or fails'
 async function downloaded(text) {
   fileSystem.network = () => text;
   const file = createDownloadFile('Côte.csv', 'text/csv');
-  await file.fill({ url: 'export' });
+  await file.fill({ url: 'export', signal: new AbortController().signal });
   return file;
 }
+
+test('a silent download is a foreground task that ends when it is canceled, even if the phone never says so', async () => {
+  fileSystem.network = jest.fn(() => new Promise(() => {}));
+  const request = new AbortController();
+  const filling = createDownloadFile('slow.csv', 'text/csv').fill({ url: 'export', signal: request.signal });
+  request.abort();
+  await expect(filling).rejects.toThrow('canceled');
+  expect(fileSystem.network).toHaveBeenCalledWith(
+    'export',
+    expect.objectContaining({ sessionType: 'foreground' }),
+  );
+});
 
 test('a download is saved beside its namesakes, and a failed copy leaves them whole', async () => {
   for (const text of ['first', 'second']) expect(await (await downloaded(text)).save()).toBe('saved');

@@ -56,12 +56,13 @@ export const FileMode = { ReadOnly: 'r' };
 
 export class File extends Entry {
   /** Android writes as it receives, so a failure leaves a part behind. */
-  static async downloadFileAsync(url, file, options) {
-    if (file.exists && !options.idempotent) throw new Error('Destination already exists');
-    if (onAndroid()) file.write('part');
-    file.write(await fileSystem.network(url, options));
-    return file;
-  }
+  static createDownloadTask = (url, file, options) => ({
+    async downloadAsync() {
+      if (onAndroid()) file.write('part');
+      file.write(await fileSystem.network(url, options));
+      return file;
+    },
+  });
 
   get uri() {
     return this.path;

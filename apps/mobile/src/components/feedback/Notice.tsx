@@ -6,6 +6,7 @@ import { radius, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon, type IconName } from '../kit/Icon';
 import { Text } from '../kit/Text';
+import { useAnnouncement } from './announcements';
 
 const ICONS = {
   info: 'information-circle-outline',
@@ -26,10 +27,10 @@ interface Props {
 /** A message that stays on the page. */
 export function Notice({ tone = 'info', icon = ICONS[tone], title, detail, children }: Props) {
   const { text, tint } = useColors().tones[tone];
+  useAnnouncement(title, detail);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.box, { backgroundColor: tint, borderColor: `${text}40` }]}
     >
       <Icon name={icon} ink={tone} />

@@ -6,21 +6,23 @@ import { radius, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
+import { useAnnouncement } from './announcements';
 
 /** Says how old the screen's data is: a strip under the header, or `inset` among the content. */
 export function OfflineBanner({ updatedAt, inset }: { updatedAt: number | undefined; inset?: boolean }) {
   const { t } = useTranslation();
   const { offline, onOffline: color } = useColors();
-  if (useOnline()) return null;
+  const online = useOnline();
+  const words = updatedAt
+    ? t('common.offlineSince', { time: formatInstant(updatedAt) })
+    : t('common.offline');
+  useAnnouncement(!online && words);
+  if (online) return null;
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[styles.strip, { backgroundColor: offline }, inset && styles.inset]}
-    >
+    <View role="status" style={[styles.strip, { backgroundColor: offline }, inset && styles.inset]}>
       <Icon name="cloud-offline-outline" size={16} color={color} />
       <Text variant="caption" style={[styles.words, { color }]}>
-        {updatedAt ? t('common.offlineSince', { time: formatInstant(updatedAt) }) : t('common.offline')}
+        {words}
       </Text>
     </View>
   );

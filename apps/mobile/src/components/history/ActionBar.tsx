@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { LiveText } from '../feedback/announcements';
 import { IconButton } from '../kit/IconButton';
-import { Text } from '../kit/Text';
 import { useBottomClearance } from '../layout/Screen';
 
 interface Props {
@@ -22,9 +22,9 @@ export function ActionBar({ status, action, closeLabel, onClose, children }: Pro
   return (
     <View style={[styles.bar, { backgroundColor: card, borderColor: outline, paddingBottom }]}>
       <View style={styles.line}>
-        <Text variant="row" role="status" aria-live="polite" style={styles.status}>
+        <LiveText variant="row" style={styles.status}>
           {status}
-        </Text>
+        </LiveText>
         {action}
         <IconButton bare icon="close" ink="second" label={closeLabel} onPress={onClose} />
       </View>

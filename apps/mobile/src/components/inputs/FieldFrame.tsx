@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { ErrorText } from '../feedback/announcements';
 import { Text } from '../kit/Text';
 
 export interface FieldWords {
@@ -27,15 +28,14 @@ export function FieldFrame({ label, hint, error, children }: FieldWords & { chil
     <View style={styles.frame}>
       <Text variant="label">{label}</Text>
       {children}
-      {(error ?? hint) !== undefined && (
-        <Text
-          key={error}
-          variant="detail"
-          ink={error ? 'error' : 'second'}
-          role={error ? 'alert' : undefined}
-        >
-          {error ?? hint}
-        </Text>
+      {error ? (
+        <ErrorText key={error}>{error}</ErrorText>
+      ) : (
+        hint !== undefined && (
+          <Text variant="detail" ink="second">
+            {hint}
+          </Text>
+        )
       )}
     </View>
   );

@@ -27,7 +27,8 @@ export function HardwareKeys({ onDigit, onErase }: HardwareKeysProps) {
       showSoftInputOnFocus={false}
       autoComplete="off"
       importantForAutofill="no"
-      inputMode="numeric"
+      // Not `inputMode`, which turns the soft keyboard back on.
+      keyboardType="number-pad"
       onChangeText={read}
       // Otherwise Tab could walk into the screens that the lock hides.
       onBlur={() => field.current?.focus()}

@@ -61,8 +61,8 @@ export function PasscodeEntry({ icon, title, hint, notice, extraKey, paused, foo
   const compact = height / fontScale < COMPACT_BELOW;
   const message = messageOf(state);
   const warning = useWipeWarning(state);
-  const spoken = [message ?? title, warning?.title, warning?.detail].filter(Boolean).join(' ');
-  // VoiceOver has no live regions.
+  const spoken = message ?? title;
+  // At once, and again for each refusal in the same words.
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken, refusals]);
   const keys = { onDigit: (digit: string) => void lock.press(digit), onErase: () => lock.erase() };
   const refused = problem !== undefined && typed === 0;

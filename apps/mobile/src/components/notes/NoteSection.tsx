@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { useNote } from '../../features/notes/application/useNote';
 import { space } from '../../theme/tokens';
+import { ErrorText } from '../feedback/announcements';
 import { TextBox } from '../inputs/TextBox';
 import { Button } from '../kit/Button';
 import { SectionCaption } from '../kit/RowGroup';
@@ -49,9 +50,9 @@ export function NoteSection({ row }: { row: Transaction }) {
       />
       {failure !== undefined && (
         <View style={styles.line}>
-          <Text role="alert" variant="detail" ink="error" style={styles.fill}>
+          <ErrorText style={styles.fill}>
             {excess > 0 ? t('notes.tooLong', { count: excess }) : failure}
-          </Text>
+          </ErrorText>
           {!refused && (
             <Button
               compact

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NoteStatus } from '../../features/notes/application/useNote';
+import { useAnnouncement } from '../feedback/announcements';
 import { Pill } from '../kit/Pill';
 
 const LOOKS = {
@@ -11,8 +12,9 @@ const LOOKS = {
 
 export function NoteStatusMark({ status }: { status: NoteStatus }) {
   const { t } = useTranslation();
+  useAnnouncement((status === 'saved' || status === 'notSent') && t(LOOKS[status].label));
   return (
-    <View aria-live="polite">
+    <View role="status">
       {status !== 'untouched' && <Pill label={t(LOOKS[status].label)} tone={LOOKS[status].tone} />}
     </View>
   );

@@ -6,6 +6,7 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import type { ShownPhoto } from '../../features/photos/application/usePhotos';
 import { space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { useAnnouncement } from '../feedback/announcements';
 import { IconButton } from '../kit/IconButton';
 import { Text } from '../kit/Text';
 import { Overlay } from '../overlays/Overlay';
@@ -30,6 +31,8 @@ function Viewer({ transactionId, photos, photo, onShow }: Props) {
   const stage = useStage();
   const ids = photos.map(({ id }) => id);
   const index = ids.indexOf(photo.id);
+  const position = t('photos.position', { number: index + 1, count: ids.length });
+  useAnnouncement(position);
   const step = (by: 1 | -1) => {
     gallery.current?.setIndex(index + by);
     onShow(ids[index + by]);
@@ -43,9 +46,11 @@ function Viewer({ transactionId, photos, photo, onShow }: Props) {
     >
       <View style={styles.bar}>
         <IconButton icon="close" label={t('common.close')} onPress={() => onShow(undefined)} />
-        <Text variant="heading" role="heading" aria-live="polite" style={styles.title}>
-          {t('photos.position', { number: index + 1, count: ids.length })}
-        </Text>
+        <View role="status" style={styles.title}>
+          <Text variant="heading" role="heading">
+            {position}
+          </Text>
+        </View>
         {ids.length > 1 && (
           <>
             <IconButton

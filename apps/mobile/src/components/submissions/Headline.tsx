@@ -1,6 +1,7 @@
-import { toCents } from '@bank/contract/money';
+import { formatMoney, toCents } from '@bank/contract/money';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
+import { useAnnouncement } from '../feedback/announcements';
 import { IconTile } from '../kit/IconTile';
 import { Money } from '../kit/Money';
 import { Text } from '../kit/Text';
@@ -14,8 +15,9 @@ export function Headline({
   amount,
   body,
 }: Look & { title: string; amount: string; body?: string }) {
+  useAnnouncement(title, formatMoney(toCents(amount)), body);
   return (
-    <View role="status" aria-live="polite" style={styles.headline}>
+    <View role="status" style={styles.headline}>
       <IconTile round name={icon} tone={tone} size={72} />
       <Text variant="heading" centered>
         {title}

@@ -10,6 +10,7 @@ import { addTag, removeTag, useShownTags } from '../../features/tags/application
 import { useTagOffers } from '../../features/tags/application/useTagOffers';
 import type { ShownTransaction } from '../../features/transactions/application/useTransaction';
 import { space } from '../../theme/tokens';
+import { ErrorText } from '../feedback/announcements';
 import { toast } from '../feedback/toast';
 import { TextBox } from '../inputs/TextBox';
 import { Icon } from '../kit/Icon';
@@ -77,11 +78,7 @@ export function TagsSection({ row }: { row: ShownTransaction }) {
         enterKeyHint="done"
         leading={<Icon name="pricetag-outline" size={18} ink="third" />}
       />
-      {refusal && (
-        <Text variant="detail" ink="error" role="alert">
-          {refusalMessage(refusal)}
-        </Text>
-      )}
+      {refusal && <ErrorText>{refusalMessage(refusal)}</ErrorText>}
       {!online && (
         <Text variant="detail" ink="second">
           {t('tags.offline')}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { appInfo } from '../../core/config/app-info';
 import { useOpenStore } from '../../features/update-gate/application/updating';
+import { ErrorText } from '../feedback/announcements';
 import { Button } from '../kit/Button';
-import { Text } from '../kit/Text';
 
 export function StoreButton({ compact }: { compact?: boolean }) {
   const { t } = useTranslation();
@@ -16,16 +16,9 @@ export function StoreButton({ compact }: { compact?: boolean }) {
         onPress={open}
       />
       {failed && (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          ink={compact ? 'main' : 'error'}
-          centered={!compact}
-          style={styles.failure}
-        >
+        <ErrorText ink={compact ? 'main' : 'error'} centered={!compact} style={styles.failure}>
           {t('updateGate.storeFailed', { name: appInfo.bankName })}
-        </Text>
+        </ErrorText>
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { LiveText } from '../../components/feedback/announcements';
 import { Notice } from '../../components/feedback/Notice';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
@@ -54,9 +55,9 @@ export function UpdateRequiredScreen() {
           busy={status === 'checking'}
           onPress={check}
         />
-        <Text role="status" aria-live="polite" variant="detail" ink="second" centered>
+        <LiveText variant="detail" ink="second" centered>
           {t(status && status !== 'checking' ? `updateGate.${status}` : 'updateGate.nothingLost')}
-        </Text>
+        </LiveText>
       </Card>
       <BankContactRows />
     </Screen>
