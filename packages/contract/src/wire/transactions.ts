@@ -27,8 +27,12 @@ export const transaction = z.object({
   status: z.enum(['pending', 'posted']),
   note: z.string().nullable(),
   noteVersion: z.number(),
-  isManual: z.boolean(),
-  alreadyCounted: z.boolean(),
+  isManual: z.boolean().describe("An outside account's row, typed or imported"),
+  isImported: z.boolean().optional(),
+  alreadyCounted: z
+    .boolean()
+    .describe('Part of the balance that was stated, which it therefore leaves alone'),
+  isUpcoming: z.boolean().optional().describe('Left out of the balance until its day'),
   isTransfer: z.boolean(),
   isReversed: z.boolean(),
   reversalOf: id.nullable(),
