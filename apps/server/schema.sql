@@ -2010,6 +2010,8 @@ CREATE INDEX payees_user_id_idx ON payees USING btree (user_id);
 
 CREATE INDEX push_deliveries_due_at_idx ON push_deliveries USING btree (due_at) WHERE (state = 'pending'::text);
 
+CREATE INDEX push_deliveries_failed ON push_deliveries USING btree (due_at) WHERE (state = 'failed'::text);
+
 CREATE INDEX pushes_user_id_idx ON pushes USING btree (user_id);
 
 CREATE INDEX search_terms_by_piece ON search_terms USING gin (piece_keys(user_id, term, 1)) WITH (gin_pending_list_limit='256');

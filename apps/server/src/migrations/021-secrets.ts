@@ -28,6 +28,8 @@ create table running_backup (
   files_kept_until timestamptz not null
 );
 
+create index push_deliveries_failed on push_deliveries (due_at) where state = 'failed';
+
 create table money_limits (
   only_row boolean primary key default true check (only_row),
   transfer numeric(14,2) not null default 10000,

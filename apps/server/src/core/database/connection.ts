@@ -47,6 +47,20 @@ export const boundedWaits = (timeoutMs: number) => ({
 
 type Waits = Partial<ReturnType<typeof boundedWaits>>;
 
+const lostConnections = new WeakSet<Error>();
+
+/** The driver gives these no code, so they are known by where they come from. */
+export const isLostConnection = (error: Error): boolean => lostConnections.has(error);
+
+function noteDriverError(error: unknown): void {
+  // The server's own answers, and our mistakes, are of other classes.
+  if (error instanceof Error && error.constructor === Error) lostConnections.add(error);
+}
+
+const pools = new WeakMap<Database, pg.Pool>();
+
+export const poolOf = (db: Database): pg.Pool | undefined => pools.get(db);
+
 export function openDatabase(connectionString: string, poolSize = 2, waits: Waits = {}): Database {
   const { connectionTimeoutMillis = CONNECT_TIMEOUT_MS, ...timeouts } = waits;
   // Compiling a plan costs far more than any of our queries takes to run.
@@ -61,10 +75,18 @@ export function openDatabase(connectionString: string, poolSize = 2, waits: Wait
     onConnect: (client) =>
       client.query('select set_config(key, value, false) from json_each_text($1)', [settings]),
   });
-  return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+  const connect = () =>
+    pool.connect().catch((error: unknown) => {
+      noteDriverError(error);
+      throw error;
+    });
+  const db = new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() }, cursor: Cursor }),
+    log: (event) => (event.level === 'error' ? noteDriverError(event.error) : undefined),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  pools.set(db, pool);
+  return db;
 }
 
 /** Joins the transaction that `db` is already in, or starts one. */

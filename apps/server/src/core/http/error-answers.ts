@@ -1,6 +1,7 @@
 import { MAX_JSON_BYTES } from '@bank/contract/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { isLostConnection } from '../database/connection';
 import { bankBusy, conflict, errorCode, HttpError, loggable, malformed, notFound } from '../errors';
 
 const databaseDown = () =>
@@ -49,21 +50,16 @@ function fromFramework({ code, statusCode = 500, validation, validationContext }
   );
 }
 
-function isLostConnection(error: Error): boolean {
-  return (
-    /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/.test(errorCode(error) ?? '') ||
-    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a conn)/.test(
-      error.message,
-    )
-  );
-}
+const isUnreachable = (error: Error) =>
+  isLostConnection(error) ||
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/.test(errorCode(error) ?? '');
 
 /** Undefined for an error that nobody foresaw. */
 export function toHttpError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) return error;
   if (error instanceof pg.DatabaseError) return fromDatabase(error);
   if (!(error instanceof Error)) return undefined;
-  return fromFramework(error) ?? (isLostConnection(error) ? databaseDown() : undefined);
+  return fromFramework(error) ?? (isUnreachable(error) ? databaseDown() : undefined);
 }
 
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Feature } from '../../core/feature';
 import { sweepFiles } from '../../core/files/staging';
 import { routes } from '../../core/http/routes';
+import { serveMetrics } from './metrics';
 
 export const upkeep: Feature = {
   routes: routes(healthEndpoints, {
@@ -11,6 +12,7 @@ export const upkeep: Feature = {
       return { status: 'ok' };
     },
   }),
+  setUp: serveMetrics,
   jobs: {
     sweep_files: { schedule: '* * * * *', run: sweepFiles },
     // The queue by itself would leave a killed server's jobs locked for four hours.
