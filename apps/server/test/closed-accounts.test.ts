@@ -55,6 +55,8 @@ test('an account that closes on a later day works until then', async () => {
 
   await bank.setNow('2026-05-15T15:00:00Z');
   expect(await outcome(user.transfer('1'))).toBe('account_closed');
+  await bank.runJob('close_cards_of_closed_accounts');
+  expect((await user.get('/cards')).body.items).toMatchObject([{ status: 'closed' }]);
 });
 
 test('charges are declined beyond the available balance, even when they come at once', async () => {

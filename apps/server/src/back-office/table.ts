@@ -1,12 +1,11 @@
+/** Customers' text must not be able to steer the operator's terminal. */
+export const printable = (text: string): string => text.replace(/[\p{Cc}\p{Bidi_Control}]/gu, ' ');
+
 function cell(value: unknown): string {
   if (value === null || value === undefined) return '';
   if (Array.isArray(value)) return value.map(cell).join(', ');
   if (typeof value === 'object' && 'name' in value) return cell(value.name);
-  // Customers' text must not be able to steer the operator's terminal.
-  return (typeof value === 'string' ? value : JSON.stringify(value)).replace(
-    /[\p{Cc}\p{Bidi_Control}]/gu,
-    ' ',
-  );
+  return printable(typeof value === 'string' ? value : JSON.stringify(value));
 }
 
 /** A list as a table with a header, or one row as a column of its fields. */

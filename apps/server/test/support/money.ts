@@ -10,8 +10,10 @@ export const checkImage = (background = 'white', width = 44) =>
 const sides = Promise.all([checkImage('white'), checkImage('grey')]);
 
 /** A customer with checking, savings and a payee, and the calls that move their money. */
-export async function moneyCustomer(bank, checking = '50000.00', savings = '0.00') {
-  const user = await bank.customer({ checking, savings });
+export const moneyCustomer = async (bank, checking = '50000.00', savings = '0.00') =>
+  withMoneyCalls(await bank.customer({ checking, savings }));
+
+export async function withMoneyCalls(user) {
   const payee = (await user.post('/payees', { kind: 'company', name: 'City Power', accountRef: 'A-1' })).body;
   const move = (fields, key = randomUUID()) =>
     user.post('/movements', { fromAccountId: user.checking.id, ...fields }, { 'idempotency-key': key });

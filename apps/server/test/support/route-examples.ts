@@ -62,6 +62,7 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'GET /me': plain,
     'GET /sessions': plain,
     'GET /accounts': plain,
+    'GET /accounts/{id}/numbers': at(ids.checking),
     'POST /accounts': sending(outsideAccount),
     'PATCH /accounts/{id}': at(ids.outside, { nickname: 'Renamed' }),
     'GET /accounts/{id}/transactions': [

@@ -35,6 +35,11 @@ export type OutsideAccountFields = z.output<typeof outsideAccount>;
 
 export const accountEndpoints = {
   'GET /accounts': { summary: 'Every account, at the bank and outside it', response: listOf(account) },
+  'GET /accounts/:id/numbers': {
+    summary:
+      "An account's full number and the bank's routing number, each null where the bank has given none",
+    response: z.object({ accountNumber: z.string().nullable(), routingNumber: z.string().nullable() }),
+  },
   'POST /accounts': {
     summary: 'Add an outside account',
     body: outsideAccount,

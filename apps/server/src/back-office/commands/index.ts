@@ -2,7 +2,10 @@ import type { AddCommands } from '../office';
 import { backupCommands } from './backups';
 import { cardCommands } from './cards';
 import { depositCommands } from './deposits';
+import { detailCommands } from './details';
+import { feedCommands } from './feed';
 import { ledgerCommands } from './ledger';
+import { linkCommands } from './link';
 import { locationCommands } from './locations';
 import { movementCommands } from './movements';
 import { pushCommands } from './pushes';
@@ -14,6 +17,9 @@ import { versionCommands } from './versions';
 export const commandGroups: AddCommands[] = [
   userCommands,
   ledgerCommands,
+  feedCommands,
+  linkCommands,
+  detailCommands,
   versionCommands,
   movementCommands,
   depositCommands,

@@ -3,12 +3,14 @@ import { wholeList } from '../../core/database/paging';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
 import { addOutsideAccount, deleteOutsideAccount, editOutsideAccount } from './outside-accounts';
-import { readAccount, selectAccounts } from './queries';
+import { readAccount, readNumbers, selectAccounts } from './queries';
 import { countDueRows } from './upcoming-rows';
 
 export const accounts: Feature = {
   routes: routes(accountEndpoints, {
     'GET /accounts': async ({ db, userId }) => wholeList(await selectAccounts(db, userId).execute()),
+    'GET /accounts/:id/numbers': ({ db, dataKey, userId, params }) =>
+      readNumbers(db, dataKey, userId, params.id),
     'POST /accounts': {
       create: ({ db, userId, body }) => addOutsideAccount(db, userId, body),
       read: ({ db, userId }, id) => readAccount(db, userId, id),

@@ -1,6 +1,7 @@
 import type { Day } from '@bank/contract/days';
 import type { Account } from '@bank/contract/wire/accounts';
 import { sql } from 'kysely';
+import type { DataKey } from '../../core/data-key';
 import type { Database } from '../../core/database/connection';
 import { notFound } from '../../core/errors';
 
@@ -32,6 +33,16 @@ export function readAccount(
     .where('accounts.id', '=', id)
     .$if(lock, (query) => query.forNoKeyUpdate('accounts'))
     .executeTakeFirstOrThrow(() => notFound('Account'));
+}
+
+export async function readNumbers(db: Database, dataKey: DataKey, userId: string, id: string) {
+  const { sealedNumber, routingNumber } = await db
+    .selectFrom('accounts')
+    .leftJoin('appConfig', (join) => join.on('isExternal', '=', false))
+    .select(['sealedNumber', 'routingNumber'])
+    .where((eb) => eb.and({ id, userId }))
+    .executeTakeFirstOrThrow(() => notFound('Account'));
+  return { accountNumber: sealedNumber && dataKey.open(sealedNumber), routingNumber };
 }
 
 export async function bankName(db: Database): Promise<string> {

@@ -1,6 +1,7 @@
 import type { Platform } from '@bank/contract/access';
 import { sql, type Updateable } from 'kysely';
 import { inTransaction, selectValue, type Database } from '../../core/database/connection';
+import { instantAtBank } from '../../core/database/instants';
 import type { AppConfig } from '../../core/database/tables';
 import { UsageError } from '../../core/errors';
 import { promoteDueMinimums } from './queries';
@@ -21,14 +22,9 @@ export function changeVersions(
   });
 }
 
-/** When a scheduled minimum starts. A day or a time without an offset is the bank's. */
+/** When a scheduled minimum starts. */
 export async function resolveStart(db: Database, text: string): Promise<string> {
-  const start = await selectValue(
-    db,
-    /[T ].*[Z+-]/.test(text)
-      ? sql<string>`${text}::timestamptz`
-      : sql<string>`${text}::timestamp at time zone (select time_zone from app_config)`,
-  );
+  const start = await instantAtBank(db, text);
   if (await selectValue(db, sql<boolean>`${start}::timestamptz > bank_now()`)) return start;
   throw new UsageError(
     `--from ${text} is in the past (${start}), so nobody would be warned. Give a later time, or leave out --from to enforce it now`,

@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import { amount, atMost, choice, coreId, day, oneLine, optional, textColumn } from '../columns';
+import type { FeedKind, Tally } from '../kind';
+import { unknownAccounts } from '../staging';
+
+/** A customer's lines stay together, so a step can be longer. */
+const LINES_PER_STEP = 1000;
+
+/** A core may keep a confirmation code in lower case, or without its hyphens. */
+function readReference(cell: string): string {
+  const [, ...groups] = /^(\w{4})[ -]?(\w{4})[ -]?(\w{4})$/.exec(cell.toUpperCase()) ?? [];
+  return groups.join('-') || atMost(100, cell);
+}
+
+const columns = {
+  transactionId: coreId,
+  accountId: coreId,
+  date: day,
+  amount,
+  description: oneLine(1000),
+  status: optional(choice(['posted', 'pending', 'void'])),
+  pendingId: optional(coreId),
+  reference: optional(textColumn(readReference)),
+};
+
+const postedLines = sql`(select * from staged where status is null or status = 'posted')`;
+
+/** A step's lines travel as the text of one `feed_line[]`. What each does is in the function `apply_feed_lines`. */
+export const transactions: FeedKind<typeof columns, { lines: string }> = {
+  columns,
+  checks: () => [
+    unknownAccounts,
+    sql`
+      select line, format('date %s is before %s, the day of the account''s opening balance', date, opened_on)
+      from ${postedLines} s join accounts a on a.core_id = s.account_id where date < opened_on and fed_from is null`,
+    sql`
+      select line, format('amount %s differs from the %s that "%s" posted with. Void it, and send a new transaction',
+        s.amount, t.amount, transaction_id)
+      from ${postedLines} s join accounts a on a.core_id = s.account_id
+      join transactions t on t.account_id = a.id and t.core_id = s.transaction_id
+      where t.status = 'posted' and not t.is_reversed and t.amount <> s.amount`,
+    sql`
+      select line, format('amount %s differs from the %s that "%s" posts with on an earlier line', amount, first, transaction_id)
+      from (
+        select *, first_value(amount) over (partition by account_id, transaction_id order by line) as first
+        from (select line, account_id, transaction_id, amount from ${postedLines} s) s) repeated
+      where amount <> first`,
+  ],
+  // The ledger holds no row of 0.00: such a hold is left out, and one that posts as 0.00 is void.
+  rows: sql`
+    with owners as (
+      select user_id, ((sum(sum(lines)) over (order by user_id) - sum(lines))::bigint / ${sql.lit(LINES_PER_STEP)}) as step
+      from (select account_id, count(*) as lines from staged group by account_id) s join accounts a on a.core_id = s.account_id
+      group by user_id),
+    fed as materialized (select step, core_id, id, user_id, fed_from from owners join accounts using (user_id))
+    select array_agg((line, a.id, user_id, fed_from, transaction_id, date, amount, description,
+      case when amount = 0 then 'void' else coalesce(status, 'posted') end,
+      nullif(pending_id, transaction_id), reference)::feed_line order by a.id, line)::text as lines
+    from staged s join fed a on a.core_id = s.account_id
+    where amount <> 0 or status is distinct from 'pending' group by step`,
+  rowsPerStep: 1,
+  stepsAtOnce: 4,
+
+  async apply({ db, asOf, dryRun, report }, [step]) {
+    const outcome = sql<
+      Tally & { strays: { line: number; reference: string }[] }
+    >`apply_feed_lines(${step?.lines}, ${asOf}, ${dryRun})`;
+    const { strays, ...tally } = await db
+      .selectFrom(outcome.as('outcome'))
+      .selectAll()
+      .executeTakeFirstOrThrow();
+    for (const { line, reference } of strays)
+      report(
+        `line ${line}: reference "${reference}" matches no live movement or deposit of that account and amount, so it stands by itself`,
+      );
+    return tally;
+  },
+};
