@@ -5,8 +5,10 @@ import { matchesSearch, searchWords } from './search';
 import { checkLine } from './text';
 import type { Transaction, TransactionFilter } from './wire/transactions';
 
+export const MAX_DESCRIPTION_LENGTH = 140;
+
 export const checkDescription = (description: string) =>
-  checkLine(description, { field: 'description', label: 'Description', limit: 140 });
+  checkLine(description, { field: 'description', label: 'Description', limit: MAX_DESCRIPTION_LENGTH });
 
 export function checkManualAmount(amount: Cents): Refusal | undefined {
   return amount === 0 ? refusal('amount_zero', 'Enter an amount other than 0', 'amount') : undefined;

@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { createOnce, readIdempotencyKey } from './idempotency';
 import { originOf } from './origin';
 import { limitAnonymous } from './rate-limit';
-import type { AnyCall, Caller, ClientInfo, Download, Route } from './routes';
+import type { AnyCall, Caller, ClientInfo, Creator, Download, Route } from './routes';
 import type { TakeTurn } from './turns';
 import { readUploads } from './uploads';
 
@@ -87,10 +87,15 @@ export function mount(
         client: clientInfo(request),
       };
       const key = method === 'POST' && !isPublic ? readIdempotencyKey(request, endpoint) : undefined;
-      const work = () =>
-        typeof handler === 'function'
-          ? handler({ ...call, idempotencyKey: key } as AnyCall)
-          : createOnce(route, handler, call as AnyCall, key);
+      const work = async () => {
+        const result =
+          typeof handler === 'function'
+            ? await handler({ ...call, idempotencyKey: key } as AnyCall)
+            : handler;
+        return endpoint.creates
+          ? createOnce(route, result as Creator<AnyCall, unknown>, call as AnyCall, key)
+          : result;
+      };
       const answer = await (caller && method !== 'GET' ? takeTurn(caller.userId, work) : work());
       if (endpoint.download) return sendDownload(reply, answer as Download);
       return endpoint.response

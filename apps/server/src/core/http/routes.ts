@@ -55,8 +55,11 @@ export interface Creator<C, Answer> {
   read: (call: C, id: string) => Promise<Answer>;
 }
 
+/** A function first does slow reading, outside the transaction, and gives the steps that use what it read. */
+type Creating<C, Answer> = Creator<C, Answer> | ((call: C) => Promise<Creator<C, Answer>>);
+
 type Handler<Name, E> = E extends { creates: unknown }
-  ? Creator<Call<Name, E>, AnswerOf<E, Download>>
+  ? Creating<Call<Name, E>, AnswerOf<E, Download>>
   : (call: Call<Name, E>) => Promise<AnswerOf<E, Download>>;
 
 /** A call as the plumbing sees it, after validation and without one endpoint's types. */
