@@ -4,6 +4,7 @@ import { alerts } from './alerts';
 import { attachments } from './attachments';
 import { bulkTags } from './bulk-tags';
 import { cards } from './cards';
+import { changes } from './changes';
 import { deposits } from './deposits';
 import { exportFiles } from './exports';
 import { locations } from './locations';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   session,
   accounts,
   transactions,
+  changes,
   tags,
   notes,
   attachments,

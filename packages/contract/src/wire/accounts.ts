@@ -3,7 +3,7 @@ import { ACCOUNT_TYPES } from '../accounts';
 import { day, id, instant, listOf, money, text } from './common';
 import type { EndpointTable } from './endpoint';
 
-const account = z.object({
+export const account = z.object({
   id,
   userId: id,
   institutionId: id,

@@ -11,6 +11,7 @@ const bulkTagRequest = z.object({
   // Strict, because a misspelt key that was ignored would change the whole history.
   filter: z.strictObject(transactionFilter.shape).optional(),
   exceptIds: rowIds.optional().describe('Transactions to leave alone'),
+  maxSeq: z.int().optional().describe('Leaves alone the transactions with a higher `seq`, which came later'),
   add: z.array(text).max(MAX_BULK_TAGS).optional().describe('Tag names. New ones are created'),
   remove: z.array(id).max(MAX_BULK_TAGS).optional().describe('Tag ids'),
   undoId: id

@@ -3,6 +3,7 @@ import type { alertEndpoints } from './alerts';
 import type { attachmentEndpoints } from './attachments';
 import type { bulkTagEndpoints } from './bulk-tags';
 import type { cardEndpoints } from './cards';
+import type { changeEndpoints } from './changes';
 import type { depositEndpoints } from './deposits';
 import type { exportEndpoints } from './exports';
 import type { healthEndpoints } from './health';
@@ -23,6 +24,7 @@ export type Endpoints = typeof healthEndpoints &
   typeof sessionEndpoints &
   typeof accountEndpoints &
   typeof transactionEndpoints &
+  typeof changeEndpoints &
   typeof updateGateEndpoints &
   typeof tagEndpoints &
   typeof noteEndpoints &

@@ -4,7 +4,7 @@ import { id, listOf, text } from './common';
 import type { EndpointTable } from './endpoint';
 import { tagLabel, transaction } from './transactions';
 
-const tag = tagLabel.extend({ count: z.number().describe('How many transactions carry it') });
+export const tag = tagLabel.extend({ count: z.number().describe('How many transactions carry it') });
 export type Tag = z.output<typeof tag>;
 
 const tagFields = z.object({ name: text, color: z.enum(TAG_COLORS).optional() });

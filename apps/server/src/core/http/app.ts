@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_JSON_BYTES } from '@bank/contract/limits';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -56,6 +57,11 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
     done();
   });
 
+  // A compressed answer's length can give away a token in it. Files go as they are, so that their progress shows.
+  app.addHook('onRoute', (route) => {
+    if (route.url.startsWith('/auth/') || route.config?.endpoint?.download) route.compress = false;
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(multipart);
   await serveOpenApi(app);
   return app;

@@ -46,6 +46,7 @@ export function changeTags(
     transactionIds = [],
     filter,
     exceptIds = [],
+    maxSeq = Number.MAX_SAFE_INTEGER,
     add = [],
     remove = [],
     undoId = key === undefined ? randomUUID() : idOfRequest(key, request),
@@ -67,7 +68,7 @@ export function changeTags(
       undoId,
       sql`select transactions.id as transaction_id, tag_id, tag_id = any(${addedIds}::uuid[]) as added
         from transactions, unnest(${[...addedIds, ...new Set(remove)]}::uuid[]) tag_id
-        where ${chosen} and not ${among(exceptIds)}`,
+        where ${chosen} and not ${among(exceptIds)} and seq <= ${maxSeq}`,
     );
   });
 }
