@@ -826,6 +826,42 @@ CREATE FUNCTION lockout_end(failures integer) RETURNS timestamp with time zone
     LANGUAGE sql STABLE
     RETURN CASE WHEN (failures >= 100) THEN '9999-01-01 00:00:00+00'::timestamp with time zone WHEN ((failures % 10) = 0) THEN (bank_now() + ('00:15:00'::interval * ((2)::double precision ^ (((failures / 10) - 1))::double precision))) ELSE NULL::timestamp with time zone END;
 
+CREATE FUNCTION log_change() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $_$
+begin
+  if tg_nargs = 1 then
+    insert into changes (user_id, topic) values (coalesce(new.user_id, old.user_id), tg_argv[0]);
+  else
+    execute format('insert into changes (user_id, topic) select distinct *, $2 from (%s) owners', tg_argv[1])
+      using coalesce(new, old), tg_argv[0];
+  end if;
+  return null;
+end $_$;
+
+COMMENT ON FUNCTION log_change() IS 'Arguments: the topic and, for a table without user_id, a query for the owners of row $1';
+
+CREATE FUNCTION log_changed_rows() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare most_listed constant int := 100;
+begin
+  if tg_table_name = 'transactions' then
+    insert into changes (user_id, topic, account_id, transaction_ids)
+    select user_id, 'transactions', account_id, case when count(*) <= most_listed then array_agg(id) end
+    from changed group by user_id, account_id;
+  else
+    insert into changes (user_id, topic, account_id, transaction_ids)
+    select * from (
+      select (select user_id from accounts where id = account_id),
+        case tg_table_name when 'transaction_tags' then 'tags' else 'transactions' end,
+        account_id, case when count(*) <= most_listed then array_agg(transaction_id) end
+      from changed group by account_id) entries
+    where user_id is not null;
+  end if;
+  return null;
+end $$;
+
 CREATE FUNCTION mark_payee_changed() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1389,6 +1425,17 @@ ALTER TABLE cards ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
     NO MAXVALUE
     CACHE 1
 );
+
+CREATE TABLE changes (
+    user_id uuid NOT NULL,
+    xid xid8 DEFAULT pg_current_xact_id() NOT NULL,
+    logged_at timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+    topic text NOT NULL,
+    account_id uuid,
+    transaction_ids uuid[]
+);
+
+COMMENT ON COLUMN changes.transaction_ids IS 'Null beside an account: too many of its rows to list';
 
 CREATE TABLE credentials (
     user_id uuid NOT NULL,
@@ -1966,6 +2013,8 @@ CREATE INDEX cards_account_id_idx ON cards USING btree (account_id);
 
 CREATE INDEX cards_user_id_idx ON cards USING btree (user_id);
 
+CREATE INDEX changes_user_id_xid_logged_at_idx ON changes USING btree (user_id, xid) INCLUDE (logged_at);
+
 CREATE INDEX declined_tags_tag_id_idx ON declined_tags USING btree (tag_id);
 
 CREATE INDEX deposits_account_id_idx ON deposits USING btree (account_id);
@@ -2123,6 +2172,54 @@ CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_co
 CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_platforms FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
 
 CREATE TRIGGER learn_terms AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION learn_inserted_terms();
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON accounts FOR EACH ROW EXECUTE FUNCTION log_change('accounts');
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON balance_alerts FOR EACH ROW EXECUTE FUNCTION log_change('alerts');
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON cards FOR EACH ROW EXECUTE FUNCTION log_change('cards');
+
+CREATE TRIGGER log_change AFTER INSERT OR UPDATE ON deposits FOR EACH ROW EXECUTE FUNCTION log_change('deposits');
+
+CREATE TRIGGER log_change AFTER UPDATE OF name ON institutions FOR EACH ROW EXECUTE FUNCTION log_change('accounts', 'select user_id from accounts where institution_id = $1.id');
+
+CREATE TRIGGER log_change AFTER INSERT OR UPDATE ON money_movements FOR EACH ROW EXECUTE FUNCTION log_change('movements');
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON payees FOR EACH ROW EXECUTE FUNCTION log_change('payees');
+
+CREATE TRIGGER log_change AFTER INSERT OR UPDATE OF revoked_at ON sessions FOR EACH ROW EXECUTE FUNCTION log_change('sessions');
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE ON sign_in_notices FOR EACH ROW EXECUTE FUNCTION log_change('sessions', 'select user_id from sessions where id = $1.session_id');
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON statements FOR EACH ROW EXECUTE FUNCTION log_change('statements', 'select user_id from accounts where id = $1.account_id');
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON tag_rules FOR EACH ROW EXECUTE FUNCTION log_change('tag-rules');
+
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON tags FOR EACH ROW EXECUTE FUNCTION log_change('tags');
+
+CREATE TRIGGER log_change AFTER UPDATE ON users FOR EACH ROW EXECUTE FUNCTION log_change('profile', 'select $1.id');
+
+CREATE TRIGGER log_delete_old AFTER DELETE ON attachments REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_delete_old AFTER DELETE ON transaction_tags REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_delete_old AFTER DELETE ON transactions REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_insert_new AFTER INSERT ON attachments REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_insert_new AFTER INSERT ON transaction_tags REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_insert_new AFTER INSERT ON transactions REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_update_new AFTER UPDATE ON attachments REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_update_new AFTER UPDATE ON transaction_tags REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_update_new AFTER UPDATE ON transactions REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_update_old AFTER UPDATE ON attachments REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
+
+CREATE TRIGGER log_update_old AFTER UPDATE ON transaction_tags REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION log_changed_rows();
 
 CREATE TRIGGER mark_moved_upcoming BEFORE UPDATE OF posted_at ON transactions FOR EACH ROW WHEN (new.is_manual) EXECUTE FUNCTION mark_upcoming();
 

@@ -120,6 +120,18 @@ export interface Cards {
   userId: Generated<string>;
 }
 
+export interface Changes {
+  accountId: string | null;
+  loggedAt: Generated<string>;
+  topic: string;
+  /**
+   * Null beside an account: too many of its rows to list
+   */
+  transactionIds: string[] | null;
+  userId: string;
+  xid: Generated<string>;
+}
+
 export interface Credentials {
   lastOtpStep: Generated<number>;
   locked: Generated<boolean>;
@@ -492,6 +504,7 @@ export interface DB {
   balanceAlerts: BalanceAlerts;
   cardOrders: CardOrders;
   cards: Cards;
+  changes: Changes;
   credentials: Credentials;
   dataKey: DataKey;
   declinedTags: DeclinedTags;
