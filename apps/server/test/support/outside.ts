@@ -36,3 +36,29 @@ export function statementForm(content, choices?, fields = {}) {
   for (const [name, value] of Object.entries(fields)) data.append(name, value);
   return data;
 }
+
+/** Rows are `[day, amount, description, id?]`. */
+export const csvOf = (rows) =>
+  ['Date,Description,Amount', ...rows.map(([day, amount, name]) => `${day},"${name}",${amount}`)].join('\n');
+
+export const ofxAccount = (rows, { id = '55512290', balance = undefined, currency = 'USD' } = {}) =>
+  [
+    `<STMTTRNRS><STATUS><CODE>0<SEVERITY>INFO</STATUS><STMTRS><CURDEF>${currency}`,
+    `<BANKACCTFROM><BANKID>1<ACCTID>${id}<ACCTTYPE>CHECKING</BANKACCTFROM><BANKTRANLIST>`,
+    ...rows.map(
+      ([day, amount, name, fitId = '']) =>
+        `<STMTTRN><TRNTYPE>OTHER<DTPOSTED>${day.replace(/^(\d+)-(\d+)-/, '$1$2')}<TRNAMT>${amount}<FITID>${fitId}<NAME>${name}</STMTTRN>`,
+    ),
+    '</BANKTRANLIST>',
+    balance ? `<LEDGERBAL><BALAMT>${balance[1]}<DTASOF>${balance[0].replaceAll('-', '')}</LEDGERBAL>` : '',
+    '<AVAILBAL><BALAMT>1.00<DTASOF>20200101</AVAILBAL></STMTRS></STMTTRNRS>',
+  ].join('\n');
+
+export const ofxFile = (...accounts) =>
+  [
+    'OFXHEADER:100\nDATA:OFXSGML\nVERSION:102\nENCODING:USASCII\nCHARSET:1252\n',
+    '<OFX><SIGNONMSGSRSV1><SONRS><STATUS><CODE>0<SEVERITY>INFO</STATUS><FI><ORG>Lakeside</FI></SONRS></SIGNONMSGSRSV1>',
+    `<BANKMSGSRSV1>${accounts.join('\n')}</BANKMSGSRSV1></OFX>`,
+  ].join('\n');
+
+export const ofxOf = (rows, details = {}) => ofxFile(ofxAccount(rows, details));

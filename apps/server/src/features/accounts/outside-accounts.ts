@@ -68,7 +68,7 @@ async function balanceDay(db: Database, given: Day | undefined): Promise<Day> {
 export const balanceInForce = (db: Database, accountId: string) =>
   db
     .selectFrom('statedBalances')
-    .select(['day', 'amount', 'importId'])
+    .select(['seq', 'day', 'amount', 'importId'])
     .where((eb) => eb.and({ accountId, inForce: true }))
     .executeTakeFirstOrThrow();
 

@@ -1,0 +1,30 @@
+import { importEndpoints } from '@bank/contract/wire/imports';
+import type { Feature } from '../../core/feature';
+import { routes } from '../../core/http/routes';
+import { asOutsideAccount } from '../accounts/outside-accounts';
+import { readAccount } from '../accounts/queries';
+import { addImport, readForAccount, requireAnswers } from './imports';
+import { previewImport } from './preview';
+import { listImports, readImport } from './queries';
+import { undoEffect, undoImport } from './undo';
+
+export const imports: Feature = {
+  routes: routes(importEndpoints, {
+    'POST /imports/preview': ({ db, userId, uploads, body }) => previewImport(db, userId, uploads.file, body),
+    'POST /accounts/:id/imports': async ({ db, userId, params, uploads, body }) => {
+      const account = asOutsideAccount(await readAccount(db, userId, params.id));
+      const statement = await readForAccount(db, account, uploads.file, body.choices);
+      requireAnswers(statement);
+      return {
+        create: ({ db }) => addImport(db, userId, account.id, statement, body.fileName),
+        read: ({ db }, id) => readImport(db, userId, id),
+      };
+    },
+    'GET /accounts/:id/imports': ({ db, userId, params, query }) => listImports(db, userId, params.id, query),
+    'GET /imports/:id': async ({ db, userId, params }) => ({
+      ...(await readImport(db, userId, params.id)),
+      ...(await undoEffect(db, params.id)),
+    }),
+    'DELETE /imports/:id': ({ db, userId, params }) => undoImport(db, userId, params.id),
+  }),
+};

@@ -1,0 +1,73 @@
+import type { Day } from '@bank/contract/days';
+import { toDecimal } from '@bank/contract/money';
+import type { Database } from '../../core/database/connection';
+import { balanceInForce, type OutsideAccount } from '../accounts/outside-accounts';
+import { inTurns } from './in-turns';
+import { matchRows } from './matching';
+import type { FileBalance, FileRow, Statement } from './reading/statement';
+import { heldRowsAround, lastSighting, resighted, sightingOf, type HeldRow } from './sightings';
+
+/** What importing a statement would do to an account. The preview shows it, and the import carries it out. */
+export interface Plan {
+  fresh: FileRow[];
+  /** Rows that this layout has shown before, and that stay as they are. */
+  seen: HeldRow[];
+  replaced: { before: HeldRow; after: HeldRow }[];
+  /** The file's balance, if it takes over from the one stated. */
+  balance?: FileBalance;
+}
+
+export const daysCovered = ({ rows }: Statement) => ({
+  from: rows[0]?.day ?? null,
+  to: rows.at(-1)?.day ?? null,
+});
+
+/** A download made in the evening is stamped with tomorrow's day in Greenwich. */
+export const balanceOf = ({ balance }: Statement, today: Day): FileBalance | undefined =>
+  balance && { ...balance, day: balance.day > today ? today : balance.day };
+
+/** Of two balances for one day, the file's is the later unless it was imported before, or lacks a row of that day. */
+async function isLatest(
+  db: Database,
+  account: OutsideAccount,
+  { day, amount }: FileBalance,
+  lacked: HeldRow[],
+) {
+  if (day !== account.balanceAsOf) return day > account.balanceAsOf;
+  const importedBefore = await db
+    .selectFrom('statedBalances')
+    .select('id')
+    .where((eb) => eb.and({ accountId: account.id, day, amount: toDecimal(amount) }))
+    .where('importId', 'is not', null)
+    .executeTakeFirst();
+  if (importedBefore) return false;
+  const { importId } = await balanceInForce(db, account.id);
+  return importId === null || !lacked.some((row) => row.sightings && lastSighting(row).day === day);
+}
+
+export async function planImport(
+  db: Database,
+  account: OutsideAccount,
+  statement: Statement,
+  today: Day,
+): Promise<Plan> {
+  const { rows, layout } = statement;
+  const { from, to } = daysCovered(statement);
+  const held = from && to ? await heldRowsAround(db, account.id, from, to) : [];
+  const { seen, replacing } = await matchRows(rows, held, layout);
+
+  const plan: Plan = { fresh: [], seen: [], replaced: [] };
+  const lacked = new Set(held);
+  await inTurns(rows, (row) => {
+    const before = (seen.get(row) ?? replacing.get(row))?.held;
+    if (!before) return void plan.fresh.push(row);
+    lacked.delete(before);
+    if (seen.has(row)) return void plan.seen.push(before);
+    const sightings = [...(before.sightings ?? [lastSighting(before)]), sightingOf(row, layout)];
+    plan.replaced.push({ before, after: resighted(before, sightings, account.balanceAsOf) });
+  });
+
+  const balance = balanceOf(statement, today);
+  if (balance && (await isLatest(db, account, balance, [...lacked]))) plan.balance = balance;
+  return plan;
+}

@@ -1,0 +1,93 @@
+import { BadLine } from '../../../core/reading/text';
+import { inTurns } from '../in-turns';
+import { columnsQuestion, findColumns } from './csv-columns';
+import { settleDateOrder } from './csv-days';
+import { currencyIn, rowReader } from './csv-rows';
+import { isDayLike, readTable, type Table } from './csv-table';
+import { notAStatement, quoted, requireDollars, requireWithinLimit } from './refusals';
+import { closingBalance, oldestFirst, withoutUnposted } from './running-balance';
+import { settleSigns } from './signs';
+import { chooseAccount, last4Of, masked, typeNamedIn } from './source-account';
+import { emptyStatement, FIRST_ROWS, type Context, type Statement, type WrittenRow } from './statement';
+
+/** What follows a label such as `Account Number :` above the header. */
+const titled = ({ titles }: Table, label: RegExp): string =>
+  titles.map((title) => label.exec(title.slice(0, 200))?.[1]).find(Boolean) ?? '';
+
+/** A row without an amount is a remark only if the balance stands still. */
+function requireAmounts(rows: WrittenRow[]): void {
+  const lost = rows.find(({ amount, balance }, at) => {
+    const neighbors = [rows[at - 1]?.balance, rows[at + 1]?.balance];
+    return (
+      amount === 0 && balance !== undefined && neighbors[0] !== undefined && !neighbors.includes(balance)
+    );
+  });
+  if (lost) throw new BadLine(lost.line, `${quoted(lost.description)} changes the balance but has no amount`);
+}
+
+export async function readCsv(bytes: Buffer, context: Context): Promise<Statement> {
+  const table = await readTable(bytes);
+  const { layout, headings } = table;
+  if (table.records.length === 0) throw notAStatement('This file has a header and no transactions');
+  const choices = await context.choicesFor(layout);
+  const columns = findColumns(table, choices.columns);
+  if (!columns) return emptyStatement(layout, columnsQuestion(table));
+  requireDollars(titled(table, /currency\W+(\w{3})\b/i));
+  requireDollars(currencyIn(headings[columns.amount ?? columns.debit ?? -1] ?? ''));
+
+  const accountOf = (cells: string[]) =>
+    columns.account === undefined ? '' : (cells[columns.account] ?? '');
+  const accounts = new Map<string, undefined>();
+  await inTurns(table.records, ({ cells }) => {
+    const id = accountOf(cells);
+    if (id && !accounts.has(id) && isDayLike(cells[columns.date] ?? '')) accounts.set(id, undefined);
+  });
+  const id = chooseAccount(accounts, choices.sourceAccount);
+  if (typeof id !== 'string') return emptyStatement(layout, id);
+  const records = table.records.filter(
+    ({ cells }) => accountOf(cells) === id || !accounts.has(accountOf(cells)),
+  );
+
+  const typeNamed = typeNamedIn([id, titled(table, /account (?:name|type)\W+(.*)/i), ...headings].join());
+  const type = context.accountType ?? typeNamed;
+  const days = await settleDateOrder(table.records, columns, choices.dateOrder);
+  const readRow = rowReader(table, columns, days.dateOrder ?? 'mdy', type);
+  const leftOut = { ...emptyStatement(layout).leftOut, titles: table.titles.length, blank: table.blankLines };
+  const written: WrittenRow[] = [];
+  await inTurns(records, (record) => {
+    const row = readRow(record);
+    if (typeof row === 'string') leftOut[row] += 1;
+    else written.push(row);
+  });
+  requireWithinLimit(written.length);
+  if (written.length + leftOut.pending === 0) throw notAStatement('This file holds no transactions');
+
+  const ordered = oldestFirst(written);
+  requireAmounts(ordered);
+  const moving = ordered.filter((row) => row.amount !== 0);
+  const rows = columns.status === undefined ? withoutUnposted(moving) : moving;
+  leftOut.zero += ordered.length - moving.length;
+  const unposted = new Set(moving.slice(rows.length));
+  leftOut.pending += unposted.size;
+  const signs =
+    columns.amount === undefined ? undefined : settleSigns(rows, type, choices.purchasesArePositive);
+  const purchasesArePositive = signs?.purchasesArePositive;
+  return {
+    layout,
+    rows,
+    firstRows: written.filter((row) => row.amount !== 0 && !unposted.has(row)).slice(0, FIRST_ROWS),
+    leftOut,
+    balance: closingBalance(rows, type),
+    account: {
+      type: typeNamed ?? (purchasesArePositive ? 'credit' : undefined),
+      last4: last4Of(id || titled(table, /account (?:number|no|#)\W*(.*)/i)),
+    },
+    questions: [...days.questions, ...(signs?.questions ?? [])],
+    choices: {
+      columns: choices.columns,
+      dateOrder: days.dateOrder,
+      purchasesArePositive,
+      sourceAccount: accounts.size > 1 ? masked(id) : undefined,
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { tidy } from '@bank/contract/text';
+import { MAX_DESCRIPTION_LENGTH } from '@bank/contract/transactions';
+import { BadLine, isGarbled } from '../../../core/reading/text';
+
+const BANKING_WORDS =
+  /\b(ach|atm|card|check|credit|debit|deposit|draft|electronic|external|of|payment|point|pos|purchase|sale|share|transaction|visa|withdrawal)\b/gi;
+
+/** False for such as `Withdrawal POS #4411`, which names nobody. */
+const namesSomeone = (text: string) => /\p{L}/u.test(text.replace(BANKING_WORDS, ''));
+
+export const cleanText = (text: string): string => tidy(text.replace(/[\p{Cc}\p{Cs}]/gu, ' ')).normalize();
+
+/** Some banks escape for HTML even in a CSV. Our own export puts an apostrophe before what a spreadsheet would rewrite. */
+const unwrapped = (text: string) =>
+  cleanText(text)
+    .replaceAll('&amp;', '&')
+    .replace(/^"(.*)"$/, '$1')
+    .replace(/^'(?=[-=+@\d])/, '');
+
+/** Two texts as one, without repeating what the second already says. */
+export const joined = (first: string, second: string): string =>
+  second.includes(first) ? second : `${first} ${second}`;
+
+/**
+ * The first of a row's texts, with the next added if it names nobody. It depends on that row alone, so that the row reads
+ * the same in every download.
+ */
+export function describe(line: number, texts: string[], checkNumber = ''): string {
+  const [first = 'No description', ...others] = texts.map(unwrapped).filter(Boolean);
+  const number =
+    /^(check|draft)$/i.test(first) && /^\d*[1-9]\d*$/.test(checkNumber) ? checkNumber : undefined;
+  const more = number ?? (others.length > 0 && !namesSomeone(first) ? others.find(namesSomeone) : undefined);
+  const whole = more ? joined(first, more) : first;
+  const description =
+    whole.length > MAX_DESCRIPTION_LENGTH ? cleanText(whole.slice(0, MAX_DESCRIPTION_LENGTH)) : whole;
+  if (!isGarbled(description)) return description;
+  throw new BadLine(
+    line,
+    `“${description}” is not UTF-8 text. Download OFX or QFX instead, or save the file as CSV UTF-8`,
+  );
+}

@@ -1,0 +1,165 @@
+import type { AccountType } from '@bank/contract/accounts';
+import { cents, type Cents } from '@bank/contract/money';
+import { readAmount } from '../../../core/reading/amounts';
+import { readDay } from '../../../core/reading/days';
+import { BadLine } from '../../../core/reading/text';
+import { inTurns } from '../in-turns';
+import { cleanText, describe, joined } from './descriptions';
+import { visitOfx } from './ofx-elements';
+import { notAStatement, quoted, requireDollars, requireWithinLimit, unreadable } from './refusals';
+import { oldestFirst } from './running-balance';
+import { usualSign } from './signs';
+import { chooseAccount, last4Of, masked, typeNamedIn } from './source-account';
+import {
+  emptyStatement,
+  FIRST_ROWS,
+  type Context,
+  type Direction,
+  type Statement,
+  type WrittenRow,
+} from './statement';
+
+const LAYOUT = 'ofx';
+/** The standard cuts a name here, and banks go on with it in the memo. */
+const LONGEST_NAME = 32;
+
+/** An aggregate's values by tag. The first of each wins, so a transfer's other account never passes for its own. */
+interface Aggregate {
+  line: number;
+  values: Partial<Record<string, string>>;
+}
+
+interface AccountPart extends Aggregate {
+  isCard: boolean;
+  hasInvestments: boolean;
+  entries: Aggregate[];
+  pending: number;
+  balance?: Aggregate;
+}
+
+async function readParts(text: string) {
+  const file: Aggregate = { line: 1, values: {} };
+  const parts: AccountPart[] = [];
+  let failure: Aggregate | undefined;
+  let current = file;
+  let aggregates = 0;
+  await visitOfx(text, {
+    open(name, line) {
+      const part = parts.at(-1);
+      if (/^(CC|INV|LOAN)?STMTRS$/.test(name)) {
+        const isCard = name === 'CCSTMTRS';
+        const opened = { line: line(), values: {}, isCard, hasInvestments: false, entries: [], pending: 0 };
+        parts.push(opened);
+        requireWithinLimit(parts.length);
+        current = opened;
+      }
+      if (/^((LOAN)?STMTTRNP?|LEDGERBAL|AVAILBAL|ORIGCURRENCY|STATUS)$/.test(name))
+        current = { line: line(), values: {} };
+      if (!part) return;
+      if (name === 'LEDGERBAL') part.balance = current;
+      if (name === 'STMTTRNP') part.pending += 1;
+      if (name === 'SECID') part.hasInvestments = true;
+      if (name.endsWith('STMTTRN')) {
+        part.entries.push(current);
+        aggregates += 1;
+        requireWithinLimit(aggregates);
+      }
+    },
+    value(name, value) {
+      current.values[name] ??= value;
+      if (name === 'SEVERITY' && value === 'ERROR') failure ??= current;
+    },
+    close(name) {
+      if (/^((LOAN)?STMTTRNP?|LEDGERBAL|AVAILBAL|STATUS)$/.test(name)) current = parts.at(-1) ?? file;
+    },
+  });
+  if (parts.length > 0) return { parts, institutionName: file.values.ORG };
+  if (!failure) throw notAStatement('This OFX file holds no statement');
+  const reason = failure.values.MESSAGE ?? `code ${failure.values.CODE}`;
+  throw notAStatement(`This file is an error message from the other bank: ${quoted(reason)}`);
+}
+
+/** The day as written: banks give a posting day some hour and zone that mean nothing. */
+function dayIn({ line, values }: Aggregate, tag: string) {
+  const written = values[tag] ?? '';
+  const day = readDay(/^\d{8}/.exec(written)?.[0] ?? written, 'mdy');
+  if (day) return day;
+  throw new BadLine(line, written ? `${quoted(written)} is not a date` : 'the date is missing');
+}
+
+function amountIn({ line, values }: Aggregate, tag: string): Cents {
+  const written = values[tag] ?? '';
+  const read = readAmount(written);
+  if (read) return read.amount;
+  throw new BadLine(line, written ? `${quoted(written)} is not an amount` : 'the amount is missing');
+}
+
+function directionOfType(type = ''): Direction | undefined {
+  if (/^(credit|dep|directdep)$/i.test(type)) return 1;
+  return /^(debit|directdebit|check)$/i.test(type) ? -1 : undefined;
+}
+
+function readEntry(entry: Aggregate): WrittenRow {
+  const { NAME = '', MEMO = '', TRNTYPE, CHECKNUM, FITID, CURSYM } = entry.values;
+  requireDollars(CURSYM);
+  const name = NAME.length === LONGEST_NAME && MEMO ? joined(NAME, MEMO) : NAME;
+  return {
+    line: entry.line,
+    day: dayIn(entry, 'DTPOSTED'),
+    amount: amountIn(entry, 'TRNAMT'),
+    description: describe(entry.line, name || MEMO ? [name, MEMO] : [TRNTYPE ?? ''], CHECKNUM),
+    direction: directionOfType(TRNTYPE),
+    sourceId: FITID && cleanText(FITID.slice(0, 255)),
+  };
+}
+
+/** The standard writes money out with a minus. A few banks write debits as positive, with or without credits as negative. */
+function mendSigns(rows: WrittenRow[]): void {
+  const debits = rows.filter((row) => row.direction === -1).map((row) => row.amount);
+  if (debits.length === 0 || debits.some((amount) => amount < 0)) return;
+  const creditSign = usualSign(rows.filter((row) => row.direction === 1).map((row) => row.amount));
+  for (const row of rows) row.amount = cents(row.amount * (row.direction === -1 ? -1 : creditSign));
+}
+
+const typeOf = (part: AccountPart): AccountType | undefined =>
+  part.isCard ? 'credit' : typeNamedIn(part.values.ACCTTYPE ?? '');
+
+export async function readOfx(text: string, { choicesFor }: Context): Promise<Statement> {
+  if (/<\/STMTTRN>/i.test(text) && !/<\/OFX>/i.test(text))
+    throw unreadable('This file stops before its end. Download it again');
+  const { parts, institutionName } = await readParts(text);
+  const idOf = (part: AccountPart) => part.values.ACCTID ?? '';
+  const accounts = new Map(parts.map((part) => [idOf(part), typeOf(part)]));
+  const id = chooseAccount(accounts, (await choicesFor(LAYOUT)).sourceAccount);
+  if (typeof id !== 'string') return emptyStatement(LAYOUT, id);
+
+  const statement = emptyStatement(LAYOUT);
+  const rows: WrittenRow[] = [];
+  for (const part of parts.filter((part) => idOf(part) === id)) {
+    if (part.hasInvestments)
+      throw unreadable('This is an investment account. Only bank, card and loan accounts can be imported');
+    requireDollars(part.values.CURDEF);
+    await inTurns(part.entries, (entry) => rows.push(readEntry(entry)));
+    statement.leftOut.pending += part.pending;
+    if (part.balance?.values.BALAMT && part.balance.values.DTASOF)
+      statement.balance = { day: dayIn(part.balance, 'DTASOF'), amount: amountIn(part.balance, 'BALAMT') };
+  }
+  const moving = rows.filter((row) => row.amount !== 0);
+  statement.leftOut.zero = rows.length - moving.length;
+  mendSigns(moving);
+  return {
+    ...statement,
+    rows: oldestFirst(moving),
+    firstRows: moving.slice(0, FIRST_ROWS),
+    account: {
+      // Some banks give a code, such as B1.
+      institutionName:
+        institutionName && /\p{L}{3}/u.test(institutionName)
+          ? cleanText(institutionName.slice(0, 60))
+          : undefined,
+      type: accounts.get(id),
+      last4: last4Of(id),
+    },
+    choices: accounts.size > 1 ? { sourceAccount: masked(id) } : {},
+  };
+}

@@ -1,0 +1,91 @@
+import { countedAfterMove } from '@bank/contract/accounts';
+import { addDays, type Day } from '@bank/contract/days';
+import { toCents } from '@bank/contract/money';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/connection';
+import type { FileRow } from './reading/statement';
+
+/** A row as one layout of file wrote it. These are its identity, so the user is free to edit the row itself. */
+export interface Sighting extends FileRow {
+  layout: string;
+}
+
+/** The layout of what the user typed, which is kept when a file's row takes its place. */
+export const TYPED = 'typed';
+
+/** Enough rows to share a statement's cost, and few enough to stay far inside its time limit. */
+const BATCH_ROWS = 5000;
+/** A row moves by up to 3 days each time that another layout takes its place. */
+const DRIFT_DAYS = 15;
+
+export interface HeldRow {
+  id: string;
+  postedAt: Day;
+  amount: string;
+  description: string;
+  alreadyCounted: boolean;
+  sightings: Sighting[] | null;
+}
+
+export function* inBatches<Item>(items: readonly Item[]): Generator<Item[]> {
+  for (let from = 0; from < items.length; from += BATCH_ROWS) yield items.slice(from, from + BATCH_ROWS);
+}
+
+export const sightingOf = ({ day, amount, description, sourceId }: FileRow, layout: string): Sighting => ({
+  layout,
+  day,
+  amount,
+  description,
+  sourceId,
+});
+
+/** What the row showed before any edit. */
+export const lastSighting = (row: HeldRow): Sighting =>
+  row.sightings?.at(-1) ?? {
+    layout: TYPED,
+    day: row.postedAt,
+    amount: toCents(row.amount),
+    description: row.description,
+  };
+
+export const selectHeldRows = (db: Database, accountId: string) =>
+  db
+    .selectFrom('transactions')
+    .select(['id', 'postedAt', 'amount', 'description', 'alreadyCounted'])
+    .select(sql<HeldRow['sightings']>`sightings`.as('sightings'))
+    .where('accountId', '=', accountId);
+
+/** The rows that a file of these days could hold, wherever the user has moved them. */
+export const heldRowsAround = (db: Database, accountId: string, from: Day, to: Day): Promise<HeldRow[]> =>
+  selectHeldRows(db, accountId)
+    .where(
+      sql<boolean>`coalesce((sightings -> 0 ->> 'day')::date, posted_at)
+        between ${addDays(from, -DRIFT_DAYS)} and ${addDays(to, DRIFT_DAYS)}`,
+    )
+    .orderBy('seq')
+    .execute();
+
+/** The row with other sightings. It shows the last of them, except where the user has edited it. */
+export function resighted(row: HeldRow, sightings: Sighting[], balanceAsOf: Day): HeldRow {
+  const before = lastSighting(row);
+  const after = sightings.at(-1) ?? before;
+  const postedAt = row.postedAt === before.day ? after.day : row.postedAt;
+  return {
+    ...row,
+    postedAt,
+    description: row.description === before.description ? after.description : row.description,
+    alreadyCounted: countedAfterMove(row, postedAt, balanceAsOf),
+    sightings: after.layout === TYPED ? null : sightings,
+  };
+}
+
+export async function saveResighted(db: Database, rows: HeldRow[]): Promise<void> {
+  for (const batch of inBatches(rows)) {
+    await sql`
+      update transactions set posted_at = given."postedAt", description = given.description,
+        already_counted = given."alreadyCounted", sightings = given.sightings
+      from jsonb_to_recordset(${JSON.stringify(batch)})
+        as given(id uuid, "postedAt" date, description text, "alreadyCounted" boolean, sightings jsonb)
+      where transactions.id = given.id`.execute(db);
+  }
+}

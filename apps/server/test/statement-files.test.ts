@@ -1,0 +1,373 @@
+import { describe, expect, test } from 'vitest';
+import { readStatement } from '../src/features/imports/reading/read-statement';
+import { csvOf, ofxAccount, ofxFile, ofxOf } from './support/outside';
+
+const read = (content, accountType?, choices = {}) =>
+  readStatement(Buffer.from(Array.isArray(content) ? content.join('\r\n') : content), {
+    accountType,
+    choicesFor: async () => choices,
+  });
+const linesOf = ({ rows }) => rows.map(({ day, amount, description }) => `${day} ${amount} ${description}`);
+const asked = ({ questions }) => questions.map(({ choice }) => choice);
+const refusalOf = (content) =>
+  read(content, 'checking').then(
+    () => 'read',
+    ({ refusal }) => `${refusal.code}: ${refusal.message}`,
+  );
+
+// Every layout holds these two rows.
+const EXPECTED = ['2026-10-02 -4120 CORNER SHOP', '2026-10-19 104120 THANK YOU'];
+const BALANCE = { day: '2026-10-19', amount: 150000 };
+
+describe('layouts that leave nothing open', () => {
+  test.each([
+    [
+      'newest first, a type and a balance, a trailing comma and a row not yet posted',
+      'checking',
+      BALANCE,
+      [
+        'Details,Posting Date,Description,Amount,Type,Balance,Check or Slip #',
+        'DEBIT,10/20/2026,"POS DEBIT   KIOSK",-3.00,MISC_DEBIT, ,,',
+        'CREDIT,10/19/2026,"THANK YOU",1041.20,DEBIT_CARD,1500.00,,',
+        'DEBIT,10/02/2026,"CORNER     SHOP",-41.20,DEBIT_CARD,458.80,,',
+      ],
+    ],
+    [
+      'a card with a type beside negative purchases',
+      'credit',
+      undefined,
+      [
+        'Transaction Date,Post Date,Description,Category,Type,Amount,Memo',
+        '10/18/2026,10/19/2026,THANK YOU,,Payment,1041.20,',
+        '09/30/2026,10/02/2026,CORNER SHOP,Groceries,Sale,-41.20,',
+      ],
+    ],
+    [
+      'a card with a type beside positive purchases',
+      'credit',
+      undefined,
+      [
+        'Transaction Date,Clearing Date,Description,Merchant,Category,Type,Amount (USD),Purchased By',
+        '10/19/2026,10/19/2026,"THANK YOU","Thank You","Payment","Payment","-1041.20","A Customer"',
+        '10/01/2026,10/02/2026,"CORNER SHOP","Corner","Grocery","Purchase","41.20","A Customer"',
+      ],
+    ],
+    [
+      'a summary above the header',
+      'checking',
+      BALANCE,
+      [
+        'Description,,Summary Amt.',
+        'Beginning balance as of 10/01/2026,,"500.00"',
+        'Total credits,,"1,041.20"',
+        '',
+        'Date,Description,Amount,Running Bal.',
+        '10/01/2026,Beginning balance as of 10/01/2026,,"500.00"',
+        '10/02/2026,"CORNER SHOP","-41.20","458.80"',
+        '10/05/2026,"Fee waived","","458.80"',
+        '10/19/2026,"THANK YOU","1,041.20","1,500.00"',
+      ],
+    ],
+    [
+      'no header',
+      'checking',
+      undefined,
+      ['"10/19/2026","1041.20","*","","THANK YOU"', '"10/02/2026","-41.20","*","1042","CORNER SHOP"'],
+    ],
+    [
+      'no header, and a balance',
+      'checking',
+      BALANCE,
+      ['10/2/26,CORNER SHOP,458.8,-41.2', '10/19/26,THANK YOU,1500,1041.2'],
+    ],
+    [
+      'a status, and credits with a minus',
+      'credit',
+      undefined,
+      [
+        'Status,Date,Description,Debit,Credit,Member Name',
+        'Pending,10/21/2026,"KIOSK",3.00,,A CUSTOMER',
+        'Cleared,10/19/2026,"THANK YOU",,-1041.20,A CUSTOMER',
+        'Cleared,10/02/2026,"CORNER SHOP",41.20,,A CUSTOMER',
+      ],
+    ],
+    [
+      'two cards on one account',
+      'credit',
+      undefined,
+      [
+        'Transaction Date,Posted Date,Card No.,Description,Category,Debit,Credit',
+        '2026-10-20,,1111,KIOSK,Other,3.00,',
+        '2026-10-19,2026-10-19,1111,THANK YOU,Payment/Credit,,1041.20',
+        '2026-10-01,2026-10-02,2222,CORNER SHOP,Merchandise,41.20,',
+      ],
+    ],
+    [
+      'one amount beside Debit or Credit',
+      'savings',
+      BALANCE,
+      [
+        'Account Number,Transaction Description,Transaction Date,Transaction Type,Transaction Amount,Balance',
+        '2290,THANK YOU,10/19/26,Credit,1041.2,1500',
+        '2290,CORNER SHOP,10/02/26,Debit,41.2,458.8',
+      ],
+    ],
+    [
+      'an indicator among other amounts and types',
+      'checking',
+      undefined,
+      [
+        'Posting Date,Amount,type,Credit Debit Indicator,Instructed Currency,Instructed Amount,Description',
+        '10/02/2026,41.20,Transfer,Debit,EUR,38.00,CORNER SHOP',
+        '10/19/2026,1041.20,POS,Credit,,,THANK YOU',
+      ],
+    ],
+    [
+      'debits with a minus, under title lines',
+      'checking',
+      BALANCE,
+      [
+        '"Account Name : Free Checking"',
+        '"Date Range : 10/01/2026-10/31/2026"',
+        'Transaction Number,Date,Description,Memo,Amount Debit,Amount Credit,Balance,Check Number,Fees  ',
+        'b,10/19/2026,THANK YOU,,,1041.20,1500.00,,',
+        'c,10/07/2026,COMMENT,Rate change,,,,,',
+        'a,10/02/2026,,CORNER SHOP,-41.20,,458.80,,',
+      ],
+    ],
+    [
+      'withdrawals and deposits with zeros and dollar signs',
+      'checking',
+      BALANCE,
+      [
+        'Date,Type,CheckNumber,Description,Withdrawal (-),Deposit (+),RunningBalance',
+        'Posted Transactions',
+        '10/19/2026,ACH,,THANK YOU,$0.00,"$1,041.20","$1,500.00"',
+        '10/02/2026,VISA,,CORNER SHOP,$41.20,$0.00,$458.80',
+      ],
+    ],
+    [
+      'a card whose balance is what is owed',
+      'credit',
+      { ...BALANCE, amount: -50000 },
+      [
+        'Date,Payee,Charges,Payments,Balance',
+        '2 Oct 2026,CORNER SHOP,41.20,,1541.20',
+        '19 Oct 2026,THANK YOU,,1041.20,500.00',
+      ],
+    ],
+    [
+      'a spreadsheet with semicolons, decimal commas, units and a total',
+      'checking',
+      undefined,
+      [
+        'sep=;',
+        'AMOUNT ;NAME ;DATE ',
+        '$;;',
+        '-41,2;CORNER SHOP;02.10.2026',
+        ';;',
+        '1.041,2;THANK YOU;19.10.2026',
+        '1.000;;Total',
+      ],
+    ],
+    [
+      'headings in another language',
+      'checking',
+      undefined,
+      ['Fecha,Concepto,Importe', '2026-10-02,CORNER SHOP,-41.20', '2026-10-19,THANK YOU,1041.20'],
+    ],
+  ])('%s', async (_name, type, balance, file) => {
+    const statement = await read(file, type);
+    expect(linesOf(statement)).toEqual(EXPECTED);
+    expect(statement.balance).toEqual(balance);
+    expect(asked(statement)).toEqual([]);
+  });
+
+  test.each(['(41.20)', '−41.20', '-$41.20', '41.20-', '41.20 DR', '-41.204'])(
+    '%s is money out',
+    async (written) => {
+      const file = csvOf([
+        ['2026-10-02', written, 'CORNER SHOP'],
+        ['2026-10-19', '"1,041.20 CR"', 'THANK YOU'],
+      ]);
+      expect(linesOf(await read(file, 'checking'))).toEqual(EXPECTED);
+    },
+  );
+
+  test('what is left out is counted', async () => {
+    const file = [
+      'My account',
+      '',
+      'Date,Description,Amount,Status',
+      '10/13/2026,TOTAL WINE,-5,Posted',
+      '10/14/2026,Check,0.00,Posted',
+      '10/15/2026,Hold,-1,Pending',
+      ',Total,-6,',
+    ];
+    const statement = await read(file, 'checking');
+    expect(linesOf(statement)).toEqual(['2026-10-13 -500 TOTAL WINE']);
+    expect(statement.leftOut).toEqual({ titles: 1, blank: 1, totals: 1, zero: 1, pending: 1 });
+  });
+
+  test('a description that names nobody takes its memo or check number', async () => {
+    const { rows } = await read([
+      'Date,Description,Memo,Check Number,Amount',
+      '2026-10-01,Withdrawal POS #12,CORNER SHOP,,-1',
+      '2026-10-02,Check,,1042,-1',
+      '2026-10-03,OAK &amp; ANVIL,Ref 9,,-1',
+      '2026-10-04,"Transfer for "rent"; Conf 7",,,-1',
+      `2026-10-05,${'x'.repeat(139)}😀,,,-1`,
+    ]);
+    expect(rows.map((row) => row.description)).toEqual([
+      'Withdrawal POS #12 CORNER SHOP',
+      'Check 1042',
+      'OAK & ANVIL',
+      'Transfer for "rent"; Conf 7',
+      'x'.repeat(139),
+    ]);
+  });
+
+  test.each([
+    ['newest first', ['10/19/2026,Fare,-5,90', '10/19/2026,Fare,-5,95']],
+    ['oldest first', ['10/19/2026,Fare,-5,95', '10/19/2026,Fare,-5,90']],
+    [
+      'newest day first, and its rows oldest first',
+      ['10/19/2026,A,-3,97', '10/19/2026,B,-7,90', '10/18/2026,C,-1,100'],
+    ],
+  ])('the balance is the one that ends the last day: %s', async (_name, rows) => {
+    expect((await read(['Date,Description,Amount,Balance', ...rows], 'checking')).balance.amount).toBe(9000);
+  });
+});
+
+describe('questions', () => {
+  const card = [
+    'Date,Description,Card Member,Account #,Amount',
+    '10/19/2026,THANK YOU,A,-61001,-1041.20',
+    '10/02/2026,CORNER SHOP,B,-62019,41.20',
+  ];
+
+  test("a card with one amount column is asked about the user's own row", async () => {
+    const { questions } = await read(card, 'credit');
+    expect(questions).toMatchObject([
+      { choice: 'purchasesArePositive', message: expect.stringContaining('“CORNER SHOP” for $41.20') },
+    ]);
+    const moneyOut = { purchasesArePositive: questions[0].options[0].value };
+    expect(linesOf(await read(card, 'credit', moneyOut))).toEqual(EXPECTED);
+  });
+
+  test('so is a file with no negative amount, unless its balance shows the way', async () => {
+    expect(asked(await read(csvOf([['2026-10-02', '5', 'A']]), 'checking'))).toEqual([
+      'purchasesArePositive',
+    ]);
+    const falling = await read(
+      ['Date,Name,Amount,Balance', '2026-10-02,A,5,95', '2026-10-03,B,6,89'],
+      'checking',
+    );
+    expect([asked(falling), falling.rows[0].amount]).toEqual([[], -500]);
+  });
+
+  test('the day order is asked only if both fit and differ', async () => {
+    const on = (day, choices?) => read(csvOf([[day, '-5', 'Tea']]), 'checking', choices);
+    expect((await on('03/04/2026')).questions).toMatchObject([
+      { choice: 'dateOrder', options: [{ label: 'March 4, 2026' }, { label: 'April 3, 2026' }] },
+    ]);
+    expect((await on('03/04/2026', { dateOrder: 'dmy' })).rows[0].day).toBe('2026-04-03');
+    expect(asked(await on('04/04/2026'))).toEqual([]);
+    expect((await on('13/04/2026', { dateOrder: 'mdy' })).rows[0].day).toBe('2026-04-13');
+  });
+
+  test('columns that cannot be told are chosen by position', async () => {
+    const file = ['2026-10-02,41.20,,CORNER SHOP', '2026-10-19,,1041.20,THANK YOU'];
+    expect(asked(await read(file, 'checking'))).toEqual(['columns']);
+    const columns = { date: 0, debit: 1, credit: 2, description: 3 };
+    expect(linesOf(await read(file, 'checking', { columns, purchasesArePositive: true }))).toEqual(EXPECTED);
+  });
+
+  test.each([
+    ['CSV', 'Date,Account,Description,Amount\n2026-10-02,900001111,A,-1\n2026-10-02,900002222,B,-2'],
+    [
+      'OFX',
+      ofxFile(
+        ofxAccount([['2026-10-02', '-1', 'A', '7']], { id: '900001111' }),
+        ofxAccount([['2026-10-02', '-2', 'B', '7']], { id: '900002222' }),
+      ),
+    ],
+  ])('one of several accounts is chosen in %s, and remembered without its number', async (_name, file) => {
+    expect(asked(await read(file, 'checking'))).toEqual(['sourceAccount']);
+    const { choices } = await read(file, 'checking', { sourceAccount: '900002222' });
+    expect(choices.sourceAccount).toBe('•••• 2222');
+    expect(linesOf(await read(file, 'checking', choices))).toEqual(['2026-10-02 -200 B']);
+  });
+});
+
+describe('OFX', () => {
+  const rows = [
+    ['20261031230000[-5:EST]', '-41.20', 'Café’s B&B<MEMO>', '1'],
+    ['20261101000000[0:GMT]', '+1041,2', 'A &amp; B<ORIGCURRENCY><CURSYM>EUR</ORIGCURRENCY>', '2'],
+  ];
+  const expected = ['2026-10-31 -4120 Café’s B&B', '2026-11-01 104120 A & B'];
+  const sgml = ofxOf(rows, { balance: ['2026-11-02', '1500'] });
+
+  test('version 1, in the character set that it names', async () => {
+    const statement = await read(Buffer.from(sgml.replace('’', '\x92'), 'latin1'));
+    expect(linesOf(statement)).toEqual(expected);
+    expect(statement).toMatchObject({
+      balance: { day: '2026-11-02', amount: 150000 },
+      account: { institutionName: 'Lakeside', type: 'checking', last4: '2290' },
+    });
+  });
+
+  test('version 2, and version 1 with no closing tag at all', async () => {
+    const body = sgml.slice(sgml.indexOf('<OFX>'));
+    const xml = body.replace(/<(\w+)>([^<\n]+)/g, '<$1>$2</$1>').replace('Café’s B&B', '<![CDATA[$&]]>');
+    expect(
+      linesOf(await read(`<?xml version="1.0" encoding="UTF-8"?><?OFX OFXHEADER="200"?>${xml}`)),
+    ).toEqual(expected);
+    expect(linesOf(await read(body.replace(/<\/\w+>/g, '')))).toEqual(expected);
+  });
+
+  test('debits that are written without a sign are money out', async () => {
+    const file = ofxOf([
+      ['2026-10-02', '41.20', 'CORNER SHOP'],
+      ['2026-10-19', '1041.20', 'THANK YOU'],
+    ]);
+    expect(linesOf(await read(file.replace('OTHER', 'DEBIT').replace('OTHER', 'CREDIT')))).toEqual(EXPECTED);
+  });
+});
+
+describe('a bad file says what is wrong, and where', () => {
+  const withRow = (row) => `Date,Description,Amount\n10/13/2026,Tea,-1.00\n\n${row}\n10/15/2026,Tea,-1.00`;
+  const failure =
+    '<OFX><SONRS><STATUS><CODE>15500<SEVERITY>ERROR<MESSAGE>Wrong password</STATUS></SONRS></OFX>';
+
+  test.each([
+    [/^import_unreadable: This is a PDF.*OFX, QFX or CSV/, '%PDF-1.7\n'],
+    [/spreadsheet.*OFX, QFX or CSV/, 'PK\x03\x04'],
+    [/empty.*OFX, QFX or CSV/, ''],
+    [/error message.*Wrong password.*OFX, QFX or CSV/, failure],
+    [/a date and an amount/, 'Dear customer,\nthank you'],
+    [/header and no transactions/, 'Date,Description,Amount\n'],
+    [/Line 4: “02\/30\/2026” is not a date/, withRow('02/30/2026,Tea,-1.00')],
+    [/Line 4: “Tea” has no date/, withRow(',Tea,-1.00')],
+    [/Line 4: “#REF!” is not an amount/, withRow('10/14/2026,Tea,#REF!')],
+    [/Line 4: “Tea” has no amount/, withRow('10/14/2026,Tea,')],
+    [/Line 4: “041.20” lies beyond/, withRow('10/14/2026,Rent,-1,041.20')],
+    [/Line 4: a quotation mark/, withRow('10/14/2026,"Tea,-1.00')],
+    [/Line 4: .*not UTF-8/, Buffer.from(withRow('10/14/2026,Café,-1.00'), 'latin1')],
+    [/Line 1: “1O\/13\/2026” is not a date/, '1O/13/2026,-1.00,Tea\n10/14/2026,-1.00,Tea'],
+    [/Line 3: “B” changes the balance/, 'Date,Name,Amount,Balance\n2026-10-01,A,-1,9\n2026-10-02,B,,5'],
+    [
+      /Line 4: nothing shows whether “C”/,
+      'Date,Name,Type,Amount\n2026-10-01,A,Sale,1\n2026-10-02,B,Refund,1\n2026-10-03,C,Other,1',
+    ],
+    [/Line 10: “ten” is not an amount/, ofxOf([['2026-10-02', 'ten', 'Tea']])],
+    [/stops before its end/, ofxOf([['2026-10-02', '-1', 'Tea']]).slice(0, -60)],
+    [/^import_currency: .*CAD/, ofxOf([], { currency: 'CAD' })],
+    [/^import_currency: .*€/, withRow('10/14/2026,Tea,-€1.00')],
+    [/^import_currency: .*GBP/, 'Date,Name,Amount (GBP)\n2026-10-01,A,-1'],
+    [/^import_currency: .*EUR/, 'Date,Name,Amount,Currency\n2026-10-01,A,-1,EUR'],
+    [/at most 100,000 rows/, `Date,Name,Amount\n${'2026-10-01,A,-1\n'.repeat(100_001)}`],
+  ])('%s', async (message, file) => {
+    expect(await refusalOf(file)).toMatch(message);
+  });
+});
