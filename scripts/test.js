@@ -33,6 +33,7 @@ const releaseLayers = {
   'several-servers': () =>
     buildServer().then(() => run('vitest', ['run', '--project=server'], { env: { SEVERAL_SERVERS: '1' } })),
   faults: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'faults'])),
+  feed: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'release/feed'])),
   package: () => run('vitest', ['run', '--project=release', 'package']),
 };
 
