@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/feedback/CrashBoundary';
 import { AppFrame } from './components/layout/AppFrame';
 import { PrivacyCover } from './components/lock/PrivacyCover';
+import { UseDetector } from './components/lock/UseDetector';
 import { i18n } from './core/i18n/i18n';
 import { queryClient } from './core/query/query-client';
 import { SessionGate } from './navigation/SessionGate';
@@ -17,11 +18,13 @@ export function App() {
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>
             <AppFrame>
-              <CrashBoundary>
-                <UpdateGate>
-                  <SessionGate />
-                </UpdateGate>
-              </CrashBoundary>
+              <UseDetector>
+                <CrashBoundary>
+                  <UpdateGate>
+                    <SessionGate />
+                  </UpdateGate>
+                </CrashBoundary>
+              </UseDetector>
               <PrivacyCover />
             </AppFrame>
           </QueryClientProvider>

@@ -3,6 +3,7 @@ import type { ApiClient } from './core/api/api-client';
 import { watchConnectivity } from './core/api/connectivity-watch';
 import { startCrashReports } from './features/crash/application/crash-reports';
 import { launchLock } from './features/lock/application/launch';
+import { watchSignIn } from './features/lock/application/watch-sign-in';
 import { watchForEndedSignIn } from './features/session/application/session';
 import { followBankClock } from './features/update-gate/application/bank-clock';
 import { watchPolicy } from './features/update-gate/application/watch';
@@ -13,7 +14,6 @@ export function startApp(client: ApiClient): () => void {
   installApi(client);
   watchForEndedSignIn();
   followBankClock();
-  launchLock();
-  const stops = [watchConnectivity(), watchPolicy()];
+  const stops = [launchLock(), watchSignIn(), watchConnectivity(), watchPolicy()];
   return () => stops.forEach((stop) => stop());
 }

@@ -5,7 +5,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { string } from 'yup';
 import { ApiError } from './api/api-error';
 import { i18n } from './i18n/i18n';
-import { errorMessage, refusalMessage } from './i18n/messages';
+import { lastingMessage, refusalMessage } from './i18n/messages';
 
 /** A text field that one of the contract's rules checks. */
 export const ruledText = (check: (typed: string) => Refusal | undefined) =>
@@ -47,7 +47,7 @@ export function submitter<Values extends FieldValues>(
     } catch (error) {
       const field = error instanceof ApiError ? error.body.field : undefined;
       form.setError(field && field in values ? (field as Path<Values>) : 'root', {
-        message: errorMessage(error),
+        message: lastingMessage(error),
       });
     }
   });

@@ -15,7 +15,8 @@ export function PushListener() {
     if (hidden) return;
     return onPushTap((accountId) => {
       void refreshEverything();
-      navigation.navigate('Account', { accountId });
+      if (accountId) navigation.navigate('Account', { accountId });
+      else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     });
   }, [hidden, navigation]);
   return null;

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { ToastHost } from '../components/feedback/toast';
+import { ConfirmationHost } from '../components/lock/ConfirmationHost';
 import { OverlayHost } from '../components/overlays/Overlay';
 import { useRestoreDrafts } from '../features/unsent/application/useRestoreDrafts';
 import { useTidyKeptPhotos } from '../features/photos/application/useTidyKeptPhotos';
@@ -45,6 +46,7 @@ export function SignedInApp() {
             />
           ))}
         </Stack.Navigator>
+        <ConfirmationHost />
       </OverlayHost>
       <ToastHost />
       <BackgroundWork />

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createWorld } from '../support/lock-world';
 
 const SEQUENCES = 10_000;
-const STEPS = 30;
+const STEPS = 36;
 const MINUTE = 60_000;
 const CODES = ['2580', '7391'];
 
@@ -27,7 +27,13 @@ async function play(seed, seen) {
   let entitled = false;
   let wrong = 0;
   let wipeAsked = false;
-  const proved = (how) => ([entitled, wrong] = [Boolean(note(how)), 0]);
+  let proofs = 0;
+  let attendedAt = 0;
+  const proved = (how) => {
+    note(how);
+    [entitled, wrong, attendedAt] = [true, 0, world.steady];
+    if (how !== 'password') proofs++;
+  };
   const storedCode = () => world.disk.passcode?.passcodeHash.slice(-4);
 
   const world = createWorld(
@@ -37,10 +43,12 @@ async function play(seed, seen) {
         if (session.status === 'unavailable') note('unavailable');
         if (!session.byPassword) return;
         proved('password');
+        if (world.disk.drafts) note('unsent work returned');
+        must([undefined, session.userId].includes(world.disk.drafts), "another user's unsent work");
         wipeAsked = false;
       },
-      lock({ phase, presence }) {
-        if (['open', 'setup', 'offer'].includes(phase) && presence === 'active')
+      lock({ phase, presence, inDoubt }) {
+        if (['open', 'setup', 'offer'].includes(phase) && presence === 'active' && !inDoubt)
           must(entitled, `${phase} without a passcode or biometric`);
       },
       guess(passcode) {
@@ -49,7 +57,11 @@ async function play(seed, seen) {
         if (passcode === storedCode()) proved('passcode');
         else if (++wrong === 5) note('lockout');
       },
-      recognised: () => proved('biometric'),
+      recognised() {
+        proved('biometric');
+        // A guess that is checked in this same turn came before it.
+        void breathe().then(() => (wrong = 0));
+      },
       erasing() {
         const { storageKey, userId, passcode } = world.disk;
         const whole = storageKey && userId && passcode && world.marker?.wiping === false;
@@ -69,6 +81,7 @@ async function play(seed, seen) {
 
   const lock = () => world.app.lockMachine;
   const session = () => world.app.sessionMachine;
+  const isSettingUp = () => ['setup', 'idle', 'unavailable'].includes(world.app.lock.phase);
   const type = (digits) => {
     if (world.app.lock.attemptsLeft <= 1 || world.disk.passcode?.failedAttempts >= 4) lastTryTyped = true;
     for (const digit of digits) void lock().press(digit);
@@ -80,7 +93,7 @@ async function play(seed, seen) {
   };
   const kill = () => {
     if (world.app.calls.length > 0) note('killed at a storage call');
-    entitled = false;
+    entitled = inSetup = false;
     world.launch();
   };
 
@@ -96,21 +109,46 @@ async function play(seed, seen) {
   function goAway() {
     const limit = world.app.lock.delay * MINUTE;
     const [awake, asleep] = [pick([0, 1000, MINUTE, 5 * MINUTE]), pick([0, 0, MINUTE - 1, 5 * MINUTE])];
-    const setBack = pick([0, 0, 0, 5 * MINUTE, 600 * MINUTE]);
+    const setBack = pick([0, 0, 0, asleep && asleep - 5000, 600 * MINUTE]);
     void lock().setPresence('inactive');
     void lock().setPresence('background');
     world.steady += awake;
     world.wall += awake + asleep - setBack;
-    // A clock set back by no more than the phone slept cannot be told from a short absence.
-    if (awake >= limit || awake + asleep - setBack >= limit || setBack > asleep) {
-      entitled = !note('overdue');
-      inSetup = world.app.lock.phase === 'setup' || world.app.lock.phase === 'idle';
+    world.bank += awake + asleep;
+    attendedAt = world.steady;
+    if (awake + asleep >= limit || setBack > asleep) {
+      note(awake + asleep - setBack < limit && setBack < asleep ? 'a hidden sleep' : 'overdue');
+      entitled = false;
     }
+    if (!entitled || asleep > 0) inSetup ||= isSettingUp();
     void lock().setPresence('active');
     void session().resume();
     void lock().autoPrompt();
   }
 
+  function leaveUntouched() {
+    const length = pick([MINUTE - 1, MINUTE, 5 * MINUTE, 15 * MINUTE]);
+    for (const clock of ['wall', 'steady', 'bank']) world[clock] += length;
+    const minutes = world.use.absorbed ? 15 : world.app.lock.delay;
+    const isOverdue = world.steady - Math.max(attendedAt, world.use.lastAt) >= minutes * MINUTE;
+    const { phase } = world.app.lock;
+    if (isOverdue) {
+      if (phase === 'open') note('untouched');
+      entitled = false;
+      inSetup ||= isSettingUp();
+    }
+    void lock().checkIdle();
+    if (phase === 'open') must((world.app.lock.phase !== 'open') === isOverdue, 'a wrong idle lock');
+  }
+
+  async function confirm() {
+    const [before, app] = [proofs, world.app];
+    if (!(await lock().confirm({ action: 'Pay', why: 'New payee' })) || world.app !== app) return;
+    note('confirmed');
+    must(proofs > before, 'confirmed without a passcode or biometric');
+  }
+
+  const answerFromBank = () => world.app.questions.shift()?.(random() < 0.7);
   const wrongCode = () => type('1111');
   const rightCode = () => type(storedCode() ?? CODES[0]);
   const answerPrompt = () => world.app.prompts.shift()?.(random() < 0.6);
@@ -118,6 +156,8 @@ async function play(seed, seen) {
     ...Array(pick([3, 14])).fill(wrongCode),
     ...Array(pick([1, 4])).fill(rightCode),
     ...[kill, kill, goAway, goAway, answerPrompt, answerPrompt],
+    ...[confirm, confirm, leaveUntouched, answerFromBank],
+    () => (world.use = { lastAt: pick([world.steady, world.use.lastAt]), absorbed: random() < 0.5 }),
     () => type(pick([...'0123456789'])),
     () => lock().erase(),
     () => type(pick(CODES).repeat(2)),
@@ -139,6 +179,7 @@ async function play(seed, seen) {
         () => lock().disableBiometrics(),
         () => session().rotate({ userId: 'ann', accessToken: 'next', refreshToken: 'next' }),
         () => ((wipeAsked = true), session().signOut()),
+        () => ((wipeAsked = true), session().signOut('credentialsChanged')),
       ])(),
   ];
 
@@ -146,7 +187,7 @@ async function play(seed, seen) {
   world.launch();
   const setUp = [
     () => signIn('ann'),
-    () => type('25802580'),
+    () => (type('25802580'), random() < 0.7 && world.app.saveDraft('ann')),
     () => lock().answerOffer(true),
     answerPrompt,
     kill,
@@ -171,7 +212,7 @@ async function play(seed, seen) {
 }
 
 test(
-  '10,000 random sequences show no data unproved, and give no sixth guess',
+  '10,000 random sequences show no data unproved, confirm nothing unproved, and give no sixth guess',
   { timeout: 300_000 },
   async () => {
     const seen = {};
@@ -186,6 +227,10 @@ test(
       'biometric',
       'lockout',
       'overdue',
+      'a hidden sleep',
+      'untouched',
+      'confirmed',
+      'unsent work returned',
       'unavailable',
       'killed at a storage call',
     ];

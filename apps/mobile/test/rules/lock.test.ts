@@ -1,6 +1,6 @@
 import { pbkdf2Sync } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createAbsenceTimer } from '../../src/features/lock/domain/absence';
+import { isInDoubt, isOverdue } from '../../src/features/lock/domain/absence';
 import { weaknessOf } from '../../src/features/lock/domain/passcode';
 import { hashPasscode, matchesHash } from '../../src/features/lock/infrastructure/passcode-hash';
 
@@ -30,16 +30,14 @@ test('the hash is salted PBKDF2, and is checked by its own parameters', () => {
 });
 
 test.each([
-  ['just under the limit', 299_999, 299_999, false],
-  ['at the limit', 300_000, 300_000, true],
-  ['asleep, with the steady clock stopped', 300_000, 5, true],
-  ['awake, with the clock set back to hide it', 1000, 300_000, true],
-  ['the clock set back', -3_600_000, 10, true],
-  ['a small correction of the clock', 9000, 10_000, false],
-])('an absence: %s', (_name, wall, steady, overdue) => {
-  let now = { wall: 0, steady: 0 };
-  const timer = createAbsenceTimer(() => now, false);
-  timer.overdue('background', 5);
-  now = { wall, steady };
-  expect(timer.overdue('active', 5)).toBe(overdue);
+  ['just under the limit', 299_999, 299_999, 'short'],
+  ['at the limit', 300_000, 300_000, 'overdue'],
+  ['asleep, with the steady clock stopped', 300_000, 5, 'overdue'],
+  ['asleep, for less than the limit by the wall clock', 60_000, 5, 'in doubt'],
+  ['awake, with the clock set back to hide it', 1000, 300_000, 'overdue'],
+  ['the clock set back', -3_600_000, 10, 'overdue'],
+  ['a small correction of the clock', 9000, 10_000, 'short'],
+])('an absence: %s', (_name, wall, steady, verdict) => {
+  const absence = { left: { wall: 0, steady: 0 }, back: { wall, steady } };
+  expect(isOverdue(absence, 5) ? 'overdue' : isInDoubt(absence) ? 'in doubt' : 'short').toBe(verdict);
 });

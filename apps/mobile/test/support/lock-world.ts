@@ -9,18 +9,30 @@ const WIPE_ORDER = [
   'passcode',
   'biometricSecret',
   'cache',
+  'drafts',
 ];
+const KEPT_WITH_UNSENT = ['storageKey', 'userId', 'drafts'];
 
 /**
- * A phone that runs the real sign-in and lock machines. Storage calls and prompts wait until the test lets
+ * A phone that runs the real sign-in and lock machines. Storage calls, prompts and questions to the bank wait until the test lets
  * each go through or fail, so the app can be killed between any two. `witness` hears what the rules speak of.
  */
 export function createWorld(witness, leavesViaInactive) {
-  const world = { disk: {}, marker: undefined, wall: 0, steady: 0, enrolment: 1, app: undefined, launch };
+  const world = {
+    disk: {},
+    marker: undefined,
+    wall: 0,
+    steady: 0,
+    bank: 0,
+    use: { lastAt: 0, absorbed: false },
+    enrolment: 1,
+    app: undefined,
+    launch,
+  };
   let secrets = 0;
 
   function launch() {
-    const app = { calls: [], prompts: [], session: undefined, lock: undefined };
+    const app = { calls: [], prompts: [], questions: [], session: undefined, lock: undefined };
     // A killed app's last promises still settle here, but on a phone they would not.
     const heard = () => (world.app === app ? witness : undefined);
     const waitIn = (queue, effect) =>
@@ -36,6 +48,15 @@ export function createWorld(witness, leavesViaInactive) {
       if (!(await io(() => opened && opened === vault && (effect(), true)))) throw new Error('Closed');
     };
 
+    async function erase(names) {
+      heard()?.erasing();
+      vault = undefined;
+      let failed = false;
+      for (const name of names) await io(() => put(name, null)).catch(() => (failed = true));
+      if (failed) throw new Error('Something is left');
+    }
+
+    app.saveDraft = (userId) => inVault(() => put('drafts', userId));
     app.sessionMachine = createSessionMachine({
       readMarker: () => io(() => world.marker),
       writeMarker: (marker) => io(() => void (world.marker = marker)),
@@ -43,14 +64,9 @@ export function createWorld(witness, leavesViaInactive) {
       writeToken: (name, value) => inVault(() => put(name, value)),
       openStorage: () => io(() => Boolean((vault = world.disk.storageKey && {}))),
       createStorage: () => io(() => void ((vault = {}), put('storageKey', 'key'), put('cache', 'balances'))),
-      findUnsent: () => io(() => (world.disk.cache ? ['drafts'] : [])),
-      async erase() {
-        heard()?.erasing();
-        vault = undefined;
-        let failed = false;
-        for (const name of WIPE_ORDER) await io(() => put(name, null)).catch(() => (failed = true));
-        if (failed) throw new Error('Something is left');
-      },
+      findUnsent: () => io(() => (world.disk.drafts ? ['drafts'] : [])),
+      erase: () => erase(WIPE_ORDER),
+      eraseAllButUnsent: () => erase(WIPE_ORDER.filter((name) => !KEPT_WITH_UNSENT.includes(name))),
       cancelCalls() {},
       endOnServer() {},
       publish(session) {
@@ -61,7 +77,9 @@ export function createWorld(witness, leavesViaInactive) {
     });
 
     app.lockMachine = createLockMachine({
-      now: () => ({ wall: world.wall, steady: world.steady }),
+      now: () => ({ wall: world.wall, steady: world.steady, bank: world.bank }),
+      askBankTime: () => waitIn(app.questions, () => world.bank).catch(() => undefined),
+      use: () => world.use,
       leavesViaInactive,
       readRecord: () => io(() => world.disk.passcode),
       writeRecord: (record) => inVault(() => put('passcode', record)),

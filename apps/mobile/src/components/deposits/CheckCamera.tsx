@@ -1,10 +1,11 @@
 import { CameraView } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openAppSettings } from '../../core/device/app-settings';
 import { takePicture } from '../../core/device/camera';
 import { haptics } from '../../core/device/haptics';
+import { holdInUse } from '../../core/in-use';
 import { useCameraAccess } from '../../features/deposits/application/useCameraAccess';
 import type { CheckPhotoControls } from '../../features/deposits/application/useCheckPhoto';
 import { radius } from '../../theme/tokens';
@@ -19,6 +20,7 @@ export function CheckCamera({ busy, capture }: Pick<CheckPhotoControls, 'busy' |
   const allowed = useCameraAccess();
   const camera = useRef<CameraView>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  useEffect(holdInUse, []);
 
   if (allowed === false) {
     return (

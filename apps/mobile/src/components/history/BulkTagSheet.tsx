@@ -5,7 +5,7 @@ import { tidy } from '@bank/contract/text';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage, refusalMessage } from '../../core/i18n/messages';
+import { lastingMessage, refusalMessage } from '../../core/i18n/messages';
 import type { TagEdit } from '../../features/history/application/useBulkTagging';
 import { toggled } from '../../features/history/domain/choices';
 import { useTags } from '../../features/tags/application/tags';
@@ -85,7 +85,7 @@ function TagChoice({ mode, onApply }: Props) {
           />
         )}
       </ChipRow>
-      <ErrorNotice message={error ? errorMessage(error) : undefined} />
+      <ErrorNotice message={lastingMessage(error)} />
       <OfflineNotice />
       <Button
         label={t(adding ? 'history.bulk.confirmAdd' : 'history.bulk.confirmRemove')}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { noteUse } from '../../core/in-use';
 import { space } from '../../theme/tokens';
 import { useColors, useIsDark } from '../../theme/useColors';
 import { useFieldBox } from './FieldFrame';
@@ -21,6 +22,7 @@ export function TextBox({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ...rest
 }: TextBoxProps) {
   const [focused, setFocused] = useState(false);
@@ -34,6 +36,10 @@ export function TextBox({
         keyboardAppearance={useIsDark() ? 'dark' : 'light'}
         {...rest}
         style={[styles.input, { color: text }, style]}
+        onChangeText={(typed) => {
+          noteUse();
+          onChangeText?.(typed);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

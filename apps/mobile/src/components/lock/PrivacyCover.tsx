@@ -17,7 +17,8 @@ export function PrivacyCover() {
   const { page } = useColors();
   // The lock's own screens hide everything already, and should stay in view behind a biometric prompt.
   const covered = useLock(
-    ({ presence, phase }) => presence !== 'active' && phase !== 'locked' && phase !== 'offer',
+    ({ presence, inDoubt, phase }) =>
+      (presence !== 'active' || inDoubt) && phase !== 'locked' && phase !== 'offer',
   );
   useEffect(() => void shieldScreen().catch(reportError), []);
   if (!covered) return null;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { errorMessage } from '../../core/i18n/messages';
+import { lastingMessage } from '../../core/i18n/messages';
 import { radius, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { ErrorNotice, OfflineNotice } from '../feedback/Notice';
@@ -46,7 +46,7 @@ export function Dialog({
       await onConfirm();
       onClose();
     } catch (error) {
-      setState({ failure: errorMessage(error) });
+      setState({ failure: lastingMessage(error) });
     }
   };
   return (

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '../../core/api/api-error';
-import { errorMessage } from '../../core/i18n/messages';
+import { errorMessage, lastingMessage } from '../../core/i18n/messages';
 import { useBackButton } from '../../core/useBackButton';
 import { answerChallenge } from '../../features/session/application/sign-in';
 import { ErrorNotice } from '../feedback/Notice';
@@ -53,7 +53,7 @@ export function CodeStep({ challengeId, onBack }: Props) {
         invalid={Boolean(error) && code === ''}
         input={{ label: t('session.code'), onChange: type }}
       />
-      <ErrorNotice message={error ? errorMessage(error) : undefined} />
+      <ErrorNotice message={lastingMessage(error)} />
       <Button
         label={t('session.verify')}
         busy={isPending}

@@ -1,4 +1,4 @@
-import type { SignedInDevice } from '@bank/contract/wire/session';
+import type { Device, SignedInDevice } from '@bank/contract/wire/session';
 import { useTranslation } from 'react-i18next';
 import { formatInstant } from '../../core/i18n/dates';
 import { i18n } from '../../core/i18n/i18n';
@@ -11,11 +11,11 @@ const ICONS = {
   other: 'help-circle-outline',
 } as const;
 
-const kindOf = ({ platform }: SignedInDevice) =>
+const kindOf = ({ platform }: Device) =>
   platform === 'ios' || platform === 'android' || platform === 'web' ? platform : 'other';
 
-export const deviceName = (device: SignedInDevice): string =>
-  i18n.t(`session.devices.kinds.${kindOf(device)}`);
+export const deviceName = (device: Device): string =>
+  device.model ?? i18n.t(`session.devices.kinds.${kindOf(device)}`);
 
 export function DeviceRow({ device, onPress }: { device: SignedInDevice; onPress?: () => void }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { haptics } from '../../core/device/haptics';
 import type { Submission } from '../../features/submissions/application/submission';
 import { useColors } from '../../theme/useColors';
-import { ErrorNotice, OfflineNotice } from '../feedback/Notice';
+import { ErrorNotice, Notice, OfflineNotice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
 import { Headline } from './Headline';
 import { UploadProgress } from './UploadProgress';
@@ -46,6 +46,16 @@ export function Outcome<Request extends { amount: string }, Item>({
         {receipt(state.item)}
         <Button label={t('common.done')} onPress={leave} />
       </>
+    );
+  }
+  if (state.phase === 'idle' && state.turnedAway) {
+    const name = t(`movements.sending.names.${submission.kindOf(state.turnedAway.request)}`);
+    return (
+      <Notice
+        tone="warning"
+        title={t('movements.sending.refused', { name })}
+        detail={t('movements.sending.turnedAway')}
+      />
     );
   }
   if (!('request' in state)) return null;

@@ -7,7 +7,7 @@ import { Row } from '../kit/Row';
 import { RowGroup } from '../kit/RowGroup';
 
 /** The ways to bank without the app. Each is written out, for a device that cannot open it. */
-export function BankContactRows() {
+export function BankContactRows({ caption }: { caption?: string }) {
   const { t } = useTranslation();
   const contact = useBankContact();
   const { open, failed } = useOpenLink();
@@ -15,7 +15,7 @@ export function BankContactRows() {
   const { supportPhone, supportUrl } = contact;
   return (
     <>
-      <RowGroup caption={t('updateGate.otherWays')}>
+      <RowGroup caption={caption ?? t('updateGate.otherWays')}>
         {supportPhone && (
           <Row
             icon="call-outline"

@@ -43,6 +43,9 @@ export function answerError(status: number, body: Refusal): ApiError {
 export const hasCode = (error: unknown, code: string): error is ApiError =>
   error instanceof ApiError && error.code === code;
 
+/** The bank turns an old app away before it reads the request. */
+export const isGateRefusal = (error: unknown): boolean => error instanceof ApiError && error.status === 426;
+
 /** For a delete: when the first answer was lost, the retry finds nothing, and that is success. */
 export function unlessAlreadyGone(error: unknown): void {
   if (!hasCode(error, 'not_found')) throw error;

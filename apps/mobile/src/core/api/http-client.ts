@@ -1,4 +1,5 @@
 import { isPublicEndpoint } from '@bank/contract/access';
+import { tidyModel } from '@bank/contract/devices';
 import type { EndpointName } from '@bank/contract/wire/endpoints';
 import type { Tokens } from '@bank/contract/wire/session';
 import { typedClient, type AnyInput, type ApiClient } from './api-client';
@@ -12,7 +13,7 @@ export interface TokenSource {
 
 interface HttpClientOptions {
   baseUrl: string;
-  app: { version: string; platform: string };
+  app: { version: string; platform: string; model?: string | null };
   tokens: TokenSource;
   newId: () => string;
 }
@@ -21,6 +22,8 @@ const isUnauthorised = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status === 401;
 
 export function createHttpClient({ baseUrl, app, tokens, newId }: HttpClientOptions): ApiClient {
+  const model = tidyModel(app.model ?? '');
+
   function send(name: EndpointName, input: AnyInput, accessToken?: string) {
     const [method = '', pattern = ''] = name.split(' ');
     const path = pattern.replace(/:(\w+)/g, (_, param: string) =>
@@ -30,6 +33,7 @@ export function createHttpClient({ baseUrl, app, tokens, newId }: HttpClientOpti
       'X-App-Version': app.version,
       'X-App-Platform': app.platform,
       'X-Request-Id': newId(),
+      ...(model && { 'X-Device-Model': model }),
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       ...(input.idempotencyKey && { 'Idempotency-Key': input.idempotencyKey }),
     };

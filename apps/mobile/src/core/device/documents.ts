@@ -2,6 +2,7 @@ import { nameKey } from '@bank/contract/text';
 import { Directory, type File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { whileInUse } from '../in-use';
 import { removeTemporaryFile, writeTemporaryFile } from '../storage/temporary-files';
 import type { Document, SaveOutcome } from './document';
 
@@ -68,15 +69,20 @@ export async function saveFile(file: File, name: string): Promise<SaveOutcome> {
   }
 }
 
-/**
- * Shares a temporary file and removes it. The phone does not say whether the user went through with it.
- * On Android the other app may read it at any later time, so there it stays until the next sweep.
- */
+/** On Android the other app reads the file by itself, and may do so after the user is back. */
+const LATE_READ_MS = 120_000;
+
+/** Shares a temporary file and removes it. The phone does not say whether the user went through with it. */
 export async function shareFile(uri: string, type: string): Promise<void> {
-  await shareAsync(uri, { mimeType: type.replace(/;.*/, '') });
+  await whileInUse(shareAsync(uri, { mimeType: type.replace(/;.*/, '') }));
   if (Platform.OS === 'ios') await removeTemporaryFile(uri);
+  else setTimeout(() => void removeTemporaryFile(uri), LATE_READ_MS);
 }
 
 export async function shareDocument({ name, type, bytes }: Document): Promise<void> {
-  await shareFile(await writeTemporaryFile(name, bytes), type);
+  const uri = await writeTemporaryFile(name, bytes);
+  await shareFile(uri, type).catch(async (error: unknown) => {
+    await removeTemporaryFile(uri);
+    throw error;
+  });
 }

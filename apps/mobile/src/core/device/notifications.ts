@@ -75,13 +75,13 @@ export function showArrivingPushes(onArrival: () => void): () => void {
   return () => setNotificationHandler(null);
 }
 
-/** Gives each tapped push's account once. The system holds the latest tap made while nothing listened. */
-export function onPushTap(listener: (accountId: string) => void): () => void {
+/** Gives each tapped push once, with its account if it has one. The system holds the latest tap made while nothing listened. */
+export function onPushTap(listener: (accountId?: string) => void): () => void {
   const take = (response: NotificationResponse | null) => {
     if (!response) return;
     clearLastNotificationResponse();
     const accountId = response.notification.request.content.data?.accountId;
-    if (typeof accountId === 'string') listener(accountId);
+    listener(typeof accountId === 'string' ? accountId : undefined);
   };
   const subscription = addNotificationResponseReceivedListener(take);
   take(getLastNotificationResponse());

@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { whileInUse } from '../in-use';
 
 const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
 
@@ -12,12 +13,14 @@ const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) 
 export async function pickFromLibrary(limit: number): Promise<string[]> {
   // To the picker a limit of 0 means no limit, and older Android pickers ignore it.
   if (limit < 1) return [];
-  const result = await launchImageLibraryAsync({
-    mediaTypes: ['images'],
-    allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
-    orderedSelection: true,
-  });
+  const result = await whileInUse(
+    launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    }),
+  );
   return urisOf(result).slice(0, limit);
 }
 
@@ -25,7 +28,7 @@ export async function pickFromLibrary(limit: number): Promise<string[]> {
 export async function takePhoto(): Promise<string[] | 'denied'> {
   // iOS rejects instead of asking.
   if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-  return urisOf(await launchCameraAsync({ mediaTypes: ['images'] }));
+  return urisOf(await whileInUse(launchCameraAsync({ mediaTypes: ['images'] })));
 }
 
 /** What a picker returned after Android destroyed the app's activity behind it. It is given only once. */

@@ -1,5 +1,5 @@
 import type { Refusal } from '@bank/contract/refusal';
-import { ApiError } from '../api/api-error';
+import { ApiError, isGateRefusal } from '../api/api-error';
 import { i18n } from './i18n';
 
 /** The translation of a refusal's code if there is one, else the sentence that came with it. */
@@ -11,3 +11,7 @@ export function refusalMessage({ code, message }: Refusal): string {
 /** What to tell the user about any failure. */
 export const errorMessage = (error: unknown): string =>
   error instanceof ApiError ? refusalMessage(error.body) : i18n.t('common.unexpectedError');
+
+/** The same, to stay on a form. The update block speaks for itself, and must leave nothing behind when it lifts. */
+export const lastingMessage = (error: unknown): string | undefined =>
+  !error || isGateRefusal(error) ? undefined : errorMessage(error);

@@ -26,9 +26,9 @@ export async function removeSecret(name: SecretName): Promise<void> {
 }
 
 /** Goes on past a secret that cannot be removed, and throws at the end. */
-export async function removeAllSecrets(): Promise<void> {
+export async function removeSecrets(spared: SecretName[]): Promise<void> {
   const kept: SecretName[] = [];
   for (const name of Object.keys(SECRETS) as SecretName[])
-    await removeSecret(name).catch(() => kept.push(name));
+    if (!spared.includes(name)) await removeSecret(name).catch(() => kept.push(name));
   if (kept.length > 0) throw new Error(`The keystore kept ${kept.join(', ')}`);
 }

@@ -25,17 +25,21 @@ export const cachedFile = (name: string) => sealedFile(cacheStore, name);
 export const userFileNames = async (startingWith = ''): Promise<string[]> =>
   (await fileStore.names()).filter((name) => name.startsWith(startingWith));
 
+async function removeExcept(store: FileStore, spares: (name: string) => boolean): Promise<void> {
+  for (const name of await store.names()) if (!spares(name)) await store.remove(name);
+}
+
 /** `wanted` is asked once the writes before this have landed. */
 export const removeCachedFilesExcept = (wanted: () => string[]): Promise<void> =>
   inVault(async () => {
     const names = new Set(wanted());
-    for (const name of await cacheStore.names()) if (!names.has(name)) await cacheStore.remove(name);
+    await removeExcept(cacheStore, (name) => names.has(name));
   });
 
 /** Removes every file that the app, or a library on its behalf, keeps for the user. */
-export async function removeAllUserFiles(): Promise<void> {
+export async function removeUserFiles(spares?: (name: string) => boolean): Promise<void> {
   await Promise.all([
-    fileStore.clear(),
+    spares ? removeExcept(fileStore, spares) : fileStore.clear(),
     cacheStore.clear(),
     sweepTemporaryFiles(),
     Image.clearMemoryCache(),

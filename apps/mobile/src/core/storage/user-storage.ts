@@ -31,7 +31,7 @@ export async function userEntryNames(startingWith = ''): Promise<string[]> {
   return keys.filter((key) => key.startsWith(PREFIX + startingWith)).map((key) => key.slice(PREFIX.length));
 }
 
-export async function removeAllUserEntries(): Promise<void> {
-  const keys = (await userEntryNames()).map((name) => PREFIX + name);
+export async function removeUserEntries(spares?: (name: string) => boolean): Promise<void> {
+  const keys = (await userEntryNames()).filter((name) => !spares?.(name)).map((name) => PREFIX + name);
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

@@ -12,6 +12,7 @@ import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/layout/Screen';
 import { MovementNotices } from '../../components/movements/MovementNotices';
+import { NewSignInNotice } from '../../components/session/NewSignInNotice';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { refreshEverything, refreshStale } from '../../core/query/query-client';
 import { useAccounts } from '../../features/accounts/application/accounts';
@@ -26,6 +27,7 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader onRefresh={refreshEverything} />} onRefresh={refreshEverything}>
       <OfflineBanner inset updatedAt={updatedAt} />
+      <NewSignInNotice />
       <UpdateNotice />
       <UnsentNotice />
       <MovementNotices />

@@ -16,6 +16,7 @@ import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { CodeStep } from '../../components/session/CodeStep';
 import { EndingNotice } from '../../components/session/EndingNotice';
+import { BankContactRows } from '../../components/update-gate/BankContactRows';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { appInfo } from '../../core/config/app-info';
 import { submitter } from '../../core/forms';
@@ -45,6 +46,7 @@ export function SignInScreen({ ending }: { ending: Ending }) {
     setChallengeId(undefined);
     if (message) form.setError('root', { message });
   };
+  const wasEndedElsewhere = ending.reason === 'revoked' || ending.reason === 'credentialsChanged';
   return (
     <Screen centered>
       <View style={styles.brand}>
@@ -94,6 +96,7 @@ export function SignInScreen({ ending }: { ending: Ending }) {
           <Button label={t('session.signIn')} busy={formState.isSubmitting} onPress={submit} />
         </Card>
       )}
+      {wasEndedElsewhere && <BankContactRows caption={t('session.unexpectedEnd')} />}
       {demoUsers.length > 0 && !challengeId && (
         <RowGroup caption={t('session.demoUsers')}>
           {demoUsers.map(({ purpose, ...credentials }) => (

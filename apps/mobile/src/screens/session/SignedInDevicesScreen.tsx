@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineNotice } from '../../components/feedback/Notice';
 import { toast } from '../../components/feedback/toast';
+import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { Text } from '../../components/kit/Text';
@@ -11,17 +12,22 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Dialog } from '../../components/overlays/Dialog';
 import { DeviceRow, deviceName } from '../../components/session/DeviceRow';
-import { endDeviceSignIn, useSignedInDevices } from '../../features/session/application/devices';
+import {
+  endDeviceSignIn,
+  endOtherSignIns,
+  useSignedInDevices,
+} from '../../features/session/application/devices';
 
 export function SignedInDevicesScreen() {
   const { t } = useTranslation();
   const { data: devices, error, refetch } = useSignedInDevices();
-  const [ending, setEnding] = useState<SignedInDevice>();
+  const [ending, setEnding] = useState<SignedInDevice | 'others'>();
   const own = devices?.find(({ current }) => current);
   const others = devices?.filter(({ current }) => !current) ?? [];
-  const end = async ({ id }: SignedInDevice) => {
-    await endDeviceSignIn(id);
-    toast({ title: t('session.devices.ended') });
+  const words = ending === 'others' ? 'session.devices.endOthers' : 'session.devices.endOne';
+  const end = async (which: SignedInDevice | 'others') => {
+    await (which === 'others' ? endOtherSignIns() : endDeviceSignIn(which.id));
+    toast({ title: t(`${words}.done`) });
   };
   return (
     <Screen header={<Header title={t('session.devices.title')} />} onRefresh={refetch}>
@@ -42,9 +48,18 @@ export function SignedInDevicesScreen() {
             )}
           </RowGroup>
           {others.length > 0 && (
-            <Text variant="detail" ink="second">
-              {t('session.devices.hint')}
-            </Text>
+            <>
+              <Text variant="detail" ink="second">
+                {t('session.devices.hint')}
+              </Text>
+              <Button
+                needsConnection
+                variant="destructive"
+                icon="log-out-outline"
+                label={t('session.devices.endOthers.button')}
+                onPress={() => setEnding('others')}
+              />
+            </>
           )}
         </>
       ) : (
@@ -55,9 +70,9 @@ export function SignedInDevicesScreen() {
           destructive
           needsConnection
           icon="log-out-outline"
-          title={t('session.devices.endTitle', { name: deviceName(ending) })}
-          body={t('session.devices.endBody')}
-          confirmLabel={t('session.devices.end')}
+          title={t(`${words}.title`, { name: ending === 'others' ? '' : deviceName(ending) })}
+          body={t(`${words}.body`)}
+          confirmLabel={t(`${words}.confirm`)}
           onConfirm={() => end(ending)}
           onClose={() => setEnding(undefined)}
         />

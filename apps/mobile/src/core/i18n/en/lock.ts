@@ -1,6 +1,11 @@
 export const lock = {
   unlockTitle: 'Enter your passcode',
   unlockHint: '{{bankName}} is locked.',
+  confirmHint: '{{why}} Enter your passcode to confirm that it is you.',
+  newPayee: {
+    action: 'Pay {{amount}} to {{name}}',
+    why: 'This payee is new or has changed.',
+  },
   typed: '{{typed}} of {{of}} digits entered',
   erase: 'Delete last digit',
   startOver: 'Start over',
@@ -59,6 +64,7 @@ export const lock = {
     notTurnedOn: 'Unlocking with {{name}} was not turned on.',
     tryLater: 'Try again, or turn it on later in More.',
     unlockWith: 'Unlock with {{name}}',
+    confirmWith: 'Confirm with {{name}}',
     unlockPrompt: 'Unlock your accounts',
     confirmPrompt: 'Confirm to turn on biometric unlock',
     changed: 'Unlocking with {{name}} was turned off',
@@ -69,7 +75,8 @@ export const lock = {
   settings: {
     title: 'Security',
     autoLock: 'Auto-lock',
-    autoLockHint: 'How long the app can stay in the background before it asks for your passcode.',
+    autoLockHint:
+      'How long the app can stay untouched, or in the background, before it asks for your passcode.',
     after_one: 'After {{count}} minute',
     after_other: 'After {{count}} minutes',
     lockNow: 'Lock now',

@@ -93,6 +93,10 @@ export const movements = {
     notCalledOff: 'The bank has not confirmed that it is stopped, so it could still go through. Try again.',
     made: 'Your {{name}} reached the bank',
     notSaved: 'This phone could not save the request, so nothing was sent. Free some space and try again.',
+    turnedAway: 'The bank was not accepting this version of the app. No money moved, so you can send it now.',
+    earlierUnsettled: 'An earlier request is not settled yet. Go back to see it first.',
+    earlierUnreadable:
+      'This phone could not read its record of an earlier request. Try again. If that does not help, sign out and in.',
     check: 'Check with the bank',
     sendAgain: 'Send again',
     discard: 'Do not send',

@@ -1,6 +1,7 @@
 import { CHECK_SIDES, type CheckSide } from '@bank/contract/deposits';
 import type { PrepareOptions } from '../../../core/device/image-size';
 import { prepareImage } from '../../../core/device/images';
+import { CHECK_FILE_PREFIX } from '../../../core/storage/entry-names';
 import { readFileBytes } from '../../../core/storage/temporary-files';
 import { userFile } from '../../../core/storage/user-files';
 import { thenRemove, withPlainCopy } from '../../../core/storage/plain-copies';
@@ -16,7 +17,7 @@ export const preparePhoto = (taken: Uint8Array, options: PrepareOptions): Promis
     thenRemove((await prepareImage(uri, options)).uri, readFileBytes),
   );
 
-const savedPhoto = (side: CheckSide) => userFile(`check-${side}`);
+const savedPhoto = (side: CheckSide) => userFile(CHECK_FILE_PREFIX + side);
 
 /** Encrypted, so that a retry after a restart sends the very same bytes. */
 export async function savePhotos(photos: CheckPhotos): Promise<void> {

@@ -1,9 +1,7 @@
-import { DRAFT_PREFIX } from '../../../core/storage/entry-names';
+import { DRAFT_FILE_PREFIX, DRAFT_PREFIX } from '../../../core/storage/entry-names';
 import { userFile, userFileNames } from '../../../core/storage/user-files';
 import { userEntry, userEntryNames } from '../../../core/storage/user-storage';
 import type { Draft } from '../domain/draft';
-
-const FILE_PREFIX = 'draft-';
 
 /** Android writes a much longer entry, and then cannot read it back. */
 const MAX_SAVED_TEXT = 200_000;
@@ -11,7 +9,7 @@ const MAX_SAVED_TEXT = 200_000;
 const entryOf = (id: string) => userEntry<Draft>(DRAFT_PREFIX + id);
 
 /** A photo draft's picture, encrypted. */
-export const draftFile = (id: string) => userFile(FILE_PREFIX + id);
+export const draftFile = (id: string) => userFile(DRAFT_FILE_PREFIX + id);
 
 export async function saveDraft(draft: Draft): Promise<void> {
   if (draft.type === 'note' && draft.text.length > MAX_SAVED_TEXT) throw new RangeError('Draft too long');
@@ -32,8 +30,8 @@ export async function readSavedDrafts(): Promise<Draft[]> {
 /** Removes pictures whose draft is gone, as after a kill between the two removals. */
 export async function removeStrayFiles(inUse: (id: string) => boolean): Promise<void> {
   const saved = await savedIds();
-  for (const name of await userFileNames(FILE_PREFIX)) {
-    const id = name.slice(FILE_PREFIX.length);
+  for (const name of await userFileNames(DRAFT_FILE_PREFIX)) {
+    const id = name.slice(DRAFT_FILE_PREFIX.length);
     if (!saved.includes(id) && !inUse(id)) await draftFile(id).remove();
   }
 }

@@ -6,7 +6,7 @@ import { ApiError, hasCode } from '../../../core/api/api-error';
 import type { DownloadFile } from '../../../core/device/document';
 import { createDownloadFile } from '../../../core/device/download-file';
 import { i18n } from '../../../core/i18n/i18n';
-import { errorMessage } from '../../../core/i18n/messages';
+import { lastingMessage } from '../../../core/i18n/messages';
 import { bankToday } from '../../../core/bank-day';
 
 export type Destination = 'save' | 'share';
@@ -66,7 +66,7 @@ export function useExport(filter: TransactionFilter, subject: string | undefined
     } catch (error) {
       const step = kept.current ? destination : 'download';
       const failure =
-        error instanceof ApiError ? errorMessage(error) : i18n.t(`history.export.${step}Failed`);
+        error instanceof ApiError ? lastingMessage(error) : i18n.t(`history.export.${step}Failed`);
       setState(hasCode(error, 'cancelled') ? {} : { failure });
       return false;
     }

@@ -1,18 +1,46 @@
 export const LOCK_DELAYS = [1, 5] as const;
-/** Minutes in the background. */
+/** Minutes untouched or in the background. */
 export type LockDelay = (typeof LOCK_DELAYS)[number];
 export const LONGEST_DELAY: LockDelay = 5;
 
-/** In milliseconds. `wall` counts sleep but can be set back; `steady` cannot be set, but stops in sleep. */
+export const MINUTE_MS = 60_000;
+
+/** In milliseconds. */
 export interface Moment {
+  /** Counts sleep, but can be set back. */
   wall: number;
+  /** Cannot be set, but stops in sleep. */
   steady: number;
+  /** The bank's clock, reckoned from its last answer. */
+  bank: number;
 }
 
 export type Presence = 'active' | 'inactive' | 'background';
 
+export interface Absence {
+  left: Moment;
+  back: Moment;
+}
+
 /** The phone's own corrections to its clock stay under this. */
 const DRIFT_MS = 2000;
+
+const lengthsOf = ({ left, back }: Absence) => ({
+  wall: back.wall - left.wall,
+  steady: back.steady - left.steady,
+});
+
+/** By the phone's own clocks: too long, or the clock went back. */
+export function isOverdue(absence: Absence, delay: LockDelay): boolean {
+  const { wall, steady } = lengthsOf(absence);
+  return Math.max(wall, steady) >= delay * MINUTE_MS || wall < steady - DRIFT_MS;
+}
+
+/** The phone slept, so only a clock that anyone can set says for how long. */
+export function isInDoubt(absence: Absence): boolean {
+  const { wall, steady } = lengthsOf(absence);
+  return wall > steady + DRIFT_MS;
+}
 
 /**
  * Times the app's stays in the background.
@@ -23,16 +51,15 @@ export function createAbsenceTimer(now: () => Moment, leavesViaInactive: boolean
   let leftAt: Moment | undefined;
   let lastLeftAt: Moment | undefined;
   return {
-    /** True when this change ends an absence that was too long, or whose length cannot be trusted. */
-    overdue(presence: Presence, delay: LockDelay): boolean {
+    /** Gives the absence that this change ends. */
+    follow(presence: Presence): Absence | undefined {
       if (presence === 'background') leftAt ??= lastLeftAt ?? now();
       if (presence === 'inactive') lastLeftAt = undefined;
-      if (presence !== 'active' || !leftAt) return false;
-      const back = now();
-      const [wall, steady] = [back.wall - leftAt.wall, back.steady - leftAt.steady];
-      lastLeftAt = leavesViaInactive ? leftAt : undefined;
+      if (presence !== 'active' || !leftAt) return undefined;
+      const left = leftAt;
+      lastLeftAt = leavesViaInactive ? left : undefined;
       leftAt = undefined;
-      return Math.max(wall, steady) >= delay * 60_000 || wall < steady - DRIFT_MS;
+      return { left, back: now() };
     },
     /** The user has just proved who they are. */
     restart(): void {

@@ -1,244 +1,135 @@
-import { createAbsenceTimer, LONGEST_DELAY, type LockDelay, type Presence } from './absence';
-import {
-  INITIAL_LOCK,
-  type LockPorts,
-  type LockRecord,
-  type LockState,
-  type Problem,
-  type Task,
-} from './lock';
-import { MAX_ATTEMPTS, PASSCODE_LENGTH, weaknessOf } from './passcode';
-import { createRecordKeeper } from './record-keeper';
+import type { LockDelay, Presence } from './absence';
+import { createAutoLock } from './auto-lock';
+import { createBiometricKey } from './biometric-key';
+import { INITIAL_LOCK, type Confirmation, type LockPorts, type LockState, type Task } from './lock';
+import { createPasscodePad } from './passcode-pad';
+import { createScene } from './scene';
 
-/** Every rule of the lock. The clock, the store and biometrics come in as ports, and screens only show the state. */
+/** Moves the lock between its phases. The clock, the store and biometrics come in as ports, and screens only show the state. */
 export function createLockMachine(ports: LockPorts) {
-  const record = createRecordKeeper(ports.writeRecord);
-  const absence = createAbsenceTimer(ports.now, ports.leavesViaInactive);
-  let state = INITIAL_LOCK;
-  let digits = '';
-  let chosen = '';
+  const scene = createScene(ports);
+  const { record } = scene;
+  const pad = createPasscodePad(ports, scene, { proved, saved });
+  const biometrics = createBiometricKey(ports, scene, proved);
+  const autoLock = createAutoLock(ports, scene, left);
   let passwordGiven = false;
   let mayAutoPrompt = false;
-  let prompting = false;
-  /** Goes up whenever the scene changes, so that an answer that was on its way is dropped. */
-  let scene = 0;
+  let tellAsker: ((confirmed: boolean) => void) | undefined;
 
-  function update(change: Partial<LockState> = {}): void {
-    const stored = record.get();
-    state = {
-      ...state,
-      ...change,
-      typed: digits.length,
-      delay: stored?.delay ?? LONGEST_DELAY,
-      biometricsOn: stored?.biometricProof !== undefined,
-    };
-    ports.publish(state);
+  function endConfirmation(confirmed: boolean): void {
+    if (!tellAsker) return;
+    tellAsker(confirmed);
+    tellAsker = undefined;
+    scene.update({ confirming: undefined });
   }
 
-  function enter(phase: LockState['phase'], change: Partial<LockState> = {}): void {
-    scene++;
-    digits = chosen = '';
-    update({
-      phase,
-      step: undefined,
-      problem: undefined,
-      outcome: undefined,
-      attemptsLeft: attemptsLeft(),
-      ...change,
-    });
+  function finishTask(outcome: LockState['outcome']): void {
+    scene.enter('open', { task: undefined, outcome });
+    endConfirmation(false);
   }
 
-  const attemptsLeft = () => MAX_ATTEMPTS - (record.get()?.failedAttempts ?? 0);
+  /** A task that the lock interrupted starts over. */
+  const open = () => scene.enter('open', { step: scene.state.task && 'current' });
 
-  /** Returns a check of whether the scene is still the one of this moment. */
-  function thisScene(): () => boolean {
-    const started = scene;
-    return () => scene === started;
+  const clearCount = () => record.amend({ failedAttempts: 0 });
+
+  async function lock(autoPrompt: boolean): Promise<void> {
+    mayAutoPrompt = autoPrompt;
+    passwordGiven = false;
+    // The last try was saved and then cut short, and it counts.
+    if (scene.attemptsLeft() <= 0) return ports.wipe('lockedOut');
+    scene.enter('locked', { step: 'current' });
+    endConfirmation(false);
   }
 
-  function ask(step: LockState['step']): void {
-    digits = '';
-    update({ step, problem: undefined });
+  async function left(how: 'away' | 'untouched'): Promise<void> {
+    const { phase } = scene.state;
+    passwordGiven = false;
+    if (phase === 'setup') return ports.wipe('noPasscode');
+    if (phase === 'locked' && how === 'untouched') return pad.clear();
+    // Nobody is there to answer a prompt on an untouched phone.
+    if (phase === 'open' || phase === 'offer' || phase === 'locked') await lock(how === 'away');
   }
 
-  function refuse(problem: Problem, step = state.step): void {
-    digits = '';
-    update({ step, problem, refusals: state.refusals + 1, attemptsLeft: attemptsLeft() });
+  async function enableBiometrics(): Promise<void> {
+    const current = scene.mark();
+    const enrolled = await biometrics.turnOn();
+    if (current()) finishTask(enrolled ? 'done' : 'failed');
   }
 
-  const finishTask = (outcome: LockState['outcome']) => enter('open', { task: undefined, outcome });
-
-  function open(): void {
-    absence.restart();
-    prompting = false;
-    // A task that the lock interrupted starts over.
-    enter('open', { step: state.task && 'current' });
+  async function proved(): Promise<void> {
+    const { phase, task } = scene.state;
+    const cleared = clearCount();
+    autoLock.restart();
+    if (phase !== 'open' || !task) {
+      open();
+      endConfirmation(true);
+    } else if (task === 'changePasscode') pad.askForNew();
+    else await enableBiometrics();
+    await cleared;
   }
 
-  async function admit(): Promise<void> {
-    const cleared = record.amend({ failedAttempts: 0 });
+  function saved(): void {
+    if (scene.state.phase !== 'setup') finishTask('done');
+    else if (scene.state.biometricKind) scene.enter('offer');
+    else open();
+  }
+
+  async function load(): Promise<void> {
+    scene.enter(scene.state.phase);
+    const current = scene.mark();
+    const [read] = await Promise.allSettled([ports.readRecord(), biometrics.detect()]);
+    if (!current()) return;
+    if (read.status === 'rejected') return scene.enter('unavailable');
+    record.adopt(read.value);
+    // Whoever finds a sign-in without a passcode must not get to choose one.
+    if (!passwordGiven) return read.value ? lock(true) : ports.wipe('noPasscode');
+    if (!read.value) return scene.enter('setup', { step: 'choose' });
+    const cleared = clearCount();
     open();
     await cleared;
   }
 
-  async function checkBiometrics(): Promise<void> {
-    update({ biometricKind: await ports.biometrics.kind().catch(() => undefined) });
-  }
-
-  async function lock(autoPrompt: boolean): Promise<void> {
-    mayAutoPrompt = autoPrompt;
-    // A prompt that never answered must not block this lock's.
-    prompting = false;
-    if (attemptsLeft() > 0) enter('locked', { step: 'current' });
-    // The last try was saved and then cut short, and it counts.
-    else await ports.wipe('lockedOut');
-  }
-
-  async function load(): Promise<void> {
-    enter(state.phase);
-    const current = thisScene();
-    const [read] = await Promise.allSettled([ports.readRecord(), checkBiometrics()]);
-    if (!current()) return;
-    if (read.status === 'rejected') return enter('unavailable');
-    record.adopt(read.value);
-    if (read.value) return passwordGiven ? admit() : lock(true);
-    // Whoever finds a sign-in without a passcode must not get to choose one.
-    return passwordGiven ? enter('setup', { step: 'choose' }) : ports.wipe('noPasscode');
-  }
-
-  async function enrol(): Promise<boolean> {
-    const current = thisScene();
-    prompting = true;
-    const biometricProof = await ports.biometrics.enrol().catch(() => undefined);
-    prompting = false;
-    const stored = record.get();
-    if (biometricProof && stored && current() && (await record.commit({ ...stored, biometricProof }))) {
-      update({ biometricsChanged: false });
-      return true;
-    }
-    await ports.biometrics.forget().catch(() => undefined);
-    return false;
-  }
-
-  async function checkCurrent(passcode: string, stored: LockRecord): Promise<void> {
-    if (attemptsLeft() <= 0) return ports.wipe('lockedOut');
-    const current = thisScene();
-    // Saved before it is checked, so that killing the app gives no free guess.
-    const counted = await record.commit({ ...stored, failedAttempts: stored.failedAttempts + 1 });
-    if (!current()) return;
-    if (!counted) return refuse('storage');
-    if (!ports.matches(passcode, stored.passcodeHash))
-      return attemptsLeft() > 0 ? refuse('wrong') : ports.wipe('lockedOut');
-    if (state.phase === 'locked') return admit();
-    void record.amend({ failedAttempts: 0 });
-    if (state.task === 'changePasscode') return ask('choose');
-    const enrolled = await enrol();
-    if (current()) finishTask(enrolled ? 'done' : 'failed');
-  }
-
-  function choose(passcode: string): void {
-    const stored = record.get();
-    const weakness = weaknessOf(passcode);
-    if (weakness) return refuse(weakness);
-    if (stored && ports.matches(passcode, stored.passcodeHash)) return refuse('unchanged');
-    chosen = passcode;
-    ask('repeat');
-  }
-
-  async function confirm(passcode: string): Promise<void> {
-    if (passcode !== chosen) return refuse('mismatch', 'choose');
-    const current = thisScene();
-    const passcodeHash = await ports.hash(passcode).catch(() => undefined);
-    if (!current()) return;
-    const saved =
-      passcodeHash !== undefined &&
-      (await record.commit({ delay: LONGEST_DELAY, ...record.get(), passcodeHash, failedAttempts: 0 }));
-    if (!current()) return;
-    if (!saved) refuse('storage');
-    else if (state.phase !== 'setup') finishTask('done');
-    else if (state.biometricKind) enter('offer');
-    else open();
-  }
-
-  async function dropBiometrics(): Promise<void> {
-    const dropped = record.amend({ biometricProof: undefined });
-    update();
-    await Promise.allSettled([dropped, ports.biometrics.forget()]);
-  }
-
   async function promptBiometrics(): Promise<void> {
-    const proof = record.get()?.biometricProof;
-    const ready = state.phase === 'locked' && state.presence === 'active' && state.biometricKind;
-    if (!ready || prompting || proof === undefined) return;
-    const current = thisScene();
+    if (!biometrics.canPrompt()) return;
     mayAutoPrompt = false;
-    prompting = true;
-    // A cancel, a mismatch and a lockout all throw. They leave the pad, and use no attempt.
-    const released = await ports.biometrics.release().catch(() => undefined);
-    if (!current()) return;
-    prompting = false;
-    if (released === proof) return admit();
-    if (released === undefined) return;
-    update({ biometricsChanged: true });
-    await dropBiometrics();
+    await biometrics.prompt();
   }
 
   /** Does whatever waits for the phone's storage. */
-  const resume = () => (state.phase === 'unavailable' ? load() : record.catchUp());
+  const resume = () => (scene.state.phase === 'unavailable' ? load() : record.catchUp());
+
+  const isOpen = () => scene.state.phase === 'open';
 
   return {
     resume,
     promptBiometrics,
+    press: pad.press,
+    erase: pad.erase,
+    startOver: pad.startOver,
+    checkIdle: () => autoLock.checkIdle(),
 
     /** Call on every change of the sign-in: with how it was made, or with nothing when there is none. */
     async follow(signIn?: { byPassword: boolean }): Promise<void> {
       passwordGiven = signIn?.byPassword ?? false;
-      prompting = false;
       record.adopt(undefined);
-      absence.restart();
-      state = { ...INITIAL_LOCK, presence: state.presence };
-      enter('idle');
+      scene.enter('idle', { ...INITIAL_LOCK, task: undefined, presence: scene.state.presence });
+      endConfirmation(false);
+      autoLock.restart();
       if (signIn) await load();
     },
 
     async setPresence(presence: Presence): Promise<void> {
-      const overdue = absence.overdue(presence, state.delay);
-      if (overdue) passwordGiven = false;
-      // Digits left on the pad would give a part of the passcode to whoever comes next.
-      if (presence === 'background' && digits.length < PASSCODE_LENGTH) digits = '';
-      let closing: Promise<void> | undefined;
+      if (presence === 'background') pad.clear();
       // The privacy cover lifts only after this, so that no frame shows what the lock is about to hide.
-      if (overdue && state.phase === 'setup') closing = ports.wipe('noPasscode');
-      else if (overdue && ['open', 'offer', 'locked'].includes(state.phase)) closing = lock(true);
-      update({ presence });
-      await Promise.all([closing, resume(), presence === 'active' && checkBiometrics()]);
+      const judged = autoLock.follow(presence, isOpen() || passwordGiven);
+      scene.update({ presence });
+      await Promise.all([judged, resume(), presence === 'active' && biometrics.detect()]);
     },
 
     /** No prompt follows, since a glance at the phone would undo the lock at once. */
     async lockNow(): Promise<void> {
-      if (state.phase === 'open') await lock(false);
-    },
-
-    async press(digit: string): Promise<void> {
-      if (!state.step || digits.length >= PASSCODE_LENGTH || !/^\d$/.test(digit)) return;
-      digits += digit;
-      update();
-      if (digits.length < PASSCODE_LENGTH) return;
-      const stored = record.get();
-      if (state.step === 'choose') choose(digits);
-      else if (state.step === 'repeat') await confirm(digits);
-      else if (stored) await checkCurrent(digits, stored);
-    },
-
-    erase(): void {
-      if (digits.length >= PASSCODE_LENGTH) return;
-      digits = digits.slice(0, -1);
-      update();
-    },
-
-    /** From repeating a new passcode back to choosing it. */
-    startOver(): void {
-      if (state.step === 'repeat' && digits.length < PASSCODE_LENGTH) ask('choose');
+      if (isOpen()) await lock(false);
     },
 
     /** For the Unlock screen to call whenever it could prompt. It does so once for each lock. */
@@ -247,36 +138,48 @@ export function createLockMachine(ports: LockPorts) {
     },
 
     async answerOffer(accepted: boolean): Promise<void> {
-      if (state.phase !== 'offer' || (accepted && prompting)) return;
-      const current = thisScene();
-      const settled = !accepted || (await enrol());
+      if (scene.state.phase !== 'offer' || (accepted && biometrics.isPrompting())) return;
+      const current = scene.mark();
+      const settled = !accepted || (await biometrics.turnOn());
       if (!current()) return;
       if (settled) open();
-      else update({ outcome: 'failed' });
+      else scene.update({ outcome: 'failed' });
+    },
+
+    /** Asks for the passcode or biometrics, for one action. False if the user cancels, or the app locks or wipes first. */
+    confirm(confirming: Confirmation): Promise<boolean> {
+      if (!isOpen() || scene.state.step) return Promise.resolve(false);
+      return new Promise((resolve) => {
+        tellAsker = resolve;
+        scene.enter('open', { confirming, step: 'current' });
+        void promptBiometrics();
+      });
     },
 
     startTask(task: Task): void {
-      if (state.phase === 'open') enter('open', { task, step: 'current' });
+      if (!isOpen()) return;
+      scene.enter('open', { task, step: 'current' });
+      endConfirmation(false);
     },
 
+    /** Also cancels a confirmation. */
     async leaveTask(): Promise<void> {
-      if (state.phase !== 'open') return update({ task: undefined });
+      if (!isOpen()) return scene.update({ task: undefined });
       finishTask(undefined);
       // Leaving while the last try is being saved is no way round it.
-      if (attemptsLeft() <= 0) await ports.wipe('lockedOut');
+      if (scene.attemptsLeft() <= 0) await ports.wipe('lockedOut');
     },
 
     async disableBiometrics(): Promise<void> {
-      if (state.phase === 'open') await dropBiometrics();
+      if (isOpen()) await biometrics.turnOff();
     },
 
     /** False if the choice could not be saved. */
     async setDelay(delay: LockDelay): Promise<boolean> {
       const stored = record.get();
-      const saved =
-        state.phase === 'open' && stored !== undefined && (await record.commit({ ...stored, delay }));
-      update();
-      return saved;
+      const kept = isOpen() && stored !== undefined && (await record.commit({ ...stored, delay }));
+      scene.update();
+      return kept;
     },
   };
 }

@@ -15,12 +15,21 @@ export interface LockRecord {
 /** What the current passcode is asked for while the app is open. */
 export type Task = 'changePasscode' | 'enableBiometrics';
 
+/** What the user is asked to approve with the passcode or biometrics. */
+export interface Confirmation {
+  /** Such as "Pay $25.00 to Ada". The system's prompt shows it too. */
+  action: string;
+  why: string;
+}
+
 export type Problem = Weakness | 'mismatch' | 'unchanged' | 'wrong' | 'storage';
 
 export interface LockState {
   /** Account data shows only in `open`. `idle` is signed out, or not decided yet. */
   phase: 'idle' | 'unavailable' | 'setup' | 'offer' | 'locked' | 'open';
   presence: Presence;
+  /** The app stays covered while the bank is asked how long the phone slept. */
+  inDoubt: boolean;
   /** Which passcode the pad is taking. */
   step?: 'current' | 'choose' | 'repeat';
   /** How many digits are in. The digits themselves stay inside the machine. */
@@ -30,6 +39,7 @@ export interface LockState {
   refusals: number;
   attemptsLeft: number;
   task?: Task;
+  confirming?: Confirmation;
   outcome?: 'done' | 'failed';
   delay: LockDelay;
   /** The strong biometrics that the phone can use right now. */
@@ -41,6 +51,10 @@ export interface LockState {
 
 export interface LockPorts {
   now: () => Moment;
+  /** Undefined when the bank does not answer soon. */
+  askBankTime: () => Promise<number | undefined>;
+  /** The last touch or key by the steady clock, and whether the user is at something that needs none. */
+  use: () => { lastAt: number; absorbed: boolean };
   leavesViaInactive: boolean;
   /** Throws when the store cannot be read for now. */
   readRecord: () => Promise<LockRecord | undefined>;
@@ -53,7 +67,7 @@ export interface LockPorts {
     /** Prompts, binds a new secret to the enrolled biometrics, and gives its proof. Throws on any failure. */
     enrol: () => Promise<string>;
     /** Prompts, and gives the secret's proof, or null if the enrolment has changed. Throws on any failure. */
-    release: () => Promise<string | null>;
+    release: (prompt?: string) => Promise<string | null>;
     forget: () => Promise<void>;
   };
   wipe: (reason: 'lockedOut' | 'noPasscode') => Promise<void>;
@@ -63,6 +77,7 @@ export interface LockPorts {
 export const INITIAL_LOCK: LockState = {
   phase: 'idle',
   presence: 'active',
+  inDoubt: false,
   typed: 0,
   refusals: 0,
   attemptsLeft: 0,

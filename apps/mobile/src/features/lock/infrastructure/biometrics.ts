@@ -43,8 +43,8 @@ export const biometrics: LockPorts['biometrics'] = {
     return proofOf(secret);
   },
 
-  async release() {
-    const secret = await readSecret('biometricSecret', i18n.t('lock.biometrics.unlockPrompt'));
+  async release(prompt = i18n.t('lock.biometrics.unlockPrompt')) {
+    const secret = await readSecret('biometricSecret', prompt);
     return secret === null ? null : proofOf(secret);
   },
 

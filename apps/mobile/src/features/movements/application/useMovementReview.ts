@@ -5,6 +5,7 @@ import { bankToday } from '../../../core/bank-day';
 import { checkPolicy } from '../../update-gate/application/policy';
 import { draftOn, isRepeatOf, type MovementDraft } from '../domain/draft';
 import { movementSubmission } from './movements';
+import { usePayeeApproval } from './usePayeeApproval';
 
 /** Confirm sends only what was reviewed. If the bank's day has turned, "scheduled" may now mean "sent now". */
 export function useMovementReview(entered: MovementDraft) {
@@ -13,6 +14,7 @@ export function useMovementReview(entered: MovementDraft) {
     return { today, dayChanged: entered.scheduledFor < today };
   });
   const draft = draftOn(entered, reviewed.today);
+  const approvePayee = usePayeeApproval(draft);
   const repeat = useRepeatCheck(
     'movement',
     (query) => api.call('GET /movements', { query }),
@@ -32,7 +34,7 @@ export function useMovementReview(entered: MovementDraft) {
   async function confirm(isStillShown: () => boolean): Promise<void> {
     if (started.current) return;
     setBusy((started.current = true));
-    if (!(await hasDayChanged()) && isStillShown()) {
+    if ((await approvePayee()) && !(await hasDayChanged()) && isStillShown()) {
       await movementSubmission.submit(draft);
       const result = movementSubmission.current();
       const missedMidnight = result.phase === 'refused' && result.code === 'date_past';

@@ -1,17 +1,16 @@
 import type { Tokens } from '@bank/contract/wire/session';
 import type { Ending, EndReason, Session, SessionPorts } from './session';
+import { createWiper } from './wiper';
 
-/** Who is signed in on this phone, and the wipe. It is safe to kill between any two storage calls. */
+/** Endings that the user was not warned of, and that do not say that the phone is lost. */
+const sparesUnsent = ({ reason }: Ending) => reason === 'credentialsChanged' || reason === 'noPasscode';
+
+/** Who is signed in on this phone. It is safe to kill between any two storage calls. */
 export function createSessionMachine(ports: SessionPorts) {
   let session: Session = { status: 'starting' };
   let tokens: Tokens | undefined;
   /** Rotated tokens that the keystore has not taken yet. */
   let unsaved: Tokens | undefined;
-  /** Whose passcode and drafts are waiting behind a sign-in that merely lapsed. */
-  let lapsedUserId: string | undefined;
-  /** The latest wipe. It settles as true once nothing is left. */
-  let wiped: Promise<boolean> | undefined;
-  let wipeFailed = false;
   let busy = false;
 
   function become(next: Session): void {
@@ -19,32 +18,10 @@ export function createSessionMachine(ports: SessionPorts) {
     ports.publish(next);
   }
 
-  /** Adds the unsent work that the phone holds to what Sign-in says. */
-  async function withUnsent({ reason, unsent: known = [] }: Ending): Promise<Ending> {
+  const wiper = createWiper(ports, () => {
     const asked = session;
-    const unsent = [...new Set([...known, ...(await ports.findUnsent().catch(() => []))])];
-    if (!reason || unsent.length === 0) return { reason };
-    if (session === asked) become({ status: 'signedOut', reason, unsent });
-    return { reason, unsent };
-  }
-
-  function wipe(begun: Ending = {}): Promise<boolean> {
-    lapsedUserId = undefined;
-    wipeFailed = false;
-    const ending = withUnsent(begun);
-    const marked = ending.then((known) => ports.writeMarker({ wiping: true, ...known }));
-    // Either one landing is enough for the next launch to finish: the marker, or the missing storage key.
-    wiped = Promise.allSettled([marked, ports.erase()])
-      .then(async ([, erased]) => {
-        // The owner may not be the one who saw it happen, so the explanation stays until the next sign-in.
-        const lasting = begun.reason === 'signedOut' ? {} : await ending;
-        if (erased.status === 'fulfilled') await ports.writeMarker({ wiping: false, ...lasting });
-        return erased.status === 'fulfilled';
-      })
-      .catch(() => false)
-      .then((done) => !(wipeFailed = !done));
-    return wiped;
-  }
+    return (ending) => void (session === asked && become({ status: 'signedOut', ...ending }));
+  });
 
   function leave(ending: Ending): void {
     tokens = unsaved = undefined;
@@ -53,14 +30,13 @@ export function createSessionMachine(ports: SessionPorts) {
   }
 
   async function awaitReturn(userId: string): Promise<void> {
-    lapsedUserId = userId;
     leave({ reason: 'expired' });
-    await withUnsent({ reason: 'expired' });
+    await wiper.keepAll(userId);
   }
 
-  async function end(ending: Ending, refreshToken: string | null | undefined): Promise<void> {
+  async function end(ending: Ending, refreshToken?: string | null, userId?: string): Promise<void> {
     leave(ending);
-    const finished = wipe(ending);
+    const finished = userId && sparesUnsent(ending) ? wiper.keepUnsent(userId, ending) : wiper.wipe(ending);
     if (refreshToken) ports.endOnServer(refreshToken);
     await finished;
   }
@@ -104,6 +80,7 @@ export function createSessionMachine(ports: SessionPorts) {
     if (!marker || marker.wiping || !userId)
       return end({ reason: marker?.reason, unsent: marker?.unsent }, refreshToken);
     if (!hasKey) return end({ reason: 'damaged' }, refreshToken);
+    if (sparesUnsent(marker)) return end({ reason: marker.reason }, refreshToken, userId);
     if (accessToken && refreshToken) {
       tokens = { userId, accessToken, refreshToken };
       return become({ status: 'signedIn', userId, byPassword: false });
@@ -112,11 +89,7 @@ export function createSessionMachine(ports: SessionPorts) {
   }
 
   async function store(fresh: Tokens): Promise<void> {
-    if (fresh.userId === lapsedUserId) return saveTokens(fresh);
-    if (!(await wiped) && !(await wipe())) throw new Error('The last sign-in could not be removed');
-    wiped = undefined;
-    await ports.writeMarker({ wiping: false });
-    await ports.createStorage();
+    await wiper.makeRoomFor(fresh.userId);
     await saveTokens(fresh);
     // Last, so that a sign-in that was only half saved is not taken for one that lapsed.
     await ports.writeToken('userId', fresh.userId);
@@ -130,7 +103,7 @@ export function createSessionMachine(ports: SessionPorts) {
       if (busy) return;
       if (session.status === 'signedIn') await saveRotated();
       else if (session.status !== 'signedOut') await restore();
-      else if (wipeFailed) await wipe(session);
+      else await wiper.finish();
     },
 
     async begin(fresh: Tokens): Promise<void> {
@@ -146,7 +119,6 @@ export function createSessionMachine(ports: SessionPorts) {
         return leave({ reason: 'notSaved' });
       }
       tokens = fresh;
-      lapsedUserId = undefined;
       become({ status: 'signedIn', userId: fresh.userId, byPassword: true });
     },
 
@@ -168,7 +140,7 @@ export function createSessionMachine(ports: SessionPorts) {
 
     /** The one way out, whoever asks for it. */
     async signOut(reason: EndReason = 'signedOut'): Promise<void> {
-      if (session.status !== 'signedOut') await end({ reason }, tokens?.refreshToken);
+      if (session.status !== 'signedOut') await end({ reason }, tokens?.refreshToken, tokens?.userId);
     },
   };
 }

@@ -5,6 +5,7 @@ export type EndReason =
   | 'signedOut'
   | 'expired'
   | 'revoked'
+  | 'credentialsChanged'
   | 'lockedOut'
   | 'forgotPasscode'
   | 'noPasscode'
@@ -14,10 +15,12 @@ export type EndReason =
 /** What only this phone knows of: notes and photos, or a payment or deposit whose outcome is unknown. */
 export type UnsentWork = 'drafts' | 'submission';
 
-/** What Sign-in tells the user. The unsent work is kept if the sign-in merely lapsed, and otherwise erased. */
+/** What Sign-in tells the user. */
 export interface Ending {
   reason?: EndReason;
   unsent?: UnsentWork[];
+  /** The unsent work waits for the same user. Otherwise it was erased. */
+  kept?: true;
 }
 
 export type Session =
@@ -46,6 +49,8 @@ export interface SessionPorts {
   findUnsent: () => Promise<UnsentWork[]>;
   /** Removes all that belongs to the user, the storage key first. */
   erase: () => Promise<void>;
+  /** Closes the storage as `erase` does, but leaves the unsent work, its key and whose it is. */
+  eraseAllButUnsent: () => Promise<void>;
   cancelCalls: () => void;
   endOnServer: (refreshToken: string) => void;
   publish: (session: Session) => void;

@@ -4,7 +4,7 @@ import { forgetPushes } from '../../../core/device/notifications';
 import { deviceEntry } from '../../../core/storage/device-storage';
 import { readSecret, removeSecret, writeSecret } from '../../../core/storage/secrets';
 import { createVault, inVault, openVault } from '../../../core/storage/vault';
-import { wipeUserStorage } from '../../../core/storage/wipe';
+import { wipeAllButUnsent, wipeUserStorage } from '../../../core/storage/wipe';
 import type { InstallMarker, Session } from '../domain/session';
 import { createSessionMachine } from '../domain/session-machine';
 import { endOnServer } from './logout';
@@ -26,6 +26,10 @@ export const sessionMachine = createSessionMachine({
   erase: () => {
     forgetPushes();
     return wipeUserStorage();
+  },
+  eraseAllButUnsent: () => {
+    forgetPushes();
+    return wipeAllButUnsent();
   },
   cancelCalls: cancelSignedInCalls,
   endOnServer,

@@ -1,6 +1,6 @@
 import type { MovementKind } from '@bank/contract/movements';
 import { createStore, useStore } from 'zustand';
-import { ApiError } from '../../../core/api/api-error';
+import { ApiError, isGateRefusal } from '../../../core/api/api-error';
 import { i18n } from '../../../core/i18n/i18n';
 import { errorMessage } from '../../../core/i18n/messages';
 import { newId } from '../../../core/ids';
@@ -14,7 +14,9 @@ interface Attempt<Request> {
 }
 
 export type SubmissionState<Request, Item> =
-  | { phase: 'restoring' | 'idle' }
+  | { phase: 'restoring' }
+  /** `turnedAway` is a first try that the bank refused to read, so Review shows again. */
+  | { phase: 'idle'; turnedAway?: Attempt<Request> }
   | (Attempt<Request> & { phase: 'sending' | 'checking' | 'unknown'; progress?: number })
   | (Attempt<Request> & { phase: 'absent'; message?: string })
   | { phase: 'refused'; request: Request; message: string; code?: string }
@@ -80,6 +82,7 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
         .finally(() => (answered = true));
       await settle({ phase: 'made', item });
     } catch (error) {
+      if (!isRepeat && isGateRefusal(error)) return settle({ phase: 'idle', turnedAway: attempt });
       if (!(error instanceof ApiError) || error.outcomeUnknown) return show({ ...attempt, phase: 'unknown' });
       // A repeat can be turned away at the door, while the attempt before it has arrived or still may.
       const earlier = isRepeat ? await channel.voidKey(attempt.key).catch(ignore) : { made: null };
@@ -94,6 +97,26 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
     const item = await channel.lookUp(attempt.key).catch(() => null);
     if (item) await settle({ phase: 'made', item });
     else show({ ...attempt, phase: item === null ? 'unknown' : 'absent' });
+  }
+
+  async function restore(): Promise<boolean> {
+    const { getState, setState } = store();
+    if (getState().restored) return false;
+    setState({ restored: true, state: { phase: 'restoring' } });
+    const run = begin();
+    const attempt = await saved.read().catch(() => null);
+    if (attempt === null) setState({ restored: false, state: { phase: 'idle' } });
+    else await (attempt ? lookUp(run, attempt) : run.settle({ phase: 'idle' }));
+    return Boolean(attempt);
+  }
+
+  /** A record that could not be read may be the only trace of money on its way, so nothing is saved over it. */
+  async function findObstacle(): Promise<'earlierUnsettled' | 'earlierUnreadable' | undefined> {
+    if (store().getState().restored) return undefined;
+    const { setState } = store();
+    const earlier = await saved.read().catch(() => null);
+    if (earlier === undefined) return void setState({ restored: true });
+    return earlier ? 'earlierUnsettled' : 'earlierUnreadable';
   }
 
   const ifWaiting = (step: (run: Run, attempt: Attempt<Request>) => Promise<void>) => async () => {
@@ -111,22 +134,19 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
     useMadeCount: () => useStore(store(), ({ madeCount }) => madeCount),
 
     /** Once per sign-in, looks up what an earlier run left unsettled. True if there was something. It never sends. */
-    async restore(): Promise<boolean> {
-      if (store().getState().restored) return false;
-      store().setState({ restored: true });
-      const run = begin();
-      const attempt = await saved.read().catch(() => null);
-      // An unreadable entry is left for the next start. Meanwhile Review's repeat warning stands in for it.
-      if (attempt === null) run.show({ phase: 'idle' });
-      else await (attempt ? lookUp(run, attempt) : run.settle({ phase: 'idle' }));
-      return Boolean(attempt);
-    },
+    restore,
 
     async submit(request: Request, saveFiles?: () => Promise<unknown>): Promise<void> {
-      if (current().phase !== 'idle') return;
+      const state = current();
+      if (state.phase !== 'idle') return;
       const run = begin();
-      const attempt = { key: newId(), request };
+      // The same request keeps its key, in case something on the way repeated it unseen.
+      const again = JSON.stringify(state.turnedAway?.request) === JSON.stringify(request);
+      const attempt = (again && state.turnedAway) || { key: newId(), request };
       run.show({ ...attempt, phase: 'sending' });
+      const obstacle = await findObstacle();
+      if (obstacle)
+        return run.show({ phase: 'refused', request, message: i18n.t(`movements.sending.${obstacle}`) });
       try {
         await saveFiles?.();
         await saved.write(attempt);
@@ -151,8 +171,9 @@ export function createSubmission<Request, Item>(channel: Channel<Request, Item>)
 
     /** The user has seen the result. */
     dismiss(): void {
-      if (['made', 'refused', 'calledOff'].includes(current().phase))
-        store().setState({ state: { phase: 'idle' } });
+      if (!['made', 'refused', 'calledOff', 'idle'].includes(current().phase)) return;
+      store().setState({ state: { phase: 'idle' } });
+      void restore();
     },
   };
 }

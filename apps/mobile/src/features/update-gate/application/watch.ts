@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { onApiError } from '../../../core/api/api';
 import { onReconnect } from '../../../core/api/connectivity';
 import { appInfo } from '../../../core/config/app-info';
+import { onReturn } from '../../../core/device/on-return';
 import { refreshEverything } from '../../../core/query/query-client';
 import { checkPolicy, noteRefusal, restorePolicy, usePolicyStore } from './policy';
 
@@ -26,7 +27,6 @@ export function watchPolicy(): () => void {
   let underWay = 0;
   let unanswered = false;
   let confirming = false;
-  let wasAway = false;
 
   async function check() {
     underWay++;
@@ -62,11 +62,7 @@ export function watchPolicy(): () => void {
   const stopHearingLifts = usePolicyStore.subscribe((now, before) => {
     if (verdictOf(before) === 'blocked' && verdictOf(now) === 'open') void refreshEverything();
   });
-  // Face ID and system dialogs pass through `inactive` only, and are no return.
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active' && wasAway) void check();
-    if (state !== 'inactive') wasAway = state === 'background';
-  });
+  const stopHearingReturns = onReturn(() => void check());
   const timer = setInterval(() => {
     const waiting = unanswered || isBlocked();
     if (waiting && underWay === 0 && AppState.currentState !== 'background') void check();
@@ -76,7 +72,7 @@ export function watchPolicy(): () => void {
     stopHearingRefusals();
     stopHearingReconnects();
     stopHearingLifts();
-    appState.remove();
+    stopHearingReturns();
     clearInterval(timer);
     for (const deadline of deadlines) clearTimeout(deadline);
     deadlines.clear();

@@ -1,0 +1,1 @@
+export { modelName as deviceModel } from 'expo-device';

@@ -1,0 +1,2 @@
+/** A browser hides its model. */
+export const deviceModel = null;
