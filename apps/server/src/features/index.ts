@@ -7,6 +7,7 @@ import { cards } from './cards';
 import { changes } from './changes';
 import { deposits } from './deposits';
 import { exportFiles } from './exports';
+import { imports } from './imports';
 import { locations } from './locations';
 import { movements } from './movements';
 import { notes } from './notes';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   updateGate,
   session,
   accounts,
+  imports,
   transactions,
   changes,
   tags,

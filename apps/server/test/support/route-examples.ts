@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { customerWithEverything } from './full-customer';
+import { csvOf, statementForm } from './outside';
 
 const blank = sharp({ create: { width: 40, height: 20, channels: 3, background: 'teal' } }).jpeg();
 const SMALL_IMAGES = [await blank.toBuffer(), await blank.resize(30).toBuffer()];
+const STATEMENT = Buffer.from(csvOf([['2026-12-13', '-3.00', 'Kiosk']]));
 
 /** A signed-in customer, with the id of one of their rows of each kind. */
 export async function customerWithIds(bank) {
@@ -19,6 +21,7 @@ export async function customerWithIds(bank) {
     outside: user.outside.id,
     row: user.row.id,
     manualRow: await find('/transactions', ({ isManual }) => isManual),
+    import: (await user.post(`/accounts/${user.outside.id}/imports`, statementForm(STATEMENT))).body.id,
     photo: user.photo.id,
     tag,
     otherTag,
@@ -61,6 +64,7 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'POST /auth/refresh': sending({ refreshToken: spare.refreshToken }),
     'GET /me': plain,
     'GET /sessions': plain,
+    'GET /changes': plain,
     'GET /accounts': plain,
     'GET /accounts/{id}/numbers': at(ids.checking),
     'POST /accounts': sending(outsideAccount),
@@ -74,6 +78,11 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
       amount: '-1',
       description: 'Tea',
     }),
+    'POST /imports/preview': sending({ file: STATEMENT, accountId: ids.outside }),
+    'POST /accounts/{id}/imports': at(ids.outside, { file: STATEMENT, choices: { dateOrder: 'mdy' } }),
+    'GET /accounts/{id}/imports': at(ids.outside),
+    'GET /imports/{id}': at(ids.import),
+    'DELETE /imports/{id}': at(ids.import),
     'GET /transactions': filtered,
     'GET /transactions/summary': filtered,
     'GET /transactions/photos': filtered,

@@ -7,6 +7,7 @@ import type { changeEndpoints } from './changes';
 import type { depositEndpoints } from './deposits';
 import type { exportEndpoints } from './exports';
 import type { healthEndpoints } from './health';
+import type { importEndpoints } from './imports';
 import type { locationEndpoints } from './locations';
 import type { movementEndpoints } from './movements';
 import type { noteEndpoints } from './notes';
@@ -23,6 +24,7 @@ import type { updateGateEndpoints } from './update-gate';
 export type Endpoints = typeof healthEndpoints &
   typeof sessionEndpoints &
   typeof accountEndpoints &
+  typeof importEndpoints &
   typeof transactionEndpoints &
   typeof changeEndpoints &
   typeof updateGateEndpoints &
