@@ -41,6 +41,10 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Envi
   );
 }
 
+/** For an optional service. Half of its settings is a mistake that would go unnoticed, so it stops the start. */
+export const readIfAnySet = <Schema extends z.ZodObject>(schema: Schema, env: Environment) =>
+  Object.keys(schema.shape).some((name) => env[name]) ? readSettings(schema, env) : undefined;
+
 export const readConfig = (env: Environment): Config => readSettings(serverSettings, env);
 
 export const dataDirOf = (env: Environment): string => resolve(env.DATA_DIR || '.data');

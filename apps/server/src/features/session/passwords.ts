@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { setTimeout as pause } from 'node:timers/promises';
 import { nameKey, tidy } from '@bank/contract/text';
 import { sql } from 'kysely';
-import { readSettings, type Config, type Environment } from '../../core/config';
+import { readIfAnySet, type Config, type Environment } from '../../core/config';
 import { selectValue, type Database } from '../../core/database/connection';
 import { fairTurns } from '../../core/http/turns';
 import { findCredentials } from './credentials';
@@ -46,10 +46,8 @@ function storedHashes(db: Database, config: Config): PasswordSource {
 
 /** Returns the function that checks a password in its turn, and counts a wrong one towards the lockout. */
 export function passwordChecker(db: Database, config: Config, env: Environment) {
-  const usesDirectory = Object.keys(directorySettings.shape).some((name) => env[name]);
-  const source = usesDirectory
-    ? directoryPasswords(readSettings(directorySettings, env))
-    : storedHashes(db, config);
+  const directory = readIfAnySet(directorySettings, env);
+  const source = directory ? directoryPasswords(directory) : storedHashes(db, config);
   const takeTurn = fairTurns({ eachCaller: source.atOnce, inAll: source.atOnce, patienceMs: PATIENCE_MS });
 
   async function check(username: string, password: string) {

@@ -1,7 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { readSettings, type Environment } from '../../../core/config';
+import { readIfAnySet, type Environment } from '../../../core/config';
 import type { ApnsSettings } from './apns';
 import type { FcmSettings } from './fcm';
 
@@ -45,10 +45,6 @@ const fcmSettings = z.object({
   ),
   FCM_URL: z.url({ protocol: /^https?$/ }).default('https://fcm.googleapis.com'),
 });
-
-/** Half of a gateway's settings is a mistake that would lose pushes silently, so it stops the start. */
-const readIfAnySet = <Schema extends z.ZodObject>(schema: Schema, env: Environment) =>
-  Object.keys(schema.shape).some((name) => env[name]) ? readSettings(schema, env) : undefined;
 
 export function readPushSettings(env: Environment): { apns?: ApnsSettings; fcm?: FcmSettings } {
   const apns = readIfAnySet(apnsSettings, env);
