@@ -1,6 +1,5 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { addFakeSignIn } from '../../src/core/api/fake/handlers/devices';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 import { appFiles, fileSystem } from '../device/expo-file-system';
 import { imagePicker } from '../device/expo-image-picker';
@@ -274,7 +273,11 @@ test('biometrics prompt once, use no attempt, and go off when a finger or face i
 
 test('More changes the passcode and the delay, and ends a sign-in', async () => {
   const api = bankWithData();
-  addFakeSignIn(api.bank, { platform: 'android' });
+  const used = { appVersion: '1.0.0', createdAt: '2027-01-15T12:00Z', lastUsedAt: '2027-01-15T12:00Z' };
+  api.bank.signIns.push(
+    { id: 'other', platform: 'android', current: false, ...used },
+    { id: 'own', platform: 'ios', current: true, ...used },
+  );
   await signIn(api);
   await tab('More');
   await tap('Signed-in devices');

@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
-import { attachmentHandlers, addFakeAttachment } from '../../src/core/api/fake/handlers/attachments';
-import { noteHandlers } from '../../src/core/api/fake/handlers/notes';
+import { fakeAnswers } from '../../src/core/api/fake/fake-answers';
+import { addFakeAttachment } from '../../src/core/api/fake/fake-rows';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 import { appFiles, fileSystem } from '../device/expo-file-system';
 import { imageCache } from '../device/expo-image';
@@ -40,7 +40,7 @@ async function openPurchase(arrange = (_bank, _row) => {}) {
   const uploaded = [];
   api.scripted[UPLOAD] = async (bank, input) => {
     uploaded.push(await readPicture(input.files.file.uri));
-    return attachmentHandlers[UPLOAD](bank, input);
+    return fakeAnswers[UPLOAD](bank, input);
   };
   await signIn(api);
   await openRow();
@@ -112,7 +112,7 @@ const keptPhotoIds = () => [...new Set(keptFiles().map(idOfFile))];
 
 test('a note saves by itself, a slow save never replaces newer text, and typing re-renders no row', async () => {
   const { api, row, writes } = await openPurchase();
-  const release = holdBack(api, SAVE, noteHandlers[SAVE]);
+  const release = holdBack(api, SAVE, fakeAnswers[SAVE]);
   // The list and the row are still arriving, and that renders them too.
   const { queryClient } = appModule('core/query/query-client');
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
@@ -261,16 +261,15 @@ test('a kill, a failed conversion or a failed upload keeps the photo, sends no o
 });
 
 test('a refused photo can be retried once there is room, and a phone with a full disk says so and still sends', async () => {
-  const { api, row } = await openPurchase();
+  const { api } = await openPurchase();
   await sees('0 of 5');
-  row.attachmentCount = 5;
+  api.failNext(UPLOAD, 422, { code: 'too_many_photos', message: 'A transaction can have at most 5 photos' });
   fileSystem.fault = (call, uri) => {
     if (call === 'write' && uri.includes('/documents/')) throw new Error('No space left on device');
   };
   await addPhotos('Library');
   await sees('A transaction can have at most 5 photos');
   await sees(/could not store it/);
-  row.attachmentCount = 0;
   await tap('Retry');
   await waitFor(() => expect(api.bank.attachments).toHaveLength(1));
 });
@@ -342,7 +341,7 @@ test('photos that were seen or sent show offline, and leave with the photo, its 
 
   // Another device deletes the first two, and later the transaction.
   for (const { id } of api.bank.attachments.slice(0, 2))
-    attachmentHandlers['DELETE /attachments/:id'](api.bank, { params: { id } });
+    fakeAnswers['DELETE /attachments/:id'](api.bank, { params: { id } });
   api.offline = false;
   await restart(api);
   await waitFor(() => expect(keptPhotoIds()).toEqual([api.bank.attachments[0].id]));

@@ -1,7 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { addFakeLocation } from '../../src/core/api/fake/handlers/locations';
-import { addFakeStatement, fakeStatementBytes } from '../../src/core/api/fake/handlers/statements';
+import { refuse } from '../../src/core/api/fake/fake-bank';
 import { expoConfig } from '../device/expo-constants';
 import { appFiles, File, fileSystem, Paths, savedDocuments } from '../device/expo-file-system';
 import { linking } from '../device/expo-linking';
@@ -36,9 +35,11 @@ const listed = () =>
 
 test('acceptance 11: Statement save', async () => {
   const api = createFakeApi();
-  const bytes = fakeStatementBytes(
-    addFakeStatement(api.bank, addFakeAccount(api.bank, '5.00'), '2026-12-01'),
-  );
+  const bytes = new TextEncoder().encode('%PDF-1.3 December');
+  const balances = { openingBalance: '5.00', closingBalance: '5.00' };
+  const accountId = addFakeAccount(api.bank, '5.00').id;
+  api.bank.statements.push({ id: 'december', accountId, periodMonth: '2026-12-01', ...balances });
+  api.scripted['GET /statements/:id/file'] = () => ({ type: 'application/pdf', bytes });
   const name = 'statement-4821-2026-12.pdf';
   new File(Paths.cache, 'viewer.html').write('<p>viewer');
   await signIn(api);
@@ -78,10 +79,15 @@ test('acceptance 11: Statement save', async () => {
 
 function bankWithLocations() {
   const api = createFakeApi();
-  const add = (kind, name, lat, lng) =>
-    addFakeLocation(api.bank, { kind, name, lat, lng, address: '1 Main St', hours: 'Always' });
-  add('branch', 'Downtown (Main) & Co', 42.355, -71.056);
-  add('atm', 'Allston', 42.352, -71.132);
+  const items = [
+    { kind: 'branch', name: 'Downtown (Main) & Co', lat: 42.355, lng: -71.056 },
+    { kind: 'atm', name: 'Allston', lat: 42.352, lng: -71.132 },
+  ].map((place) => ({ id: place.name, address: '1 Main St', hours: 'Always', ...place }));
+  api.scripted['GET /locations'] = (_, { query: { zip, ...position } }) => {
+    if (zip === '00000') refuse(422, 'place_unknown', '00000 was not found');
+    const allston = { placeName: 'Allston, MA 02134', origin: { lat: 42.3535, lng: -71.1329 } };
+    return { items, namesakes: [], ...(zip ? allston : { placeName: null, origin: position }) };
+  };
   return api;
 }
 

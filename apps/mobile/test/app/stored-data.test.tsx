@@ -58,7 +58,8 @@ async function expectToOpenWhole(phone) {
   fileSystem.files = new Map(
     phone.files.map(([uri, bytes]) => [uri, new Uint8Array(Buffer.from(bytes, 'base64'))]),
   );
-  const api = Object.assign(createFakeApi(), { bank: phone.bank, offline: true });
+  const api = Object.assign(createFakeApi(), { offline: true });
+  Object.assign(api.bank, phone.bank);
   await launch(api);
   await unlock();
   await sees(/outcome .* is unknown/);

@@ -1,5 +1,7 @@
+import { tagExists } from '@bank/contract/tags';
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
-import { addFakeTag, tagHandlers } from '../../src/core/api/fake/handlers/tags';
+import { fakeAnswers } from '../../src/core/api/fake/fake-answers';
+import { addFakeTag, tagFakeRow } from '../../src/core/api/fake/fake-rows';
 import {
   addFakeAccount,
   addFakeTransaction,
@@ -56,7 +58,7 @@ async function enterTag(name) {
 function holdAnswers(api) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  api.scripted[ADD] = (bank, input) => released.then(() => tagHandlers[ADD](bank, input));
+  api.scripted[ADD] = (bank, input) => released.then(() => fakeAnswers[ADD](bank, input));
   return () => act(async () => release());
 }
 
@@ -65,6 +67,7 @@ const gone = (name) => waitFor(() => expect(screen.queryByRole('button', { name 
 
 test("the merchant's tag is offered first, and picking a suggestion makes no second tag", async () => {
   const { api, row } = bankWithRows();
+  api.scripted['GET /transactions/:id/tag-suggestions'] = ({ tags }) => ({ items: [tags[1], tags[0]] });
   await openRow(api, 'Pantry #2');
   const offers = await screen.findAllByRole('button', { name: /^Add tag/ });
   expect(offers.map((offer) => offer.props.accessibilityLabel)).toEqual(['Add tag Food', 'Add tag Travel']);
@@ -140,6 +143,14 @@ test('offline, search runs over the saved rows and shows why each matched, and t
 
 test('Manage tags creates, offers a merge on a rename, and says what a delete takes', async () => {
   const { api } = bankWithRows();
+  const [travel, food] = api.bank.tags;
+  const taken = ({ id, name }) => ({ ...tagExists(name), tagId: id });
+  api.failNext('POST /tags', 409, taken(food));
+  api.scripted['POST /tags/:id/merge'] = (bank, input) => {
+    tagFakeRow(bank, bank.transactions[1], 'Travel');
+    fakeAnswers['DELETE /tags/:id'](bank, input);
+    return { ...travel, count: 2 };
+  };
   await signIn(api);
   await tab('More');
   await tap('Manage tags');
@@ -163,6 +174,7 @@ test('Manage tags creates, offers a merge on a rename, and says what a delete ta
   gifts.name = 'Gifts';
 
   await tap('Edit tag Food');
+  api.failNext('PATCH /tags/:id', 409, taken(travel));
   await fill({ Name: 'TRAVEL' });
   await tap('Save');
   await sees(/^1 transaction moves from “Food” to “Travel”/);

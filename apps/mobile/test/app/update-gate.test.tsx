@@ -1,7 +1,7 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { answerError } from '../../src/core/api/api-error';
-import { updateGateHandlers } from '../../src/core/api/fake/handlers/update-gate';
+import { fakeAnswers } from '../../src/core/api/fake/fake-answers';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 import { expoConfig } from '../device/expo-constants';
 import { linking } from '../device/expo-linking';
@@ -60,7 +60,7 @@ function holdNextAnswer() {
   let deliver;
   api.scripted['GET /config'] = (bank) => {
     delete api.scripted['GET /config'];
-    const answer = updateGateHandlers['GET /config'](bank);
+    const answer = fakeAnswers['GET /config'](bank);
     return new Promise((resolve) => (deliver = () => resolve(answer)));
   };
   return () => act(async () => deliver());

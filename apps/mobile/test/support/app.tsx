@@ -3,8 +3,7 @@ import { createFakeApi } from '../../src/core/api/fake/fake-client';
 import { emitAppState, emitBack, startLifecycle } from './app-state';
 import { finishFirstSignIn, unlock } from './lock';
 
-export { addFakeAccount } from '../../src/core/api/fake/handlers/accounts';
-export { addFakeTransaction } from '../../src/core/api/fake/handlers/transactions';
+export { addFakeAccount, addFakeTransaction } from '../../src/core/api/fake/fake-rows';
 export { createFakeApi, screen };
 
 configure({ asyncUtilTimeout: 10_000 });
