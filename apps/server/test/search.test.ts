@@ -1,5 +1,5 @@
+import { merchantKey } from '@bank/contract/merchants';
 import { foldForSearch } from '@bank/contract/search';
-import { merchantOf } from '@bank/contract/tags';
 import { nameKey, tidy } from '@bank/contract/text';
 import { summarise } from '@bank/contract/totals';
 import { transactionMatcher } from '@bank/contract/transactions';
@@ -53,6 +53,55 @@ describe('search', () => {
     expect(await found(user, "nonna's strasse")).toEqual(['Nonna’s Straße']);
   });
 
+  test('finds a name whichever marks the person or the bank dropped, and nothing else', async () => {
+    const spellings = {
+      "Nonna's": ['nonnas', 'NONNA’S', 'nonna`s'],
+      MACYS: ["macy's", 'macy´s'],
+      'TRADER JOE S #552': ["trader joe's", 'trader joes', 'traderjoes'],
+      'WAL-MART': ['walmart', 'wal mart', 'walm', 'wal–mart'],
+      'ATT*BILL': ['at&t', 'a.t.t.', 'att bill', 'at&t*bill'],
+      'Oak & Anvil': ['oak and anvil', 'oak&anvil', 'oak + anvil'],
+      'BARNES AND NOBLE': ['barnes & noble'],
+      'CHICK FIL A': ['chick-fil-a', 'chickfila'],
+      'O REILLY': ["o'reilly", 'oreilly'],
+      '7 ELEVEN': ['7-eleven', '7eleven'],
+      'T.J.MAXX': ['tjmaxx', 'tj maxx'],
+      'H & M': ['h&m'],
+      Greenleaf: ['greenleaf.', '(greenleaf)', 'greenleaf?!', 'green\u00adleaf'],
+      'Seabright Inn': ['seabright, inn', 'inn,seabright'],
+      'Corner Pantry': ['"corner pantry"', '“corner pantry”', '#travel'],
+    };
+    const { user, rows } = await customerWith('STORE NTH 4', 'SEATTLE RICHMOND', ...Object.keys(spellings));
+    await user.post(`/transactions/${rows.at(-1).id}/tags`, { name: 'Travel' });
+    for (const [description, queries] of Object.entries(spellings)) {
+      for (const q of queries) expect(await found(user, q), q).toEqual([description]);
+    }
+    expect(await found(user, 'rent')).toEqual([]);
+  });
+
+  test('finds an amount from its first digits, and by a range that includes both ends', async () => {
+    const user = await bank.customer({ checking: '0' });
+    const amounts = {
+      'Ref 18437': '-184.00',
+      Near: '-85.00',
+      Fuel: '-84.37',
+      Seabright: '-216.47',
+      Refund: '216.00',
+    };
+    for (const [description, amount] of Object.entries(amounts))
+      await bank.post(user.checking, amount, description);
+    for (const q of ['84', '$84', '84.', '84.3', '84,37', '-84.37', '(84.37)'])
+      expect(await found(user, q), q).toEqual(['Fuel']);
+    for (const q of ['84.30', '84.00', '8']) expect(await found(user, q), q).toEqual([]);
+    expect(await found(user, 'seabright 216')).toEqual(['Seabright']);
+    expect(await found(user, '', { minAmount: '85', maxAmount: '216' })).toEqual([
+      'Refund',
+      'Near',
+      'Ref 18437',
+    ]);
+    expect((await user.get('/transactions?minAmount=-85')).body).toMatchObject({ field: 'minAmount' });
+  });
+
   test('takes no character as a wildcard', async () => {
     const { user } = await customerWith('50% off', '500 off', 'a_b', 'axb', 'c\\d');
     expect(await found(user, '50%')).toEqual(['50% off']);
@@ -94,47 +143,12 @@ describe('search', () => {
     }
     expect(await found(user, 'hold')).toEqual([]);
   });
-
-  test('a word in more terms than the index takes is still found in every row', async () => {
-    const user = await bank.customer({ checking: '0' });
-    await bank.sql(
-      `insert into transactions (account_id, amount, description)
-       select $1, -1, case when n <= 450 then 'ref' || n else 'plain' end from generate_series(1, 3100) n`,
-      user.checking.id,
-    );
-    expect(await found(user, 'ref', { limit: 100 })).toHaveLength(450);
-  });
-
-  test('the words of a deleted note leave the index, unless another row holds them', async () => {
-    const { user, rows } = await customerWith('One', 'Two');
-    const setNote = (row, note) => bank.sql('update transactions set note = $2 where id = $1', row.id, note);
-    await setNote(rows[0], 'biopsy followup');
-    await setNote(rows[1], 'followup');
-    await setNote(rows[0], null);
-    await bank.runJob('forget_dropped_terms');
-    const terms = await bank.sql("select term from search_terms where term in ('biopsy', 'followup')");
-    expect(terms).toEqual([{ term: 'followup' }]);
-    expect(await found(user, 'followup')).toEqual(['Two']);
-  });
-
-  test('a word that is being written again is not forgotten meanwhile', async () => {
-    const { user, rows } = await customerWith('One');
-    for (const note of ['walrus', null])
-      await bank.sql('update transactions set note = $2 where id = $1', rows[0].id, note);
-    const writer = await bank.pool().connect();
-    await writer.query('begin');
-    await writer.query("update transactions set note = 'walrus' where id = $1", [rows[0].id]);
-    await bank.runJob('forget_dropped_terms');
-    await writer.query('commit');
-    writer.release();
-    expect(await found(user, 'walrus')).toEqual(['One']);
-  });
 });
 
-test('the indexes can be rebuilt with an empty search path, as a restore does', async () => {
+test('rows and indexes can be rebuilt with an empty search path, as a restore does', async () => {
   const { user } = await customerWith('Rebuilt');
   await bank.sql(
-    "set local search_path = ''; reindex index public.transactions_by_key; reindex index public.search_terms_by_piece",
+    "set local search_path = ''; select public.merchant_of('POS 4411 CVS SAN JOSE CA'); reindex table public.transactions",
   );
   expect(await found(user, 'built')).toEqual(['Rebuilt']);
 });
@@ -174,6 +188,7 @@ const PIECES = [
     '4.35',
     '12',
   ],
+  ...['a-b', 'a&b', 'A B', 'and', '&', '-', '.', '*', '(', '+', '[', '^', '$', '–', '\u00ad', '4.3', '1,250'],
   ...['a', 'b', 'ab', ' ', ' ', ' ', '\u00a0', '\t', '\n'],
 ];
 const phrase = fc
@@ -192,21 +207,22 @@ test('the server and the phone give the same rows, in the same order, and the sa
   const entry = fc.record({
     account: fc.constantFrom(...accountIds),
     day: someDay,
-    amount: fc.constantFrom('-4.35', '4.35', '-12.00', '-1250.00', '-0.50'),
+    amount: fc.constantFrom('-4.35', '4.35', '-12.00', '-12.99', '-1250.00', '-0.50'),
     description: phrase,
     note: fc.option(phrase, { freq: 2 }),
+    receipt: sometimes(phrase),
     tags: fc.subarray(tagIds, { maxLength: 2 }),
     photos: fc.constantFrom(0, 0, 0, 0, 1, 2),
     kind: fc.constantFrom('plain', 'plain', 'plain', 'plain', 'transfer', 'reversed'),
   });
-  for (const { account, day, amount, description, note, tags, photos, kind } of fc.sample(entry, {
+  for (const { account, day, amount, description, note, receipt, tags, photos, kind } of fc.sample(entry, {
     seed: SEED,
     numRuns: 120,
   })) {
     const [{ id }] = await bank.sql(
-      `insert into transactions (account_id, posted_at, amount, description, note, is_transfer)
-       values ($1, $2, $3, $4, $5, $6) returning id`,
-      ...[account, day, amount, description, note, kind === 'transfer'],
+      `insert into transactions (account_id, posted_at, amount, description, note, receipt_text, is_transfer)
+       values ($1, $2, $3, $4, $5, $6, $7) returning id`,
+      ...[account, day, amount, description, note, receipt, kind === 'transfer'],
     );
     if (kind === 'reversed') await bank.sql('update transactions set is_reversed = true where id = $1', id);
     await bank.sql('insert into transaction_tags select $1, unnest($2::uuid[])', id, tags);
@@ -226,7 +242,11 @@ test('the server and the phone give the same rows, in the same order, and the sa
     untagged: sometimes(fc.boolean()),
     hasNote: sometimes(fc.boolean()),
     hasPhoto: sometimes(fc.boolean()),
+    noPhoto: sometimes(fc.boolean()),
     spending: sometimes(fc.boolean()),
+    minAmount: sometimes(fc.constantFrom('0', '4.35', '12')),
+    maxAmount: sometimes(fc.constantFrom('4.35', '12', '2000')),
+    merchant: sometimes(sometimes(fc.constantFrom(...onThePhone.map(({ merchant }) => merchant)))),
     from: sometimes(someDay),
     to: sometimes(someDay),
   });
@@ -239,12 +259,11 @@ test('the server and the phone give the same rows, in the same order, and the sa
     // Full pages come from reading the latest rows, and the last page from the indexes.
     const limit = Math.ceil((expected.length + 1) / pages);
     expect((await everyPage(user, { ...filter, limit })).map(({ id }) => id)).toEqual(expected);
-    // Few matches are looked up, and many are read in order.
     expect((await user.get(`/transactions/summary?${queryString(filter)}`)).body).toEqual(summarise(matches));
   };
   await fc.assert(fc.asyncProperty(filters, fc.integer({ min: 1, max: 3 }), agree), {
     seed: SEED,
-    numRuns: 300,
+    numRuns: 400,
   });
   expect(answered).toBeGreaterThan(100);
 }, 120_000);
@@ -252,7 +271,7 @@ test('the server and the phone give the same rows, in the same order, and the sa
 describe.each([
   ['search_fold', foldForSearch, (text) => text],
   ['name_key', nameKey, tidy],
-  ['merchant_of', merchantOf, (text) => text],
+  ['merchant_key', merchantKey, (text) => text],
 ])('%s', (name, twin, asStored) => {
   test('agrees with its JavaScript twin', async () => {
     const range = (first, last) =>
@@ -267,7 +286,10 @@ describe.each([
         range(0x1e00, 0x2064),
       ],
       ...[range(0x2100, 0x218b), range(0x3041, 0x30ff), range(0xfb00, 0xfb06), range(0xff01, 0xff9f)],
-    ].flat();
+    ]
+      .flat()
+      // Unicode 17 stopped counting these as lowercase.
+      .filter((character) => !'ʕˤ'.includes(character));
     const unit = fc.oneof(fc.constantFrom(...characters), fc.constantFrom(...PIECES, 'Σ', '*'));
     const texts = [...characters, ...fc.sample(fc.string({ unit }), { seed: SEED, numRuns: 3000 })].map(
       asStored,

@@ -1,5 +1,6 @@
 import type { Day } from './days';
-import { toCents, type Cents } from './money';
+import { merchantKey } from './merchants';
+import { magnitude, toCents, type Cents } from './money';
 import { refusal, type Refusal } from './refusal';
 import { matchesSearch, searchWords } from './search';
 import { checkLine } from './text';
@@ -39,13 +40,19 @@ export const isSpending = (row: Transaction): boolean =>
 export function transactionMatcher(filter: TransactionFilter): (row: Transaction) => boolean {
   const words = searchWords(filter.q ?? '');
   const agrees = (wanted: boolean | undefined, actual: boolean) => wanted === undefined || wanted === actual;
+  const merchant = filter.merchant && merchantKey(filter.merchant);
+  const size = (amount: string) => magnitude(toCents(amount));
   return (row) =>
     (filter.accountId === undefined || row.accountId === filter.accountId) &&
     (filter.from === undefined || row.postedAt >= filter.from) &&
     (filter.to === undefined || row.postedAt <= filter.to) &&
+    (filter.minAmount === undefined || size(row.amount) >= size(filter.minAmount)) &&
+    (filter.maxAmount === undefined || size(row.amount) <= size(filter.maxAmount)) &&
+    (merchant === undefined || merchantKey(row.merchant ?? '') === merchant) &&
     agrees(filter.untagged, row.tags.length === 0) &&
     agrees(filter.hasNote, row.note !== null) &&
     agrees(filter.hasPhoto, row.attachmentCount > 0) &&
+    agrees(filter.noPhoto, row.attachmentCount === 0) &&
     agrees(filter.spending, isSpending(row)) &&
     (filter.tagId ?? []).every((id) => row.tags.some((tag) => tag.id === id)) &&
     matchesSearch(row, words);

@@ -20,7 +20,10 @@ const bulkTagRequest = z.object({
 });
 export type BulkTagRequest = z.output<typeof bulkTagRequest>;
 
-const tagChange = z.object({ changed: z.number().describe('How many transactions changed'), undoId: id });
+export const tagChange = z.object({
+  changed: z.number().describe('How many transactions changed'),
+  undoId: id,
+});
 export type TagChange = z.output<typeof tagChange>;
 
 export const bulkTagEndpoints = {

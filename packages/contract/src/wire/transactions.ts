@@ -24,9 +24,14 @@ export const transaction = z.object({
   postedAt: day,
   amount: money,
   description: z.string(),
+  merchant: z
+    .string()
+    .optional()
+    .describe('The description without what banks and card processors add, in ordinary case'),
   status: z.enum(['pending', 'posted']),
   note: z.string().nullable(),
   noteVersion: z.number(),
+  receiptText: z.string().nullish().describe('What search reads of its receipts'),
   isManual: z.boolean().describe("An outside account's row, typed or imported"),
   isImported: z.boolean().optional(),
   alreadyCounted: z
@@ -45,7 +50,9 @@ const transactionDetail = transaction.extend({ attachments: z.array(attachment) 
 export type TransactionDetail = z.output<typeof transactionDetail>;
 
 /** A boolean in JSON, `true` or `false` in a query string. */
-const flag = z.union([z.boolean(), z.stringbool()], 'must be true or false');
+export const flag = z.union([z.boolean(), z.stringbool()], 'must be true or false');
+
+const unsignedMoney = money.refine((amount) => !amount.startsWith('-'), 'must have no sign');
 
 export const transactionFilter = z.object({
   accountId: id.optional(),
@@ -56,6 +63,10 @@ export const transactionFilter = z.object({
   untagged: flag.optional(),
   hasNote: flag.optional(),
   hasPhoto: flag.optional(),
+  noPhoto: flag.optional(),
+  merchant: text.min(1).max(MAX_QUERY_LENGTH).optional().describe('Case, spaces and marks are ignored'),
+  minAmount: unsignedMoney.optional(),
+  maxAmount: unsignedMoney.optional(),
   spending: flag.optional().describe('The rows that spending by tag adds up'),
   from: day.optional(),
   to: day.optional(),

@@ -5,7 +5,8 @@ import { routes } from '../../core/http/routes';
 import { readTransaction } from '../transactions/rows';
 import { createTag, deleteTag, editTag, mergeTag } from './manage';
 import { listTags, readTag } from './queries';
-import { addTag, removeTag, suggestTags } from './tagging';
+import { suggestTags } from './suggestions';
+import { addTag, removeTag } from './tagging';
 
 export const tags: Feature = {
   routes: routes(tagEndpoints, {

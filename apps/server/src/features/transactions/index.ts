@@ -4,7 +4,6 @@ import { routes } from '../../core/http/routes';
 import { listTransactions } from './list';
 import { addManualTransaction, deleteManualTransaction, editManualTransaction } from './manual';
 import { readTransaction, readTransactionDetail } from './rows';
-import { forgetDroppedTerms } from './search-index';
 
 export const transactions: Feature = {
   routes: routes(transactionEndpoints, {
@@ -20,5 +19,4 @@ export const transactions: Feature = {
       editManualTransaction(db, userId, params.id, body),
     'DELETE /transactions/:id': ({ db, userId, params }) => deleteManualTransaction(db, userId, params.id),
   }),
-  jobs: { forget_dropped_terms: { schedule: '*/10 * * * *', run: ({ db }) => forgetDroppedTerms(db) } },
 };

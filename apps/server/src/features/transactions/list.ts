@@ -7,13 +7,28 @@ import type { Database } from '../../core/database/connection';
 import { keysetPage } from '../../core/database/paging';
 import type { Transactions } from '../../core/database/tables';
 import { readAccount } from '../accounts/queries';
-import { candidates, rowAtPlace } from './candidates';
-import { amongLinks, byLookUp, inScope, passing, type Condition, type HasLink } from './matching';
+import {
+  allOf,
+  amongLinks,
+  byLookUp,
+  inAmountRange,
+  inOwnAccount,
+  inRange,
+  inScope,
+  passing,
+  rowHolds,
+  tagsHoldingAny,
+  withOwnTag,
+  type Condition,
+  type HasLink,
+} from './matching';
 import { rowColumns } from './rows';
-import { lookUpWords } from './search-index';
+
+type Rows = RawBuilder<unknown>;
 
 /** A filter that one row in this many passes fills its page from the latest rows, before an index would. */
 const ROWS_READ_PER_MATCH = 25;
+const TRIGRAM_LENGTH = 3;
 
 const newestFirst = {
   key: z.tuple([day, z.int()]),
@@ -28,45 +43,50 @@ const inOrder = sql`order by posted_at desc, seq desc`;
  */
 const upTo = (count: number | null) => sql`limit (select ${count}::int)`;
 
-/** Reads the latest rows when that fills the page, and otherwise only the rows that the indexes name. */
-async function findRows(
-  db: Database,
-  userId: string,
-  filter: TransactionFilter,
-  pastCursor: Condition,
-  count: number,
-) {
-  const scope = sql`from transactions where ${inScope(userId, filter)}`;
-  const latest = (limit: number | null) =>
-    sql`(select * ${scope} and ${pastCursor} ${inOrder} ${upTo(limit)})`;
-  const firstPassing = (rows: RawBuilder<unknown>, hasLink: HasLink, order = inOrder) =>
-    db
-      .selectFrom(
-        sql<Transactions>`(select transactions.* from ${rows} transactions
-          where ${passing(userId, filter, hasLink)} ${order} limit ${count})`.as('transactions'),
-      )
-      .select([...rowColumns, 'seq'])
-      .orderBy('postedAt', 'desc')
-      .orderBy('seq', 'desc')
-      .execute();
+/** The `(posted_at, seq)` of the rows that may pass a filter, from indexes. Undefined when none narrows it. */
+function candidates(userId: string, filter: TransactionFilter, pastCursor: Condition): Rows | undefined {
+  const { q = '', tagId = [], untagged, hasPhoto, noPhoto, minAmount, maxAmount } = filter;
+  const placesIn = (table: string, ...conditions: Condition[]) =>
+    sql`select posted_at, seq from ${sql.table(table)} where ${allOf([...conditions, pastCursor, inRange(filter)])}`;
+  const words = searchWords(q).filter(({ text }) => text.length >= TRIGRAM_LENGTH);
+  const byOwnFields = placesIn(
+    'transactions',
+    sql`user_id = ${userId}`,
+    inAmountRange(filter),
+    ...words.map(rowHolds),
+  );
 
-  const words = searchWords(filter.q ?? '');
-  if (words.length > 0 || filter.untagged !== undefined) {
-    const reach = count * ROWS_READ_PER_MATCH;
-    const sameDays = sql<boolean>`${pastCursor} and posted_at >= (select min(posted_at) from (
-      select posted_at ${scope} and ${pastCursor} ${inOrder} ${upTo(reach)}) days)`;
-    const rows = await firstPassing(latest(reach), amongLinks(sameDays));
-    if (rows.length === count) return rows;
-  }
-  const entries = await lookUpWords(db, userId, words);
-  if (entries.some(({ keys, tagIds }) => keys?.length === 0 && tagIds.length === 0)) return [];
-  const places = candidates(userId, filter, entries, pastCursor);
-  if (!places) return firstPassing(latest(null), amongLinks(pastCursor));
-  return firstPassing(
-    sql`(select distinct * from (${places}) places ${inOrder} ${upTo(null)}) place, ${rowAtPlace(userId, filter)}`,
+  const sets = tagId.map((id) => placesIn('transaction_tags', sql`tag_id = ${id}`));
+  if (words.length > 0) {
+    const byTagName = placesIn(
+      'transaction_tags',
+      sql`tag_id = any(array(${tagsHoldingAny(userId, words)}))`,
+    );
+    sets.push(sql`(${byOwnFields} union all ${byTagName})`);
+  } else if (minAmount ?? maxAmount) sets.push(byOwnFields);
+  if (hasPhoto === true || noPhoto === false) sets.push(placesIn('attachments', inOwnAccount(userId)));
+  if (untagged === false && sets.length === 0) sets.push(placesIn('transaction_tags', withOwnTag(userId)));
+  return sets.length > 0 ? sql.join(sets, sql` intersect `) : undefined;
+}
+
+/** Reads the latest rows when that fills the page, and otherwise only the rows that the indexes name. */
+function firstRows(userId: string, filter: TransactionFilter, pastCursor: Condition, count: number): Rows {
+  const inView = sql`select * from transactions where ${inScope(userId, filter)}`;
+  const latest = (limit: number | null) => sql`(${inView} and ${pastCursor} ${inOrder} ${upTo(limit)})`;
+  const firstPassing = (rows: Rows, hasLink: HasLink, order = inOrder) =>
+    sql`(select transactions.* from ${rows} transactions where ${passing(userId, filter, hasLink)} ${order} limit ${count})`;
+
+  const places = candidates(userId, filter, pastCursor);
+  if (!places) return firstPassing(latest(null), byLookUp);
+  const named = firstPassing(
+    sql`(select distinct * from (${places}) places ${inOrder} ${upTo(null)}) place,
+      lateral (${inView} and posted_at = place.posted_at and seq = place.seq limit 1)`,
     byLookUp,
     sql`order by place.posted_at desc, place.seq desc`,
   );
+  return sql`(with recent as ${firstPassing(latest(count * ROWS_READ_PER_MATCH), byLookUp)}
+    select * from recent where (select count(*) from recent) = ${count}
+    union all select * from ${named} named where (select count(*) from recent) < ${count})`;
 }
 
 export async function listTransactions(
@@ -74,15 +94,15 @@ export async function listTransactions(
   userId: string,
   query: TransactionFilter & PageQuery,
 ): Promise<List<Transaction>> {
-  const page = await keysetPage(query, newestFirst, (after, count) =>
-    findRows(
-      db,
-      userId,
-      query,
-      after ? sql`(posted_at, seq) < (${after[0]}, ${after[1]})` : sql`true`,
-      count,
-    ),
-  );
+  const page = await keysetPage(query, newestFirst, (after, count) => {
+    const pastCursor = after ? sql<boolean>`(posted_at, seq) < (${after[0]}, ${after[1]})` : sql.lit(true);
+    return db
+      .selectFrom(firstRows(userId, query, pastCursor, count).$castTo<Transactions>().as('transactions'))
+      .select([...rowColumns, 'seq'])
+      .orderBy('postedAt', 'desc')
+      .orderBy('seq', 'desc')
+      .execute();
+  });
   // Any row proves that the account is the user's, so only an empty page needs the look-up.
   if (page.items.length === 0 && query.accountId) await readAccount(db, userId, query.accountId);
   return page;

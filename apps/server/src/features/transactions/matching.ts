@@ -11,8 +11,6 @@ export type HasLink = (condition: Condition) => Condition;
 export const allOf = (conditions: (RawBuilder<unknown> | '' | undefined)[]): Condition =>
   sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)})`;
 
-const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-
 export const inOwnAccount = (userId: string): Condition =>
   sql`account_id = any(array(select id from accounts where user_id = ${userId}))`;
 
@@ -41,34 +39,55 @@ export const inRange = ({ accountId, from, to }: TransactionFilter): Condition =
 export const IS_COUNTED = sql<boolean>`(not is_reversed and reversal_of is null)`;
 
 /** The part of a filter that the indexes of `transactions` answer in list order. */
-export function inScope(userId: string, { accountId, from, to, hasNote }: TransactionFilter): Condition {
+export function inScope(userId: string, filter: TransactionFilter): Condition {
+  const { accountId, merchant, from, to, hasNote } = filter;
   return allOf([
     // Testing both columns would have the planner multiply their odds, and expect almost no rows.
     accountId
       ? sql`transactions.account_id = ${accountId}
           and exists (select from accounts where id = ${accountId} and user_id = ${userId})`
       : sql`transactions.user_id = ${userId}`,
+    merchant && sql`transactions.user_id = ${userId} and merchant_key(merchant) = merchant_key(${merchant})`,
     from && sql`transactions.posted_at >= ${from}`,
     to && sql`transactions.posted_at <= ${to}`,
     hasNote ? sql`transactions.note is not null` : undefined,
   ]);
 }
 
+export const inAmountRange = ({ minAmount, maxAmount }: TransactionFilter): Condition =>
+  allOf([
+    minAmount && sql`abs(transactions.amount) >= ${minAmount}`,
+    maxAmount && sql`abs(transactions.amount) <= ${maxAmount}`,
+  ]);
+
+/** The trigram index finds a word's letters. Most rows then hold it as typed, which spares them the pattern. */
+export function rowHolds({ text, pattern, amounts }: SearchWord): Condition {
+  const [minAmount, maxAmount] = amounts?.map(toDecimal) ?? [];
+  return sql`((search_letters like '%' || letters_of(${text}) || '%'
+      and (${text.length > 2 ? sql`strpos(transactions.search_text, ${text}) > 0` : false}
+        or regexp_like(transactions.search_text, ${pattern.source})))
+    or ${amounts ? inAmountRange({ minAmount, maxAmount }) : false})`;
+}
+
+export const tagsHoldingAny = (userId: string, words: SearchWord[]) =>
+  sql`select id from tags where user_id = ${userId} and (${sql.join(
+    words.map(({ pattern }) => sql`regexp_like(tags.search_text, ${pattern.source})`),
+    sql` or `,
+  )})`;
+
 /** The rest of a filter. The caller knows how many rows it reads, and so how best to look for their tags. */
 export function passing(userId: string, filter: TransactionFilter, hasLink: HasLink): Condition {
-  const { tagId = [], untagged, hasNote, hasPhoto, spending, q = '' } = filter;
-  const ownTags = sql`select id from tags where user_id = ${userId}`;
+  const { tagId = [], untagged, hasNote, hasPhoto, noPhoto, spending, q = '' } = filter;
   const isTagged = hasLink(withOwnTag(userId));
+  const withPhoto = seqAmong(sql`select seq from attachments where ${inOwnAccount(userId)}`);
 
-  const matchesWord = ({ text, amount }: SearchWord): Condition => {
-    const pattern = containing(text);
-    const tags = sql`${ownTags} and tags.search_text like ${pattern}`;
-    return sql`(transactions.search_text like ${pattern}
-      or ${amount === undefined ? sql`false` : sql`abs(transactions.amount) = ${toDecimal(amount)}`}
-      or (exists (${tags}) and ${hasLink(sql`tag_id = any(array(${tags}))`)}))`;
+  const matchesWord = (word: SearchWord): Condition => {
+    const tags = tagsHoldingAny(userId, [word]);
+    return sql`(${rowHolds(word)} or (exists (${tags}) and ${hasLink(sql`tag_id = any(array(${tags}))`)}))`;
   };
 
   return allOf([
+    inAmountRange(filter),
     ...tagId.map((id) => hasLink(sql`tag_id = ${id}`)),
     holdsIf(untagged, sql`not ${isTagged}`),
     holdsIf(
@@ -76,7 +95,8 @@ export function passing(userId: string, filter: TransactionFilter, hasLink: HasL
       sql`${IS_COUNTED} and not is_transfer and (amount < 0 or ${untagged ? false : isTagged})`,
     ),
     hasNote === false ? sql`transactions.note is null` : undefined,
-    holdsIf(hasPhoto, seqAmong(sql`select seq from attachments where ${inOwnAccount(userId)}`)),
+    holdsIf(hasPhoto, withPhoto),
+    holdsIf(noPhoto, sql`not ${withPhoto}`),
     ...searchWords(q).map(matchesWord),
   ]);
 }

@@ -12,7 +12,7 @@ export interface Piece {
 export function holdsAnyWord(text: string, words: readonly SearchWord[]): boolean {
   if (words.length === 0) return false;
   const folded = foldForSearch(text);
-  return words.some((word) => folded.includes(word.text));
+  return words.some(({ pattern }) => pattern.test(folded));
 }
 
 /** Folding changes lengths (ß, accents), so matches are found in folded text and traced back by character. */
@@ -20,9 +20,10 @@ function markCharacters(text: string, words: readonly SearchWord[]): Piece[] {
   const characters = foldCharacters(text).map((character) => ({ ...character, matched: false }));
   const sources = characters.flatMap((character) => Array<Piece>(character.folded.length).fill(character));
   const folded = characters.map((character) => character.folded).join('');
-  for (const word of words) {
-    for (let at = folded.indexOf(word.text); at >= 0; at = folded.indexOf(word.text, at + 1)) {
-      for (const character of sources.slice(at, at + word.text.length)) character.matched = true;
+  for (const { pattern } of words) {
+    // Looking ahead finds matches that overlap.
+    for (const { index, 1: match = '' } of folded.matchAll(new RegExp(`(?=(${pattern.source}))`, 'g'))) {
+      for (const character of sources.slice(index, index + match.length)) character.matched = true;
     }
   }
   return characters;
