@@ -1,6 +1,14 @@
 -- The schema as the migrations leave it. Written by `npm run schema`, for reading only.
 SET check_function_bodies = false;
 
+CREATE EXTENSION IF NOT EXISTS btree_gin WITH SCHEMA public;
+
+COMMENT ON EXTENSION btree_gin IS 'support for indexing common datatypes in GIN';
+
+CREATE EXTENSION IF NOT EXISTS pg_trgm WITH SCHEMA public;
+
+COMMENT ON EXTENSION pg_trgm IS 'text similarity measurement and index searching based on trigrams';
+
 CREATE TYPE feed_line AS (
 	line integer,
 	account_id uuid,
@@ -544,16 +552,6 @@ begin
     where s.user_id = alert.user_id and session_is_active(s);
 end $$;
 
-CREATE FUNCTION follow_changed_terms() RETURNS trigger
-    LANGUAGE plpgsql
-    AS $$
-begin
-  if tg_op = 'UPDATE' then perform learn_terms(new.user_id, array[new.search_text]); end if;
-  insert into dropped_terms select old.user_id, search_key(old.user_id, term)
-  from unnest(terms_of(old.search_text)) term where term <> all(coalesce(terms_of(new.search_text), '{}'));
-  return null;
-end $$;
-
 CREATE FUNCTION follow_delivery() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -606,18 +604,6 @@ begin
   update accounts set current_balance = balance, available_balance = balance, balance_as_of = latest.day
   where id = account;
   return null;
-end $$;
-
-CREATE FUNCTION forget_terms(owner uuid) RETURNS void
-    LANGUAGE plpgsql
-    AS $$
-begin
-  if not pg_try_advisory_xact_lock(terms_lock(owner)) then return; end if;
-  with dropped as (delete from dropped_terms where user_id = owner returning key)
-  delete from search_terms where key = any(array(
-    select key from (select distinct key from dropped) candidate
-    where not exists (select from transactions
-      where row_keys(user_id, search_text, description, amount) && array[candidate.key] offset 0)));
 end $$;
 
 CREATE FUNCTION guard_account() RETURNS trigger
@@ -761,6 +747,24 @@ begin
   return hold;
 end $$;
 
+CREATE FUNCTION in_ordinary_case(name text) RETURNS text
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $_$
+declare first_word text collate "C" := split_part(split_part(name, ' ', 1), '/', 1);
+begin
+  if name <> upper(name) then return name; end if;
+  if octet_length(name) > length(name) then
+    return case when name = upper(name collate "und-x-icu") then initcap(name collate "und-x-icu") else name end;
+  end if;
+  name := rtrim(replace(initcap(name) || ' ', '''S ', '''s '));
+  if name like '%___ S' then name := left(name, -2) || '''s'; end if;
+  if length(first_word) <= 4 and first_word not in ('ST', 'DR', 'MR', 'MRS', 'MT')
+      and first_word ~ '&|^(?:[^AEIOUY.'']+|ACH|AMC|ATM|ATT|IRS|REI|UPS|US|USPS)$' then
+    return overlay(name placing first_word from 1);
+  end if;
+  return name;
+end $_$;
+
 CREATE FUNCTION is_bank_cash_account(account uuid, owner uuid) RETURNS boolean
     LANGUAGE sql STABLE
     RETURN (EXISTS (SELECT FROM accounts WHERE ((accounts.id = is_bank_cash_account.account) AND (accounts.user_id = is_bank_cash_account.owner) AND (NOT accounts.is_external) AND (accounts.type = ANY (ARRAY['checking'::text, 'savings'::text])))));
@@ -795,25 +799,9 @@ begin
   return new;
 end $$;
 
-CREATE FUNCTION learn_inserted_terms() RETURNS trigger
-    LANGUAGE plpgsql
-    AS $$
-begin
-  perform learn_terms(user_id, array_agg(search_text)) from new_rows group by user_id;
-  return null;
-end $$;
-
-CREATE FUNCTION learn_terms(owner uuid, texts text[]) RETURNS void
-    LANGUAGE plpgsql
-    AS $$
-begin
-  perform pg_advisory_xact_lock_shared(terms_lock(owner));
-  insert into search_terms
-  select owner, seen.term, search_key(owner, seen.term)
-  from (select distinct unnest(terms_of(content)) as term from unnest(texts) content) seen
-  where not exists (select from search_terms known
-    where known.key = search_key(owner, seen.term) and known.term = seen.term offset 0);
-end $$;
+CREATE FUNCTION letters_of(folded text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN regexp_replace((replace(folded, ' '::text, ''::text) COLLATE "C"), '[^a-z0-9\u0370-\u1fff\u3040-\ud7ff]+'::text, ''::text, 'g'::text);
 
 CREATE FUNCTION lock_money(owner uuid) RETURNS void
     LANGUAGE plpgsql
@@ -890,9 +878,62 @@ CREATE FUNCTION search_fold(content text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN CASE WHEN (octet_length(content) = length(content)) THEN lower((content COLLATE "C")) ELSE (NORMALIZE(replace(translate(lower((regexp_replace(NORMALIZE(content, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text) COLLATE "und-x-icu")), '‘’“”ςłøđı'::text, '''''""σlodi'::text), 'ß'::text, 'ss'::text), NFC) COLLATE "C") END;
 
+CREATE FUNCTION merchant_key(merchant text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN COALESCE(NULLIF(letters_of(search_fold(merchant)), ''::text), merchant);
+
+CREATE FUNCTION without_lead_in(name text) RETURNS text
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $$
+declare lead_in text collate "C";
+begin
+  if upper(right(name, 4)) = ' FEE' then return name; end if;
+  loop
+    lead_in := upper(split_part(name, ' ', 1) || ' ' || split_part(name, ' ', 2));
+    if lead_in <> all('{DEBIT CARD,CHECK CARD,CARD PURCHASE,VISA PURCHASE,VISA DEBIT,VISA DDA,PIN PURCHASE,WITH PIN,
+        PURCHASE AT,AUTHORIZED ON,RECURRING PAYMENT,POS WITHDRAWAL,ACH WITHDRAWAL,ACH CREDIT}') then
+      lead_in := split_part(lead_in, ' ', 1);
+      exit when lead_in <> all('{POS,ACH,DBT,CRD,DDA,PUR,DEBIT,CHECKCARD,PURCHASE,RECURRING,APLPAY,PENDING:,REVERSAL:}')
+        and (length(lead_in) < 4 or ltrim(lead_in, '#X/0123456789') <> '');
+    end if;
+    name := ltrim(substr(name, length(lead_in) + 1), ' -');
+  end loop;
+  while name like '%*%'
+      and upper(rtrim(split_part(name, '*', 1))) = any('{SQ,TST,SP,PP,PAYPAL,PY,IN,DD,BT,IC,FS,WPY,SUMUP,GOOGLE}') loop
+    name := ltrim(substr(name, strpos(name, '*') + 1));
+  end loop;
+  return case when upper(left(name, 4)) in ('WWW.', 'ORIG')
+    then regexp_replace(name, '(?i)^(?:www\.|orig co name: *)', '') else name end;
+end $$;
+
+CREATE FUNCTION without_trailer(name text) RETURNS text
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $_$
+begin
+  name := regexp_replace(name, '(?xi) (?: [*\#] | \s{3} | \.(?:com|net|org)\M
+    | \ (?:des:|(?:ppd|ccd|web|co|orig)\ id\M|0\d|\S*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d\d[a-z]) ).*', '');
+  if right(name, 1) between '0' and '9' then name := regexp_replace(name, '\d{4,}$', ''); end if;
+  name := rtrim(replace(name, '  ', ' '), ' -,:/(');
+  if upper(split_part(name, ' ', -1)) in ('REF', 'CONF', 'ON') or name ilike '% __ card' then
+    name := regexp_replace(name, ' \S+$', '');
+  end if;
+  -- Codes that are also words or titles count only after a large city.
+  if name like '% % __' and right(name, 2) = any('{CO,HI,IN,MD,PA}') then
+    name := regexp_replace(name, '(?i) (?:denver|honolulu|indianapolis|baltimore|philadelphia|pittsburgh) ..$', '');
+  elsif name like '% % __' and right(name, 2) = any('{AK,AL,AR,AZ,CA,CT,DC,DE,FL,GA,IA,IL,KS,KY,LA,MA,MI,MN,MO,MS,MT,
+      NC,ND,NE,NH,NJ,NM,NV,NY,OH,OK,OR,RI,SC,SD,TN,TX,UT,VA,VT,WA,WI,WV,WY}') then
+    name := left(name, -4 - length(split_part(name, ' ', -2)));
+    if upper(split_part(name, ' ', -1)) = any('{SAN,SANTA,LOS,LAS,NEW,FORT,SAINT,EL,PALO,KANSAS,JERSEY,LAKE}') then
+      name := regexp_replace(name, '(?i)(?: salt)? \S+$', '');
+    end if;
+  end if;
+  return rtrim(name, ' -,');
+end $_$;
+
 CREATE FUNCTION merchant_of(description text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN regexp_replace((search_fold(description) COLLATE "C"), '[ *#]+[^ *#]*[0-9][^ *#]*'::text, ''::text, 'g'::text);
+    RETURN CASE WHEN ((' '::text || description) ~~ '% UBER%EATS%'::text) THEN 'Uber Eats'::text ELSE in_ordinary_case((COALESCE(NULLIF(without_trailer(without_lead_in((btrim(replace("left"(description, 140), '
+'::text, ' '::text)) COLLATE "C"))), ''::text), "left"(description, 140)) COLLATE "C")) END;
 
 CREATE FUNCTION merge_tag_rules(from_id uuid, into_id uuid) RETURNS void
     LANGUAGE plpgsql
@@ -942,6 +983,8 @@ begin
   insert into declined_tags
   select transaction_id, tag_id from old_rows join tags on tags.id = tag_id
   where transaction_id in (select id from transactions where status = 'pending')
+    or (tag_id in (select tag_id from tag_rules where user_id = tags.user_id)
+      and exists (select from transactions where id = transaction_id))
   on conflict do nothing;
   return null;
 end $$;
@@ -956,20 +999,6 @@ begin
   from unnest(tg_argv[1:]) field where to_jsonb(new) -> field <> to_jsonb(old) -> field
   on conflict (row_id, field) do update set as_of = excluded.as_of;
   return null;
-end $$;
-
-CREATE FUNCTION piece_keys(user_id uuid, term text, shortest integer) RETURNS bigint[]
-    LANGUAGE plpgsql IMMUTABLE COST 10000
-    SET search_path TO '$user', 'public'
-    AS $$
-declare keys bigint[] := '{}';
-begin
-  for size in shortest..3 loop
-    for start in 1..length(term) - size + 1 loop
-      keys := keys || search_key(user_id, substr(term, start, size));
-    end loop;
-  end loop;
-  return keys;
 end $$;
 
 CREATE FUNCTION place_card_order() RETURNS trigger
@@ -1101,8 +1130,14 @@ CREATE TABLE transactions (
     is_transfer boolean DEFAULT false NOT NULL,
     is_reversed boolean DEFAULT false NOT NULL,
     reversal_of uuid,
-    search_text text GENERATED ALWAYS AS (search_fold(((description || '
-'::text) || COALESCE(note, ''::text)))) STORED NOT NULL COLLATE pg_catalog."C",
+    receipt_text text,
+    merchant text GENERATED ALWAYS AS (merchant_of(description)) STORED NOT NULL COLLATE pg_catalog."C",
+    search_text text GENERATED ALWAYS AS (search_fold(((description || COALESCE(('
+'::text || note), ''::text)) || COALESCE(('
+'::text || receipt_text), ''::text)))) STORED NOT NULL COLLATE pg_catalog."C",
+    search_letters text GENERATED ALWAYS AS (letters_of(search_fold(((description || COALESCE(('
+'::text || note), ''::text)) || COALESCE(('
+'::text || receipt_text), ''::text))))) STORED NOT NULL COLLATE pg_catalog."C",
     is_upcoming boolean DEFAULT false NOT NULL,
     sightings jsonb,
     core_id text COLLATE pg_catalog."C",
@@ -1114,6 +1149,7 @@ CREATE TABLE transactions (
     CONSTRAINT transactions_description_check CHECK ((description <> ''::text)),
     CONSTRAINT transactions_note_check CHECK ((note <> ''::text)),
     CONSTRAINT transactions_posted_at_check CHECK (((posted_at >= '1900-01-01'::date) AND (posted_at <= '2999-12-31'::date))),
+    CONSTRAINT transactions_receipt_text_check CHECK ((receipt_text <> ''::text)),
     CONSTRAINT transactions_status_check CHECK ((status = ANY (ARRAY['pending'::text, 'posted'::text])))
 );
 
@@ -1131,26 +1167,25 @@ begin
   return take_over_row(own.id, line, stated);
 end $$;
 
-CREATE FUNCTION row_keys(user_id uuid, search_text text, description text, amount numeric) RETURNS bigint[]
-    LANGUAGE plpgsql IMMUTABLE COST 10000
-    SET search_path TO '$user', 'public'
-    AS $$
-declare
-  keys bigint[] := array[search_key(user_id, 'amount ' || abs(amount)::text),
-    search_key(user_id, 'merchant ' || merchant_of(description))];
-  term text;
-begin
-  foreach term in array terms_of(search_text) loop keys := keys || search_key(user_id, term); end loop;
-  return keys;
-end $$;
-
 CREATE FUNCTION rule_fold(content text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN search_fold(btrim(regexp_replace(content, '[ \t\n\r\f\v\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]+'::text, ' '::text, 'g'::text)));
 
-CREATE FUNCTION search_key(user_id uuid, term text) RETURNS bigint
+CREATE TABLE tag_rules (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid NOT NULL,
+    tag_id uuid NOT NULL,
+    contains text NOT NULL,
+    phrase text GENERATED ALWAYS AS (rule_fold(contains)) STORED NOT NULL COLLATE pg_catalog."C",
+    by_merchant boolean DEFAULT false NOT NULL,
+    merchant_key text GENERATED ALWAYS AS (merchant_key(contains)) STORED NOT NULL COLLATE pg_catalog."C",
+    change_id uuid,
+    CONSTRAINT tag_rules_phrase_check CHECK ((phrase <> ''::text))
+);
+
+CREATE FUNCTION rule_matches(rule tag_rules, folded_description text, merchant_key text) RETURNS boolean
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN hashtextextended((term COLLATE "C"), uuid_hash_extended(user_id, (0)::bigint));
+    RETURN (((rule).merchant_key = merchant_key) OR ((NOT (rule).by_merchant) AND (strpos(folded_description, (rule).phrase) > 0)));
 
 CREATE TABLE sessions (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -1213,29 +1248,30 @@ CREATE FUNCTION tag_new_rows() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 begin
+  with added as materialized (
+    select id, user_id, rule_fold(description) as folded, merchant_key(merchant) from new_rows
+    where reversal_of is null and user_id in (select user_id from tag_rules))
   insert into transaction_tags (transaction_id, tag_id)
-  select added.id, tags.id
-  from (select id, user_id, rule_fold(description) as folded from new_rows
-    where user_id in (select user_id from tag_rules) offset 0) added
-  join tag_rules rule on rule.user_id = added.user_id and strpos(folded, phrase) > 0
+  select added.id, tags.id from added
+  join tag_rules rule on rule.user_id = added.user_id and rule_matches(rule, folded, added.merchant_key)
   join tags on tags.id = rule.tag_id
   for key share of tags
   on conflict do nothing;
   return null;
 end $$;
 
-CREATE FUNCTION tag_settled_row() RETURNS trigger
+CREATE FUNCTION tag_renamed_row() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 begin
   insert into transaction_tags (transaction_id, tag_id)
   select new.id, tags.id from tag_rules rule join tags on tags.id = rule.tag_id
   where rule.user_id = new.user_id
-    and strpos(rule_fold(new.description), phrase) > 0 and strpos(rule_fold(old.description), phrase) = 0
+    and rule_matches(rule, rule_fold(new.description), merchant_key(new.merchant))
+    and not rule_matches(rule, rule_fold(old.description), merchant_key(old.merchant))
     and not exists (select from declined_tags where transaction_id = new.id and tag_id = tags.id)
   for key share of tags
   on conflict do nothing;
-  if new.status = 'posted' then delete from declined_tags where transaction_id = new.id; end if;
   return null;
 end $$;
 
@@ -1281,15 +1317,6 @@ CREATE FUNCTION takes_in(balance stated_balances, entry transactions) RETURNS bo
     LANGUAGE sql IMMUTABLE
     RETURN (((entry).posted_at < (balance).day) OR (((entry).posted_at = (balance).day) AND (((entry).sightings IS NOT NULL) OR ((entry).seq < (balance).seq))));
 
-CREATE FUNCTION terms_lock(user_id uuid) RETURNS bigint
-    LANGUAGE sql IMMUTABLE
-    RETURN hashtextextended('search terms'::text, ((uuid_hash(user_id) & 63))::bigint);
-
-CREATE FUNCTION terms_of(search_text text) RETURNS text[]
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN array_remove(string_to_array(replace(search_text, '
-'::text, ' '::text), ' '::text), ''::text);
-
 CREATE FUNCTION track_files() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1309,6 +1336,17 @@ begin
   if tg_op = 'DELETE' and current_setting('bank.sweep_queued', true) is distinct from 'yes' then
     perform set_config('bank.sweep_queued', 'yes', true), graphile_worker.add_job('sweep_files');
   end if;
+  return null;
+end $$;
+
+CREATE FUNCTION undo_rule() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  delete from tag_rules where user_id = new.user_id and change_id = new.id;
+  delete from declined_tags where (transaction_id, tag_id) in (
+    select unnest(transaction_ids), tag_id from tag_change_parts
+    where user_id = new.user_id and change_id = new.id and added);
   return null;
 end $$;
 
@@ -1489,11 +1527,6 @@ ALTER TABLE deposits ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
     CACHE 1
 );
 
-CREATE TABLE dropped_terms (
-    user_id uuid NOT NULL,
-    key bigint NOT NULL
-);
-
 CREATE UNLOGGED TABLE export_batches (
     export_id uuid NOT NULL,
     number integer NOT NULL,
@@ -1670,12 +1703,6 @@ CREATE TABLE schema_migrations (
     name text NOT NULL
 );
 
-CREATE TABLE search_terms (
-    user_id uuid NOT NULL,
-    term text NOT NULL COLLATE pg_catalog."C",
-    key bigint NOT NULL
-);
-
 CREATE TABLE sign_in_failures (
     username_hash bytea NOT NULL,
     failures integer NOT NULL,
@@ -1720,15 +1747,6 @@ CREATE TABLE tag_changes (
     changed integer DEFAULT 0 NOT NULL,
     undone_by uuid,
     created_at timestamp with time zone DEFAULT now() NOT NULL
-);
-
-CREATE TABLE tag_rules (
-    id uuid DEFAULT gen_random_uuid() NOT NULL,
-    user_id uuid NOT NULL,
-    tag_id uuid NOT NULL,
-    contains text NOT NULL,
-    phrase text GENERATED ALWAYS AS (rule_fold(contains)) STORED NOT NULL COLLATE pg_catalog."C",
-    CONSTRAINT tag_rules_phrase_check CHECK ((phrase <> ''::text))
 );
 
 CREATE TABLE tags (
@@ -2025,8 +2043,6 @@ CREATE INDEX deposits_user_id_submitted_on_idx ON deposits USING btree (user_id,
 
 CREATE INDEX deposits_waiting ON deposits USING btree (seq) WHERE (status = ANY (ARRAY['submitted'::text, 'under_review'::text]));
 
-CREATE INDEX dropped_terms_user_id_idx ON dropped_terms USING btree (user_id);
-
 CREATE INDEX idempotency_keys_expires_at_idx ON idempotency_keys USING btree (expires_at) WHERE (expires_at IS NOT NULL);
 
 CREATE INDEX imports_account_id_seq_idx ON imports USING btree (account_id, seq);
@@ -2063,10 +2079,6 @@ CREATE INDEX push_deliveries_failed ON push_deliveries USING btree (due_at) WHER
 
 CREATE INDEX pushes_user_id_idx ON pushes USING btree (user_id);
 
-CREATE INDEX search_terms_by_piece ON search_terms USING gin (piece_keys(user_id, term, 1)) WITH (gin_pending_list_limit='256');
-
-CREATE INDEX search_terms_key_idx ON search_terms USING btree (key);
-
 CREATE INDEX sessions_user_id_idx ON sessions USING btree (user_id);
 
 CREATE INDEX sign_in_notices_new_session_id_idx ON sign_in_notices USING btree (new_session_id);
@@ -2087,9 +2099,13 @@ CREATE INDEX transaction_tags_in_order ON transaction_tags USING btree (tag_id, 
 
 CREATE INDEX transactions_by_account ON transactions USING btree (account_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, reversal_of);
 
+CREATE INDEX transactions_by_amount ON transactions USING btree (user_id, abs(amount));
+
 CREATE UNIQUE INDEX transactions_by_core_id ON transactions USING btree (account_id, core_id) WHERE (core_id IS NOT NULL);
 
-CREATE INDEX transactions_by_key ON transactions USING gin (row_keys(user_id, search_text, description, amount)) WITH (gin_pending_list_limit='256');
+CREATE INDEX transactions_by_merchant ON transactions USING btree (user_id, merchant_key(merchant), posted_at DESC, seq DESC);
+
+CREATE INDEX transactions_by_text ON transactions USING gin (user_id, search_letters gin_trgm_ops) WITH (gin_pending_list_limit='256');
 
 CREATE UNIQUE INDEX transactions_by_user ON transactions USING btree (user_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, reversal_of);
 
@@ -2121,7 +2137,7 @@ CREATE TRIGGER advance BEFORE DELETE OR UPDATE ON money_movements FOR EACH ROW E
 
 CREATE TRIGGER apply_rules AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION tag_new_rows();
 
-CREATE TRIGGER apply_rules_on_settling AFTER UPDATE ON transactions FOR EACH ROW WHEN (((old.status = 'pending'::text) AND ((new.status = 'posted'::text) OR (new.description <> old.description)))) EXECUTE FUNCTION tag_settled_row();
+CREATE TRIGGER apply_rules_on_renaming AFTER UPDATE ON transactions FOR EACH ROW WHEN (((new.description <> old.description) AND (new.reversal_of IS NULL))) EXECUTE FUNCTION tag_renamed_row();
 
 CREATE TRIGGER arm BEFORE INSERT OR UPDATE OF user_id, account_id, threshold ON balance_alerts FOR EACH ROW EXECUTE FUNCTION arm_alert();
 
@@ -2145,13 +2161,7 @@ CREATE TRIGGER follow AFTER INSERT OR UPDATE OF due_at ON push_deliveries FOR EA
 
 CREATE TRIGGER follow AFTER INSERT OR DELETE ON stated_balances FOR EACH ROW EXECUTE FUNCTION follow_stated_balances();
 
-CREATE TRIGGER follow_changed_terms AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.search_text <> old.search_text)) EXECUTE FUNCTION follow_changed_terms();
-
-CREATE TRIGGER follow_deleted_terms AFTER DELETE ON transactions FOR EACH ROW EXECUTE FUNCTION follow_changed_terms();
-
 CREATE TRIGGER follow_deletes AFTER DELETE ON transactions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
-
-CREATE TRIGGER follow_inserts AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
 
 CREATE TRIGGER follow_updates AFTER UPDATE ON transactions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
 
@@ -2170,8 +2180,6 @@ CREATE CONSTRAINT TRIGGER judge_alerts AFTER UPDATE ON accounts DEFERRABLE INITI
 CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_config FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
 
 CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_platforms FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
-
-CREATE TRIGGER learn_terms AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION learn_inserted_terms();
 
 CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON accounts FOR EACH ROW EXECUTE FUNCTION log_change('accounts');
 
@@ -2265,7 +2273,11 @@ CREATE TRIGGER track_files AFTER INSERT ON deposits FOR EACH ROW EXECUTE FUNCTIO
 
 CREATE TRIGGER track_files AFTER INSERT OR DELETE ON statements FOR EACH ROW EXECUTE FUNCTION track_files('file_path');
 
+CREATE TRIGGER undo_rule AFTER UPDATE OF undone_by ON tag_changes FOR EACH ROW EXECUTE FUNCTION undo_rule();
+
 CREATE TRIGGER wind_up AFTER UPDATE OF closed_on ON accounts FOR EACH ROW WHEN ((new.closed_on IS NOT NULL)) EXECUTE FUNCTION wind_up_account();
+
+CREATE TRIGGER zz_follow_inserts AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
 
 ALTER TABLE ONLY accounts
     ADD CONSTRAINT accounts_institution_id_fkey FOREIGN KEY (institution_id) REFERENCES institutions(id);

@@ -169,11 +169,6 @@ export interface Deposits {
   userId: string;
 }
 
-export interface DroppedTerms {
-  key: number;
-  userId: string;
-}
-
 export interface ExportBatches {
   createdAt: Generated<string>;
   exportId: string;
@@ -341,12 +336,6 @@ export interface SchemaMigrations {
   name: string;
 }
 
-export interface SearchTerms {
-  key: number;
-  term: string;
-  userId: string;
-}
-
 export interface Sessions {
   appVersion: string | null;
   createdAt: Generated<string>;
@@ -417,8 +406,11 @@ export interface TagChanges {
 }
 
 export interface TagRules {
+  byMerchant: Generated<boolean>;
+  changeId: string | null;
   contains: string;
   id: Generated<string>;
+  merchantKey: Generated<string>;
   phrase: Generated<string>;
   tagId: string;
   userId: string;
@@ -447,10 +439,13 @@ export interface Transactions {
   isReversed: Generated<boolean>;
   isTransfer: Generated<boolean>;
   isUpcoming: Generated<boolean>;
+  merchant: Generated<string>;
   note: string | null;
   noteVersion: Generated<number>;
   postedAt: Generated<string>;
+  receiptText: string | null;
   reversalOf: string | null;
+  searchLetters: Generated<string>;
   searchText: Generated<string>;
   seq: Generated<number>;
   sightings: Json | null;
@@ -509,7 +504,6 @@ export interface DB {
   dataKey: DataKey;
   declinedTags: DeclinedTags;
   deposits: Deposits;
-  droppedTerms: DroppedTerms;
   exportBatches: ExportBatches;
   feedRuns: FeedRuns;
   idempotencyKeys: IdempotencyKeys;
@@ -529,7 +523,6 @@ export interface DB {
   rowlessLines: RowlessLines;
   runningBackup: RunningBackup;
   schemaMigrations: SchemaMigrations;
-  searchTerms: SearchTerms;
   sessions: Sessions;
   signInFailures: SignInFailures;
   signInNotices: SignInNotices;
