@@ -11,6 +11,7 @@ const charge = ({ id }, amount) =>
 test('a closed account takes no movement, deposit, charge or card, and keeps its history', async () => {
   const user = await moneyCustomer(bank, '500.00', '100.00');
   const card = await bank.cli('card', 'add', user.checking.id);
+  await user.post('/alerts', { accountId: user.checking.id, threshold: '50.00' });
   await bank.cli('account', 'close', user.checking.id);
 
   const back = { fromAccountId: user.savings.id, toAccountId: user.checking.id };
@@ -24,6 +25,7 @@ test('a closed account takes no movement, deposit, charge or card, and keeps its
     { closedOn: null },
   ]);
   expect((await user.get('/cards')).body.items).toMatchObject([{ status: 'closed' }]);
+  expect((await user.get('/alerts')).body.items).toMatchObject([{ enabled: false }]);
   expect((await user.get(`/accounts/${user.checking.id}/transactions`)).body.items).toHaveLength(1);
 });
 
@@ -55,7 +57,7 @@ test('an account that closes on a later day works until then', async () => {
 
   await bank.setNow('2026-05-15T15:00:00Z');
   expect(await outcome(user.transfer('1'))).toBe('account_closed');
-  await bank.runJob('close_cards_of_closed_accounts');
+  await bank.runJob('close_due_accounts');
   expect((await user.get('/cards')).body.items).toMatchObject([{ status: 'closed' }]);
 });
 

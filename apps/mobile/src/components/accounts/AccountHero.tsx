@@ -19,7 +19,7 @@ export function AccountHero({ account }: { account: Account }) {
     <Card style={styles.hero}>
       <View accessible>
         <Text variant="label" ink="second">
-          {t(`accounts.${meaning}`)}
+          {t(account.closedOn && meaning === 'available' ? 'accounts.finalBalance' : `accounts.${meaning}`)}
         </Text>
         <Money variant="hero" amount={amount} ink={meaning === 'overdrawn' ? 'error' : 'main'} />
         {account.currentBalance !== account.availableBalance && (
@@ -34,6 +34,9 @@ export function AccountHero({ account }: { account: Account }) {
         )}
       </View>
       <View style={styles.pills}>
+        {account.closedOn && (
+          <Pill label={t('accounts.closedOn', { day: formatDay(account.closedOn) })} tone="warning" />
+        )}
         <Pill label={t(`accounts.types.${account.type}`)} tone={ACCOUNT_LOOKS[account.type].tone} />
         <Pill label={maskedNumber(account)} />
         <Pill label={account.institution.name} />

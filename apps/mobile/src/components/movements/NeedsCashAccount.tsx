@@ -1,3 +1,4 @@
+import { isOpen } from '@bank/contract/accounts';
 import { isBankCashAccount } from '@bank/contract/money-rules';
 import type { Account } from '@bank/contract/wire/accounts';
 import type { ReactNode } from 'react';
@@ -6,13 +7,13 @@ import { useAccounts } from '../../features/accounts/application/accounts';
 import { EmptyState } from '../feedback/EmptyState';
 import { NotLoaded } from '../feedback/NotLoaded';
 
-/** Gives its form the accounts at the bank, once it is known that one of them holds cash. */
+/** Gives its form the open accounts at the bank, once it is known that one of them holds cash. */
 export function NeedsCashAccount({ children }: { children: (accounts: Account[]) => ReactNode }) {
   const { t } = useTranslation();
   const accounts = useAccounts();
   if (!accounts.items) return <NotLoaded {...accounts} />;
-  if (accounts.items.some(isBankCashAccount))
-    return children(accounts.items.filter(({ isExternal }) => !isExternal));
+  const atTheBank = accounts.items.filter((account) => isOpen(account) && !account.isExternal);
+  if (atTheBank.some(isBankCashAccount)) return children(atTheBank);
   return (
     <EmptyState
       icon="wallet-outline"

@@ -1,4 +1,4 @@
-import { isCashType } from '@bank/contract/accounts';
+import { isCashType, isOpen } from '@bank/contract/accounts';
 import { formatMoney, toCents } from '@bank/contract/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function AlertScreen({ route }: ScreenProps<'Alert'>) {
   const { t } = useTranslation();
-  const accounts = useAccounts().items ?? [];
+  const accounts = useAccounts().items?.filter(isOpen) ?? [];
   // Kept from the opening, so that the form stays an edit if the alert goes meanwhile.
   const [alert] = useState(useAlerts().items?.find(({ id }) => id === route.params.alertId));
   const { finish, screensToLeave } = useFormExit();

@@ -1,3 +1,4 @@
+import { isOpen } from '@bank/contract/accounts';
 import { useTranslation } from 'react-i18next';
 import { AlertRow } from '../../components/alerts/AlertRow';
 import { NotificationsOffBanner } from '../../components/alerts/NotificationsOffBanner';
@@ -19,20 +20,22 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
   const alerts = useAlerts();
   const accounts = useAccounts();
   const refresh = () => Promise.all([alerts.refresh(), accounts.refresh()]);
-  const hasAccounts = Boolean(accounts.items?.length);
+  const hasAccounts = Boolean(accounts.items?.some(isOpen));
   // A deleted outside account takes its alerts with it, which the saved list may not know yet.
-  const rows = accounts.items?.flatMap((account) =>
-    (alerts.items ?? [])
-      .filter(({ accountId }) => accountId === account.id)
-      .map((alert) => (
-        <AlertRow
-          key={alert.id}
-          alert={alert}
-          account={account}
-          onEdit={() => navigation.navigate('Alert', { alertId: alert.id })}
-        />
-      )),
-  );
+  const rows = accounts.items
+    ?.filter(isOpen)
+    .flatMap((account) =>
+      (alerts.items ?? [])
+        .filter(({ accountId }) => accountId === account.id)
+        .map((alert) => (
+          <AlertRow
+            key={alert.id}
+            alert={alert}
+            account={account}
+            onEdit={() => navigation.navigate('Alert', { alertId: alert.id })}
+          />
+        )),
+    );
   return (
     <Screen
       header={<Header title={t('alerts.title')} actions={<RefreshButton onRefresh={refresh} />} />}

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { AccountType } from '@bank/contract/accounts';
 import type { Day } from '@bank/contract/days';
 import { toCents } from '@bank/contract/money';
+import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
 
 const NICKNAMES: Record<AccountType, string> = {
@@ -10,6 +11,9 @@ const NICKNAMES: Record<AccountType, string> = {
   credit: 'Credit card',
   loan: 'Loan',
 };
+
+/** How long a closing is tried again, in case the servers were down on its day. */
+const CLOSING_DAYS = 3;
 
 const randomLast4 = (): string => String(randomInt(10_000)).padStart(4, '0');
 
@@ -51,4 +55,11 @@ export function openBankAccount(db: Database, userId: string, account: NewAccoun
       await db.insertInto('transactions').values(row).execute();
     return opened.id;
   });
+}
+
+/** For a closing that was announced ahead. Stating its day again runs the triggers that wind it up and tell the phones. */
+export async function closeDueAccounts({ db }: { db: Database }): Promise<void> {
+  await sql`update accounts set closed_on = closed_on where id in (
+    select id from accounts where closed_on between bank_today() - ${sql.lit(CLOSING_DAYS)} and bank_today()
+    for no key update skip locked)`.execute(db);
 }

@@ -2,6 +2,7 @@ import { accountEndpoints } from '@bank/contract/wire/accounts';
 import { wholeList } from '../../core/database/paging';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
+import { closeDueAccounts } from './bank-accounts';
 import { addOutsideAccount, deleteOutsideAccount, editOutsideAccount } from './outside-accounts';
 import { readAccount, readNumbers, selectAccounts } from './queries';
 import { countDueRows } from './upcoming-rows';
@@ -18,5 +19,8 @@ export const accounts: Feature = {
     'PATCH /accounts/:id': ({ db, userId, params, body }) => editOutsideAccount(db, userId, params.id, body),
     'DELETE /accounts/:id': ({ db, userId, params }) => deleteOutsideAccount(db, userId, params.id),
   }),
-  jobs: { count_due_rows: { schedule: '* * * * *', run: countDueRows } },
+  jobs: {
+    close_due_accounts: { schedule: '0 * * * *', run: closeDueAccounts },
+    count_due_rows: { schedule: '* * * * *', run: countDueRows },
+  },
 };

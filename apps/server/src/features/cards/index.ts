@@ -2,7 +2,6 @@ import { cardEndpoints } from '@bank/contract/wire/cards';
 import { wholeList } from '../../core/database/paging';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
-import { closeCardsOfClosedAccounts } from './closed-accounts';
 import { readCardOrder, reorderCard, selectCards, switchCard } from './queries';
 
 export const cards: Feature = {
@@ -14,5 +13,4 @@ export const cards: Feature = {
       read: ({ db, userId }, id) => readCardOrder(db, userId, id),
     },
   }),
-  jobs: { close_cards_of_closed_accounts: { schedule: '1 * * * *', run: closeCardsOfClosedAccounts } },
 };

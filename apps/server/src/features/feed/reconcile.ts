@@ -1,5 +1,6 @@
 import type { Day } from '@bank/contract/days';
 import { sql, type RawBuilder } from 'kysely';
+import { UsageError } from '../../core/errors';
 import { amount, coreId, day } from './columns';
 import { refuseBadLines, stage, unknownAccounts, type Desk } from './staging';
 
@@ -24,6 +25,7 @@ export const postedBefore = (day: RawBuilder<unknown>) => sql<string>`current_ba
 export async function reconcile(desk: Desk): Promise<{ compared: number; differences: Difference[] }> {
   const compared = await stage(desk, { accountId: coreId, date: day, balance: amount });
   await refuseBadLines(desk, [unknownAccounts]);
+  if (compared === 0) throw new UsageError('The file holds no balance to compare');
   const { rows } = await sql<Difference>`
     with both_sides as materialized (
       select line, s.account_id, date, s.balance as core_balance, ${postedBefore(sql`date + 1`)} as balance

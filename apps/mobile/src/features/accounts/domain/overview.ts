@@ -1,4 +1,4 @@
-import { isCashType, type AccountType } from '@bank/contract/accounts';
+import { isCashType, isOpen, type AccountType } from '@bank/contract/accounts';
 import { magnitude, negate, sum, toCents, type Cents } from '@bank/contract/money';
 import type { Account } from '@bank/contract/wire/accounts';
 
@@ -11,7 +11,9 @@ export interface Totals {
 
 export function totalsOf(accounts: Account[]): Totals {
   const balances = (wanted: (type: AccountType) => boolean) =>
-    accounts.filter(({ type }) => wanted(type)).map(({ availableBalance }) => toCents(availableBalance));
+    accounts
+      .filter((account) => isOpen(account) && wanted(account.type))
+      .map(({ availableBalance }) => toCents(availableBalance));
   const owedOn = (owing: AccountType) => {
     const owed = balances((type) => type === owing);
     return owed.length > 0 ? negate(sum(owed)) : undefined;
@@ -24,10 +26,10 @@ export interface InstitutionGroup {
   accounts: Account[];
 }
 
-/** In the order of the list, which has the bank's own accounts first. */
+/** The open accounts in the order of the list, which has the bank's own accounts first. */
 export function byInstitution(accounts: Account[]): InstitutionGroup[] {
   const groups = new Map<string, InstitutionGroup>();
-  for (const account of accounts) {
+  for (const account of accounts.filter(isOpen)) {
     const group = groups.get(account.institutionId) ?? { institution: account.institution, accounts: [] };
     group.accounts.push(account);
     groups.set(account.institutionId, group);
