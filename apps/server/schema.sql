@@ -1362,7 +1362,9 @@ begin
     failure_reason = format('%s is closed as of %s', new.nickname, to_char(new.closed_on, 'Mon FMDD, YYYY'))
   where (from_account_id = new.id or to_account_id = new.id) and status = 'scheduled'
     and greatest(scheduled_for, bank_today()) >= new.closed_on;
-  update cards set status = 'closed' where account_id = new.id and status <> 'closed' and is_closed(new.id);
+  if new.closed_on > bank_today() then return null; end if;
+  update cards set status = 'closed' where account_id = new.id and status <> 'closed';
+  update balance_alerts set enabled = false where account_id = new.id and enabled;
   return null;
 end $$;
 
