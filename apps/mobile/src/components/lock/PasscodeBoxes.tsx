@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { haptics } from '../../core/device/haptics';
 import { PASSCODE_LENGTH } from '../../features/lock/domain/passcode';
+import { useAnnouncement } from '../feedback/announcements';
 import { CodeBoxes } from '../inputs/CodeBoxes';
 
 interface Props {
@@ -29,16 +30,16 @@ export function PasscodeBoxes({ typed, invalid, refusals }: Props) {
     offset.set(withSequence(...[10, -10, 10, 0].map((to) => withTiming(to, { duration: 50 }))));
   }, [refusals, offset]);
   const shake = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const progress = t('lock.typed', { typed, of: PASSCODE_LENGTH });
+  useAnnouncement(typed > 0 && progress);
   return (
-    <View
-      accessible
-      role="img"
-      aria-live="polite"
-      aria-label={t('lock.typed', { typed, of: PASSCODE_LENGTH })}
-    >
-      <Animated.View style={shake}>
-        <CodeBoxes secret value={'0'.repeat(typed)} length={PASSCODE_LENGTH} invalid={invalid} />
-      </Animated.View>
+    <View role="status">
+      {' '}
+      <View accessible role="img" aria-label={progress}>
+        <Animated.View style={shake}>
+          <CodeBoxes secret value={'0'.repeat(typed)} length={PASSCODE_LENGTH} invalid={invalid} />
+        </Animated.View>
+      </View>
     </View>
   );
 }

@@ -51,7 +51,7 @@ export function Dialog({
   };
   return (
     <Overlay onClose={onClose}>
-      <Backdrop onPress={onClose} style={styles.backdrop}>
+      <Backdrop title={title} onPress={onClose} style={styles.backdrop}>
         <View
           role="alertdialog"
           aria-modal

@@ -36,7 +36,7 @@ function Panel({ title, hint, onClose, children }: Props) {
       if (translationY > DISMISS_DRAG) onClose();
     });
   return (
-    <Backdrop onPress={onClose} style={styles.backdrop}>
+    <Backdrop title={title} onPress={onClose} style={styles.backdrop}>
       <Animated.View
         role="dialog"
         aria-modal

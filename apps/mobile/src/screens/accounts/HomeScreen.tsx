@@ -12,6 +12,7 @@ import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/layout/Screen';
 import { MovementNotices } from '../../components/movements/MovementNotices';
+import { LostPickNotice } from '../../components/photos/LostPickNotice';
 import { NewSignInNotice } from '../../components/session/NewSignInNotice';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { refreshEverything, refreshStale } from '../../core/query/query-client';
@@ -30,6 +31,7 @@ export function HomeScreen() {
       <NewSignInNotice />
       <UpdateNotice />
       <UnsentNotice />
+      <LostPickNotice />
       <MovementNotices />
       {!items && <NotLoaded {...accounts} />}
       {items?.length === 0 && (

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { dismissLostPick, useLostPick } from '../../features/photos/application/picking';
+import { Notice } from '../feedback/Notice';
+import { Button } from '../kit/Button';
+
+export function LostPickNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const subject = useLostPick();
+  if (!subject) return null;
+  const open = () => {
+    dismissLostPick();
+    navigation.navigate('Transaction', { transactionId: subject.id });
+  };
+  return (
+    <Notice
+      tone="warning"
+      title={t('photos.pickLost', { name: subject.description })}
+      detail={t('photos.pickLostBody')}
+    >
+      <Button compact label={t('photos.pickAgain')} onPress={open} />
+      <Button compact variant="secondary" label={t('common.close')} onPress={dismissLostPick} />
+    </Notice>
+  );
+}
