@@ -63,6 +63,7 @@ describe('the server', () => {
       storeUrl: 'https://store.example/app',
       minOsVersion: '10',
       bankName: expect.any(String),
+      limits: expect.any(Object),
       supportPhone: '+1 800 555 0142',
       supportUrl: 'https://bank.example',
       timeZone: 'America/New_York',

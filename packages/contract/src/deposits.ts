@@ -1,6 +1,13 @@
 import type { Day } from './days';
-import { cents, sum, toCents, type Cents } from './money';
-import { checkDailyLimit, checkItemLimit, checkPositive, isBankCashAccount } from './money-rules';
+import { sum, toCents, type Cents } from './money';
+import {
+  checkDailyLimit,
+  checkItemLimit,
+  checkPositive,
+  isBankCashAccount,
+  DEFAULT_MONEY_LIMITS,
+  type MoneyLimits,
+} from './money-rules';
 import { refusal, type Refusal } from './refusal';
 import type { Account } from './wire/accounts';
 import type { Deposit } from './wire/deposits';
@@ -10,9 +17,6 @@ export type DepositStatus = (typeof DEPOSIT_STATUSES)[number];
 
 export const CHECK_SIDES = ['front', 'back'] as const;
 export type CheckSide = (typeof CHECK_SIDES)[number];
-
-export const CHECK_LIMIT = cents(5_000_00);
-export const DAILY_DEPOSIT_LIMIT = cents(10_000_00);
 
 /** What counts against the daily deposit limit of `day`. */
 export const depositsOn = (
@@ -25,17 +29,22 @@ export const depositsOn = (
       .map(({ amount }) => toCents(amount)),
   );
 
-export const checkDepositAmount = (amount: Cents, depositedToday: Cents): Refusal | undefined =>
+export const checkDepositAmount = (
+  amount: Cents,
+  depositedToday: Cents,
+  limits: MoneyLimits,
+): Refusal | undefined =>
   checkPositive(amount) ??
-  checkItemLimit(amount, CHECK_LIMIT, 'deposit') ??
-  checkDailyLimit(amount, depositedToday, DAILY_DEPOSIT_LIMIT, 'deposit');
+  checkItemLimit(amount, limits, 'deposit') ??
+  checkDailyLimit(amount, depositedToday, limits, 'deposit');
 
 export function checkDeposit(
   account: Pick<Account, 'type' | 'isExternal'>,
   amount: Cents,
   depositedToday: Cents,
+  limits = DEFAULT_MONEY_LIMITS,
 ) {
-  if (isBankCashAccount(account)) return checkDepositAmount(amount, depositedToday);
+  if (isBankCashAccount(account)) return checkDepositAmount(amount, depositedToday, limits);
   return refusal(
     'deposit_account_invalid',
     'Deposit to a checking or savings account at the bank',

@@ -1,7 +1,14 @@
 import { checkOpen } from './accounts';
 import { isDay, type Day } from './days';
-import { cents, sum, toCents, type Cents } from './money';
-import { checkDailyLimit, checkItemLimit, checkPositive, isBankCashAccount } from './money-rules';
+import { sum, toCents, type Cents } from './money';
+import {
+  checkDailyLimit,
+  checkItemLimit,
+  checkPositive,
+  isBankCashAccount,
+  DEFAULT_MONEY_LIMITS,
+  type MoneyLimits,
+} from './money-rules';
 import { refusal, type Refusal } from './refusal';
 import type { Account } from './wire/accounts';
 import type { Movement } from './wire/movements';
@@ -11,12 +18,6 @@ export type MovementKind = (typeof MOVEMENT_KINDS)[number];
 
 export const MOVEMENT_STATUSES = ['scheduled', 'processing', 'completed', 'failed', 'cancelled'] as const;
 export type MovementStatus = (typeof MOVEMENT_STATUSES)[number];
-
-export const MOVEMENT_LIMITS: Record<MovementKind, Cents> = {
-  transfer: cents(10_000_00),
-  payment: cents(2_500_00),
-};
-const DAILY_PAYMENT_LIMIT = cents(2_500_00);
 
 export const NOT_CANCELLABLE = refusal('not_cancellable', 'Only a scheduled item can be cancelled');
 
@@ -87,15 +88,16 @@ export interface ProposedMovement {
   to?: Party;
   /** `paymentsOn` its date. */
   paidThatDay: Cents;
+  limits?: MoneyLimits;
 }
 
 export function checkMovementAmount(proposal: Omit<ProposedMovement, 'from'> & { from?: Party }) {
-  const { kind, amount, scheduledFor, today, from, paidThatDay } = proposal;
+  const { kind, amount, scheduledFor, today, from, paidThatDay, limits = DEFAULT_MONEY_LIMITS } = proposal;
   const isShort = from !== undefined && scheduledFor === today && amount > toCents(from.availableBalance);
   return (
     checkPositive(amount) ??
-    checkItemLimit(amount, MOVEMENT_LIMITS[kind], kind) ??
-    (kind === 'payment' ? checkDailyLimit(amount, paidThatDay, DAILY_PAYMENT_LIMIT, kind) : undefined) ??
+    checkItemLimit(amount, limits, kind) ??
+    (kind === 'payment' ? checkDailyLimit(amount, paidThatDay, limits, kind) : undefined) ??
     (isShort ? refusal('insufficient_funds', 'Exceeds available balance', 'amount') : undefined)
   );
 }

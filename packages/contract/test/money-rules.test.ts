@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { checkDepositAmount } from '../src/deposits';
 import { toCents } from '../src/money';
+import { DEFAULT_MONEY_LIMITS as limits } from '../src/money-rules';
 import { checkMovement, checkMovementDay } from '../src/movements';
 import { checkPayee, tidyPayee } from '../src/payees';
 
@@ -18,6 +19,7 @@ describe('each limit holds at its value and refuses one cent more', () => {
         today,
         from: account('from', balance),
         paidThatDay: toCents(paid),
+        limits,
       });
   test.each([
     ['insufficient_funds', '200.00', movement('transfer', { balance: '200.00' })],
@@ -25,8 +27,8 @@ describe('each limit holds at its value and refuses one cent more', () => {
     ['transfer_limit', '10000.00', movement('transfer', { balance: '0.00', scheduledFor: '2027-01-16' })],
     ['payment_limit', '2500.00', movement('payment')],
     ['daily_payment_limit', '0.01', movement('payment', { paid: '2499.99' })],
-    ['deposit_limit', '5000.00', (amount) => checkDepositAmount(amount, 0)],
-    ['daily_deposit_limit', '4.35', (amount) => checkDepositAmount(amount, toCents('9995.65'))],
+    ['deposit_limit', '5000.00', (amount) => checkDepositAmount(amount, 0, limits)],
+    ['daily_deposit_limit', '4.35', (amount) => checkDepositAmount(amount, toCents('9995.65'), limits)],
   ])('%s at %s', (code, limit, check) => {
     expect(check(toCents(limit))).toBeUndefined();
     expect(check(toCents(limit) + 1)).toMatchObject({ code, field: 'amount' });

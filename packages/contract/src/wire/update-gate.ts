@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instant } from './common';
+import { LIMIT_NAMES } from '../money-rules';
+import { instant, money } from './common';
 import type { EndpointTable } from './endpoint';
 
 const version = z.string().meta({ description: 'Semver, such as 3.37.0' });
@@ -15,13 +16,15 @@ const appConfig = z.object({
   supportPhone: z.string().nullable(),
   supportUrl: z.string().nullable(),
   timeZone: z.string(),
+  limits: z.record(z.enum(LIMIT_NAMES), money).optional(),
   now: instant,
 });
 export type AppConfig = z.output<typeof appConfig>;
 
 export const updateGateEndpoints = {
   'GET /config': {
-    summary: "The update policy for the caller's X-App-Platform, and the bank's contact details and clock",
+    summary:
+      "The update policy for the caller's X-App-Platform, and the bank's contact details, money limits and clock",
     response: appConfig,
   },
 } as const satisfies EndpointTable;

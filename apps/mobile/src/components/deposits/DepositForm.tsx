@@ -1,5 +1,4 @@
-import { CHECK_LIMIT, DAILY_DEPOSIT_LIMIT } from '@bank/contract/deposits';
-import { formatMoney } from '@bank/contract/money';
+import { formatMoney, toCents } from '@bank/contract/money';
 import type { Account } from '@bank/contract/wire/accounts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ export function DepositForm({ accounts }: { accounts: Account[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { phase } = depositSubmission.useSubmissionState();
-  const { control, next } = useDepositForm(accounts[0]?.id ?? '', (request) =>
+  const { control, next, limits } = useDepositForm(accounts[0]?.id ?? '', (request) =>
     navigation.navigate('SendDeposit', { request }),
   );
   return (
@@ -28,8 +27,8 @@ export function DepositForm({ accounts }: { accounts: Account[] }) {
           name="amount"
           label={t('movements.amount')}
           hint={t('deposits.limits', {
-            check: formatMoney(CHECK_LIMIT),
-            day: formatMoney(DAILY_DEPOSIT_LIMIT),
+            check: formatMoney(toCents(limits.deposit)),
+            day: formatMoney(toCents(limits.dailyDeposit)),
           })}
         />
       </Card>

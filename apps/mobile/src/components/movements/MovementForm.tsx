@@ -1,5 +1,5 @@
-import { formatMoney } from '@bank/contract/money';
-import { lastSchedulableDay, MOVEMENT_LIMITS, type MovementKind } from '@bank/contract/movements';
+import { formatMoney, toCents } from '@bank/contract/money';
+import { lastSchedulableDay, type MovementKind } from '@bank/contract/movements';
 import type { Account } from '@bank/contract/wire/accounts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function MovementForm({ kind, accounts }: { kind: MovementKind; accounts:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { phase } = movementSubmission.useSubmissionState();
-  const { control, review, today, sources } = useMovementForm(kind, accounts, (draft) =>
+  const { control, review, today, sources, limits } = useMovementForm(kind, accounts, (draft) =>
     navigation.navigate('SendMovement', { draft }),
   );
   if (kind === 'transfer' && accounts.length < 2) {
@@ -30,6 +30,8 @@ export function MovementForm({ kind, accounts }: { kind: MovementKind; accounts:
       />
     );
   }
+  const [each, day] = [toCents(limits[kind]), toCents(limits.dailyPayment)];
+  const limitHint = kind === 'payment' && each >= day ? 'day' : kind;
   return (
     <>
       <Card>
@@ -43,7 +45,7 @@ export function MovementForm({ kind, accounts }: { kind: MovementKind; accounts:
           control={control}
           name="amount"
           label={t('movements.amount')}
-          hint={t(`movements.limits.${kind}`, { limit: formatMoney(MOVEMENT_LIMITS[kind]) })}
+          hint={t(`movements.limits.${limitHint}`, { each: formatMoney(each), day: formatMoney(day) })}
         />
         <DayField
           control={control}

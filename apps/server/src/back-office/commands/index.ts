@@ -6,6 +6,7 @@ import { detailCommands } from './details';
 import { feedCommands } from './feed';
 import { ledgerCommands } from './ledger';
 import { linkCommands } from './link';
+import { limitCommands } from './limits';
 import { locationCommands } from './locations';
 import { movementCommands } from './movements';
 import { pushCommands } from './pushes';
@@ -21,6 +22,7 @@ export const commandGroups: AddCommands[] = [
   linkCommands,
   detailCommands,
   versionCommands,
+  limitCommands,
   movementCommands,
   depositCommands,
   queueCommands,

@@ -9,6 +9,7 @@ import { enforce, notFound } from '../../core/errors';
 import { toStoredJpeg } from '../../core/files/images';
 import type { StageFile } from '../../core/files/staging';
 import { readAccount } from '../accounts/queries';
+import { readMoneyLimits } from '../movements/limits';
 import { lockMoney } from '../movements/lock-money';
 import { bySeq, submissionFilter } from '../movements/submissions';
 
@@ -59,7 +60,9 @@ export async function addDeposit(db: Database, userId: string, deposit: NewDepos
   const today = await bankToday(db);
   const account = await readAccount(db, userId, deposit.accountId);
   const earlier = await selectDeposits(db, userId).where('submittedOn', '=', today).execute();
-  enforce(checkDeposit(account, toCents(deposit.amount), depositsOn(today, earlier)));
+  enforce(
+    checkDeposit(account, toCents(deposit.amount), depositsOn(today, earlier), await readMoneyLimits(db)),
+  );
   const added = db.insertInto('deposits').values({ ...deposit, userId, submittedOn: today });
   return (await added.returning('id').executeTakeFirstOrThrow()).id;
 }

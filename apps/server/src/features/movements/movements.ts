@@ -6,6 +6,7 @@ import { bankToday, type Database } from '../../core/database/connection';
 import { enforce, HttpError } from '../../core/errors';
 import { readAccount } from '../accounts/queries';
 import { readPayee } from '../payees/payees';
+import { readMoneyLimits } from './limits';
 import { lockMoney } from './lock-money';
 import { movementColumns, readMovement } from './queries';
 
@@ -39,6 +40,7 @@ export async function addMovement(
       from: await readAccount(db, userId, fromAccountId),
       to: toAccountId ? await readAccount(db, userId, toAccountId) : undefined,
       paidThatDay: paymentsOn(scheduledFor, thatDay),
+      limits: await readMoneyLimits(db),
     }),
   );
   const added = db

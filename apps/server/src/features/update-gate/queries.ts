@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { bankNow, type Database } from '../../core/database/connection';
 import type { ClientInfo } from '../../core/http/routes';
 import { bankName } from '../accounts/queries';
+import { readMoneyLimits } from '../movements/limits';
 
 export const selectPolicies = (db: Database) => db.selectFrom('versionPolicies').selectAll();
 
@@ -20,7 +21,12 @@ export async function readAppConfig(db: Database, client: ClientInfo): Promise<A
   // With two scheduled, the caller is told of the first that would stop it.
   const upcoming =
     scheduled?.find(({ minVersion }) => isBelowMinimum(client.appVersion, minVersion)) ?? scheduled?.[0];
-  return { ...policy, upcoming: upcoming ?? null, bankName: await bankName(db) };
+  return {
+    ...policy,
+    upcoming: upcoming ?? null,
+    bankName: await bankName(db),
+    limits: await readMoneyLimits(db),
+  };
 }
 
 export async function promoteDueMinimums(db: Database): Promise<void> {

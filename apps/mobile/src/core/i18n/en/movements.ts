@@ -14,7 +14,11 @@ export const movements = {
   available: '{{amount}} available',
   owed: '{{amount}} owed',
   unknownAccount: 'Your account',
-  limits: { transfer: 'Up to {{limit}} per transfer', payment: 'Up to {{limit}} per day' },
+  limits: {
+    transfer: 'Up to {{each}} per transfer',
+    payment: 'Up to {{each}} per payment and {{day}} per day',
+    day: 'Up to {{day}} per day',
+  },
   otherDay: "Dates follow the bank's time zone, where today is {{day}}.",
   noSourceTitle: 'No account to use',
   noSourceBody: 'This needs a checking or savings account at the bank. Contact the bank to open one.',

@@ -6,13 +6,15 @@ import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { submitter, typedAmount, validAmount } from '../../../core/forms';
 import { useBankToday } from '../../../core/bank-day';
+import { usePolicy } from '../../update-gate/application/policy';
 import { useDeposits } from './deposits';
 
 export function useDepositForm(firstAccountId: string, onContinue: (request: DepositRequest) => void) {
   const depositedToday = depositsOn(useBankToday(), useDeposits().items ?? []);
+  const { limits } = usePolicy();
   const schema = object({
     accountId: string().required(),
-    amount: typedAmount((amount) => checkDepositAmount(amount, depositedToday)),
+    amount: typedAmount((amount) => checkDepositAmount(amount, depositedToday, limits)),
   });
   const form = useForm({
     resolver: yupResolver(schema),
@@ -21,5 +23,5 @@ export function useDepositForm(firstAccountId: string, onContinue: (request: Dep
   const next = submitter(form, ({ accountId, amount }) =>
     Promise.resolve(onContinue({ accountId, amount: toDecimal(validAmount(amount)) })),
   );
-  return { control: form.control, next };
+  return { control: form.control, next, limits };
 }

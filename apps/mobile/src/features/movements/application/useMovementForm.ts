@@ -1,6 +1,6 @@
 import { isDay, type Day } from '@bank/contract/days';
 import { toDecimal } from '@bank/contract/money';
-import { isBankCashAccount } from '@bank/contract/money-rules';
+import { isBankCashAccount, type MoneyLimits } from '@bank/contract/money-rules';
 import {
   checkDestination,
   checkMovementAmount,
@@ -20,6 +20,7 @@ import { ruledText, submitter, typedAmount, validAmount } from '../../../core/fo
 import { i18n } from '../../../core/i18n/i18n';
 import { onPayeeAdded, usePayees } from '../../payees/application/payees';
 import { useBankToday } from '../../../core/bank-day';
+import { usePolicy } from '../../update-gate/application/policy';
 import type { MovementDraft } from '../domain/draft';
 import { useMovements } from './movements';
 
@@ -35,6 +36,7 @@ interface Known {
   accounts: Account[];
   payees: Payee[];
   movements: Movement[];
+  limits: MoneyLimits;
 }
 
 const unchosen = (key: 'movements.chooseAccount' | 'movements.choosePayee' | 'common.dayMissing') => ({
@@ -42,7 +44,7 @@ const unchosen = (key: 'movements.chooseAccount' | 'movements.choosePayee' | 'co
   message: i18n.t(key),
 });
 
-const schemaFor = ({ kind, today, accounts, payees, movements }: Known) =>
+const schemaFor = ({ kind, today, accounts, payees, movements, limits }: Known) =>
   lazy(({ fromAccountId, toAccountId, scheduledFor }: MovementValues) => {
     const from = accounts.find(({ id }) => id === fromAccountId);
     const to = accounts.find(({ id }) => id === toAccountId);
@@ -59,7 +61,7 @@ const schemaFor = ({ kind, today, accounts, payees, movements }: Known) =>
           : unchosen('movements.choosePayee'),
       ),
       amount: typedAmount((amount) =>
-        checkMovementAmount({ kind, amount, scheduledFor, today, from, paidThatDay }),
+        checkMovementAmount({ kind, amount, scheduledFor, today, from, paidThatDay, limits }),
       ),
       scheduledFor: ruledText((day) =>
         isDay(day) ? checkMovementDay(day, today) : unchosen('common.dayMissing'),
@@ -93,6 +95,7 @@ export function useMovementForm(
     accounts,
     payees: usePayees().items ?? [],
     movements: useMovements().items ?? [],
+    limits: usePolicy().limits,
   };
   const sources = accounts.filter(isBankCashAccount);
   const form = useForm<MovementValues>({
@@ -122,5 +125,5 @@ export function useMovementForm(
   }, [form, kind, fromAccountId, payeeId, payeeCount, scheduledFor]);
 
   const review = submitter(form, (values) => Promise.resolve(onReview(draftOf(values, known))));
-  return { control: form.control, review, today, sources };
+  return { control: form.control, review, today, sources, limits: known.limits };
 }

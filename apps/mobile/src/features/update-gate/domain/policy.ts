@@ -1,4 +1,6 @@
 import { dayInZone } from '@bank/contract/days';
+import { DECIMAL_PATTERN } from '@bank/contract/money';
+import { DEFAULT_MONEY_LIMITS, LIMIT_NAMES, type MoneyLimits } from '@bank/contract/money-rules';
 import { isOsVersion, isVersion } from '@bank/contract/versions';
 import type { AppConfig } from '@bank/contract/wire/update-gate';
 
@@ -6,6 +8,7 @@ import type { AppConfig } from '@bank/contract/wire/update-gate';
 export interface Policy extends Omit<AppConfig, 'now' | 'bankName'> {
   /** How far the bank's clock was ahead of the phone's. It dates notices and forms, and never blocks. */
   clockOffsetMs: number;
+  limits: MoneyLimits;
 }
 
 /** What holds until the bank has answered once. */
@@ -19,6 +22,7 @@ export const OPEN_POLICY: Policy = {
   supportPhone: null,
   supportUrl: null,
   timeZone: 'America/New_York',
+  limits: DEFAULT_MONEY_LIMITS,
   clockOffsetMs: 0,
 };
 
@@ -37,6 +41,11 @@ function isUpcoming(value: unknown): value is Policy['upcoming'] {
   const { minVersion, from } = fieldsOf(value);
   return isVersion(minVersion) && isInstant(from);
 }
+
+const isAmount = (value: unknown) => isText(value) && DECIMAL_PATTERN.test(value);
+
+const areLimits = (value: unknown): value is MoneyLimits =>
+  LIMIT_NAMES.every((name) => isAmount(fieldsOf(value)[name]));
 
 function isTimeZone(value: unknown): value is string {
   try {
@@ -67,6 +76,7 @@ export function readPolicy(answer: unknown, last: Policy, phoneNow: number): Pol
     supportPhone: optional('supportPhone', isText),
     supportUrl: optional('supportUrl', isHttpsUrl),
     timeZone: isTimeZone(fields.timeZone) ? fields.timeZone : last.timeZone,
+    limits: areLimits(fields.limits) ? fields.limits : last.limits,
     clockOffsetMs: isInstant(fields.now) ? Date.parse(fields.now) - phoneNow : last.clockOffsetMs,
   };
 }
