@@ -1,14 +1,16 @@
 import sharp from 'sharp';
-import { drawReceipt } from '../apps/server/src/sandbox/receipts/draw-receipt';
+import { drawReceipt, linesOf } from '../apps/server/src/sandbox/receipts/draw-receipt';
 import { expect, test } from './support/test';
 
 const receipt = () =>
-  drawReceipt({
-    merchant: 'Harvest Lane Market',
-    items: ['Bread', 'Produce', 'Dairy'],
-    day: '2026-05-04',
-    total: 4280,
-  });
+  drawReceipt(
+    linesOf({
+      merchant: 'Harvest Lane Market',
+      items: ['Bread', 'Produce', 'Dairy'],
+      day: '2026-05-04',
+      total: 4280,
+    }),
+  );
 
 async function shopper(app, bank) {
   const user = await bank.customer({ checking: '500.00' });

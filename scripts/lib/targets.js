@@ -45,7 +45,7 @@ export function buildServer() {
       const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
       await build({
         absWorkingDir: root,
-        entryPoints: ['apps/server/src/cli.ts'],
+        entryPoints: ['apps/server/src/cli.ts', 'apps/server/src/worker.ts'],
         outdir,
         bundle: true,
         splitting: true,

@@ -27,6 +27,7 @@ const SELECTS_NOTHING = [
 
 /** Ids that the caller makes up for a new row, with the kind of row. They have a test of their own. */
 const CHOSEN_IDS = [
+  ['POST /receipts', 'body.id', 'photo'],
   ['POST /transactions/{id}/attachments', 'body.id', 'photo'],
   ['POST /transactions/bulk-tags', 'body.undoId', 'undo'],
 ];
@@ -43,6 +44,7 @@ beforeAll(async () => {
 
 /** Every row that the bank stores, by table, less its bookkeeping, which also notes a bulk change of no rows. */
 async function storedRows() {
+  await bank.runJob('match_receipts');
   const tables = await bank.sql(
     `select tablename from pg_tables where schemaname = 'public' and tablename not in ('loose_files', 'rate_counters', 'tag_changes')`,
   );

@@ -5,10 +5,12 @@ import { loggable } from './errors';
 import type { Services } from './services';
 
 export interface Job {
-  /** Throwing has the job tried again, with back-off. */
-  run: (services: Services, payload: unknown) => Promise<void>;
+  /** Throwing has the job tried again, with back-off. A long job should end when `stopping` says so. */
+  run: (services: Services, payload: unknown, stopping: AbortSignal) => Promise<void>;
   /** A cron pattern. Such a job also runs at start-up, to catch up after downtime. */
   schedule?: string;
+  /** A server runs only one at a time. Those that come meanwhile become one more run, without a payload. */
+  alone?: true;
 }
 
 /** The queue's own log lines quote error messages, which can hold account data. */
@@ -17,14 +19,31 @@ export const silentQueueLogger = new Logger(() => () => undefined);
 export const JOB_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
 
-function runnerOptions(jobs: Record<string, Job>, services: Services): RunnerOptions {
-  const task =
-    (name: string, job: Job): Task =>
-    (payload) =>
-      job.run(services, payload).catch((error: unknown) => {
+function oneAtATime(name: string, task: Task): Task {
+  let isRunning = false;
+  let isWanted = false;
+  return async (payload, helpers) => {
+    isWanted = isRunning;
+    if (isRunning) return;
+    isRunning = true;
+    try {
+      await task(payload, helpers);
+    } finally {
+      isRunning = false;
+    }
+    if (isWanted) await helpers.addJob(name, {}, { maxAttempts: 1 });
+  };
+}
+
+function runnerOptions(jobs: Record<string, Job>, services: Services, stopping: AbortSignal): RunnerOptions {
+  const task = (name: string, job: Job): Task => {
+    const logged: Task = (payload) =>
+      job.run(services, payload, stopping).catch((error: unknown) => {
         services.log.error({ job: name, error: loggable(error) }, 'job failed');
         throw error;
       });
+    return job.alone ? oneAtATime(name, logged) : logged;
+  };
   const entries = Object.entries(jobs);
   return {
     concurrency: JOB_CONCURRENCY,
@@ -45,29 +64,30 @@ function runnerOptions(jobs: Record<string, Job>, services: Services): RunnerOpt
 /** Starts working the queue, and returns the function that drains and stops it. */
 export async function startJobs(jobs: Record<string, Job>, services: Services): Promise<() => Promise<void>> {
   const pgPool = openPool({ connectionString: services.config.DATABASE_URL, max: JOB_CONCURRENCY });
+  const stopper = new AbortController();
+  const stopping = stopper.signal;
   const start = async () => {
     for (const [name, { schedule }] of Object.entries(jobs)) {
       if (schedule) await pgPool.query('select graphile_worker.add_job($1, job_key := $1)', [name]);
     }
-    return run({ ...runnerOptions(jobs, services), pgPool });
+    return run({ ...runnerOptions(jobs, services, stopping), pgPool });
   };
   let runner = await start();
-  let stopping = false;
 
   // The runner gives up when it loses the database at a bad moment, and the jobs must outlive that.
   const supervised = (async () => {
     for (;;) {
       await runner.promise.catch(() => undefined);
-      if (stopping) return;
+      if (stopping.aborted) return;
       services.log.warn('restarting the job runner');
       await pause(RESTART_DELAY_MS);
       runner = await start().catch(() => runner);
-      if (stopping) await runner.stop().catch(() => undefined);
+      if (stopping.aborted) await runner.stop().catch(() => undefined);
     }
   })();
 
   return async () => {
-    stopping = true;
+    stopper.abort();
     await runner.stop().catch(() => undefined);
     await supervised;
     await pgPool.end();

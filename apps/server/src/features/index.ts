@@ -12,6 +12,7 @@ import { locations } from './locations';
 import { movements } from './movements';
 import { notes } from './notes';
 import { payees } from './payees';
+import { receipts } from './receipts';
 import { session } from './session';
 import { statements } from './statements';
 import { tagRules } from './tag-rules';
@@ -32,6 +33,7 @@ export const features: Feature[] = [
   tags,
   notes,
   attachments,
+  receipts,
   bulkTags,
   tagRules,
   totals,

@@ -2,12 +2,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { buildServer } from '../../../../scripts/lib/targets.js';
 import { migrate } from '../../src/core/database/migrate';
 import { startCluster } from '../../src/sandbox/postgres/cluster';
 import { startObjectStore } from './object-store';
 
 /** One private cluster for the run, with a migrated template that each test file copies. */
 export default async function setup(project) {
+  // Files are read by the built worker, also when the server runs from the source.
+  await buildServer();
   const dataDir = mkdtempSync(join(tmpdir(), 'bank-test-'));
   const cluster = await startCluster(dataDir);
   let objectStore;

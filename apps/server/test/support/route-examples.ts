@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { customerWithEverything } from './full-customer';
+import { form } from './http';
 import { csvOf, statementForm } from './outside';
 
 const blank = sharp({ create: { width: 40, height: 20, channels: 3, background: 'teal' } }).jpeg();
@@ -23,6 +24,7 @@ export async function customerWithIds(bank) {
     manualRow: await find('/transactions', ({ isManual }) => isManual),
     import: (await user.post(`/accounts/${user.outside.id}/imports`, statementForm(STATEMENT))).body.id,
     photo: user.photo.id,
+    receipt: (await user.post('/receipts', form({ file: SMALL_IMAGES[0] }))).body.id,
     tag,
     otherTag,
     rule: await find('/tag-rules'),
@@ -94,6 +96,11 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'POST /transactions/{id}/tags': at(ids.row, { name: 'Added' }),
     'POST /transactions/{id}/attachments': at(ids.row, { kind: 'receipt', file: image }),
     'GET /attachments/{id}/file': at(ids.photo),
+    'POST /receipts': sending({ file: image }),
+    'GET /receipts': plain,
+    'GET /receipts/{id}': at(ids.receipt),
+    'GET /receipts/{id}/file': at(ids.receipt),
+    'PATCH /receipts/{id}': at(ids.receipt, { transactionId: ids.manualRow }),
     'PATCH /attachments/{id}': at(ids.photo, { kind: 'check' }),
     'POST /undo/{undoId}': [{ path: { undoId: ids.undo } }],
     'POST /transactions/bulk-tags': sending(
@@ -138,6 +145,7 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     ],
     'DELETE /alerts/{id}': at(ids.alert),
     'DELETE /attachments/{id}': at(ids.photo),
+    'DELETE /receipts/{id}': at(ids.receipt),
     'DELETE /payees/{id}': at(ids.payee),
     'DELETE /tag-rules/{id}': at(ids.rule),
     'DELETE /transactions/{id}/tags/{tagId}': [{ path: { id: ids.row, tagId: ids.tag } }],

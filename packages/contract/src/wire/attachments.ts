@@ -6,24 +6,29 @@ import { attachment } from './transactions';
 
 const kind = z.enum(ATTACHMENT_KINDS, `must be one of: ${ATTACHMENT_KINDS.join(', ')}`);
 
+export const chosenId = id
+  .optional()
+  .describe('An id for the new file, by which a sender that got no answer can recognize it');
+
+const size = z.enum(['full', 'thumb', 'original']);
+export type FileSize = z.output<typeof size>;
+
+export const fileDownload = {
+  query: z.object({
+    size: size.optional().describe('A PDF gives its first page, unless this is `original`'),
+  }),
+  download: ['image/jpeg', 'application/pdf'],
+} as const;
+
 export const attachmentEndpoints = {
   'POST /transactions/:id/attachments': {
-    summary: 'Add a photo to a transaction',
+    summary: 'Add a photo or PDF to a transaction',
     files: ['file'],
-    body: z.object({
-      kind: kind.default('receipt'),
-      id: id
-        .optional()
-        .describe('An id for the new photo, by which a sender that got no answer can recognise it'),
-    }),
+    body: z.object({ kind: kind.default('receipt'), id: chosenId }),
     response: attachment,
     creates: { key: 'optional' },
   },
-  'GET /attachments/:id/file': {
-    summary: 'A photo, or its thumbnail',
-    query: z.object({ size: z.enum(['full', 'thumb']).optional() }),
-    download: ['image/jpeg'],
-  },
+  'GET /attachments/:id/file': { summary: 'A photo or PDF, or its thumbnail', ...fileDownload },
   'PATCH /attachments/:id': {
     summary: 'Mark a photo as a receipt, a check or something else',
     body: z.object({ kind: kind.optional() }),

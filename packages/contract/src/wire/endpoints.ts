@@ -12,6 +12,7 @@ import type { locationEndpoints } from './locations';
 import type { movementEndpoints } from './movements';
 import type { noteEndpoints } from './notes';
 import type { payeeEndpoints } from './payees';
+import type { receiptEndpoints } from './receipts';
 import type { sessionEndpoints } from './session';
 import type { statementEndpoints } from './statements';
 import type { tagRuleEndpoints } from './tag-rules';
@@ -31,6 +32,7 @@ export type Endpoints = typeof healthEndpoints &
   typeof tagEndpoints &
   typeof noteEndpoints &
   typeof attachmentEndpoints &
+  typeof receiptEndpoints &
   typeof bulkTagEndpoints &
   typeof tagRuleEndpoints &
   typeof totalEndpoints &

@@ -1,29 +1,63 @@
-import { THUMBNAIL_LONG_EDGE } from '@bank/contract/attachments';
-import { notFound } from '../../core/errors';
-import { toStoredJpeg } from '../../core/files/images';
+import { isPdf, storedPhotoSize, thumbnailSize } from '@bank/contract/attachments';
+import type { FileSize } from '@bank/contract/wire/attachments';
+import { HttpError, notFound } from '../../core/errors';
+import { isImage, previewOfPdf, toStoredJpeg } from '../../core/files/images';
 import type { StageFile } from '../../core/files/staging';
 import type { FileStore } from '../../core/files/store';
 import type { Download } from '../../core/http/routes';
 
-export type PhotoPaths = Record<'storagePath' | 'thumbnailPath', string>;
+/** A photo, or a PDF's first page; its thumbnail; and the PDF as it came. */
+export const fileColumns = ['storagePath', 'thumbnailPath', 'pdfPath'] as const;
 
-/** Checks and re-encodes an upload, and stores it with its thumbnail. */
-export async function stagePhoto(stage: StageFile, upload: Buffer): Promise<PhotoPaths> {
-  const photo = await toStoredJpeg(upload, 'file');
-  const thumbnail = await toStoredJpeg(photo, 'file', THUMBNAIL_LONG_EDGE);
-  const [storagePath, thumbnailPath] = await Promise.all([
-    stage('attachments', 'jpg', photo),
-    stage('thumbnails', 'jpg', thumbnail),
-  ]);
-  return { storagePath, thumbnailPath };
+interface PhotoPaths {
+  storagePath: string;
+  thumbnailPath: string;
+  pdfPath: string | null;
 }
 
-export async function openPhoto(
-  files: FileStore,
-  paths: PhotoPaths,
-  size?: 'full' | 'thumb',
-): Promise<Download> {
-  const content = await files.read(size === 'thumb' ? paths.thumbnailPath : paths.storagePath);
+/** Checks an uploaded photo or PDF, and stores its files. */
+export async function stagePhoto(
+  stage: StageFile,
+  userId: string,
+  bytes: Buffer,
+): Promise<Record<string, string>> {
+  const field = 'file';
+  const stagePicture = async (picture: Buffer) => {
+    const thumbnail = await toStoredJpeg(picture, field, userId, thumbnailSize);
+    const [storagePath, thumbnailPath] = await Promise.all([
+      stage('attachments', 'jpg', picture),
+      stage('thumbnails', 'jpg', thumbnail),
+    ]);
+    return { storagePath, thumbnailPath };
+  };
+  if (bytes.length === 0 || isImage(bytes))
+    return stagePicture(await toStoredJpeg(bytes, field, userId, storedPhotoSize));
+  if (!isPdf(bytes)) {
+    const message = 'The file is not a JPEG, PNG or WebP image, or a PDF';
+    throw new HttpError(415, { code: 'image_type', message, field });
+  }
+  const { firstPage, pageCount } = await previewOfPdf(bytes, field, userId);
+  const pdfPath = await stage('attachments', 'pdf', bytes);
+  return { ...(await stagePicture(firstPage)), pdfPath, pageCount: String(pageCount) };
+}
+
+/** What `stagePhoto` stored, as the columns of an attachment or a receipt. */
+export const storedFiles = ({
+  storagePath = '',
+  thumbnailPath = '',
+  pdfPath,
+  pageCount,
+}: Record<string, string>) => ({
+  storagePath,
+  thumbnailPath,
+  ...(pdfPath && { pdfPath, pageCount: Number(pageCount) }),
+});
+
+export async function openPhoto(files: FileStore, paths: PhotoPaths, size?: FileSize): Promise<Download> {
+  const pdfPath = size === 'original' ? paths.pdfPath : null;
+  const content = await files.read(pdfPath ?? (size === 'thumb' ? paths.thumbnailPath : paths.storagePath));
   if (!content) throw notFound('Photo');
-  return { type: 'image/jpeg', content };
+  return pdfPath
+    ? { type: 'application/pdf', content, fileName: 'receipt.pdf' }
+    : { type: 'image/jpeg', content };
 }

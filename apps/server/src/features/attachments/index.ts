@@ -1,12 +1,13 @@
 import { attachmentEndpoints } from '@bank/contract/wire/attachments';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
-import { openPhoto, stagePhoto } from './files';
+import { openPhoto, stagePhoto, storedFiles } from './files';
 import {
   addAttachment,
   deleteAttachment,
   markAttachment,
   readAttachment,
+  requireFreeId,
   requireTransaction,
 } from './queries';
 
@@ -16,10 +17,12 @@ export const attachments: Feature = {
       stageFiles: async ({ db, userId, params, uploads }, stage) => {
         // First, so that no image is decoded for a transaction that is not the caller's.
         await requireTransaction(db, userId, params.id);
-        return stagePhoto(stage, uploads.file);
+        return stagePhoto(stage, userId, uploads.file);
       },
-      create: ({ db, userId, params, body }, { storagePath = '', thumbnailPath = '' }) =>
-        addAttachment(db, userId, { ...body, transactionId: params.id, storagePath, thumbnailPath }),
+      create: async ({ db, userId, params, body }, staged) => {
+        await requireFreeId(db, body.id);
+        return addAttachment(db, userId, { ...body, ...storedFiles(staged), transactionId: params.id });
+      },
       read: ({ db, userId }, id) => readAttachment(db, userId, id),
     },
     'GET /attachments/:id/file': async ({ db, files, userId, params, query }) =>

@@ -24,7 +24,8 @@ async function readBatch(db: Database, exportId: string, number: number): Promis
       case when is_reversed then 'reversed' when reversal_of is not null then 'reversal' else status end as status,
       (select string_agg(name, ', ' order by tags.search_text)
         from transaction_tags join tags on tags.id = tag_id where transaction_id = t.id) as tags,
-      (select array_agg(storage_path order by created_at) from attachments where transaction_id = t.id) as photo_paths
+      (select array_agg(coalesce(pdf_path, storage_path) order by created_at)
+        from attachments where transaction_id = t.id) as photo_paths
     from export_batches, unnest(transaction_ids) with ordinality listed(id, place),
       -- "offset 0" keeps this a look-up by key, where the planner would read the whole table for each batch.
       lateral (select * from transactions where id = listed.id offset 0) t

@@ -1,3 +1,4 @@
+import { extname } from 'node:path';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { fileNamePart } from '@bank/contract/exports';
@@ -9,12 +10,12 @@ import { csvChunks } from './csv';
 /** Names photos by date, merchant and amount, numbering those that would clash on a disk that ignores case. */
 function photoNamer() {
   const uses = new Map<string, number>();
-  return ({ postedAt, description, amount }: ExportedRow) => {
+  return ({ postedAt, description, amount }: ExportedRow, path: string) => {
     const stem = [postedAt, fileNamePart(description) || 'transaction', amount.replace('-', '')].join('_');
     const key = stem.toUpperCase().toLowerCase();
     const use = (uses.get(key) ?? 0) + 1;
     uses.set(key, use);
-    return `photos/${stem}${use > 1 ? `_${use}` : ''}.jpg`;
+    return `photos/${stem}${use > 1 ? `_${use}` : ''}${extname(path)}`;
   };
 }
 
@@ -37,7 +38,7 @@ export function zipStream(batches: AsyncIterable<ExportedRow[]>, files: FileStor
     const nameFor = photoNamer();
     const photos: { name: string; path: string }[] = [];
     const listPhotos = (row: ExportedRow) => {
-      const named = (row.photoPaths ?? []).map((path) => ({ name: nameFor(row), path }));
+      const named = (row.photoPaths ?? []).map((path) => ({ name: nameFor(row, path), path }));
       photos.push(...named);
       return named.map(({ name }) => name).join(', ');
     };
