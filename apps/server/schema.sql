@@ -560,6 +560,20 @@ begin
   return null;
 end $$;
 
+CREATE FUNCTION follow_filing() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if tg_op = 'INSERT' then
+    update receipts set filed_at = clock_timestamp() where id = new.receipt_id;
+  else
+    with freed as (update receipts set filed_at = null where id = old.receipt_id returning user_id)
+    insert into new_charges (user_id) select user_id from freed;
+    if found then perform queue_matching(); end if;
+  end if;
+  return null;
+end $$;
+
 CREATE FUNCTION follow_ledger() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -604,6 +618,16 @@ begin
   update accounts set current_balance = balance, available_balance = balance, balance_as_of = latest.day
   where id = account;
   return null;
+end $$;
+
+CREATE FUNCTION forget_text() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  new.text := null;
+  update receipts set text = '', merchant = null, date = null, total = null, amounts = '{}', days = '{}'
+  where id = new.receipt_id;
+  return new;
 end $$;
 
 CREATE FUNCTION guard_account() RETURNS trigger
@@ -989,6 +1013,26 @@ begin
   return null;
 end $$;
 
+CREATE FUNCTION note_new_charges() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare customers uuid[];
+begin
+  if tg_op = 'UPDATE' then
+    insert into new_charges (user_id, first_day, last_day) values (new.user_id, new.posted_at, new.posted_at);
+    customers := array[new.user_id];
+  else
+    with noted as (
+      insert into new_charges (user_id, first_day, last_day)
+      select user_id, min(posted_at), max(posted_at) from new_rows group by user_id returning user_id)
+    select array_agg(user_id) into customers from noted;
+  end if;
+  if exists (select from receipts where user_id = any(customers) and filed_at is null) then
+    perform queue_matching();
+  end if;
+  return null;
+end $$;
+
 CREATE FUNCTION note_value_times() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1050,6 +1094,30 @@ CREATE FUNCTION queue_delivery(delivery push_deliveries) RETURNS void
 begin
   perform graphile_worker.add_job('send_push', json_build_object('deliveryId', delivery.id),
     run_at => delivery.due_at, job_key => 'push ' || delivery.id);
+end $$;
+
+CREATE FUNCTION queue_matching() RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if current_setting('bank.matching_queued', true) is distinct from 'yes' then
+    perform set_config('bank.matching_queued', 'yes', true), graphile_worker.add_job('match_receipts', max_attempts := 1);
+  end if;
+end $$;
+
+CREATE FUNCTION queue_reading() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare customer uuid;
+begin
+  if tg_table_name = 'receipts' then customer := new.user_id;
+  else select user_id into customer from transactions where id = new.transaction_id;
+  end if;
+  insert into unread_files (id, user_id, round) values (new.id, customer, greatest(0,
+    (select min(round) from unread_files), (select max(round) + 1 from unread_files where user_id = customer)))
+  on conflict do nothing;
+  perform graphile_worker.add_job('read_receipts', max_attempts := 1);
+  return null;
 end $$;
 
 CREATE FUNCTION record_config_change() RETURNS trigger
@@ -1420,7 +1488,17 @@ CREATE TABLE attachments (
     account_id uuid NOT NULL,
     posted_at date NOT NULL,
     seq bigint NOT NULL,
-    CONSTRAINT attachments_kind_check CHECK ((kind = ANY (ARRAY['receipt'::text, 'check'::text, 'other'::text])))
+    pdf_path text,
+    page_count integer,
+    text text,
+    receipt_id uuid,
+    filed_by text,
+    CONSTRAINT attachments_check CHECK (((page_count IS NULL) = (pdf_path IS NULL))),
+    CONSTRAINT attachments_check1 CHECK (((text IS NULL) OR (kind <> 'check'::text))),
+    CONSTRAINT attachments_check2 CHECK ((receipt_id = id)),
+    CONSTRAINT attachments_filed_by_check CHECK ((filed_by = ANY (ARRAY['bank'::text, 'user'::text]))),
+    CONSTRAINT attachments_kind_check CHECK ((kind = ANY (ARRAY['receipt'::text, 'check'::text, 'other'::text]))),
+    CONSTRAINT filed_from_receipt CHECK (((filed_by IS NULL) = (receipt_id IS NULL)))
 );
 
 ALTER TABLE balance_alerts ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
@@ -1617,6 +1695,22 @@ ALTER TABLE money_movements ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
     CACHE 1
 );
 
+CREATE TABLE new_charges (
+    id bigint NOT NULL,
+    user_id uuid NOT NULL,
+    first_day date DEFAULT '-infinity'::date NOT NULL,
+    last_day date DEFAULT 'infinity'::date NOT NULL
+);
+
+ALTER TABLE new_charges ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME new_charges_id_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
+
 CREATE TABLE otp_challenges (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     user_id uuid NOT NULL,
@@ -1680,6 +1774,33 @@ CREATE UNLOGGED TABLE rate_counters (
     count integer NOT NULL
 )
 WITH (fillfactor='50');
+
+CREATE TABLE receipts (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_id uuid NOT NULL,
+    storage_path text NOT NULL,
+    thumbnail_path text NOT NULL,
+    pdf_path text,
+    page_count integer,
+    text text,
+    merchant text,
+    date date,
+    total numeric(14,2),
+    amounts numeric[] DEFAULT '{}'::numeric[] NOT NULL,
+    days date[] DEFAULT '{}'::date[] NOT NULL,
+    candidates uuid[] DEFAULT '{}'::uuid[] NOT NULL,
+    declined uuid[] DEFAULT '{}'::uuid[] NOT NULL,
+    created_at timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+    filed_at timestamp(3) with time zone,
+    state text GENERATED ALWAYS AS (
+CASE
+    WHEN (filed_at IS NOT NULL) THEN 'filed'::text
+    WHEN (text IS NULL) THEN 'reading'::text
+    ELSE 'waiting'::text
+END) STORED NOT NULL,
+    CONSTRAINT receipts_check CHECK (((page_count IS NULL) = (pdf_path IS NULL))),
+    CONSTRAINT receipts_state_check CHECK ((state = ANY (ARRAY['reading'::text, 'waiting'::text, 'filed'::text])))
+);
 
 CREATE TABLE refresh_tokens (
     session_id uuid NOT NULL,
@@ -1769,6 +1890,24 @@ CREATE TABLE transaction_tags (
     account_id uuid NOT NULL,
     posted_at date NOT NULL,
     seq bigint NOT NULL
+);
+
+CREATE TABLE unread_files (
+    id uuid NOT NULL,
+    seq bigint NOT NULL,
+    user_id uuid NOT NULL,
+    round bigint,
+    attempts integer DEFAULT 0 NOT NULL,
+    due_at timestamp with time zone DEFAULT now() NOT NULL
+);
+
+ALTER TABLE unread_files ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME unread_files_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
 );
 
 CREATE TABLE users (
@@ -1916,6 +2055,9 @@ ALTER TABLE ONLY money_movements
 ALTER TABLE ONLY money_movements
     ADD CONSTRAINT money_movements_user_id_idempotency_key_key UNIQUE (user_id, idempotency_key);
 
+ALTER TABLE ONLY new_charges
+    ADD CONSTRAINT new_charges_pkey PRIMARY KEY (id);
+
 ALTER TABLE ONLY otp_challenges
     ADD CONSTRAINT otp_challenges_pkey PRIMARY KEY (id);
 
@@ -1942,6 +2084,9 @@ ALTER TABLE ONLY pushes
 
 ALTER TABLE ONLY rate_counters
     ADD CONSTRAINT rate_counters_pkey PRIMARY KEY (bucket);
+
+ALTER TABLE ONLY receipts
+    ADD CONSTRAINT receipts_pkey PRIMARY KEY (id);
 
 ALTER TABLE ONLY refresh_tokens
     ADD CONSTRAINT refresh_tokens_pkey PRIMARY KEY (session_id, generation);
@@ -2003,6 +2148,9 @@ ALTER TABLE ONLY transaction_tags
 ALTER TABLE ONLY transactions
     ADD CONSTRAINT transactions_pkey PRIMARY KEY (id);
 
+ALTER TABLE ONLY unread_files
+    ADD CONSTRAINT unread_files_pkey PRIMARY KEY (id);
+
 ALTER TABLE ONLY users
     ADD CONSTRAINT users_auth_subject_key UNIQUE (auth_subject);
 
@@ -2020,6 +2168,8 @@ CREATE INDEX accounts_institution_id_idx ON accounts USING btree (institution_id
 CREATE INDEX accounts_user_id_idx ON accounts USING btree (user_id);
 
 CREATE INDEX attachments_in_order ON attachments USING btree (account_id, posted_at DESC, seq DESC);
+
+CREATE INDEX attachments_receipt_id_idx ON attachments USING btree (receipt_id) WHERE (receipt_id IS NOT NULL);
 
 CREATE INDEX attachments_transaction_id_idx ON attachments USING btree (transaction_id);
 
@@ -2081,6 +2231,10 @@ CREATE INDEX push_deliveries_failed ON push_deliveries USING btree (due_at) WHER
 
 CREATE INDEX pushes_user_id_idx ON pushes USING btree (user_id);
 
+CREATE INDEX receipts_user_id_created_at_id_idx ON receipts USING btree (user_id, created_at, id);
+
+CREATE INDEX receipts_user_id_filed_at_id_idx ON receipts USING btree (user_id, filed_at, id);
+
 CREATE INDEX sessions_user_id_idx ON sessions USING btree (user_id);
 
 CREATE INDEX sign_in_notices_new_session_id_idx ON sign_in_notices USING btree (new_session_id);
@@ -2117,6 +2271,10 @@ CREATE UNIQUE INDEX transactions_reversal_of_idx ON transactions USING btree (re
 
 CREATE INDEX transactions_upcoming ON transactions USING btree (posted_at) WHERE is_upcoming;
 
+CREATE INDEX unread_files_round_seq_idx ON unread_files USING btree (round, seq);
+
+CREATE INDEX unread_files_user_id_round_idx ON unread_files USING btree (user_id, round);
+
 CREATE TRIGGER account_is_open BEFORE INSERT ON cards FOR EACH ROW WHEN ((new.status <> 'closed'::text)) EXECUTE FUNCTION refuse_closed_account('account_id');
 
 CREATE TRIGGER account_is_open BEFORE INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION refuse_closed_account('account_id');
@@ -2143,6 +2301,12 @@ CREATE TRIGGER apply_rules_on_renaming AFTER UPDATE ON transactions FOR EACH ROW
 
 CREATE TRIGGER arm BEFORE INSERT OR UPDATE OF user_id, account_id, threshold ON balance_alerts FOR EACH ROW EXECUTE FUNCTION arm_alert();
 
+CREATE TRIGGER claim_files AFTER INSERT ON attachments FOR EACH ROW WHEN ((new.receipt_id IS NULL)) EXECUTE FUNCTION track_files('storage_path', 'thumbnail_path');
+
+CREATE TRIGGER claim_pdf AFTER INSERT ON attachments FOR EACH ROW WHEN (((new.receipt_id IS NULL) AND (new.pdf_path IS NOT NULL))) EXECUTE FUNCTION track_files('pdf_path');
+
+CREATE TRIGGER claim_pdf AFTER INSERT ON receipts FOR EACH ROW WHEN ((new.pdf_path IS NOT NULL)) EXECUTE FUNCTION track_files('pdf_path');
+
 CREATE TRIGGER copy_place BEFORE INSERT OR UPDATE OF transaction_id ON attachments FOR EACH ROW EXECUTE FUNCTION copy_place();
 
 CREATE TRIGGER copy_place BEFORE INSERT OR UPDATE OF transaction_id ON transaction_tags FOR EACH ROW EXECUTE FUNCTION copy_place();
@@ -2165,7 +2329,11 @@ CREATE TRIGGER follow AFTER INSERT OR DELETE ON stated_balances FOR EACH ROW EXE
 
 CREATE TRIGGER follow_deletes AFTER DELETE ON transactions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
 
+CREATE TRIGGER follow_filing AFTER INSERT OR DELETE ON attachments FOR EACH ROW EXECUTE FUNCTION follow_filing();
+
 CREATE TRIGGER follow_updates AFTER UPDATE ON transactions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
+
+CREATE TRIGGER forget_text BEFORE UPDATE OF kind ON attachments FOR EACH ROW WHEN ((new.kind = 'check'::text)) EXECUTE FUNCTION forget_text();
 
 CREATE TRIGGER guard BEFORE INSERT OR DELETE OR UPDATE ON accounts FOR EACH ROW EXECUTE FUNCTION guard_account();
 
@@ -2243,7 +2411,11 @@ COMMENT ON TRIGGER mark_payee_paid ON money_movements IS 'Only a payment that th
 
 CREATE TRIGGER move_place AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.posted_at <> old.posted_at)) EXECUTE FUNCTION move_place();
 
+CREATE TRIGGER note_changed_charge AFTER UPDATE OF amount, posted_at, description ON transactions FOR EACH ROW WHEN (((new.amount <> old.amount) OR (new.posted_at <> old.posted_at) OR (new.description <> old.description))) EXECUTE FUNCTION note_new_charges();
+
 CREATE TRIGGER note_declined AFTER DELETE ON transaction_tags REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION note_declined_tags();
+
+CREATE TRIGGER note_new_charges AFTER INSERT ON transactions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION note_new_charges();
 
 CREATE TRIGGER note_value_times AFTER UPDATE OF type, nickname, last4, sealed_number, closed_on ON accounts FOR EACH ROW WHEN ((NOT new.is_external)) EXECUTE FUNCTION note_value_times('id', 'type', 'nickname', 'last4', 'sealed_number', 'closed_on');
 
@@ -2257,6 +2429,10 @@ CREATE TRIGGER place BEFORE INSERT ON card_orders FOR EACH ROW EXECUTE FUNCTION 
 
 CREATE TRIGGER post_reversal AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.is_reversed AND (NOT old.is_reversed))) EXECUTE FUNCTION post_reversal();
 
+CREATE TRIGGER queue_reading AFTER INSERT OR UPDATE OF kind ON attachments FOR EACH ROW WHEN (((new.text IS NULL) AND (new.kind <> 'check'::text))) EXECUTE FUNCTION queue_reading();
+
+CREATE TRIGGER queue_reading AFTER INSERT ON receipts FOR EACH ROW WHEN ((new.text IS NULL)) EXECUTE FUNCTION queue_reading();
+
 CREATE TRIGGER record_change AFTER UPDATE ON app_config FOR EACH ROW EXECUTE FUNCTION record_config_change();
 
 CREATE TRIGGER record_change AFTER UPDATE ON app_platforms FOR EACH ROW EXECUTE FUNCTION record_config_change();
@@ -2267,11 +2443,17 @@ CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_platforms FOR EAC
 
 CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON money_limits FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
 
+CREATE TRIGGER release_files AFTER DELETE ON attachments FOR EACH ROW WHEN ((old.receipt_id IS NULL)) EXECUTE FUNCTION track_files('storage_path', 'thumbnail_path');
+
+CREATE TRIGGER release_pdf AFTER DELETE ON attachments FOR EACH ROW WHEN (((old.receipt_id IS NULL) AND (old.pdf_path IS NOT NULL))) EXECUTE FUNCTION track_files('pdf_path');
+
+CREATE TRIGGER release_pdf AFTER DELETE ON receipts FOR EACH ROW WHEN ((old.pdf_path IS NOT NULL)) EXECUTE FUNCTION track_files('pdf_path');
+
 CREATE TRIGGER state_first_balance AFTER INSERT ON accounts FOR EACH ROW WHEN (new.is_external) EXECUTE FUNCTION state_first_balance();
 
-CREATE TRIGGER track_files AFTER INSERT OR DELETE ON attachments FOR EACH ROW EXECUTE FUNCTION track_files('storage_path', 'thumbnail_path');
-
 CREATE TRIGGER track_files AFTER INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION track_files('front_path', 'back_path');
+
+CREATE TRIGGER track_files AFTER INSERT OR DELETE ON receipts FOR EACH ROW EXECUTE FUNCTION track_files('storage_path', 'thumbnail_path');
 
 CREATE TRIGGER track_files AFTER INSERT OR DELETE ON statements FOR EACH ROW EXECUTE FUNCTION track_files('file_path');
 
@@ -2286,6 +2468,9 @@ ALTER TABLE ONLY accounts
 
 ALTER TABLE ONLY accounts
     ADD CONSTRAINT accounts_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY attachments
+    ADD CONSTRAINT attachments_receipt_id_fkey FOREIGN KEY (receipt_id) REFERENCES receipts(id) ON DELETE CASCADE;
 
 ALTER TABLE ONLY attachments
     ADD CONSTRAINT attachments_transaction_id_fkey FOREIGN KEY (transaction_id) REFERENCES transactions(id) ON DELETE CASCADE;
@@ -2367,6 +2552,9 @@ ALTER TABLE ONLY push_tokens
 
 ALTER TABLE ONLY pushes
     ADD CONSTRAINT pushes_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
+
+ALTER TABLE ONLY receipts
+    ADD CONSTRAINT receipts_user_id_fkey FOREIGN KEY (user_id) REFERENCES users(id);
 
 ALTER TABLE ONLY refresh_tokens
     ADD CONSTRAINT refresh_tokens_session_id_fkey FOREIGN KEY (session_id) REFERENCES sessions(id) ON DELETE CASCADE;

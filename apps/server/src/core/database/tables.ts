@@ -5,6 +5,11 @@ import type { Refusal } from '@bank/contract/refusal';
 import type { AppConfig as AppSettings } from '@bank/contract/wire/update-gate';
 import type { ColumnType } from 'kysely';
 
+export type ArrayType<T> = ArrayTypeImpl<T> extends (infer U)[] ? U[] : ArrayTypeImpl<T>;
+
+export type ArrayTypeImpl<T> =
+  T extends ColumnType<infer S, infer I, infer U> ? ColumnType<S[], I[], U[]> : T[];
+
 export type Generated<T> =
   T extends ColumnType<infer S, infer I, infer U>
     ? ColumnType<S, I | undefined, U>
@@ -79,11 +84,16 @@ export interface AppPlatforms {
 export interface Attachments {
   accountId: Generated<string>;
   createdAt: Generated<string>;
+  filedBy: 'bank' | 'user' | null;
   id: Generated<string>;
   kind: 'receipt' | 'check' | 'other';
+  pageCount: number | null;
+  pdfPath: string | null;
   postedAt: Generated<string>;
+  receiptId: string | null;
   seq: Generated<number>;
   storagePath: string;
+  text: string | null;
   thumbnailPath: string;
   transactionId: string;
 }
@@ -260,6 +270,13 @@ export interface MoneyMovements {
   userId: string;
 }
 
+export interface NewCharges {
+  firstDay: Generated<string>;
+  id: Generated<number>;
+  lastDay: Generated<string>;
+  userId: string;
+}
+
 export interface OtpChallenges {
   expiresAt: Generated<string>;
   id: Generated<string>;
@@ -311,6 +328,26 @@ export interface RateCounters {
   bucket: string;
   count: number;
   minute: string;
+}
+
+export interface Receipts {
+  amounts: Generated<ArrayType<string>>;
+  candidates: Generated<string[]>;
+  createdAt: Generated<string>;
+  date: string | null;
+  days: Generated<ArrayType<string>>;
+  declined: Generated<string[]>;
+  filedAt: string | null;
+  id: Generated<string>;
+  merchant: string | null;
+  pageCount: number | null;
+  pdfPath: string | null;
+  state: Generated<'reading' | 'waiting' | 'filed'>;
+  storagePath: string;
+  text: string | null;
+  thumbnailPath: string;
+  total: string | null;
+  userId: string;
 }
 
 export interface RefreshTokens {
@@ -461,6 +498,15 @@ export interface TransactionTags {
   transactionId: string;
 }
 
+export interface UnreadFiles {
+  attempts: Generated<number>;
+  dueAt: Generated<string>;
+  id: string;
+  round: number | null;
+  seq: Generated<number>;
+  userId: string;
+}
+
 export interface Users {
   authSubject: Generated<string>;
   coreId: string | null;
@@ -513,12 +559,14 @@ export interface DB {
   looseFiles: LooseFiles;
   moneyLimits: MoneyLimits;
   moneyMovements: MoneyMovements;
+  newCharges: NewCharges;
   otpChallenges: OtpChallenges;
   payees: Payees;
   pushDeliveries: PushDeliveries;
   pushes: Pushes;
   pushTokens: PushTokens;
   rateCounters: RateCounters;
+  receipts: Receipts;
   refreshTokens: RefreshTokens;
   rowlessLines: RowlessLines;
   runningBackup: RunningBackup;
@@ -535,6 +583,7 @@ export interface DB {
   tags: Tags;
   transactions: Transactions;
   transactionTags: TransactionTags;
+  unreadFiles: UnreadFiles;
   users: Users;
   valueTimes: ValueTimes;
   versionPolicies: VersionPolicies;
