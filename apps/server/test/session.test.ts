@@ -66,7 +66,7 @@ describe('signing in', () => {
   });
 
   test('the lock lifts after 15 minutes, twice as late each time, and stays after 100 guesses', async () => {
-    const username = await withHash(bcrypt.hashSync(PASSWORD, { cost: 4 }));
+    const username = await withHash(bcrypt.hashSync(PASSWORD, 4));
     let now = Date.now();
     await bank.setNow(now);
     for (let round = 0; round < 10; round++) {
@@ -97,7 +97,7 @@ describe('signing in', () => {
   });
 
   test('many sign-ins at once with the right password all succeed', async () => {
-    const username = await withHash(bcrypt.hashSync(PASSWORD, { cost: 4 }));
+    const username = await withHash(bcrypt.hashSync(PASSWORD, 4));
     expect(statusesOf(await times(25, () => login(username)))).toEqual(Array(25).fill(200));
   });
 
@@ -123,7 +123,7 @@ describe("the bank's existing hashes", () => {
   });
 
   test.each([
-    ['bcrypt', (password) => bcrypt.hashSync(password, { cost: 4 })],
+    ['bcrypt', (password) => bcrypt.hashSync(password, 4)],
     ['argon2id', (password) => argon2.hashSync(password, { memoryCost: 64 })],
   ])('%s of an accent sent as two code points signs in, however it is typed now', async (_name, hash) => {
     const username = await withHash(hash('cafe\u0301'));

@@ -16,7 +16,7 @@ export const HEADERS = {
   balances: 'account_id,date,balance',
 };
 
-export const hashOf = (password) => hashSync(password, { cost: 4 });
+export const hashOf = (password) => hashSync(password, 4);
 
 export const counts = (added, changed, unchanged) => ({ added, changed, unchanged });
 

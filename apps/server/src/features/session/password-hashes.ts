@@ -5,7 +5,9 @@ const MAX_BCRYPT_COST = 15;
 const MAX_ARGON2_KIB = 256 * 1024;
 const MAX_ARGON2_PASSES = 10;
 
-const isBcrypt = (hash: string) => /^\$2[aby]\$/.test(hash);
+const WHOLE_BCRYPT = /^\$2[aby]\$(0[4-9]|[1-3]\d)\$[./A-Za-z\d]{53}$/;
+
+const isBcrypt = (hash: string) => WHOLE_BCRYPT.test(hash);
 
 /** Argon2id with the library's defaults. An accent typed as one code point or two is the same password. */
 export const hashPassword = (password: string): Promise<string> => argon2.hash(password.normalize('NFC'));
@@ -14,10 +16,9 @@ export const hashPassword = (password: string): Promise<string> => argon2.hash(p
 export function passwordHashProblem(hash: string): string | undefined {
   const unreadable = 'is not a whole argon2id or bcrypt ($2a$, $2b$, $2y$) hash';
   try {
-    if (isBcrypt(hash))
-      return bcrypt.parseOptions(hash).cost > MAX_BCRYPT_COST
-        ? `has a bcrypt cost above ${MAX_BCRYPT_COST}`
-        : undefined;
+    const cost = WHOLE_BCRYPT.exec(hash)?.[1];
+    if (cost)
+      return Number(cost) > MAX_BCRYPT_COST ? `has a bcrypt cost above ${MAX_BCRYPT_COST}` : undefined;
     if (!hash.startsWith('$argon2id$')) return unreadable;
     const { memoryCost, timeCost } = argon2.parseOptions(hash);
     return memoryCost > MAX_ARGON2_KIB || timeCost > MAX_ARGON2_PASSES
