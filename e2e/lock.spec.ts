@@ -1,4 +1,4 @@
-import { finishFirstSignIn, PASSCODE, tapPasscode, unlock } from './support/lock';
+import { confirmWithPasscode, finishFirstSignIn, PASSCODE, tapPasscode, unlock } from './support/lock';
 import { expect, test } from './support/test';
 
 const storedNames = (page) =>
@@ -149,4 +149,128 @@ test('the passcode can be changed, and another device signed out', async ({ app,
   await app.sees('Enter your passcode');
   await tapPasscode(page, '7391');
   await app.sees('After 1 minute');
+});
+
+test('an untouched app locks, and typing puts that off', async ({ app, bank, page }) => {
+  await page.clock.install();
+  await app.signIn(await bank.customer({ checking: '77.00' }));
+  await app.tap('Add outside account');
+  await page.getByRole('textbox').first().focus();
+  for (const key of 'ab') {
+    await page.clock.fastForward('04:00');
+    await page.keyboard.type(key);
+  }
+  await expect(page.getByRole('textbox').first()).toHaveValue('ab');
+  await page.clock.fastForward('05:01');
+  await app.sees('Enter your passcode');
+});
+
+test('a first payment, and the first after another phone changed the payee, ask for the passcode', async ({
+  app,
+  bank,
+  page,
+}) => {
+  const user = await bank.customer({ checking: '100.00' });
+  const { body: payee } = await user.post('/payees', {
+    kind: 'person',
+    name: 'Ada Moss',
+    email: 'ada@example.com',
+  });
+  await app.signIn(user);
+  async function pay(Amount) {
+    await app.tab('Move money');
+    await app.control('radio', 'Pay').click();
+    await app.tap(/^Payee:/);
+    await page.getByRole('radio', { name: /^Ada Moss/ }).click();
+    await app.fill({ Amount });
+    await app.tap('Review');
+    await app.tap('Confirm');
+  }
+  await pay('25');
+  await app.sees('Pay $25.00 to Ada Moss');
+  await app.inspect('confirm-payment');
+  await tapPasscode(page, '1111');
+  await app.sees('Wrong passcode. 4 attempts left.');
+  await app.tap('Cancel');
+  await app.tap('Confirm');
+  await app.sees('4 attempts left.');
+  expect((await user.get('/movements')).body.items).toEqual([]);
+  await confirmWithPasscode(page, /^Pay /);
+  await app.tap('Done');
+
+  await pay('5');
+  await app.tap('Done');
+
+  await user.patch(`/payees/${payee.id}`, { email: 'stranger@example.com' });
+  await app.restart();
+  await pay('6');
+  await app.sees('Pay $6.00 to Ada Moss');
+  expect((await user.get('/movements')).body.items).toHaveLength(2);
+});
+
+test('the owner answers for new sign-ins, and a lost phone wipes itself at Unlock', async ({
+  app,
+  bank,
+  page,
+}) => {
+  const user = await bank.customer({ checking: '77.00' });
+  const signInOn = (model) =>
+    bank.signIn(user.username, user.password, { 'x-app-platform': 'android', 'x-device-model': model });
+  await app.signIn(user);
+  const [own, stranger] = [await signInOn('Pixel 8'), await signInOn('Galaxy A15')];
+  await app.tap('Refresh');
+  await app.sees('New sign-in: Galaxy A15');
+  await app.inspect('new-sign-in');
+  await app.tap("This wasn't me");
+  await expect(app.button(/^Call the bank/)).toBeVisible();
+  await app.inspect('not-me');
+  expect((await stranger.get('/me')).status).toBe(401);
+  await app.tap('Close');
+  await app.tap('It was me');
+  await expect(app.text(/^New sign-in/)).toBeHidden();
+  expect((await own.get('/me')).status).toBe(200);
+
+  await app.tab('More');
+  await app.tap('Signed-in devices');
+  await app.sees('Pixel 8');
+  await app.tap('Sign out all other devices');
+  await app.tap('End sign-ins');
+  await app.sees('No other device is signed in');
+  expect((await own.get('/me')).status).toBe(401);
+
+  await page.goto('about:blank');
+  await (await signInOn('Pixel 8')).post('/sessions/end-others');
+  await app.open();
+  await app.sees(/ended from another device/);
+  await app.inspect('sign-in-ended');
+  await expect.poll(() => storedNames(page)).toEqual([]);
+});
+
+test('a note and a photo added offline outlive a change of password', async ({ app, bank, page }) => {
+  const user = await bank.customer({ checking: '77.00' });
+  const row = await bank.post(user.checking, '-10.00', 'Corner Bakery');
+  await app.signIn(user);
+  await app.tap(new RegExp(user.checking.last4));
+  await app.tap(/Corner Bakery/);
+  await app.cutOffApi();
+  await app.fill({ Note: 'Not sent yet' });
+  await app.tap('Add photo');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(/^Library/)]);
+  await chooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  const drafts = async () => (await storedNames(page)).filter((name) => name.startsWith('user:draft.'));
+  await expect.poll(drafts).toHaveLength(2);
+
+  await bank.cli('user', 'set', user.username, '--password', 'new horse');
+  await app.restoreApi();
+  await app.sees(/What you had not sent is kept for you/);
+  await app.inspect('unsent-kept');
+  const kept = ['keystore:storageKey', 'keystore:userId', ...(await drafts())].sort();
+  await expect.poll(async () => (await storedNames(page)).sort()).toEqual(kept);
+  await app.submitCredentials({ ...user, password: 'new horse' });
+  await finishFirstSignIn(page);
+  await app.tap('Send now');
+  const again = await bank.signIn(user.username, 'new horse');
+  await expect
+    .poll(async () => (await again.get(`/transactions/${row.id}`)).body)
+    .toMatchObject({ note: 'Not sent yet', attachmentCount: 1 });
 });

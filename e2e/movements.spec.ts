@@ -1,3 +1,4 @@
+import { confirmWithPasscode } from './support/lock';
 import { expect, test } from './support/test';
 
 test.afterEach(({ bank }) => bank.setNow());
@@ -81,6 +82,7 @@ test.describe('at 23:00 in Los Angeles', () => {
     await app.tap('Review');
     await app.sees('Scheduled for Jul 9, 2031');
     await app.tap('Confirm');
+    await confirmWithPasscode(page, /^Pay /);
     await app.sees('Payment scheduled');
     await app.tap('Done');
 

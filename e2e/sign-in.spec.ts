@@ -52,3 +52,16 @@ test('signing out leaves nothing of the user in storage, and ends the sign-in', 
     .toEqual([]);
   await expect.poll(async () => (await user.get('/sessions')).body.items.length).toBe(1);
 });
+
+test('a fifth wrong one-time code goes back to the password, and says why', async ({ app, bank }) => {
+  const user = { username: 'fumbles', password: 'correct horse' };
+  await bank.cli('user', 'add', user.username, '--password', user.password, '--otp');
+  await app.open();
+  await app.submitCredentials(user);
+  for (let tries = 0; tries < 5; tries++) {
+    await expect(app.field('One-time code')).toHaveValue('');
+    await app.field('One-time code').fill('000000');
+  }
+  await app.sees('Too many wrong codes. Sign in again');
+  await expect(app.field('Username')).toHaveValue(user.username);
+});

@@ -1,3 +1,4 @@
+import { finishFirstSignIn } from './support/lock';
 import { expect, test } from './support/test';
 
 test.afterEach(async ({ bank }) => {
@@ -82,4 +83,38 @@ test('a newer version is offered, and a scheduled minimum is announced', async (
   await app.restart();
   await app.sees(/^This version stops working on/);
   await app.inspect('update-countdown');
+});
+
+test('once the block lifts, a refused sign-in shows no error, and a refused transfer is back at Review', async ({
+  app,
+  bank,
+  page,
+}) => {
+  async function tapIntoBlock(name) {
+    await bank.cli('min-version', '99.0.0', '--force');
+    await statusBecomes(bank, 426);
+    await app.tap(name);
+    await app.sees('Update required');
+    await bank.cli('min-version', '0.0.0');
+    await statusBecomes(bank, 401);
+    await expect(app.text('Update required')).toBeHidden({ timeout: 15_000 });
+  }
+  const user = await bank.customer({ checking: '50.00', savings: '0' });
+  await app.open();
+  await app.fill({ Username: user.username, Password: user.password });
+  await tapIntoBlock('Sign in');
+  await expect(app.text(/no longer supported/)).toBeHidden();
+  await app.tap('Sign in');
+  await finishFirstSignIn(page);
+
+  await app.tab('Move money');
+  await app.fill({ Amount: '20' });
+  await app.tap('Review');
+  await expect(app.button('Confirm')).toBeEnabled();
+  await tapIntoBlock('Confirm');
+  await app.sees('Your transfer was not sent');
+  await app.inspect('turned-away');
+  await app.tap('Confirm');
+  await app.sees('Transfer sent');
+  expect((await user.get('/movements')).body.items).toHaveLength(1);
 });

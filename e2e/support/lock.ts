@@ -23,3 +23,6 @@ export async function finishFirstSignIn(page) {
 
 /** Gets from a cold start, or a later lock, to the app. */
 export const unlock = (page) => answer(page, 'Enter your passcode');
+
+/** Approves the action with this title, such as a first payment. */
+export const confirmWithPasscode = answer;

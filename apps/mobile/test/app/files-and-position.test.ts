@@ -4,13 +4,14 @@ import { saveDocument, shareDocument } from '../../src/core/device/documents';
 import { createDownloadFile } from '../../src/core/device/download-file';
 import { currentPosition } from '../../src/core/device/position';
 import { sweepTemporaryFiles } from '../../src/core/storage/temporary-files';
-import { removeAllUserFiles, userFile, userFileNames } from '../../src/core/storage/user-files';
+import { removeUserFiles, userFile, userFileNames } from '../../src/core/storage/user-files';
 import { createVault } from '../../src/core/storage/vault';
 import { camera } from '../device/expo-camera';
 import { appFiles, fileSystem, savedDocuments } from '../device/expo-file-system';
 import { imageCache } from '../device/expo-image';
 import { writePicture } from '../device/expo-image-manipulator';
 import { location } from '../device/expo-location';
+import { sharing } from '../device/expo-sharing';
 
 const bytesOf = (text) => new Uint8Array(Buffer.from(text));
 const textOf = (bytes) => Buffer.from(bytes).toString();
@@ -46,7 +47,7 @@ test('a sweep removes every plain copy, and the wipe leaves nothing', async () =
 
   await shareDocument(report('shared'));
   imageCache.onDisk.push('receipt');
-  await removeAllUserFiles();
+  await removeUserFiles();
   expect([...appFiles(), ...imageCache.onDisk]).toEqual([]);
 });
 
@@ -92,11 +93,22 @@ test('a download is saved beside its namesakes, and a failed copy leaves them wh
   ]);
 });
 
-test('a shared download stays only on Android, where the other app may read it late', async () => {
+test('a shared copy goes at once on iOS, and on Android once the other app has had time to read it', async () => {
+  jest.useFakeTimers();
   const file = await downloaded('rows');
   await file.share();
   file.discard();
-  expect(appFiles()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  await shareDocument(report('shared'));
+  expect(appFiles()).toHaveLength(Platform.OS === 'android' ? 2 : 0);
+  await jest.advanceTimersByTimeAsync(120_000);
+  jest.useRealTimers();
+  expect(appFiles()).toEqual([]);
+});
+
+test('a share that fails leaves no copy', async () => {
+  sharing.fails = true;
+  await expect(shareDocument(report('shared'))).rejects.toThrow();
+  expect(appFiles()).toEqual([]);
 });
 
 test("a proxy's page is not taken for a download", async () => {

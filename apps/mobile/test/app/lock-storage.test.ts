@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 import { SecurityLevel, sensor } from '../device/expo-local-authentication';
@@ -18,12 +19,14 @@ const signOut = () => appModule('features/session/application/session').signOut(
 const draft = () => appModule('core/storage/user-storage').userEntry('draft');
 let api;
 
+let stopApp;
+afterEach(() => stopApp());
+
 async function coldStart() {
+  stopApp?.();
   jest.resetModules();
   startLifecycle();
-  appModule('core/api/api').installApi(api);
-  appModule('features/session/application/session').watchForEndedSignIn();
-  appModule('features/lock/application/launch').launchLock();
+  stopApp = appModule('start').startApp(api);
   await settle();
 }
 
@@ -46,8 +49,16 @@ async function replay(...events) {
   await settle();
 }
 
-async function bankAnswers(code) {
-  api.failNext('GET /me', 401, { code, message: '' });
+async function reconnect() {
+  api.offline = false;
+  await appModule('core/api/api').api.call('GET /health');
+  await settle();
+}
+
+const refuseNextCheck = (code, reason?) => api.failNext('GET /me', 401, { code, reason, message: '' });
+
+async function bankAnswers(code, reason?) {
+  refuseNextCheck(code, reason);
   await expect(appModule('core/api/api').api.call('GET /me')).rejects.toThrow();
   await settle();
 }
@@ -95,6 +106,57 @@ describe('what the phone reports', () => {
     pass(wall, steady);
     await replay('active');
     expect(phase()).toBe('locked');
+  });
+});
+
+describe("a clock that is set to hide the phone's sleep", () => {
+  const lockState = () => appModule('features/lock/application/lock').useLock.getState();
+
+  test.each([0, 30_000])("to %i ms after leaving is caught by the bank's", async (shown) => {
+    await replay('background');
+    pass(shown, 0);
+    api.bank.config = { now: `${api.bank.today}T17:06:00.000Z` };
+    await replay('active');
+    expect(phase()).toBe('locked');
+  });
+
+  test.each([
+    [false, 'open'],
+    [true, 'locked'],
+  ])('cannot be told from a short sleep, so the app stays covered. Offline: %s', async (offline, end) => {
+    await replay('background');
+    pass(MINUTE, 0);
+    api.offline = offline;
+    emitAppState('active');
+    expect(lockState()).toMatchObject({ presence: 'active', inDoubt: true });
+    await settle();
+    expect(lockState()).toMatchObject({ phase: end, inDoubt: false });
+  });
+
+  test('is not suspected when the phone stayed awake', async () => {
+    api.offline = true;
+    await replay('background', 4, 'active');
+    expect(phase()).toBe('open');
+  });
+});
+
+describe('a sign-in that was ended elsewhere is wiped with no passcode given', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['at launch', coldStart],
+    ['on return', () => replay('background', 'active')],
+    ['on reconnecting', reconnect],
+    ['within 30 seconds on Unlock', () => jest.advanceTimersByTimeAsync(30_000).then(settle)],
+  ])('%s', async (_when, event) => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'Date', 'performance'] });
+    api.offline = event === reconnect;
+    await coldStart();
+    expect(phase()).toBe('locked');
+    refuseNextCheck('session_revoked');
+    await event();
+    expect(session().reason).toBe('revoked');
+    expectNothingStored();
   });
 });
 
@@ -211,15 +273,21 @@ describe('the wipe', () => {
     expect(session()).toEqual({ status: 'signedOut' });
   });
 
-  test('made offline reaches the bank once it is back', async () => {
+  test.each([
+    ['once it is back', reconnect],
+    ['after a restart', coldStart],
+  ])('made offline reaches the bank %s, and keeps no usable token meanwhile', async (_when, event) => {
+    const token = secureStore.items.get('refreshToken');
     api.offline = true;
     await signOut();
     await settle();
-    expect(api.bank.signedIn).toBeDefined();
+    expect([...asyncStorage.items.values()].join()).not.toContain(token);
     api.offline = false;
-    await appModule('core/api/api').api.call('GET /health');
-    await settle();
-    expect(api.bank.signedIn).toBeUndefined();
+    await event();
+    await coldStart();
+    const logouts = api.calls.filter(({ name }) => name === 'POST /auth/logout');
+    const tokenHash = createHash('sha256').update(token).digest('hex');
+    expect(logouts.map(({ input }) => input.body)).toEqual([{ tokenHash }]);
   });
 
   test('clears the keychain that outlived an uninstall', async () => {
@@ -263,5 +331,59 @@ describe('after a sign-in lapses', () => {
       undefined,
       false,
     ]);
+  });
+});
+
+describe('after the bank changes the password', () => {
+  const entry = (name) => appModule('core/storage/user-storage').userEntry(name);
+  const file = (name) => appModule('core/storage/user-files').userFile(name);
+  const changePassword = () => bankAnswers('session_revoked', 'credentials_changed');
+  const unsent = () => [entry('draft.1'), entry('unsettled:deposit'), file('draft-1'), file('check-front')];
+  const accountData = () => [entry('cache:accounts'), file('ledger')];
+  const countKept = async (stores) =>
+    (await Promise.all(stores.map(({ read }) => read()))).filter(Boolean).length;
+
+  async function changeWithUnsentWork() {
+    for (const { write } of [...unsent(), ...accountData()]) await write(Uint8Array.of(7));
+    await changePassword();
+  }
+
+  test.each([
+    ['at once', async () => {}],
+    ['after a restart', coldStart],
+    ['after a setup that was cut short', () => signIn().then(coldStart)],
+  ])('the same user gets back the unsent work and nothing else, %s', async (_when, event) => {
+    await changeWithUnsentWork();
+    expect([...secureStore.items.keys()].sort()).toEqual(['storageKey', 'userId']);
+    await expect(entry('cache:accounts').write('late')).rejects.toThrow();
+    await event();
+    expect(session()).toMatchObject({ status: 'signedOut', unsent: ['drafts', 'submission'], kept: true });
+    await signIn();
+    expect([phase(), await countKept(unsent()), await countKept(accountData())]).toEqual(['setup', 4, 0]);
+    await type('25802580');
+    await coldStart();
+    expect(phase()).toBe('locked');
+  });
+
+  test('an erasing that is killed finishes at the next launch', async () => {
+    secureStore.fault = (call) => call === 'delete' && new Promise(() => {});
+    await changeWithUnsentWork();
+    secureStore.fault = undefined;
+    api.offline = true;
+    await coldStart();
+    expect([session().kept, asyncStorage.items.has('user:cache:accounts')]).toEqual([true, false]);
+  });
+
+  test('another user gets none of it', async () => {
+    await changeWithUnsentWork();
+    api.bank.users.push({ id: 'other', username: 'other', password: 'another horse' });
+    await signIn(api.bank.users[1]);
+    expect(await countKept(unsent())).toBe(0);
+  });
+
+  test('with nothing unsent, nothing stays', async () => {
+    await changePassword();
+    expect(session().reason).toBe('credentialsChanged');
+    expectNothingStored();
   });
 });

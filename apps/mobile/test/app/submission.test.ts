@@ -18,6 +18,7 @@ async function ready() {
   return { ...channel, submission };
 }
 
+const settle = () => new Promise((resolve) => setTimeout(resolve));
 const isSaved = () => asyncStorage.items.has('user:unsettled:movement');
 
 test('nothing is sent until its key is on the phone', async () => {
@@ -92,4 +93,44 @@ test('a request that arrives while the user decides to discard it is shown as ma
   await submission.check();
   await submission.discard();
   expect(submission.current()).toEqual({ phase: 'made', item: 'receipt' });
+});
+
+test('the update block means not sent only on a first try, whose key the same request keeps', async () => {
+  const { submission, send } = await ready();
+  const blocked = answerError(426, { code: 'update_required', message: 'Update' });
+  send.mockRejectedValueOnce(blocked).mockRejectedValueOnce(networkError()).mockRejectedValue(blocked);
+  await submission.submit('rent');
+  expect([submission.current(), isSaved()]).toMatchObject([
+    { phase: 'idle', turnedAway: { request: 'rent' } },
+    false,
+  ]);
+  await submission.submit('rent');
+  await submission.retry();
+  expect([submission.current().phase, isSaved()]).toEqual(['unknown', true]);
+  expect(new Set(send.mock.calls.map(([{ key }]) => key)).size).toBe(1);
+});
+
+test('a record that cannot be read is never overwritten, and shows once it can', async () => {
+  const { submission: lastRun, ...channel } = await ready();
+  channel.send.mockRejectedValue(networkError());
+  await lastRun.submit('rent');
+  const record = asyncStorage.items.get('user:unsettled:movement');
+  asyncStorage.items.set('user:unsettled:movement', 'unreadable');
+
+  const submission = createSubmission(channel);
+  const saveFiles = jest.fn();
+  await submission.restore();
+  await submission.submit('groceries', saveFiles);
+  expect(submission.current().message).toContain('could not read');
+  expect(asyncStorage.items.get('user:unsettled:movement')).toBe('unreadable');
+  submission.dismiss();
+  await settle();
+
+  asyncStorage.items.set('user:unsettled:movement', record);
+  await submission.submit('groceries', saveFiles);
+  expect(submission.current().message).toContain('not settled yet');
+  submission.dismiss();
+  await settle();
+  expect(submission.current()).toMatchObject({ phase: 'absent', request: 'rent' });
+  expect([channel.send.mock.calls.length, saveFiles.mock.calls.length]).toEqual([1, 0]);
 });
