@@ -82,9 +82,8 @@ describe('reading', () => {
       sharp((await user.get(`/attachments/${body.id}/file${query}`)).bytes).metadata();
     expect(await sizeOf('')).toMatchObject({ width: 720, height: 6000 });
     expect(await sizeOf('?size=thumb')).toMatchObject({ width: 180, height: 400 });
-    await bank.jobsDone();
-    expect(await bank.sql('select text from attachments where id = $1', body.id)).toEqual([
-      { text: expect.stringMatching(/drill ?79\.00$/i) },
+    expect(await user.search('drill')).toMatchObject([
+      { receiptText: expect.stringMatching(/drill ?79\.00$/i) },
     ]);
   });
 
@@ -224,6 +223,7 @@ describe('filing', () => {
     expect((await user.delete(`/${path}/${id}`)).status).toBe(204);
     expect(await user.receipt(id)).toMatchObject({ code: 'not_found' });
     expect(await user.attachments(row)).toEqual([]);
+    expect(await user.search('drill')).toEqual([]);
     expect((await bank.storedFiles()).sort()).toEqual(before.sort());
   });
 });
@@ -249,6 +249,34 @@ test('a repeated upload adds one receipt, the list has pages, and at most 500 wa
   expect(await user.post('/receipts', form({ file: blank }))).toMatchObject({
     status: 422,
     body: { code: 'too_many_receipts' },
+  });
+});
+
+describe('search', () => {
+  test("a receipt's text follows it from one charge to another, and goes when it is taken back", async () => {
+    const user = await shopper();
+    const long = [...Array(400).fill(hardware).flat().slice(0, 2000), 'Extended warranty'];
+    const [id, row, other] = [
+      await user.addRead(long),
+      await user.charge(),
+      await user.charge('-1.00', 'Other'),
+    ];
+    expect(await user.search('warranty')).toMatchObject([{ id: row }]);
+    await user.file(id, other);
+    expect(await user.search('drill')).toMatchObject([{ id: other }]);
+    await user.file(id, null);
+    expect(await user.search('drill')).toEqual([]);
+  });
+
+  test('a file marked as a check is not read, and loses its text when it is marked later', async () => {
+    const user = await shopper();
+    const row = await user.charge();
+    const { body } = await user.attach(row, await pdfOf([hardware]), 'check');
+    expect(await user.search('drill')).toEqual([]);
+    await user.patch(`/attachments/${body.id}`, { kind: 'other' });
+    expect(await user.search('drill')).toMatchObject([{ id: row }]);
+    await user.patch(`/attachments/${body.id}`, { kind: 'check' });
+    expect(await user.search('drill')).toEqual([]);
   });
 });
 

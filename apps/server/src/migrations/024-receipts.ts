@@ -92,6 +92,29 @@ end $$;
 create trigger forget_text before update of kind on attachments
   for each row when (new.kind = 'check') execute function forget_text();
 
+-- Every list carries a row's receipt text, so a long one is cut down to each word once.
+create function text_to_search(content text) returns text language sql immutable
+  return case when length(content) <= 4000 then content else (
+    select left(string_agg(word, ' ' order by place), 20000) from (
+      select word, min(place) as place from string_to_table(replace(content, E'\n', ' '), ' ') with ordinality words(word, place)
+      group by word) firsts) end;
+
+create function gather_receipt_text() returns trigger language plpgsql as $$
+declare row_id uuid; gathered text;
+begin
+  if coalesce(old.text, '') = '' and coalesce(new.text, '') = '' then return null; end if;
+  for row_id in
+    select id from transactions where id in (old.transaction_id, new.transaction_id) order by id for no key update
+  loop
+    select text_to_search(string_agg(text, E'\n' order by created_at)) into gathered
+    from attachments where transaction_id = row_id and text <> '';
+    update transactions set receipt_text = gathered where id = row_id and receipt_text is distinct from gathered;
+  end loop;
+  return null;
+end $$;
+create trigger gather_receipt_text after insert or delete or update of text, kind, transaction_id on attachments
+  for each row execute function gather_receipt_text();
+
 -- The days on which a customer's transactions changed. Only ever added to, so that no writer waits for another.
 create table new_charges (
   id bigint primary key generated always as identity,
