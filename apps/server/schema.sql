@@ -630,6 +630,22 @@ begin
   return new;
 end $$;
 
+CREATE FUNCTION gather_receipt_text() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare row_id uuid; gathered text;
+begin
+  if coalesce(old.text, '') = '' and coalesce(new.text, '') = '' then return null; end if;
+  for row_id in
+    select id from transactions where id in (old.transaction_id, new.transaction_id) order by id for no key update
+  loop
+    select text_to_search(string_agg(text, E'\n' order by created_at)) into gathered
+    from attachments where transaction_id = row_id and text <> '';
+    update transactions set receipt_text = gathered where id = row_id and receipt_text is distinct from gathered;
+  end loop;
+  return null;
+end $$;
+
 CREATE FUNCTION guard_account() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1384,6 +1400,11 @@ CREATE TABLE stated_balances (
 CREATE FUNCTION takes_in(balance stated_balances, entry transactions) RETURNS boolean
     LANGUAGE sql IMMUTABLE
     RETURN (((entry).posted_at < (balance).day) OR (((entry).posted_at = (balance).day) AND (((entry).sightings IS NOT NULL) OR ((entry).seq < (balance).seq))));
+
+CREATE FUNCTION text_to_search(content text) RETURNS text
+    LANGUAGE sql IMMUTABLE
+    RETURN CASE WHEN (length(content) <= 4000) THEN content ELSE (SELECT "left"(string_agg(firsts.word, ' '::text ORDER BY firsts.place), 20000) AS "left" FROM (SELECT words.word, min(words.place) AS place FROM string_to_table(replace(text_to_search.content, '
+'::text, ' '::text), ' '::text) WITH ORDINALITY words(word, place) GROUP BY words.word) firsts) END;
 
 CREATE FUNCTION track_files() RETURNS trigger
     LANGUAGE plpgsql
@@ -2334,6 +2355,8 @@ CREATE TRIGGER follow_filing AFTER INSERT OR DELETE ON attachments FOR EACH ROW 
 CREATE TRIGGER follow_updates AFTER UPDATE ON transactions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
 
 CREATE TRIGGER forget_text BEFORE UPDATE OF kind ON attachments FOR EACH ROW WHEN ((new.kind = 'check'::text)) EXECUTE FUNCTION forget_text();
+
+CREATE TRIGGER gather_receipt_text AFTER INSERT OR DELETE OR UPDATE OF text, kind, transaction_id ON attachments FOR EACH ROW EXECUTE FUNCTION gather_receipt_text();
 
 CREATE TRIGGER guard BEFORE INSERT OR DELETE OR UPDATE ON accounts FOR EACH ROW EXECUTE FUNCTION guard_account();
 
