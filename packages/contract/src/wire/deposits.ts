@@ -11,6 +11,7 @@ const deposit = z.object({
   amount: money,
   status: z.enum(DEPOSIT_STATUSES),
   rejectReason: z.string().nullable(),
+  confirmationCode: z.string(),
   submittedAt: instant,
   submittedOn: day.describe("The bank's day, whose limit it counts against"),
 });

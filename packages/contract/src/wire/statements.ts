@@ -9,6 +9,7 @@ const statement = z.object({
   filePath: z.string(),
   openingBalance: money,
   closingBalance: money,
+  isImported: z.boolean().describe("The bank's own PDF, whose balances may differ from these, the ledger's"),
 });
 export type Statement = z.output<typeof statement>;
 

@@ -1,5 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ClosedAccounts } from '../../components/accounts/ClosedAccounts';
 import { HomeHeader } from '../../components/accounts/HomeHeader';
 import { InstitutionCard } from '../../components/accounts/InstitutionCard';
 import { QuickActions } from '../../components/accounts/QuickActions';
@@ -42,6 +43,7 @@ export function HomeScreen() {
       {byInstitution(items ?? []).map((group) => (
         <InstitutionCard key={group.institution.id} {...group} />
       ))}
+      <ClosedAccounts accounts={items ?? []} />
       <OfflineNotice />
       <Button
         variant="secondary"

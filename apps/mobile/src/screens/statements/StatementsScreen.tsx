@@ -1,3 +1,4 @@
+import { isOpen } from '@bank/contract/accounts';
 import { formatMoney, magnitude, toCents } from '@bank/contract/money';
 import type { Statement } from '@bank/contract/wire/statements';
 import { useState } from 'react';
@@ -27,11 +28,13 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
   const statements = useStatements();
   const [chosenId, choose] = useState<string>();
   const choices = accounts.items?.filter(({ isExternal }) => !isExternal) ?? [];
-  const account = choices.find(({ id }) => id === chosenId) ?? choices[0];
+  const account = choices.find(({ id }) => id === chosenId) ?? choices.find(isOpen) ?? choices[0];
   const years = account ? byYear(statements.items ?? [], account.id) : [];
   const missing = [accounts, statements].find(({ items }) => !items);
 
-  const closing = ({ closingBalance }: Statement) => {
+  const closing = ({ closingBalance, isImported }: Statement) => {
+    // Only the PDF knows its own figure.
+    if (isImported) return undefined;
     const balance = toCents(closingBalance);
     return t(balance < 0 ? 'statements.closingOwed' : 'statements.closingBalance', {
       amount: formatMoney(magnitude(balance)),
@@ -52,7 +55,11 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
               <Chip
                 key={choice.id}
                 role="radio"
-                label={accountTitle(choice)}
+                label={
+                  isOpen(choice)
+                    ? accountTitle(choice)
+                    : t('accounts.closedTitle', { title: accountTitle(choice) })
+                }
                 selected={choice === account}
                 onPress={() => choose(choice.id)}
               />

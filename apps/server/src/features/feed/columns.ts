@@ -46,7 +46,7 @@ export const textColumn = <Value extends string>(read: Column<Value>['read']): C
 });
 
 export const atMost = (limit: number, text: string): string =>
-  text.length <= limit ? text : bad(`has more than ${limit} characters`);
+  text.length <= limit ? text.normalize('NFC') : bad(`has more than ${limit} characters`);
 
 export const oneLine = (limit: number) => textColumn((cell) => atMost(limit, tidy(cell)));
 
