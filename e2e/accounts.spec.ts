@@ -80,7 +80,12 @@ test('the demo user reads and searches accounts, also ones never opened, with th
   await app.inspect('transaction');
 
   const savedAccounts = () =>
-    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('cache:recent')).length);
+    page.evaluate(async () => {
+      const result = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const files = (await result(indexedDB.open('user-files'))).transaction('files').objectStore('files');
+      return (await result(files.getAllKeys())).filter((name) => name.startsWith('cache:rows:')).length;
+    });
   await expect.poll(savedAccounts).toBe(5);
   await app.cutOffApi();
   await app.restart();

@@ -1,6 +1,7 @@
 import { installApi } from './core/api/api';
 import type { ApiClient } from './core/api/api-client';
 import { watchConnectivity } from './core/api/connectivity-watch';
+import { catchUpAfterWrites } from './core/store/catch-up';
 import { startCrashReports } from './features/crash/application/crash-reports';
 import { launchLock } from './features/lock/application/launch';
 import { watchSignIn } from './features/lock/application/watch-sign-in';
@@ -12,6 +13,7 @@ import { watchPolicy } from './features/update-gate/application/watch';
 export function startApp(client: ApiClient): () => void {
   startCrashReports();
   installApi(client);
+  catchUpAfterWrites();
   watchForEndedSignIn();
   followBankClock();
   const stops = [launchLock(), watchSignIn(), watchConnectivity(), watchPolicy()];

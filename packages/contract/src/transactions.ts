@@ -58,6 +58,8 @@ export function transactionMatcher(filter: TransactionFilter): (row: Transaction
     matchesSearch(row, words);
 }
 
-/** Sorting is stable, so rows of one day keep the order that the bank gave them. */
-export const newestFirst = (a: Transaction, b: Transaction): number =>
-  a.postedAt === b.postedAt ? 0 : a.postedAt < b.postedAt ? 1 : -1;
+/** What puts a row in order. */
+export type Place = Pick<Transaction, 'postedAt' | 'seq'>;
+
+export const newestFirst = (a: Place, b: Place): number =>
+  a.postedAt === b.postedAt ? b.seq - a.seq : a.postedAt < b.postedAt ? 1 : -1;

@@ -4,9 +4,10 @@ import { useMemo, type ComponentType } from 'react';
 import { ToastHost } from '../components/feedback/toast';
 import { ConfirmationHost } from '../components/lock/ConfirmationHost';
 import { OverlayHost } from '../components/overlays/Overlay';
+import { catchUp, useCatchingUp } from '../core/store/catch-up';
+import { useAppHidden } from '../features/lock/application/app-hidden';
 import { useRestoreDrafts } from '../features/unsent/application/useRestoreDrafts';
 import { useTidyKeptPhotos } from '../features/photos/application/useTidyKeptPhotos';
-import { useKeepRecentSaved } from '../features/transactions/application/recent';
 import { useColors, useIsDark } from '../theme/useColors';
 import { OnlyWhileFocused } from './OnlyWhileFocused';
 import { PushListener } from './PushListener';
@@ -19,7 +20,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** A component of its own, so that its refreshes re-render nothing. */
 function BackgroundWork() {
-  useKeepRecentSaved();
+  useCatchingUp(!useAppHidden());
   useTidyKeptPhotos();
   useRestoreDrafts();
   return <PushListener />;
@@ -31,7 +32,11 @@ export function SignedInApp() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: page } }), [base, page]);
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => void catchUp()}
+    >
       <OverlayHost>
         <Stack.Navigator
           screenOptions={stackOptions}

@@ -57,10 +57,10 @@ test('periods end on the right day, also in a leap year and across New Year', ()
 });
 
 test('rows do not wait for the totals, and all matches but one are tagged, with Undo after a lost answer', async () => {
-  const api = bankWith(...numbered(60));
+  const api = bankWith(...numbered(600));
   api.scripted['GET /transactions/summary'] = () => new Promise(() => {});
-  api.scripted['POST /transactions/bulk-tags'] = (_, { body }) => ({ changed: 59, undoId: body.undoId });
-  const undo = (api.scripted['POST /undo/:undoId'] = jest.fn(() => ({ changed: 59, undoId: 'redo' })));
+  api.scripted['POST /transactions/bulk-tags'] = (_, { body }) => ({ changed: 599, undoId: body.undoId });
+  const undo = (api.scripted['POST /undo/:undoId'] = jest.fn(() => ({ changed: 599, undoId: 'redo' })));
   await signIn(api);
   await tap('Search');
   const first = await button('Row 1');
@@ -77,12 +77,12 @@ test('rows do not wait for the totals, and all matches but one are tagged, with 
   await sees(/could not be reached/);
   await setOffline(api, false);
   await tap('Add to selected');
-  await sees('Tagged 59 transactions');
+  await sees('Tagged 599 transactions');
   const [lost, repeated] = bodiesSent(api, 'POST /transactions/bulk-tags');
   expect(lost).toMatchObject({ add: ['Trip'], exceptIds: [api.bank.transactions[1].id] });
   expect(repeated).toEqual(lost);
   await tap('Undo');
-  await sees('Undone on 59 transactions');
+  await sees('Undone on 599 transactions');
   expect(undo.mock.lastCall[1].params).toEqual({ undoId: lost.undoId });
 });
 

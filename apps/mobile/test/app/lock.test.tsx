@@ -1,7 +1,7 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
-import { appFiles, fileSystem } from '../device/expo-file-system';
+import { allAppFiles, appFiles, fileSystem, hasSavedCopy } from '../device/expo-file-system';
 import { imagePicker } from '../device/expo-image-picker';
 import { AuthenticationType, SecurityLevel, sensor } from '../device/expo-local-authentication';
 import { tapPush } from '../device/expo-notifications';
@@ -126,7 +126,7 @@ test('setup refuses weak and mismatched codes, and killing the app does not skip
 test('no frame shows data before the lock is decided, and unlocking needs no network', async () => {
   const api = bankWithData();
   await signIn(api);
-  await waitFor(() => expect([...asyncStorage.items.keys()]).toContain('user:cache:accounts'));
+  await waitFor(() => expect(hasSavedCopy('store')).toBe(true));
   let answer;
   const slow = new Promise((resolve) => (answer = resolve));
   secureStore.fault = (_call, key) => key === 'passcode' && slow;
@@ -214,8 +214,8 @@ test('nothing is stored in the clear, and a photo picked behind a killed app out
   await launch(api);
   await sees('Enter your passcode');
 
-  const stored = [...asyncStorage.items, ...appFiles().map((uri) => [uri, fileSystem.files.get(uri)])];
-  expect(stored.filter(([name]) => name.startsWith('user:')).length).toBeGreaterThan(2);
+  const stored = [...asyncStorage.items, ...allAppFiles().map((uri) => [uri, fileSystem.files.get(uri)])];
+  expect(stored.filter(([name]) => /user[:-]/.test(name)).length).toBeGreaterThan(2);
   const readable = stored
     .flat()
     .flatMap((part) => [Buffer.from(part).toString(), Buffer.from(part, 'base64').toString()])

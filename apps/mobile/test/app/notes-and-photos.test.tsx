@@ -3,7 +3,7 @@ import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
 import { fakeAnswers } from '../../src/core/api/fake/fake-answers';
 import { addFakeAttachment } from '../../src/core/api/fake/fake-rows';
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
-import { appFiles, fileSystem } from '../device/expo-file-system';
+import { allAppFiles, appFiles, fileSystem } from '../device/expo-file-system';
 import { imageCache } from '../device/expo-image';
 import { manipulator, readPicture, writePicture } from '../device/expo-image-manipulator';
 import { imagePicker } from '../device/expo-image-picker';
@@ -100,7 +100,7 @@ afterEach(() => jest.isMockFunction(Date.now) && Date.now.mockRestore());
 const everythingOnDisk = () =>
   [
     ...[...asyncStorage.items.values()].flatMap((value) => [value, Buffer.from(value, 'base64')]),
-    ...appFiles().map((uri) => Buffer.from(fileSystem.files.get(uri))),
+    ...allAppFiles().map((uri) => Buffer.from(fileSystem.files.get(uri))),
   ].join();
 
 const keptFiles = () => appFiles().filter((uri) => uri.includes('/user-cache/'));
@@ -271,7 +271,7 @@ test('a refused photo can be retried once there is room, and a phone with a full
   await sees('A transaction can have at most 5 photos');
   await sees(/could not store it/);
   await tap('Retry');
-  await waitFor(() => expect(api.bank.attachments).toHaveLength(1));
+  await waitFor(() => expect(row.attachments).toHaveLength(1));
 });
 
 test('a photo reaches its transaction although the app locks, or is destroyed, behind the picker', async () => {
@@ -330,7 +330,6 @@ test('photos that were seen or sent show offline, and leave with the photo, its 
   addFakeAttachment(api.bank, row);
   await tap('Back');
   await tap('Back');
-  await act(() => appModule('features/transactions/application/row-cache').refreshTransactions());
 
   api.offline = true;
   await restart(api);
@@ -340,11 +339,11 @@ test('photos that were seen or sent show offline, and leave with the photo, its 
   await waitFor(async () => expect(await button('Share')).toBeEnabled());
 
   // Another device deletes the first two, and later the transaction.
-  for (const { id } of api.bank.attachments.slice(0, 2))
+  for (const { id } of row.attachments.slice(0, 2))
     fakeAnswers['DELETE /attachments/:id'](api.bank, { params: { id } });
   api.offline = false;
   await restart(api);
-  await waitFor(() => expect(keptPhotoIds()).toEqual([api.bank.attachments[0].id]));
+  await waitFor(() => expect(keptPhotoIds()).toEqual([row.attachments[0].id]));
   const rows = api.bank.transactions.splice(0);
   await restart(api);
   await waitFor(() => expect(keptFiles()).toEqual([]));

@@ -60,6 +60,8 @@ async function expectToOpenWhole(phone) {
   );
   const api = Object.assign(createFakeApi(), { offline: true });
   Object.assign(api.bank, phone.bank);
+  // The bank was upgraded too.
+  api.bank.transactions = phone.bank.transactions.map((row) => ({ seq: 1, attachments: [], ...row }));
   await launch(api);
   await unlock();
   await sees(/outcome .* is unknown/);
@@ -75,6 +77,7 @@ async function expectToOpenWhole(phone) {
   await waitFor(() =>
     expect(api.bank.transactions[0]).toMatchObject({ note: 'Typed offline 👩‍🍳', attachmentCount: 1 }),
   );
+  await waitFor(() => expect([...asyncStorage.items.keys()].join()).not.toMatch(/cache:(accounts|recent)/));
   await launch(api);
   await unlock();
   await tap('Send again');

@@ -93,7 +93,7 @@ test('a tag shows in the list before the bank answers, and no other row is drawn
   expect(screen.getAllByText('Gift', { includeHiddenElements: true })).toHaveLength(2);
   await release();
   await waitFor(() => expect(new Set(mockRowRenders)).toEqual(new Set(['Pantry #2'])));
-  await waitFor(() => expect(names(api.calls)).toContain('GET /tags'));
+  await waitFor(() => expect(names(api.calls)).toContain('GET /changes'));
   expect(new Set(mockRowRenders)).toEqual(new Set(['Pantry #2']));
   expect(names(api.calls)).not.toContain('GET /transactions');
 });

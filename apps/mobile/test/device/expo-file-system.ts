@@ -32,7 +32,14 @@ export const savedDocuments = () =>
   }));
 
 /** The URIs of the files in the app's own folders. */
-export const appFiles = () => within(fileSystem.files.keys(), 'file:///app');
+export const allAppFiles = () => within(fileSystem.files.keys(), 'file:///app');
+
+const storedName = (uri) => Buffer.from(uri.split('/').at(-1), 'base64url').toString();
+
+/** The same without the saved copies of the bank's lists. */
+export const appFiles = () => allAppFiles().filter((uri) => !storedName(uri).startsWith('cache:'));
+
+export const hasSavedCopy = (name) => allAppFiles().some((uri) => storedName(uri) === `cache:${name}`);
 
 class Entry {
   constructor(first, ...names) {

@@ -1,5 +1,5 @@
 import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
-import { appFiles } from '../device/expo-file-system';
+import { allAppFiles } from '../device/expo-file-system';
 import { secureStore } from '../device/expo-secure-store';
 
 export const MINUTE = 60_000;
@@ -22,5 +22,5 @@ export function movableClocks() {
 
 export function expectNothingStored() {
   const entries = [...asyncStorage.items.keys()].filter((key) => !key.startsWith('device:'));
-  expect([...secureStore.items.keys(), ...entries, ...appFiles()]).toEqual([]);
+  expect([...secureStore.items.keys(), ...entries, ...allAppFiles()]).toEqual([]);
 }

@@ -35,7 +35,10 @@ export const tagEndpoints = {
   },
   'POST /transactions/:id/tags': {
     summary: 'Put a tag on a transaction, creating the tag if it is new',
-    body: z.object({ name: text }),
+    body: z.object({
+      name: text,
+      tagId: id.optional().describe('That very tag, whatever it is named by now'),
+    }),
     response: transaction,
     creates: { key: 'optional' },
   },

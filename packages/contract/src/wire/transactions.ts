@@ -22,6 +22,7 @@ export const transaction = z.object({
   id,
   accountId: id,
   postedAt: day,
+  seq: z.number().describe('Higher for a row that was added later. It orders the rows of one day'),
   amount: money,
   description: z.string(),
   merchant: z
@@ -42,12 +43,10 @@ export const transaction = z.object({
   isReversed: z.boolean(),
   reversalOf: id.nullable(),
   tags: z.array(tagLabel),
+  attachments: z.array(attachment),
   attachmentCount: z.number(),
 });
 export type Transaction = z.output<typeof transaction>;
-
-const transactionDetail = transaction.extend({ attachments: z.array(attachment) });
-export type TransactionDetail = z.output<typeof transactionDetail>;
 
 /** A boolean in JSON, `true` or `false` in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()], 'must be true or false');
@@ -94,7 +93,7 @@ export const transactionEndpoints = {
     query: listQuery.omit({ accountId: true }),
     response: listOf(transaction),
   },
-  'GET /transactions/:id': { summary: 'One transaction with its photos', response: transactionDetail },
+  'GET /transactions/:id': { summary: 'One transaction', response: transaction },
   'POST /accounts/:id/transactions': {
     summary: 'Add a manual transaction to an outside account',
     body: manualTransaction,

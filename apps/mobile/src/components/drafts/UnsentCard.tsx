@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../core/i18n/dates';
+import { useRow } from '../../core/store/store';
 import { dropDraft, useDrafts } from '../../features/drafts/application/drafts';
 import type { Draft, Subject } from '../../features/drafts/domain/draft';
 import { space } from '../../theme/tokens';
@@ -22,7 +23,8 @@ interface Props {
 }
 
 /** One transaction's drafts. They can be read, copied and shared here even if the transaction is gone. */
-export function UnsentCard({ subject, drafts, onOpen }: Props) {
+export function UnsentCard({ subject: remembered, drafts, onOpen }: Props) {
+  const subject = useRow(remembered.id) ?? remembered;
   const { t } = useTranslation();
   const [discarding, setDiscarding] = useState(false);
   const busy = useDrafts(({ activities }) => drafts.some(({ id }) => activities[id]));

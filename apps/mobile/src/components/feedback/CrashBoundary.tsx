@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { i18n } from '../../core/i18n/i18n';
 import { reportError } from '../../core/monitoring/reporter';
-import { forgetAnswers } from '../../core/query/cached-list';
+import { forgetAnswers } from '../../core/store/saved-store';
 import { Button } from '../kit/Button';
 import { Screen } from '../layout/Screen';
 import { BankContactRows } from '../update-gate/BankContactRows';

@@ -1,23 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasCode } from '../../core/api/api-error';
 import { useOnline } from '../../core/api/connectivity';
 import { formatInstant } from '../../core/i18n/dates';
+import { useBankStore } from '../../core/store/store';
 import { radius, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { useAnnouncement } from './announcements';
 
-/** Says how old the screen's data is: a strip under the header, or `inset` among the content. */
-export function OfflineBanner({ updatedAt, inset }: { updatedAt: number | undefined; inset?: boolean }) {
+interface Props {
+  /** For data that is not the store's. */
+  updatedAt?: number;
+  /** Among the content, and not a strip under the header. */
+  inset?: boolean;
+}
+
+/** Says how old the screen's data is, while the bank cannot be reached or fails to say what changed. */
+export function OfflineBanner({ updatedAt, inset }: Props) {
   const { t } = useTranslation();
   const { offline, onOffline: color } = useColors();
   const online = useOnline();
-  const words = updatedAt
-    ? t('common.offlineSince', { time: formatInstant(updatedAt) })
-    : t('common.offline');
-  useAnnouncement(!online && words);
-  if (online) return null;
+  const behind = useBankStore(({ error }) => error !== null && !hasCode(error, 'network')) || !online;
+  const since = useBankStore((held) => behind && (updatedAt ?? held.updatedAt));
+  const cause = online ? 'notRefreshed' : 'offline';
+  const words = since ? t(`common.${cause}Since`, { time: formatInstant(since) }) : t(`common.${cause}`);
+  useAnnouncement(behind && words);
+  if (!behind) return null;
   return (
     <View role="status" style={[styles.strip, { backgroundColor: offline }, inset && styles.inset]}>
       <Icon name="cloud-offline-outline" size={16} color={color} />

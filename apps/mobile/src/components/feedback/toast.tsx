@@ -13,6 +13,8 @@ interface Message {
   title: string;
   detail?: string;
   failed?: boolean;
+  /** The user did nothing to bring it about. */
+  news?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -20,7 +22,7 @@ export function toast(message: Message): void {
   Toast.show({
     type: 'card',
     props: message,
-    visibilityTime: message.action || message.failed ? 7000 : 2500,
+    visibilityTime: message.action || message.failed || message.news ? 7000 : 2500,
   });
   // The lock hides the card, but an announcement would still be read aloud.
   if (!isAppHidden()) AccessibilityInfo.announceForAccessibility(message.title);
@@ -28,7 +30,7 @@ export function toast(message: Message): void {
 
 export const toastError = (error: unknown) => toast({ title: errorMessage(error), failed: true });
 
-function ToastCard({ title, detail, failed, action }: Message) {
+function ToastCard({ title, detail, failed, news, action }: Message) {
   const act = () => {
     Toast.hide();
     action?.onPress();
@@ -36,7 +38,7 @@ function ToastCard({ title, detail, failed, action }: Message) {
   return (
     <View role="status" style={[styles.card, useSurface()]}>
       <IconTile
-        name={failed ? 'alert-circle-outline' : 'checkmark'}
+        name={failed ? 'alert-circle-outline' : news ? 'sync-outline' : 'checkmark'}
         tone={failed ? 'error' : 'accent'}
         size={38}
       />

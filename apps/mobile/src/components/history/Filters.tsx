@@ -11,7 +11,7 @@ import { ChipRow } from '../kit/ChipRow';
 import { PeriodChip } from './PeriodChip';
 import { TagsChip } from './TagsChip';
 
-const SEARCH_DELAY_MS = 120;
+const SEARCH_DELAY_MS = 10;
 const SWITCHES = ['untagged', 'spending', 'hasNote', 'hasPhoto'] as const;
 
 type Props = Pick<History, 'choices' | 'choose'>;

@@ -40,14 +40,14 @@ function NoRows({ choices }: History) {
 export function HistoryList({ history, totals, subject, empty, children }: Props) {
   const { t } = useTranslation();
   const { filter, list } = history;
-  const bulk = useBulkTagging(filter);
+  const matches = totals.summary?.count;
+  const bulk = useBulkTagging(filter, list, matches);
   const [exporting, setExporting] = useState(false);
   const { selection, last } = bulk;
-  const matches = totals.summary?.count;
   const link = { compact: true, variant: 'link', needsConnection: true } as const;
   return (
     <>
-      <OfflineBanner updatedAt={list.updatedAt} />
+      <OfflineBanner />
       <TransactionList
         list={list}
         filter={filter}
@@ -84,11 +84,7 @@ export function HistoryList({ history, totals, subject, empty, children }: Props
           </View>
         )}
       </TransactionList>
-      {selection ? (
-        <SelectionBar bulk={bulk} selection={selection} matches={matches} />
-      ) : (
-        last && <UndoBar bulk={bulk} last={last} />
-      )}
+      {selection ? <SelectionBar bulk={bulk} /> : last && <UndoBar bulk={bulk} last={last} />}
       {exporting && (
         <ExportSheet filter={filter} subject={subject} count={matches} onClose={() => setExporting(false)} />
       )}

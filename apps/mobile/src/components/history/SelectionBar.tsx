@@ -1,23 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BulkTagging } from '../../features/history/application/useBulkTagging';
-import { NONE_SELECTED, selectedCount, type Selection } from '../../features/history/domain/selection';
 import { Button } from '../kit/Button';
 import { ActionBar } from './ActionBar';
 import { BulkTagSheet, type BulkMode } from './BulkTagSheet';
 import { ButtonPair } from './ButtonPair';
 
-interface Props {
-  bulk: BulkTagging;
-  selection: Selection;
-  /** How many rows pass the filter, once that is known. */
-  matches: number | undefined;
-}
-
-export function SelectionBar({ bulk, selection, matches }: Props) {
+export function SelectionBar({ bulk }: { bulk: BulkTagging }) {
   const { t } = useTranslation();
   const [mode, setMode] = useState<BulkMode>();
-  const count = selectedCount(selection, matches);
+  const { count } = bulk;
   const status = count === undefined ? t('history.bulk.allSelected') : t('history.bulk.selected', { count });
   const opens = (next: BulkMode) => ({
     compact: true,
@@ -35,8 +27,8 @@ export function SelectionBar({ bulk, selection, matches }: Props) {
         <Button
           compact
           variant="link"
-          label={t(selection.all ? 'history.bulk.selectNone' : 'history.bulk.selectAll')}
-          onPress={() => bulk.select({ ...NONE_SELECTED, all: !selection.all })}
+          label={t(bulk.hasAll ? 'history.bulk.selectNone' : 'history.bulk.selectAll')}
+          onPress={bulk.toggleAll}
         />
       }
     >

@@ -12,6 +12,7 @@ import { SectionCaption } from '../kit/RowGroup';
 import { Text } from '../kit/Text';
 import { NoteConflict } from './NoteConflict';
 import { NoteStatusMark } from './NoteStatusMark';
+import { UnreadableNote } from './UnreadableNote';
 
 // A phone's field grows by itself, and ignores this.
 const GROWS = { fieldSizing: 'content' } as TextStyle;
@@ -65,6 +66,7 @@ export function NoteSection({ row }: { row: Transaction }) {
           )}
         </View>
       )}
+      {note.unreadable && <UnreadableNote id={row.id} />}
       {note.theirs && (
         <NoteConflict mine={note.text} theirs={note.theirs.note ?? ''} onChoose={note.resolve} />
       )}

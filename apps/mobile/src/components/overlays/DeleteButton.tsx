@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { catchUp } from '../../core/store/catch-up';
 import { Button } from '../kit/Button';
 import { Dialog } from './Dialog';
 
@@ -14,15 +15,14 @@ interface Props {
 export function DeleteButton({ label, question, consequence, onDelete }: Props) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const ask = () => {
+    setAsking(true);
+    // The question may quote counts that another phone has changed.
+    void catchUp();
+  };
   return (
     <>
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label={label}
-        needsConnection
-        onPress={() => setAsking(true)}
-      />
+      <Button variant="destructive" icon="trash-outline" label={label} needsConnection onPress={ask} />
       {asking && (
         <Dialog
           destructive

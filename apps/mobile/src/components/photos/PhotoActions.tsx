@@ -31,7 +31,7 @@ export function PhotoActions({ transactionId, photo }: { transactionId: string; 
   const mark = (chosen: AttachmentKind) => {
     if (chosenKind !== undefined || chosen === kind) return;
     setChosenKind(chosen);
-    void markAttachment(id, chosen)
+    void markAttachment(transactionId, id, chosen)
       .catch(toastError)
       .finally(() => setChosenKind(undefined));
   };

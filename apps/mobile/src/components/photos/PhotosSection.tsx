@@ -1,11 +1,11 @@
 import { MAX_ATTACHMENTS } from '@bank/contract/attachments';
+import type { Transaction } from '@bank/contract/wire/transactions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/api/connectivity';
 import { subjectOf } from '../../features/drafts/domain/draft';
 import { usePhotos } from '../../features/photos/application/usePhotos';
-import type { ShownTransaction } from '../../features/transactions/application/useTransaction';
 import { space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../kit/Icon';
@@ -15,20 +15,19 @@ import { Text } from '../kit/Text';
 import { FailedUpload } from './FailedUpload';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PhotoStrip } from './PhotoStrip';
-import { Picture } from './Picture';
 import { tile } from './tile-style';
 
-export function PhotosSection({ row }: { row: ShownTransaction }) {
+export function PhotosSection({ row }: { row: Transaction }) {
   const { t } = useTranslation();
-  const { accent, outline, tones } = useColors();
+  const { accent, tones } = useColors();
   const online = useOnline();
-  const { photos, unlisted, taken, room } = usePhotos(row);
+  const { photos, notOnPhone, taken, room } = usePhotos(row);
   const [choosing, setChoosing] = useState(false);
   const choose = () => setChoosing(true);
   const limit = MAX_ATTACHMENTS;
   const hints = [
     taken === 0 && t('photos.addHint'),
-    unlisted > 0 && !online && t('photos.elsewhere', { count: unlisted }),
+    notOnPhone > 0 && !online && t('photos.elsewhere', { count: notOnPhone }),
     room === 0 && t('photos.full', { limit }),
   ].filter(Boolean);
   return (
@@ -40,14 +39,6 @@ export function PhotosSection({ row }: { row: ShownTransaction }) {
         </Text>
       </View>
       <PhotoStrip transactionId={row.id} photos={photos}>
-        {Array.from({ length: unlisted }, (_, index) => (
-          <Picture
-            key={index}
-            uri={undefined}
-            failed={!online}
-            style={[tile.square, { borderColor: outline }]}
-          />
-        ))}
         {room > 0 && (
           <Tappable aria-label={t('photos.add')} onPress={choose} style={tile.column}>
             <View

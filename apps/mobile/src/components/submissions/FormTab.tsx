@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { refreshEverything, refreshStale } from '../../core/query/query-client';
+import { refreshEverything } from '../../core/query/query-client';
 import { OfflineNotice } from '../feedback/Notice';
 import { RefreshButton } from '../feedback/refreshing';
 import { Header } from '../layout/Header';
@@ -8,7 +7,6 @@ import { Screen } from '../layout/Screen';
 
 /** A tab with a form above the list of what it has sent. */
 export function FormTab({ title, children }: { title: string; children: ReactNode }) {
-  useFocusEffect(refreshStale);
   return (
     <Screen
       header={

@@ -1,5 +1,5 @@
 import { checkTagName, tagNamed } from '@bank/contract/tags';
-import type { TagLabel } from '@bank/contract/wire/transactions';
+import type { TagLabel, Transaction } from '@bank/contract/wire/transactions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,6 @@ import { haptics } from '../../core/device/haptics';
 import { errorMessage, refusalMessage } from '../../core/i18n/messages';
 import { addTag, removeTag, useShownTags } from '../../features/tags/application/row-tags';
 import { useTagOffers } from '../../features/tags/application/useTagOffers';
-import type { ShownTransaction } from '../../features/transactions/application/useTransaction';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../feedback/announcements';
 import { toast } from '../feedback/toast';
@@ -19,7 +18,7 @@ import { Text } from '../kit/Text';
 import { TagChip } from './TagChip';
 
 /** A transaction's tags, the field that finds or creates one, and suggestions. */
-export function TagsSection({ row }: { row: ShownTransaction }) {
+export function TagsSection({ row }: { row: Transaction }) {
   const { t } = useTranslation();
   const online = useOnline();
   const [typed, setTyped] = useState('');

@@ -58,7 +58,7 @@ export function TransactionList({ list, filter, selection, onSelect, empty, chil
         row={item}
         query={query}
         accountName={accounts?.find(({ id }) => id === item.accountId)?.nickname}
-        selected={selection && isSelected(selection, item.id)}
+        selected={selection && isSelected(selection, item)}
         onPress={(selection && onSelect) ?? open}
         onLongPress={onSelect}
       />

@@ -5,6 +5,7 @@ import { setOnline } from './connectivity';
 
 let send: Send = () => Promise.reject(new Error('No API client is installed'));
 const errorListeners = new Set<(error: ApiError) => void>();
+let afterWrite: () => void = () => undefined;
 const signedInCalls = new Set<AbortController>();
 
 /** The app installs the HTTP client, and tests the fake. */
@@ -17,6 +18,15 @@ export function onApiError(listener: (error: ApiError) => void): () => void {
   errorListeners.add(listener);
   return () => errorListeners.delete(listener);
 }
+
+/** Hears each answer to a change, refusals too, which often mean that the phone is behind. */
+export function onWrite(listener: () => void): void {
+  afterWrite = listener;
+}
+
+/** A push token is sent at every launch, and shows nowhere. */
+const isWrite = (name: string) =>
+  !name.startsWith('GET') && !isPublicEndpoint(name) && name !== 'POST /devices';
 
 /** No answer to a signed-in call that is under way will be delivered. */
 export function cancelSignedInCalls(): void {
@@ -34,12 +44,14 @@ export const api = typedClient(async (name, input = {}) => {
     const answer = await send(name, { ...input, signal: call.signal });
     if (call.signal.aborted) throw cancelledError();
     setOnline(true);
+    if (isWrite(name)) afterWrite();
     return answer;
   } catch (error) {
     if (call.signal.aborted) throw cancelledError();
     if (!(error instanceof ApiError) || error.kind === 'cancelled') throw error;
     setOnline(error.kind !== 'network');
     for (const listener of errorListeners) listener(error);
+    if (isWrite(name) && error.kind !== 'network' && !error.endsSignIn) afterWrite();
     throw error;
   } finally {
     signedInCalls.delete(call);

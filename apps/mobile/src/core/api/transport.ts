@@ -75,7 +75,8 @@ export async function exchange(method: string, url: string, headers: Headers, in
       params: input.query,
       signal: watch.signal,
       ...(input.files && { onUploadProgress: progressed }),
-      ...(input.download && { onDownloadProgress: progressed, responseType: 'arraybuffer' }),
+      ...(method === 'GET' && { onDownloadProgress: progressed }),
+      ...(input.download && { responseType: 'arraybuffer' }),
     })
     .catch(() => {
       throw watch.failure();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AccountHero } from '../../components/accounts/AccountHero';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { OfflineNotice } from '../../components/feedback/Notice';
 import { RefreshButton } from '../../components/feedback/refreshing';
 import { SearchableList } from '../../components/history/SearchableList';
@@ -7,7 +8,7 @@ import { Button } from '../../components/kit/Button';
 import { IconButton } from '../../components/kit/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { useAccount } from '../../features/accounts/application/accounts';
+import { useAccount, useAccounts } from '../../features/accounts/application/accounts';
 import { useHistory } from '../../features/history/application/useHistory';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -15,7 +16,15 @@ function AccountPage({ route, navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
   const { accountId } = route.params;
   const account = useAccount(accountId);
+  const gone = useAccounts().items !== undefined && !account;
   const history = useHistory(accountId);
+  if (gone) {
+    return (
+      <Screen header={<Header title={t('transactions.account')} />}>
+        <EmptyState icon="wallet-outline" tone="neutral" title={t('accounts.gone')} />
+      </Screen>
+    );
+  }
   const actions = (
     <>
       {account?.isExternal && (

@@ -1,5 +1,4 @@
 import type { DebitCard } from '@bank/contract/wire/cards';
-import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CardPanel } from '../../components/cards/CardPanel';
 import { CardStatusRow } from '../../components/cards/CardStatusRow';
@@ -11,7 +10,7 @@ import { RefreshButton } from '../../components/feedback/refreshing';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { refreshEverything, refreshStale } from '../../core/query/query-client';
+import { refreshEverything } from '../../core/query/query-client';
 import { useCards } from '../../features/cards/application/cards';
 
 /** A stolen card keeps its place until its replacement is on the way. */
@@ -22,7 +21,6 @@ export function CardsScreen() {
   const cards = useCards();
   const current = cards.items?.filter((card) => !isHistory(card)) ?? [];
   const history = cards.items?.filter(isHistory) ?? [];
-  useFocusEffect(refreshStale);
   const actions = <RefreshButton onRefresh={refreshEverything} />;
   return (
     <Screen

@@ -42,7 +42,7 @@ export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
       onRefresh={refresh}
       header={<Header title={t('history.spending.title')} actions={<RefreshButton onRefresh={refresh} />} />}
     >
-      <OfflineBanner inset updatedAt={totals.updatedAt} />
+      <OfflineBanner inset />
       <TotalCard
         spent={summary?.spentBeforeRefunds}
         detail={t('history.spending.spentDetail')}

@@ -3,6 +3,7 @@ import { UnsentNotice } from '../../components/drafts/UnsentNotice';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { toast } from '../../components/feedback/toast';
 import { IconButton } from '../../components/kit/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -11,16 +12,18 @@ import { PhotosSection } from '../../components/photos/PhotosSection';
 import { RuleOffer } from '../../components/tag-rules/RuleOffer';
 import { TagsSection } from '../../components/tags/TagsSection';
 import { TransactionFacts } from '../../components/transactions/TransactionFacts';
-import { hasCode } from '../../core/api/api-error';
+import { useRowNews } from '../../features/history/application/useRowNews';
 import { useTransaction } from '../../features/transactions/application/useTransaction';
 import type { ScreenProps } from '../../navigation/routes';
+
+const tell = (title: string) => toast({ title, news: true });
 
 export function TransactionScreen({ route, navigation }: ScreenProps<'Transaction'>) {
   const { t } = useTranslation();
   const { transactionId } = route.params;
   const state = useTransaction(transactionId);
-  const gone = hasCode(state.error, 'not_found');
-  const row = gone ? undefined : state.row;
+  const { row, gone } = state;
+  useRowNews(transactionId, tell);
   const edit = row?.isManual && (
     <IconButton
       icon="create-outline"
@@ -31,7 +34,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
   const header = (
     <>
       <Header title={t('transactions.title')} actions={edit} />
-      <OfflineBanner updatedAt={state.updatedAt} />
+      <OfflineBanner />
     </>
   );
   return (

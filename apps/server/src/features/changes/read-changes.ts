@@ -21,7 +21,7 @@ async function latestRows(db: Database, accountIds: string[], count: number) {
         'transactions',
       ),
     )
-    .select([...rowColumns, 'seq', 'place'])
+    .select([...rowColumns, 'place'])
     .execute();
   const leftOut = new Map(found.filter(({ place }) => place > count).map((row) => [row.accountId, row]));
   return {

@@ -21,7 +21,7 @@ export const tags: Feature = {
     'GET /transactions/:id/tag-suggestions': async ({ db, userId, params }) =>
       wholeList(await suggestTags(db, userId, params.id)),
     'POST /transactions/:id/tags': {
-      create: ({ db, userId, params, body }) => addTag(db, userId, params.id, body.name),
+      create: ({ db, userId, params, body }) => addTag(db, userId, params.id, body),
       read: ({ db, userId }, id) => readTransaction(db, userId, id),
     },
     'DELETE /transactions/:id/tags/:tagId': ({ db, userId, params }) =>

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
-import { notFound } from '../../core/errors';
+import { HttpError, notFound } from '../../core/errors';
 import { findOrCreateTags } from './queries';
 
 const ownTransaction = (db: Database, userId: string, id: string) =>
@@ -10,14 +10,25 @@ const ownTransaction = (db: Database, userId: string, id: string) =>
     .where((eb) => eb.and({ id, userId }))
     .executeTakeFirstOrThrow(() => notFound('Transaction'));
 
+const holdTag = (db: Database, userId: string, id: string) =>
+  db
+    .selectFrom('tags')
+    .select('id')
+    .where((eb) => eb.and({ id, userId }))
+    .forKeyShare()
+    .executeTakeFirstOrThrow(
+      () => new HttpError(404, { code: 'not_found', message: 'That tag has been merged or deleted' }),
+    );
+
 export async function addTag(
   db: Database,
   userId: string,
   transactionId: string,
-  name: string,
+  { name, tagId }: { name: string; tagId?: string },
 ): Promise<string> {
   await ownTransaction(db, userId, transactionId);
-  for (const tag of await findOrCreateTags(db, userId, [name])) {
+  const tags = tagId ? [await holdTag(db, userId, tagId)] : await findOrCreateTags(db, userId, [name]);
+  for (const tag of tags) {
     await sql`
       with used as (update tags set last_used_at = clock_timestamp() where id = ${tag.id})
       insert into transaction_tags (transaction_id, tag_id) values (${transactionId}, ${tag.id})

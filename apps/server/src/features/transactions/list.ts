@@ -32,7 +32,7 @@ const TRIGRAM_LENGTH = 3;
 
 const newestFirst = {
   key: z.tuple([day, z.int()]),
-  keyOf: (row: Transaction & { seq: number }): [string, number] => [row.postedAt, row.seq],
+  keyOf: (row: Transaction): [string, number] => [row.postedAt, row.seq],
 };
 
 const inOrder = sql`order by posted_at desc, seq desc`;
@@ -98,7 +98,7 @@ export async function listTransactions(
     const pastCursor = after ? sql<boolean>`(posted_at, seq) < (${after[0]}, ${after[1]})` : sql.lit(true);
     return db
       .selectFrom(firstRows(userId, query, pastCursor, count).$castTo<Transactions>().as('transactions'))
-      .select([...rowColumns, 'seq'])
+      .select(rowColumns)
       .orderBy('postedAt', 'desc')
       .orderBy('seq', 'desc')
       .execute();

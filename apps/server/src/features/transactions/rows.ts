@@ -1,4 +1,4 @@
-import type { TagLabel, Transaction, TransactionDetail } from '@bank/contract/wire/transactions';
+import type { Attachment, TagLabel, Transaction } from '@bank/contract/wire/transactions';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { notFound } from '../../core/errors';
@@ -8,6 +8,7 @@ export const rowColumns = [
   'transactions.id',
   'transactions.accountId',
   'transactions.postedAt',
+  'transactions.seq',
   'transactions.amount',
   'transactions.description',
   'transactions.merchant',
@@ -25,6 +26,10 @@ export const rowColumns = [
   sql<TagLabel[]>`(
     select coalesce(json_agg(json_build_object('id', tags.id, 'name', name, 'color', color) order by tags.search_text, name_key collate "C"), '[]')
     from transaction_tags join tags on tags.id = tag_id where transaction_id = transactions.id)`.as('tags'),
+  sql<Attachment[]>`(
+    select coalesce(json_agg(json_build_object('id', id, 'transactionId', transaction_id, 'kind', kind,
+      'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) order by created_at), '[]')
+    from attachments where transaction_id = transactions.id)`.as('attachments'),
   sql<number>`(select count(*) from attachments where transaction_id = transactions.id)`.as(
     'attachmentCount',
   ),
@@ -36,19 +41,4 @@ export function readTransaction(db: Database, userId: string, id: string): Promi
     .select(rowColumns)
     .where((eb) => eb.and({ id, userId }))
     .executeTakeFirstOrThrow(() => notFound('Transaction'));
-}
-
-export async function readTransactionDetail(
-  db: Database,
-  userId: string,
-  id: string,
-): Promise<TransactionDetail> {
-  const row = await readTransaction(db, userId, id);
-  const attachments = await db
-    .selectFrom('attachments')
-    .select(['id', 'transactionId', 'kind', 'createdAt'])
-    .where('transactionId', '=', id)
-    .orderBy('createdAt')
-    .execute();
-  return { ...row, attachments, attachmentCount: attachments.length };
 }

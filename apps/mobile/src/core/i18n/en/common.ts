@@ -12,6 +12,8 @@ export const common = {
   clearSearch: 'Clear search',
   offline: "You're offline",
   offlineSince: 'Offline – last updated at {{time}}',
+  notRefreshed: 'Could not refresh',
+  notRefreshedSince: 'Could not refresh – last updated at {{time}}',
   nothingSaved: 'Not saved on this phone',
   offlineHint: 'This will load by itself once you are back online.',
   loadFailed: 'That did not load',

@@ -7,6 +7,8 @@ export const notes = {
   tooLong_one: 'Remove 1 character to save this note',
   tooLong_other: 'Remove {{count}} characters to save this note',
   retry: 'Retry saving the note',
+  unreadableTitle: 'This phone could not read its unsent notes',
+  unreadableBody: 'Nothing is lost. The note stays locked, so that you cannot write over one.',
   conflictTitle: 'This note was changed on another device',
   conflictBody: 'Choose which one to keep.',
   mine: 'On this phone',

@@ -1,40 +1,20 @@
-import type { Account, OutsideAccountFields } from '@bank/contract/wire/accounts';
+import type { OutsideAccountFields } from '@bank/contract/wire/accounts';
 import { api } from '../../../core/api/api';
-import { unlessAlreadyGone } from '../../../core/api/api-error';
-import {
-  refreshCachedList,
-  updateCachedList,
-  useCachedList,
-  withRow,
-  wholeCachedList,
-} from '../../../core/query/cached-list';
+import { catchUp } from '../../../core/store/catch-up';
+import { useBankStore } from '../../../core/store/store';
+import { useStoredList } from '../../../core/store/useStoredList';
+import { deleteWithDrafts } from '../../drafts/application/deleting';
 
-const accounts = wholeCachedList('accounts');
-
-export const useAccounts = () => useCachedList(accounts);
+export const useAccounts = () => useStoredList('accounts');
 
 export const useAccount = (id: string | undefined) =>
-  useAccounts().items?.find((account) => account.id === id);
+  useBankStore(({ accounts }) => accounts?.find((account) => account.id === id));
 
-export const refreshAccounts = () => refreshCachedList(accounts);
+export const addOutsideAccount = (body: OutsideAccountFields, idempotencyKey: string): Promise<void> =>
+  api.call('POST /accounts', { body, idempotencyKey }).then(catchUp);
 
-function show(change: (list: Account[]) => Account[]): void {
-  updateCachedList(accounts, change);
-  // Other accounts may share an institution that has just changed.
-  void refreshAccounts();
-}
+export const editOutsideAccount = (id: string, body: Partial<OutsideAccountFields>): Promise<void> =>
+  api.call('PATCH /accounts/:id', { params: { id }, body }).then(catchUp);
 
-export async function addOutsideAccount(body: OutsideAccountFields, idempotencyKey: string): Promise<void> {
-  const added = await api.call('POST /accounts', { body, idempotencyKey });
-  show((list) => withRow(list, added));
-}
-
-export async function editOutsideAccount(id: string, body: Partial<OutsideAccountFields>): Promise<void> {
-  const edited = await api.call('PATCH /accounts/:id', { params: { id }, body });
-  show((list) => withRow(list, edited));
-}
-
-export async function deleteOutsideAccount(id: string): Promise<void> {
-  await api.call('DELETE /accounts/:id', { params: { id } }).catch(unlessAlreadyGone);
-  show((list) => list.filter((account) => account.id !== id));
-}
+export const deleteOutsideAccount = (id: string): Promise<void> =>
+  deleteWithDrafts(api.call('DELETE /accounts/:id', { params: { id } }), (row) => row.accountId === id);

@@ -16,7 +16,6 @@ import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
 import { phoneToday } from '../../../core/i18n/dates';
 import { i18n } from '../../../core/i18n/i18n';
-import { refreshEverything } from '../../../core/query/query-client';
 import { fromEntered, toEntered } from '../domain/entered-balance';
 import { addOutsideAccount, editOutsideAccount } from './accounts';
 
@@ -61,8 +60,6 @@ export function useOutsideAccountForm(account: Account | undefined, onSaved: () 
     else {
       // The type gave the balance its sign.
       await editOutsideAccount(opened.id, { ...edits, ...entered, type: details.type });
-      // A new balance marks the account's rows as counted.
-      void refreshEverything();
     }
     onSaved();
   });

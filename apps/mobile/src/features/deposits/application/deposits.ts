@@ -16,7 +16,7 @@ import {
 
 const deposits: CachedList<Deposit> = {
   name: 'deposits',
-  datedBy: 'submittedOn',
+  changesWith: ['deposits'],
   fetch: (signal) => allPages((query) => api.call('GET /deposits', { query, signal })),
 };
 

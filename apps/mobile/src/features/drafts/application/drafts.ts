@@ -4,14 +4,17 @@ import { perSignIn } from '../../../core/sign-in';
 import { draftsOf, type Activity, type Draft } from '../domain/draft';
 import {
   draftFile,
-  readSavedDrafts,
+  readSavedDraft,
+  savedIds,
   removeSavedDraft,
   removeStrayFiles,
   saveDraft,
 } from '../infrastructure/saved-drafts';
 
 interface State {
-  restored: boolean;
+  /** Saved drafts that have not been read, and must not be written over. Undefined until they are listed. */
+  unread?: string[];
+  listingFailed?: boolean;
   drafts: Record<string, Draft>;
   activities: Record<string, Activity | undefined>;
   /** Drafts that the phone failed to store, and that a restart would lose. */
@@ -20,7 +23,7 @@ interface State {
 
 /** Outside the screens, so that neither Back nor the lock touches it. */
 export const draftStore = perSignIn(() =>
-  createStore<State>(() => ({ restored: false, drafts: {}, activities: {}, unkept: {} })),
+  createStore<State>(() => ({ drafts: {}, activities: {}, unkept: {} })),
 );
 
 export const useDrafts = <Slice>(select: (state: State) => Slice): Slice => useStore(draftStore(), select);
@@ -33,14 +36,22 @@ export const findDraft = (id: string): Draft | undefined => draftStore().getStat
 export const nextPosition = (): number =>
   (draftsOf(draftStore().getState().drafts).at(-1)?.position ?? 0) + 1;
 
-/** Reads the saved drafts, once per sign-in. It sends nothing. */
-export const restoreDrafts = perSignIn(async () => {
+/** Reads the saved drafts that are still unread. One that fails stays so, and does not hold back the others. */
+export async function restoreDrafts(): Promise<void> {
   const store = draftStore();
-  const saved = await readSavedDrafts().catch(() => []);
-  const byId = Object.fromEntries(saved.map((draft) => [draft.id, draft]));
-  store.setState(({ drafts }) => ({ restored: true, drafts: { ...byId, ...drafts } }));
+  const ids = store.getState().unread ?? (await savedIds().catch(() => undefined));
+  if (!ids) return store.setState({ listingFailed: true });
+  const read = await Promise.all(ids.map(readSavedDraft));
+  const { drafts, unread = ids } = store.getState();
+  const found = Object.fromEntries(
+    read.flatMap((draft) => (draft && unread.includes(draft.id) ? [[draft.id, draft]] : [])),
+  );
+  store.setState({
+    drafts: { ...found, ...drafts },
+    unread: unread.filter((id) => !found[id] && !drafts[id]),
+  });
   removeStrayFiles((id) => findDraft(id) !== undefined).catch(() => undefined);
-});
+}
 
 /** Shows a draft without storing it, for a photo whose picture is not written yet. */
 export function showDraft(draft: Draft, activity: Activity | undefined): void {
@@ -93,9 +104,10 @@ const without = <Value>({ ...record }: Record<string, Value>, id: string) => {
 };
 
 /** For a draft that was sent or discarded. One that fails to leave the disk is offered again, harmlessly. */
-export async function dropDraft({ id, type }: Draft): Promise<void> {
+export async function dropDraft({ id, type }: Pick<Draft, 'id' | 'type'>): Promise<void> {
   unwritten().delete(id);
-  draftStore().setState(({ drafts, activities, unkept }) => ({
+  draftStore().setState(({ unread, drafts, activities, unkept }) => ({
+    unread: unread?.filter((other) => other !== id),
     drafts: without(drafts, id),
     activities: without(activities, id),
     unkept: without(unkept, id),

@@ -1,4 +1,5 @@
 import { useDrafts } from './drafts';
 
 /** How many notes and photos a sign-out would lose, those on their way included. */
-export const useUnsentCount = (): number => useDrafts(({ drafts }) => Object.keys(drafts).length);
+export const useUnsentCount = (): number =>
+  useDrafts(({ drafts, unread = [] }) => Object.keys(drafts).length + unread.length);

@@ -18,14 +18,14 @@ export async function saveDraft(draft: Draft): Promise<void> {
 
 export const removeSavedDraft = (id: string): Promise<void> => entryOf(id).remove();
 
-const savedIds = async () =>
+export const savedIds = async () =>
   (await userEntryNames(DRAFT_PREFIX)).map((name) => name.slice(DRAFT_PREFIX.length));
 
-/** One that cannot be read now stays on the phone for the next launch, and does not hold back the others. */
-export async function readSavedDrafts(): Promise<Draft[]> {
-  const results = await Promise.allSettled((await savedIds()).map((id) => entryOf(id).read()));
-  return results.flatMap((result) => (result.status === 'fulfilled' && result.value ? [result.value] : []));
-}
+/** Undefined if it cannot be read now. */
+export const readSavedDraft = (id: string): Promise<Draft | undefined> =>
+  entryOf(id)
+    .read()
+    .catch(() => undefined);
 
 /** Removes pictures whose draft is gone, as after a kill between the two removals. */
 export async function removeStrayFiles(inUse: (id: string) => boolean): Promise<void> {

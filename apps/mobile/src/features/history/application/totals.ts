@@ -1,45 +1,35 @@
 import { summarise } from '@bank/contract/totals';
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '../../../core/api/api';
-import { networkError } from '../../../core/api/api-error';
 import { useOnline } from '../../../core/api/connectivity';
-import { savedMatches, useSavedRows } from '../../transactions/application/recent';
-import { transactionKeys } from '../../transactions/application/row-cache';
+import { refreshEverything } from '../../../core/query/query-client';
+import { useBankStore } from '../../../core/store/store';
+import { useAskingTheBank, useRecentMatches } from '../../transactions/application/recent-matches';
 
 const PHOTOS_PER_PAGE = 8;
 
-const totalsKey = [...transactionKeys.all, 'totals'] as const;
-
-/** Asks again whenever its screen comes back into view, since the screens above it edit rows. */
-function useFreshWhileShown() {
-  const online = useOnline();
-  return { enabled: useIsFocused() && online, staleTime: 0, gcTime: 0 };
-}
-
-/** The totals of all matches. Offline they are those of the saved rows. `filter` must keep its identity. */
+/** The totals of all matches, or offline of those on the phone. `filter` must keep its identity. */
 export function useSummary(filter: TransactionFilter, { breakdown = false } = {}) {
   const online = useOnline();
-  const { lists, restoring, updatedAt } = useSavedRows(filter.accountId);
-  const { data, error, refetch } = useQuery({
-    queryKey: [...totalsKey, 'summary', filter, breakdown],
+  const { matches, complete } = useRecentMatches(filter);
+  const feedError = useBankStore(({ error }) => error);
+  const { data, error } = useQuery({
+    queryKey: ['summary', filter, breakdown],
     queryFn: ({ signal }) =>
       api.call('GET /transactions/summary', { query: { ...filter, breakdown }, signal }),
-    ...useFreshWhileShown(),
+    ...useAskingTheBank(filter, !complete),
   });
-  const saved = useMemo(() => {
-    const rows = online ? undefined : savedMatches(lists, filter);
-    return rows && summarise(rows, { breakdown });
-  }, [online, lists, filter, breakdown]);
+  // After a failure the last answer may be out of date, and a wrong total is worse than none.
+  const answered = error && online ? undefined : data;
+  const counted = complete || !online ? matches : undefined;
+  const own = useMemo(() => counted && summarise(counted, { breakdown }), [counted, breakdown]);
   return {
-    // After a failure the last answer may be out of date, and a wrong total is worse than none.
-    summary: saved ?? (error && online ? undefined : data),
-    fromSaved: saved !== undefined,
-    updatedAt,
-    error: online || restoring ? error : networkError(),
-    refresh: refetch,
+    summary: own ?? answered,
+    fromSaved: !online && own !== undefined,
+    error: online ? error : feedError,
+    refresh: refreshEverything,
   };
 }
 
@@ -47,7 +37,7 @@ export type SummaryState = ReturnType<typeof useSummary>;
 
 export function useMatchingPhotos(filter: TransactionFilter) {
   const { data, isError, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [...totalsKey, 'photos', filter],
+    queryKey: ['photos', filter],
     queryFn: ({ pageParam, signal }) =>
       api.call('GET /transactions/photos', {
         query: { ...filter, cursor: pageParam, limit: PHOTOS_PER_PAGE },
@@ -55,7 +45,7 @@ export function useMatchingPhotos(filter: TransactionFilter) {
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    ...useFreshWhileShown(),
+    ...useAskingTheBank(filter),
   });
   return {
     photos: data?.pages.flatMap(({ items }) => items) ?? [],

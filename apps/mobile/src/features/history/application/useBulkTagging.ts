@@ -1,15 +1,16 @@
-import type { TagChange } from '@bank/contract/wire/bulk-tags';
+import type { BulkTagRequest, TagChange } from '@bank/contract/wire/bulk-tags';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { api } from '../../../core/api/api';
+import { ApiError } from '../../../core/api/api-error';
 import { haptics } from '../../../core/device/haptics';
 import { newId } from '../../../core/ids';
+import { bankStore } from '../../../core/store/store';
 import { useBackButton } from '../../../core/useBackButton';
-import { refreshTags } from '../../tags/application/tags';
-import { refreshTransactions } from '../../transactions/application/row-cache';
+import type { TransactionsState } from '../../transactions/application/useTransactions';
 import { toggled } from '../domain/choices';
-import { bulkTarget, NONE_SELECTED, type Selection } from '../domain/selection';
+import { allOf, bulkTarget, NONE_SELECTED, selectedCount, type Selection } from '../domain/selection';
 
 export type TagEdit = { add: string[] } | { remove: string[] };
 
@@ -18,17 +19,15 @@ export interface LastChange extends TagChange {
   undone: boolean;
 }
 
-/** A request whose answer was lost may still have changed rows, so this follows every attempt. */
-function showChanges(): void {
-  void refreshTransactions();
-  void refreshTags();
-}
-
-/** Selecting rows of a list, changing their tags, and undoing that. */
-export function useBulkTagging(filter: TransactionFilter) {
+/** Selecting rows of a list, changing their tags, and undoing that. `matches` counts those not loaded too. */
+export function useBulkTagging(
+  filter: TransactionFilter,
+  { rows = [], whole }: TransactionsState,
+  matches: number | undefined,
+) {
   const [selection, select] = useState<Selection>();
   const [last, setLast] = useState<LastChange>();
-  const unanswered = useRef<{ request: string; undoId: string }>(undefined);
+  const unanswered = useRef<{ wish: string; selection?: Selection; body: BulkTagRequest }>(undefined);
 
   // Rows that a new search hides must not stay selected, and "all" must not come to mean other rows.
   const filterKey = JSON.stringify(filter);
@@ -42,18 +41,21 @@ export function useBulkTagging(filter: TransactionFilter) {
 
   const toggle = useCallback(({ id }: Transaction) => {
     haptics.tap();
-    select((held = NONE_SELECTED) => ({ ...held, ids: toggled(held.ids, id) }));
+    select((held = NONE_SELECTED) => ({ ...held, ids: new Set(toggled([...held.ids], id)) }));
   }, []);
 
   async function apply(edit: TagEdit): Promise<void> {
-    const body = { ...bulkTarget(selection ?? NONE_SELECTED, filter), ...edit };
-    const request = JSON.stringify(body);
-    // A retry keeps its id, so that Undo still reverses an attempt whose answer was lost.
-    if (unanswered.current?.request !== request) unanswered.current = { request, undoId: newId() };
-    const { undoId } = unanswered.current;
-    const change = await api
-      .call('POST /transactions/bulk-tags', { body: { ...body, undoId } })
-      .finally(showChanges);
+    const wish = JSON.stringify(edit);
+    // A retry is the same request, so that Undo still reverses an attempt whose answer was lost.
+    if (unanswered.current?.wish !== wish || unanswered.current.selection !== selection) {
+      const target = bulkTarget(selection ?? NONE_SELECTED, rows, filter);
+      unanswered.current = { wish, selection, body: { ...target, ...edit, undoId: newId() } };
+    }
+    const { body } = unanswered.current;
+    const change = await api.call('POST /transactions/bulk-tags', { body }).catch((error: unknown) => {
+      if (error instanceof ApiError && !error.outcomeUnknown) unanswered.current = undefined;
+      throw error;
+    });
     unanswered.current = undefined;
     haptics.success();
     setLast({ ...change, kind: 'add' in edit ? 'added' : 'removed', undone: false });
@@ -63,13 +65,25 @@ export function useBulkTagging(filter: TransactionFilter) {
   /** Undoes the last change, or redoes it if it was undone. */
   async function reverse(): Promise<void> {
     if (!last) return;
-    const change = await api
-      .call('POST /undo/:undoId', { params: { undoId: last.undoId } })
-      .finally(showChanges);
+    const change = await api.call('POST /undo/:undoId', { params: { undoId: last.undoId } });
     setLast({ ...last, ...change, undone: !last.undone });
   }
 
-  return { selection, select, toggle, apply, last, reverse, dismiss: () => setLast(undefined) };
+  const count = selection && selectedCount(selection, rows, matches);
+  const hasAll = selection?.allUpTo !== undefined || (whole && count === rows.length);
+  const toggleAll = () => select(hasAll ? NONE_SELECTED : allOf(rows, whole, bankStore().getState().lastSeq));
+  return {
+    selection,
+    count,
+    hasAll,
+    toggleAll,
+    select,
+    toggle,
+    apply,
+    last,
+    reverse,
+    dismiss: () => setLast(undefined),
+  };
 }
 
 export type BulkTagging = ReturnType<typeof useBulkTagging>;

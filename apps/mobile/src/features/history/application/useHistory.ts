@@ -1,6 +1,4 @@
 import { useCallback, useMemo, useState } from 'react';
-import { refreshAccounts } from '../../accounts/application/accounts';
-import { refreshTotals } from '../../transactions/application/row-cache';
 import { useTransactions } from '../../transactions/application/useTransactions';
 import { useBankToday } from '../../../core/bank-day';
 import { changeChoices, filterOf, NO_CHIPS, type Choices } from '../domain/choices';
@@ -15,8 +13,7 @@ export function useHistory(accountId: string | undefined, initial?: Partial<Choi
   );
   const filter = useMemo(() => ({ accountId, ...filterOf(choices, today) }), [accountId, choices, today]);
   const list = useTransactions(filter);
-  const refresh = () => Promise.all([refreshAccounts(), refreshTotals(), list.refresh()]);
-  return { choices, choose, filter, list, refresh };
+  return { choices, choose, filter, list, refresh: list.refresh };
 }
 
 export type History = ReturnType<typeof useHistory>;

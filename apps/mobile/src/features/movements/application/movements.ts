@@ -6,15 +6,13 @@ import { api } from '../../../core/api/api';
 import { hasCode } from '../../../core/api/api-error';
 import { updateCachedList, useCachedList, withRow, type CachedList } from '../../../core/query/cached-list';
 import { queryClient } from '../../../core/query/query-client';
-import { refreshEverything } from '../../../core/query/query-client';
-import { refreshAccounts } from '../../accounts/application/accounts';
 import { createSubmission } from '../../submissions/application/submission';
-import { refreshTransactions } from '../../transactions/application/row-cache';
 import type { MovementDraft } from '../domain/draft';
 
 /** The latest ones, and every scheduled one however long ago it was made. */
 const movements: CachedList<Movement> = {
   name: 'movements',
+  changesWith: ['movements'],
   fetch: async (signal) => {
     const latest = await api.call('GET /movements', { query: { limit: MAX_PAGE_SIZE }, signal });
     if (latest.nextCursor === null) return latest.items;
@@ -27,6 +25,7 @@ const movements: CachedList<Movement> = {
 
 const unseenFailures: CachedList<Movement> = {
   name: 'failed-movements',
+  changesWith: ['movements'],
   fetch: (signal) =>
     allPages((page) =>
       api.call('GET /movements', { query: { ...page, status: 'failed', failureSeen: false }, signal }),
@@ -44,6 +43,7 @@ export const useMovement = (opened: Movement): Movement =>
   useQuery({
     queryKey: movementKey(opened.id),
     queryFn: ({ signal }) => api.call('GET /movements/:id', { params: { id: opened.id }, signal }),
+    meta: { changesWith: ['movements'] },
     staleTime: 0,
     gcTime: 0,
   }).data ?? opened;
@@ -80,18 +80,9 @@ export const movementSubmission = createSubmission<MovementDraft, Movement>({
   name: 'movement',
   kindOf: ({ kind }) => kind,
   send: ({ key, request: { payee: expectedPayee, ...body } }) =>
-    api
-      .call('POST /movements', { body: { ...body, expectedPayee }, idempotencyKey: key })
-      .catch((error: unknown) => {
-        if (hasCode(error, 'payee_changed')) void refreshEverything();
-        throw error;
-      }),
+    api.call('POST /movements', { body: { ...body, expectedPayee }, idempotencyKey: key }),
   lookUp: async (idempotencyKey) =>
     (await api.call('GET /movements', { query: { idempotencyKey } })).items[0],
   voidKey: (idempotencyKey) => api.call('POST /movements/void-key', { body: { idempotencyKey } }),
-  onMade: (movement) => {
-    show(movement);
-    void refreshAccounts();
-    void refreshTransactions();
-  },
+  onMade: show,
 });

@@ -5,10 +5,10 @@ import { hasCode } from '../../../core/api/api-error';
 import { connectivity } from '../../../core/api/connectivity';
 import { refusalMessage } from '../../../core/i18n/messages';
 import { perSignIn } from '../../../core/sign-in';
+import { catchUp, writeRow } from '../../../core/store/catch-up';
 import { dropDraft, findDraft, keepDraft, setActivity } from '../../drafts/application/drafts';
 import { failureOf } from '../../drafts/application/failure';
 import type { NoteDraft } from '../../drafts/domain/draft';
-import { changeRows } from '../../transactions/application/row-cache';
 
 const PAUSE_BEFORE_SAVING_MS = 700;
 const UNANSWERED_KEPT = 20;
@@ -64,10 +64,8 @@ async function send(draft: NoteDraft): Promise<boolean> {
   setActivity(id, { step: 'sending' });
   await keepDraft(draft, { unanswered, failure: undefined });
   try {
-    accept(
-      draft,
-      await api.call('PATCH /transactions/:id/note', { params: { id }, body: { note, baseVersion } }),
-    );
+    const save = api.call('PATCH /transactions/:id/note', { params: { id }, body: { note, baseVersion } });
+    accept(draft, await writeRow(id, save, (row) => row));
     return true;
   } catch (error) {
     if (!hasCode(error, 'note_conflict')) {
@@ -75,11 +73,11 @@ async function send(draft: NoteDraft): Promise<boolean> {
       return false;
     }
     const theirs = { note: error.body.note, noteVersion: error.body.noteVersion } as CurrentNote;
+    await catchUp();
     if (unanswered.includes(theirs.note)) {
       accept(draft, theirs);
       return true;
     }
-    showInRows(id, theirs);
     await keepDraft(draft, { theirs, unanswered: [], failure: refusalMessage(error.body) });
     return false;
   }
@@ -88,7 +86,6 @@ async function send(draft: NoteDraft): Promise<boolean> {
 /** The bank holds a note from this phone. Whatever was typed since stays a draft, on top of it. */
 function accept(sent: NoteDraft, current: CurrentNote): void {
   const { id } = sent;
-  showInRows(id, current);
   const latest = findNoteDraft(id);
   if (!latest) return;
   if (storedNote(latest.text) !== current.note) {
@@ -98,9 +95,4 @@ function accept(sent: NoteDraft, current: CurrentNote): void {
   cancelSave(id);
   savedNotes().setState({ [id]: { text: latest.text, noteVersion: current.noteVersion } });
   void dropDraft(latest);
-}
-
-/** Only the note, since the rest of a late answer could undo a tag. */
-function showInRows(id: string, { note, noteVersion }: CurrentNote): void {
-  changeRows((row) => (row.id === id && row.noteVersion < noteVersion ? { ...row, note, noteVersion } : row));
 }

@@ -4,7 +4,14 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { connectivity } from '../../../core/api/connectivity';
 import { refusalMessage } from '../../../core/i18n/messages';
-import { dropDraft, keepDraft, nextPosition, showDraft, useDrafts } from '../../drafts/application/drafts';
+import {
+  dropDraft,
+  keepDraft,
+  nextPosition,
+  restoreDrafts,
+  showDraft,
+  useDrafts,
+} from '../../drafts/application/drafts';
 import { subjectOf, type NoteDraft } from '../../drafts/domain/draft';
 import { cancelSave, findNoteDraft, saveAfterPause, saveNote, savedNotes } from './note-saving';
 
@@ -28,7 +35,9 @@ function saveIfTyping(id: string): void {
 /** A transaction's note as it is being edited. */
 export function useNote(row: Transaction) {
   const { id } = row;
-  const ready = useDrafts(({ restored }) => restored);
+  const ready = useDrafts(({ unread }) => unread?.includes(id) === false);
+  const unreadable = useDrafts(({ unread, listingFailed }) => unread?.includes(id) ?? listingFailed);
+  useEffect(() => void (ready || restoreDrafts()), [ready]);
   const draft = useDrafts(() => findNoteDraft(id));
   const busy = useDrafts(({ activities }) => activities[id] !== undefined);
   const lastSave = useStore(savedNotes(), (notes) => notes[id]);
@@ -44,6 +53,7 @@ export function useNote(row: Transaction) {
   );
 
   const change = (text: string) => {
+    if (!ready) return;
     const edited = findNoteDraft(id) ?? {
       type: 'note',
       id,
@@ -72,6 +82,7 @@ export function useNote(row: Transaction) {
   return {
     /** False until the saved drafts are read, since typing sooner would replace one. */
     ready,
+    unreadable,
     text: draft?.text ?? atBank.text,
     status: draft ? unsettled : settled,
     failure: draft?.failure,

@@ -1,13 +1,7 @@
 import type { Payee, PayeeFields } from '@bank/contract/wire/payees';
 import { api } from '../../../core/api/api';
 import { unlessAlreadyGone } from '../../../core/api/api-error';
-import {
-  refreshCachedList,
-  updateCachedList,
-  useCachedList,
-  withRow,
-  wholeCachedList,
-} from '../../../core/query/cached-list';
+import { updateCachedList, useCachedList, withRow, wholeCachedList } from '../../../core/query/cached-list';
 
 const payees = wholeCachedList('payees');
 
@@ -21,11 +15,7 @@ export function onPayeeAdded(listener: (payee: Payee) => void): () => void {
   return () => addedListeners.delete(listener);
 }
 
-function show(payee: Payee): void {
-  updateCachedList(payees, (list) => withRow(list, payee));
-  // The bank puts them in order.
-  void refreshCachedList(payees);
-}
+const show = (payee: Payee) => updateCachedList(payees, (list) => withRow(list, payee));
 
 export async function addPayee(body: PayeeFields, idempotencyKey: string): Promise<void> {
   const payee = await api.call('POST /payees', { body, idempotencyKey });

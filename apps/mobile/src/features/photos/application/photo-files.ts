@@ -5,7 +5,7 @@ import { useOnline } from '../../../core/api/connectivity';
 import { queryClient } from '../../../core/query/query-client';
 import { findDraft, readPicture } from '../../drafts/application/drafts';
 import type { PhotoSize } from '../domain/kept-photo';
-import { dropKeptPhotos, keepFile, readKeptFile } from '../infrastructure/kept-photos';
+import { keepFile, readKeptFile } from '../infrastructure/kept-photos';
 
 const KEEP_IN_MEMORY_MS = { thumb: 10 * 60_000, full: 60_000 };
 const OTHER_SIZE = { thumb: 'full', full: 'thumb' } as const;
@@ -53,9 +53,4 @@ export function usePhotoFile(id: string, size: PhotoSize, enabled = true) {
 export async function loadPhotoBytes(id: string): Promise<Uint8Array> {
   const uri = await queryClient.fetchQuery(photoFile(id, 'full'));
   return base64.decode(uri.slice(JPEG_PREFIX.length));
-}
-
-export function forgetPhoto(id: string): Promise<void> {
-  queryClient.removeQueries({ queryKey: ['photoFile', id] });
-  return dropKeptPhotos((photo) => photo.id === id);
 }

@@ -21,9 +21,9 @@ import {
 } from '../../drafts/application/drafts';
 import { failureOf } from '../../drafts/application/failure';
 import type { PhotoDraft, Subject } from '../../drafts/domain/draft';
-import { keepFile, keepPhoto } from '../infrastructure/kept-photos';
+import { keepFile } from '../infrastructure/kept-photos';
 import { thenRemove, withPlainCopy } from '../../../core/storage/plain-copies';
-import { showAttachment } from './attachments';
+import { writePhoto } from './attachments';
 
 // Photos take turns at each step, which keeps their order, holds one full-size picture in memory, and suits a weak signal.
 const inStorageQueue = oneAtATime();
@@ -71,7 +71,7 @@ export async function finishUpload(photo: Attachment): Promise<void> {
   const draft = findPhotoDraft(photo.id);
   if (!draft) return;
   const picture = readPicture(draft.id).catch(() => undefined);
-  const [bytes] = await Promise.all([picture, keepPhoto(photo), dropDraft(draft)]);
+  const [bytes] = await Promise.all([picture, dropDraft(draft)]);
   if (bytes) await keepFile(photo.id, 'full', bytes);
 }
 
@@ -79,15 +79,14 @@ async function upload(id: string): Promise<void> {
   const draft = findPhotoDraft(id);
   if (!draft || !connectivity.getState().online) return;
   await withPicture(draft, async (uri) => {
-    const photo = await api.call('POST /transactions/:id/attachments', {
+    const sending = api.call('POST /transactions/:id/attachments', {
       params: { id: draft.subject.id },
       body: { id, kind: draft.kind },
       files: { file: { uri } },
       idempotencyKey: draft.idempotencyKey,
       onProgress: (done, total) => setActivity(id, { step: 'sending', progress: total ? done / total : 0 }),
     });
-    await showAttachment(photo);
-    await finishUpload(photo);
+    await finishUpload(await writePhoto(draft.subject.id, sending));
   });
 }
 

@@ -11,12 +11,14 @@ const queryKey = ['signed-in-devices'];
 export const useSignedInDevices = () =>
   useQuery({
     queryKey,
+    meta: { changesWith: ['sessions'] },
     staleTime: 0,
     queryFn: async ({ signal }) => (await api.call('GET /sessions', { signal })).items,
   });
 
 const newSignIns: CachedList<NewSignIn> = {
   name: 'new-sign-ins',
+  changesWith: ['sessions'],
   fetch: async (signal) => (await api.call('GET /sessions', { signal })).newSignIns,
 };
 

@@ -4,6 +4,7 @@ import { useCachedList, type CachedList } from '../../../core/query/cached-list'
 
 const profile: CachedList<User> = {
   name: 'profile',
+  changesWith: ['profile'],
   fetch: async (signal) => [await api.call('GET /me', { signal })],
 };
 

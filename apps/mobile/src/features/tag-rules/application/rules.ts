@@ -1,15 +1,7 @@
 import type { TagRuleFields } from '@bank/contract/wire/tag-rules';
 import { api } from '../../../core/api/api';
 import { unlessAlreadyGone } from '../../../core/api/api-error';
-import {
-  refreshCachedList,
-  updateCachedList,
-  useCachedList,
-  withRow,
-  wholeCachedList,
-} from '../../../core/query/cached-list';
-import { refreshTags } from '../../tags/application/tags';
-import { refreshTransactions } from '../../transactions/application/row-cache';
+import { updateCachedList, useCachedList, withRow, wholeCachedList } from '../../../core/query/cached-list';
 
 const ruleList = wholeCachedList('tag-rules');
 
@@ -25,8 +17,6 @@ export async function saveRule(
     ? api.call('PATCH /tag-rules/:id', { params: { id }, body })
     : api.call('POST /tag-rules', { body, idempotencyKey }));
   updateCachedList(ruleList, (rules) => withRow(rules, saved));
-  void refreshCachedList(ruleList);
-  if (body.applyToPast) void Promise.all([refreshTransactions(), refreshTags()]);
 }
 
 export async function deleteRule(id: string): Promise<void> {

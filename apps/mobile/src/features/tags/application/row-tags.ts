@@ -1,84 +1,66 @@
 import { defaultTagColor, tagNamed } from '@bank/contract/tags';
 import { tidy } from '@bank/contract/text';
 import type { TagLabel, Transaction } from '@bank/contract/wire/transactions';
-import { notifyManager } from '@tanstack/react-query';
 import { createStore, useStore } from 'zustand';
 import { api } from '../../../core/api/api';
-import { ApiError, cancelledError } from '../../../core/api/api-error';
+import { hasCode } from '../../../core/api/api-error';
 import { newId } from '../../../core/ids';
-import { listKey } from '../../../core/query/cached-list';
-import { queryClient } from '../../../core/query/query-client';
+import { oneAtATime } from '../../../core/one-at-a-time';
 import { perSignIn } from '../../../core/sign-in';
-import { changeRow, refreshTotals, transactionKeys } from '../../transactions/application/row-cache';
+import { writeRow } from '../../../core/store/catch-up';
+import { bankStore } from '../../../core/store/store';
 import { applyEdits, type TagEdit } from '../domain/tag-edits';
-import { refreshTags, tagList } from './tags';
 
 /**
- * Edits that the bank has not answered, by transaction. They are laid over a row as it is drawn and never written
- * to a cache, so a refresh cannot undo one, and rolling one back is just dropping it.
+ * Edits that the bank has not answered, by transaction. They are laid over a row as it is drawn and never stored,
+ * so a refresh cannot undo one, and rolling one back is just dropping it. They go out one at a time, in order.
  */
-const pendingEdits = perSignIn(() => createStore<Record<string, TagEdit[] | undefined>>(() => ({})));
+const pending = perSignIn(() => ({
+  edits: createStore<Record<string, TagEdit[] | undefined>>(() => ({})),
+  inTurn: oneAtATime(),
+}));
 
-/** Each row's edits go out one at a time, in order. A turn ends with the row's tags as the bank has them. */
-const turns = perSignIn(() => new Map<string, Promise<TagLabel[]>>());
+export function shownTags(row: Transaction): TagLabel[] {
+  const edits = pending().edits.getState()[row.id];
+  return edits?.length ? applyEdits(row.tags, edits) : row.tags;
+}
 
 export function useShownTags(row: Transaction): TagLabel[] {
-  const edits = useStore(pendingEdits(), (pending) => pending[row.id]);
-  return edits ? applyEdits(row.tags, edits) : row.tags;
+  useStore(pending().edits, (edits) => edits[row.id]);
+  return shownTags(row);
 }
 
-async function send(id: string, { tag, action }: TagEdit, before: TagLabel[]): Promise<TagLabel[]> {
-  if (action === 'add') {
-    const request = { params: { id }, body: { name: tag.name }, idempotencyKey: newId() };
-    return (await api.call('POST /transactions/:id/tags', request)).tags;
-  }
-  const tagId = tagNamed(before, tag.name)?.id;
-  if (tagId) await api.call('DELETE /transactions/:id/tags/:tagId', { params: { id, tagId } });
-  return before.filter((other) => other.id !== tagId);
-}
-
-function dropEdit(id: string, edit: TagEdit): void {
-  pendingEdits().setState(({ [id]: edits = [], ...others }) => {
-    const left = edits.filter((other) => other !== edit);
-    return left.length > 0 ? { ...others, [id]: left } : others;
-  }, true);
-}
-
-async function editTags({ id, tags }: Transaction, edit: TagEdit): Promise<void> {
-  pendingEdits().setState((pending) => ({ [id]: [...(pending[id] ?? []), edit] }));
-  const previous = turns().get(id) ?? Promise.resolve(tags);
-  const sent = previous.then((before) => {
-    // Signing out empties the queue.
-    if (!pendingEdits().getState()[id]?.includes(edit)) throw cancelledError();
-    return send(id, edit, before);
-  });
-  const turn = sent.catch(() => previous);
-  turns().set(id, turn);
+async function editTags(id: string, edit: TagEdit, send: () => Promise<unknown>): Promise<void> {
+  const { edits, inTurn } = pending();
+  edits.setState((all) => ({ [id]: [...(all[id] ?? []), edit] }));
   try {
-    changeRow(id, { tags: await sent });
-    void refreshTags();
-    void refreshTotals();
+    await inTurn(send);
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    if (error.kind === 'cancelled') return;
-    // The bank may have made the change after all.
-    if (error.outcomeUnknown) void queryClient.invalidateQueries({ queryKey: transactionKeys.detail(id) });
-    throw error;
+    if (!hasCode(error, 'cancelled')) throw error;
   } finally {
-    // In step with the caches telling their screens, or the chip would blink.
-    notifyManager.schedule(() => {
-      if (turns().get(id) === turn) turns().delete(id);
-      dropEdit(id, edit);
-    });
+    edits.setState((all) => ({ [id]: all[id]?.filter((other) => other !== edit) }));
   }
 }
 
 /** Shows at once. If it rejects, the row is back as it was. */
-export function addTag(row: Transaction, typed: string): Promise<void> {
+export function addTag({ id }: Transaction, typed: string): Promise<void> {
   const name = tidy(typed);
-  const known = tagNamed(queryClient.getQueryData<TagLabel[]>(listKey(tagList)) ?? [], name);
-  return editTags(row, { action: 'add', tag: known ?? { id: newId(), name, color: defaultTagColor(name) } });
+  const known = tagNamed(bankStore().getState().tags ?? [], name);
+  const tag = known ?? { id: newId(), name, color: defaultTagColor(name) };
+  // By id where there is one, so that a tag which another phone has just renamed is not made again.
+  const request = { params: { id }, body: { name, tagId: known?.id } };
+  return editTags(id, { action: 'add', tag }, () =>
+    writeRow(id, api.call('POST /transactions/:id/tags', request), (row) => row),
+  );
 }
 
-export const removeTag = (row: Transaction, tag: TagLabel): Promise<void> =>
-  editTags(row, { action: 'remove', tag });
+export const removeTag = ({ id }: Transaction, tag: TagLabel): Promise<void> =>
+  editTags(id, { action: 'remove', tag }, () => {
+    // A tag that was new when its chip was tapped has its real id by now.
+    const tagId = tagNamed(bankStore().getState().rows.get(id)?.tags ?? [], tag.name)?.id ?? tag.id;
+    const removal = api.call('DELETE /transactions/:id/tags/:tagId', { params: { id, tagId } });
+    return writeRow(id, removal, (_, row) => ({
+      ...row,
+      tags: row.tags.filter((other) => other.id !== tagId),
+    }));
+  });

@@ -1,8 +1,4 @@
-import { refreshCachedList, useCachedList, wholeCachedList } from '../../../core/query/cached-list';
-
-export const tagList = wholeCachedList('tags');
+import { useStoredList } from '../../../core/store/useStoredList';
 
 /** The user's tags by name, with their counts. */
-export const useTags = () => useCachedList(tagList);
-
-export const refreshTags = () => refreshCachedList(tagList);
+export const useTags = () => useStoredList('tags');

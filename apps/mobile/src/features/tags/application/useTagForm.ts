@@ -8,8 +8,9 @@ import { hasCode } from '../../../core/api/api-error';
 import { useEdits } from '../../../core/api/useEdits';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { ruledText, submitter } from '../../../core/forms';
+import { catchUp } from '../../../core/store/catch-up';
 import { createTag, editTag } from './manage';
-import { refreshTags, useTags } from './tags';
+import { useTags } from './tags';
 
 const schema = object({ name: ruledText(checkTagName), color: string().oneOf(TAG_COLORS).required() });
 export type TagValues = InferType<typeof schema>;
@@ -37,7 +38,7 @@ export function useTagForm(tag: Tag | undefined, onSaved: () => void) {
     } catch (error) {
       if (tag && hasCode(error, 'tag_exists')) {
         // The other tag may be new to this phone, and the question quotes counts.
-        await refreshTags();
+        await catchUp();
         setClashingId(error.body.tagId);
       }
       throw error;

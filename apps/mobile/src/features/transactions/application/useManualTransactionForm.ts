@@ -14,14 +14,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { boolean, object, string, type InferType } from 'yup';
 import { api } from '../../../core/api/api';
-import { unlessAlreadyGone } from '../../../core/api/api-error';
 import { useEdits } from '../../../core/api/useEdits';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { chosenDay, ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
 import { phoneToday } from '../../../core/i18n/dates';
 import { i18n } from '../../../core/i18n/i18n';
-import { refreshEverything } from '../../../core/query/query-client';
-import { changeRow, changeRows } from './row-cache';
+import { catchUp } from '../../../core/store/catch-up';
+import { deleteWithDrafts } from '../../drafts/application/deleting';
 
 const schema = object({
   direction: string()
@@ -57,11 +56,8 @@ function valuesOf(row: Transaction | undefined): Values {
 const signed = (direction: Values['direction'], amount: Cents) =>
   direction === 'out' ? negate(magnitude(amount)) : amount;
 
-export async function deleteManualTransaction(id: string): Promise<void> {
-  await api.call('DELETE /transactions/:id', { params: { id } }).catch(unlessAlreadyGone);
-  changeRows((row) => (row.id === id ? undefined : row));
-  void refreshEverything();
-}
+export const deleteManualTransaction = (id: string): Promise<void> =>
+  deleteWithDrafts(api.call('DELETE /transactions/:id', { params: { id } }), (row) => row.id === id);
 
 export function useManualTransactionForm(
   account: Account,
@@ -88,14 +84,14 @@ export function useManualTransactionForm(
     };
     if (row) {
       const edit = { params: { id: row.id }, body: editsOf(body) };
-      changeRow(row.id, await api.call('PATCH /transactions/:id', edit));
+      await api.call('PATCH /transactions/:id', edit);
     } else {
       const params = { id: account.id };
       await withKey((idempotencyKey) =>
         api.call('POST /accounts/:id/transactions', { params, body, idempotencyKey }),
       );
     }
-    void refreshEverything();
+    await catchUp();
     onSaved();
   });
   return {

@@ -1,37 +1,32 @@
-import type { Attachment, Transaction } from '@bank/contract/wire/transactions';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { api } from '../../../core/api/api';
-import { useSavedRows } from './recent';
-import { changeRow, findRow, transactionKeys } from './row-cache';
+import { hasCode } from '../../../core/api/api-error';
+import { refreshEverything } from '../../../core/query/query-client';
+import { isRecent } from '../../../core/store/holdings';
+import { expectRows, useBankStore, useRow } from '../../../core/store/store';
 
-/** `attachments` is undefined while the row is only known from a list. */
-export type ShownTransaction = Transaction & { attachments?: Attachment[] };
+async function fetchRow(id: string, signal: AbortSignal): Promise<'stored' | 'gone'> {
+  const keep = expectRows();
+  try {
+    keep([await api.call('GET /transactions/:id', { params: { id }, signal })]);
+    return 'stored';
+  } catch (error) {
+    if (hasCode(error, 'not_found')) return 'gone';
+    throw error;
+  }
+}
 
-/** Shows the list's copy at once, and then the bank's. */
+/** The store's row. The bank is asked only for one that the feed does not keep current. */
 export function useTransaction(id: string) {
-  const { data, dataUpdatedAt, error, refetch } = useQuery<ShownTransaction>({
-    queryKey: transactionKeys.detail(id),
-    queryFn: ({ signal }) => api.call('GET /transactions/:id', { params: { id }, signal }),
-    initialData: () => findRow(id),
-    initialDataUpdatedAt: 0,
+  const row = useRow(id);
+  const asks = useBankStore((held) => held.restored && !(row && isRecent(held, row)));
+  const { data, error } = useQuery({
+    queryKey: ['transaction', id],
+    queryFn: ({ signal }) => fetchRow(id, signal),
+    meta: { changesWith: ['transactions'] },
+    enabled: asks,
     gcTime: 0,
   });
-
-  // What the bank says of this row is news to the lists too.
-  useEffect(() => {
-    if (!data?.attachments) return;
-    const { attachments: _photos, ...fresh } = data;
-    if (JSON.stringify(fresh) !== JSON.stringify(findRow(id) ?? fresh)) changeRow(id, fresh);
-  }, [id, data]);
-
-  // Opened from outside any list, the row may still be among the saved ones, which nothing has read yet.
-  const saved = useSavedRows(data?.accountId);
-  const row: ShownTransaction | undefined = data ?? saved.lists.flat().find((other) => other?.id === id);
-  return {
-    row,
-    updatedAt: dataUpdatedAt || saved.updatedAt,
-    error: saved.restoring && !row ? null : error,
-    refresh: refetch,
-  };
+  const gone = asks && data === 'gone';
+  return { row: gone ? undefined : row, gone, error, refresh: refreshEverything };
 }

@@ -1,66 +1,86 @@
+import { MAX_PAGE_SIZE } from '@bank/contract/limits';
+import { newestFirst, transactionMatcher, type Place } from '@bank/contract/transactions';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { api } from '../../../core/api/api';
-import { networkError } from '../../../core/api/api-error';
 import { useOnline } from '../../../core/api/connectivity';
-import { savedMatches, useSavedRows } from './recent';
-import { transactionKeys } from './row-cache';
+import { bankToday } from '../../../core/bank-day';
+import { refreshEverything } from '../../../core/query/query-client';
+import { bankStore, expectRows, useBankStore } from '../../../core/store/store';
+import { recentMatches, useAskingTheBank, useRecentMatches } from './recent-matches';
 
 export interface TransactionsState {
   /** Undefined while there is nothing to show yet. */
   rows: Transaction[] | undefined;
   /** True when the rows are the phone's own matches, because the bank cannot be asked. */
   fromSaved: boolean;
+  /** True when the rows are all of the matches. */
+  whole: boolean;
   online: boolean;
   reachesBackTo: string | undefined;
-  updatedAt: number | undefined;
   error: Error | null;
   hasMore: boolean;
   loadMore: () => void;
   refresh: () => Promise<unknown>;
 }
 
-/** The endless list for a filter, which must keep its identity between renders. Saved rows stand in until the bank answers. */
+/** Puts a page's rows in the store, and keeps their ids. Pages start where the phone's own rows end. */
+async function fetchPage(filter: TransactionFilter, cursor: string | undefined, signal: AbortSignal) {
+  const gapDay = recentMatches(bankStore().getState(), filter).gap?.postedAt;
+  const [to] = [filter.to, gapDay].sort();
+  const keep = expectRows();
+  const query = { ...filter, to, cursor, limit: cursor ? MAX_PAGE_SIZE : undefined };
+  const { items, nextCursor } = await api.call('GET /transactions', { query, signal });
+  keep(items);
+  return { ids: items.map(({ id }) => id), nextCursor };
+}
+
+/** Recent matches below the gap wait until the bank's pages reach them, or rows would arrive above them. */
+function merged(matches: Transaction[], listed: Transaction[], gap: Place | undefined): Transaction[] {
+  const settled = gap ? matches.filter((row) => newestFirst(row, gap) < 0) : matches;
+  if (listed.length === 0) return settled.length > 0 ? settled : matches;
+  return [...new Set([...settled, ...listed])].sort(newestFirst);
+}
+
+/** The endless list for a filter, which must keep its identity: the phone's matches at once, and then the bank's. */
 export function useTransactions(filter: TransactionFilter): TransactionsState {
   const online = useOnline();
-  const { lists, restoring, reachesBackTo, updatedAt } = useSavedRows(filter.accountId);
-  const { data, dataUpdatedAt, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: transactionKeys.list(filter),
-    queryFn: ({ pageParam, signal }) =>
-      api.call('GET /transactions', { query: { ...filter, cursor: pageParam }, signal }),
+  const { matches, gap, complete } = useRecentMatches(filter);
+  const held = useBankStore(({ rows }) => rows);
+  const feedError = useBankStore(({ error }) => error);
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['transactions', filter],
+    queryFn: ({ pageParam, signal }) => fetchPage(filter, pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    // Once left, a list is dropped: it would come back with stale matches, and refetch every page.
-    gcTime: 0,
-    enabled: online,
+    ...useAskingTheBank(filter, !complete),
   });
+  const whole = complete || (data !== undefined && !hasNextPage);
+  const hasMore = !whole && online && !error;
 
-  const live = useMemo(() => data?.pages.flatMap(({ items }) => items), [data]);
+  const rows = useMemo(() => {
+    const ids = complete ? [] : (data?.pages.flatMap((page) => page.ids) ?? []);
+    const listed = ids.flatMap((id) => held.get(id) ?? []).filter(transactionMatcher(filter));
+    const found = merged(matches ?? [], listed, hasMore ? gap : undefined);
+    return found.length > 0 || whole || (matches && !online) ? found : undefined;
+  }, [complete, data, held, filter, matches, hasMore, gap, whole, online]);
 
-  // The list reports its end only once for the same rows, so the wish is kept through a refresh under way.
-  const [readToEnd, setReadToEnd] = useState<Transaction[]>();
-  const wantsMore = readToEnd === live && online && hasNextPage && !isFetching && !error;
-  useEffect(() => void (wantsMore && fetchNextPage()), [wantsMore, readToEnd, fetchNextPage]);
+  // The list reports its end only once for the same rows, so the wish is kept until it has grown.
+  const [end, setEnd] = useState<{ filter: TransactionFilter; length: number }>();
+  const length = rows?.length ?? 0;
+  const wantsMore = end?.filter === filter && length <= end.length && hasMore && hasNextPage && !isFetching;
+  useEffect(() => void (wantsMore && fetchNextPage()), [wantsMore, data, fetchNextPage]);
 
-  const needsSaved = !live || !online;
-  const saved = useMemo(
-    () => (needsSaved ? savedMatches(lists, filter) : undefined),
-    [needsSaved, lists, filter],
-  );
-
-  // Going offline never shortens a list that the user has scrolled through.
-  const fromSaved = !online && saved !== undefined && (!live || (hasNextPage && saved.length > live.length));
-  const standIn = !error && saved?.length ? saved : undefined;
   return {
-    rows: fromSaved ? saved : (live ?? standIn),
-    fromSaved,
+    rows,
+    fromSaved: !online && rows !== undefined,
+    whole,
     online,
-    reachesBackTo,
-    updatedAt: fromSaved ? updatedAt : dataUpdatedAt || undefined,
-    error: restoring ? null : (error ?? (online ? null : networkError())),
-    hasMore: online && !error && (hasNextPage || !live),
-    loadMore: () => setReadToEnd(live),
-    refresh: refetch,
+    reachesBackTo: gap && [gap.postedAt, bankToday()].sort()[0],
+    error: error ?? (rows || online ? null : feedError),
+    hasMore,
+    loadMore: () => setEnd({ filter, length }),
+    refresh: refreshEverything,
   };
 }
