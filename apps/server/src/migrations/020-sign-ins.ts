@@ -13,7 +13,7 @@ create table sign_in_notices (
 );
 create index on sign_in_notices (new_session_id);
 
--- A push with no alert tells of a new sign-in.
+-- A push with no alert, such as that of a new sign-in, opens Home.
 alter table pushes
   alter alert_id drop not null,
   alter account_id drop not null,

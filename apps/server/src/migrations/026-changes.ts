@@ -72,6 +72,8 @@ create trigger log_change after insert or update or delete on tag_rules for each
 create trigger log_change after insert or update or delete on tags for each row execute function log_change('tags');
 create trigger log_change after update of name on institutions for each row
   execute function log_change('accounts', 'select user_id from accounts where institution_id = $1.id');
+create trigger log_change after update of state on push_deliveries for each row
+  execute function log_change('alerts', 'select user_id from pushes where id = $1.push_id and alert_id is not null');
 create trigger log_change after insert or delete on sign_in_notices for each row
   execute function log_change('sessions', 'select user_id from sessions where id = $1.session_id');
 create trigger log_change after insert or update or delete on statements for each row
