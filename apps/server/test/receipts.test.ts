@@ -173,6 +173,21 @@ describe('filing', () => {
     expect((await user.receipt(id)).transactionId).toBe(hold);
   });
 
+  test('one that the bank filed follows its charge when that is voided and sent anew, and phones hear of it', async () => {
+    const user = await shopper();
+    const [id, hold] = [
+      await user.addRead(hardware),
+      await user.charge('-84.37', SHOP, { status: 'pending' }),
+    ];
+    expect((await user.receipt(id)).transactionId).toBe(hold);
+    const { cursor } = (await user.get('/changes')).body;
+    await bank.cli('settle', hold, '--void');
+    expect(await user.receipt(id)).toMatchObject({ state: 'waiting', candidates: [] });
+    expect((await user.get(`/changes?cursor=${cursor}`)).body.changed).toContain('receipts');
+    const anew = await user.charge();
+    expect((await user.receipt(id)).transactionId).toBe(anew);
+  });
+
   test('a charge that commits only after the receipt was read is still found', async () => {
     const user = await shopper();
     const feed = await bank.pool().connect();

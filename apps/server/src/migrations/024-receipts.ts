@@ -167,4 +167,13 @@ begin
   return null;
 end $$;
 create trigger follow_filing after insert or delete on attachments for each row execute function follow_filing();
+
+-- The core corrects a charge by voiding it and sending another, which the receipt should follow.
+create function free_receipts() returns trigger language plpgsql as $$
+begin
+  delete from attachments where transaction_id = new.id and filed_by = 'bank' and kind = 'receipt';
+  return null;
+end $$;
+create trigger free_receipts after update of is_reversed on transactions
+  for each row when (new.is_reversed and not old.is_reversed) execute function free_receipts();
 `;

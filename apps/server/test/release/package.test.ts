@@ -42,6 +42,9 @@ test.each([
   expect(await run(command, ['bank', 'account', 'list', 'demo'], { env, quiet: true })).toContain(
     'Everyday Checking',
   );
+  await expect
+    .poll(() => bank.sql('select merchant from receipts'), { timeout: 60_000 })
+    .toEqual([{ merchant: "Nonna's Kitchen" }]);
 
   const browser = await chromium.launch(chromiumOptions());
   onTestFinished(() => browser.close());

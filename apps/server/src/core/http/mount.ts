@@ -9,7 +9,7 @@ import { originOf } from './origin';
 import { limitAnonymous } from './rate-limit';
 import type { AnyCall, Caller, ClientInfo, Creator, Download, Route } from './routes';
 import type { TakeTurn } from './turns';
-import { readUploads } from './uploads';
+import { inUploadTurn, readUploads } from './uploads';
 
 /** Those who are not signed in share one customer's part of the pool. */
 const STRANGERS = 'strangers';
@@ -51,6 +51,34 @@ export function mount(
   const paramNames = url.match(/(?<=:)\w+/g) ?? [];
   const callers = new WeakMap<FastifyRequest, Caller>();
 
+  async function respond(request: FastifyRequest, reply: FastifyReply) {
+    const { params, query } = request;
+    const input = endpoint.files ? await readUploads(request, endpoint) : { body: request.body, uploads: {} };
+    const caller = callers.get(request);
+    const origin = isPublic ? originOf(request) : undefined;
+    if (origin && method === 'POST') await takeTurn(STRANGERS, () => limitAnonymous(services, origin));
+    const call = {
+      ...services,
+      ...caller,
+      ...input,
+      origin,
+      params,
+      query,
+      client: clientInfo(request),
+    };
+    const key = method === 'POST' && !isPublic ? readIdempotencyKey(request, endpoint) : undefined;
+    const work = async () => {
+      const result =
+        typeof handler === 'function' ? await handler({ ...call, idempotencyKey: key } as AnyCall) : handler;
+      return endpoint.creates
+        ? createOnce(route, result as Creator<AnyCall, unknown>, call as AnyCall, key)
+        : result;
+    };
+    const answer = await (caller && method !== 'GET' ? takeTurn(caller.userId, work) : work());
+    if (endpoint.download) return sendDownload(reply, answer as Download);
+    return endpoint.response ? reply.code(endpoint.creates ? 201 : 200).send(answer) : reply.code(204).send();
+  }
+
   app.route({
     method,
     url,
@@ -69,38 +97,9 @@ export function mount(
     onRequest: async (request) => {
       if (!isPublic) callers.set(request, await authenticate(request));
     },
-    handler: async (request, reply) => {
-      const { params, query } = request;
-      const input = endpoint.files
-        ? await readUploads(request, endpoint)
-        : { body: request.body, uploads: {} };
-      const caller = callers.get(request);
-      const origin = isPublic ? originOf(request) : undefined;
-      if (origin && method === 'POST') await takeTurn(STRANGERS, () => limitAnonymous(services, origin));
-      const call = {
-        ...services,
-        ...caller,
-        ...input,
-        origin,
-        params,
-        query,
-        client: clientInfo(request),
-      };
-      const key = method === 'POST' && !isPublic ? readIdempotencyKey(request, endpoint) : undefined;
-      const work = async () => {
-        const result =
-          typeof handler === 'function'
-            ? await handler({ ...call, idempotencyKey: key } as AnyCall)
-            : handler;
-        return endpoint.creates
-          ? createOnce(route, result as Creator<AnyCall, unknown>, call as AnyCall, key)
-          : result;
-      };
-      const answer = await (caller && method !== 'GET' ? takeTurn(caller.userId, work) : work());
-      if (endpoint.download) return sendDownload(reply, answer as Download);
-      return endpoint.response
-        ? reply.code(endpoint.creates ? 201 : 200).send(answer)
-        : reply.code(204).send();
-    },
+    handler: (request, reply) =>
+      endpoint.files
+        ? inUploadTurn(request, callers.get(request)?.userId ?? STRANGERS, () => respond(request, reply))
+        : respond(request, reply),
   });
 }

@@ -3,8 +3,25 @@ import type { Endpoint } from '@bank/contract/wire/endpoint';
 import type { FastifyRequest } from 'fastify';
 import { errorCode, HttpError, malformed } from '../errors';
 import { describeIssue } from './error-answers';
+import { fairTurns } from './turns';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+/** More than the app sends of a photo. */
+const SMALL_BYTES = 2 * 1024 * 1024;
+const PATIENCE_MS = 60_000;
+
+const smallTurn = fairTurns({ eachCaller: 5, patienceMs: PATIENCE_MS });
+const largeTurn = fairTurns({ eachCaller: 2, inAll: 8, patienceMs: PATIENCE_MS });
+
+/** An upload is held in memory until it is answered, so it is not read before its turn. */
+export function inUploadTurn<Result>(
+  { headers }: FastifyRequest,
+  userId: string,
+  work: () => Promise<Result>,
+) {
+  const takeTurn = Number(headers['content-length']) <= SMALL_BYTES ? smallTurn : largeTurn;
+  return takeTurn(userId, work);
+}
 
 /**
  * Reads a multipart request: its files into memory, and its other fields through the endpoint's schema. A file's own
@@ -16,7 +33,7 @@ export async function readUploads(request: FastifyRequest, { files = [], body, m
   const tooLarge = () =>
     new HttpError(413, {
       code: `${kind}_too_large`,
-      message: `${maxFileBytes ? 'A file' : 'An image'} can be at most ${fileSize / 2 ** 20} MB`,
+      message: `A file can be at most ${fileSize / 2 ** 20} MB`,
     });
   if (!request.isMultipart()) {
     throw new HttpError(415, {
