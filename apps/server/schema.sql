@@ -630,6 +630,14 @@ begin
   return new;
 end $$;
 
+CREATE FUNCTION free_receipts() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  delete from attachments where transaction_id = new.id and filed_by = 'bank' and kind = 'receipt';
+  return null;
+end $$;
+
 CREATE FUNCTION gather_receipt_text() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -2355,6 +2363,8 @@ CREATE TRIGGER follow_filing AFTER INSERT OR DELETE ON attachments FOR EACH ROW 
 CREATE TRIGGER follow_updates AFTER UPDATE ON transactions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION follow_ledger();
 
 CREATE TRIGGER forget_text BEFORE UPDATE OF kind ON attachments FOR EACH ROW WHEN ((new.kind = 'check'::text)) EXECUTE FUNCTION forget_text();
+
+CREATE TRIGGER free_receipts AFTER UPDATE OF is_reversed ON transactions FOR EACH ROW WHEN ((new.is_reversed AND (NOT old.is_reversed))) EXECUTE FUNCTION free_receipts();
 
 CREATE TRIGGER gather_receipt_text AFTER INSERT OR DELETE OR UPDATE OF text, kind, transaction_id ON attachments FOR EACH ROW EXECUTE FUNCTION gather_receipt_text();
 
