@@ -1,4 +1,5 @@
 import { DEFAULT_MONEY_LIMITS } from '@bank/contract/money-rules';
+import { checkFunds } from '@bank/contract/movements';
 import { expect, test } from 'vitest';
 import { useBank } from './support/bank';
 import { moneyCustomer, outcome } from './support/money';
@@ -42,4 +43,9 @@ test('a limit that is no positive amount is refused, and nothing changes', async
   await expect(bank.sql("update money_limits set payment = 'NaN'")).rejects.toThrow('money_limits_positive');
   await expect(bank.sql('delete from money_limits')).rejects.toThrow('cannot be removed');
   expect(await published()).toEqual(before);
+});
+
+test("the database's refusal of short funds is the one that the form gives", async () => {
+  const user = await moneyCustomer(bank, '1.00');
+  expect((await user.transfer('1.01')).body).toMatchObject(checkFunds(101, '1.00'));
 });

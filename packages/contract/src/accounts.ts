@@ -11,9 +11,6 @@ export const isCashType = (type: AccountType): boolean => type === 'checking' ||
 /** A closed account leaves the totals and takes no new money. Its history stays readable. */
 export const isOpen = ({ closedOn }: { closedOn?: string | null }): boolean => !closedOn;
 
-export const checkOpen = (account: { closedOn?: string | null }, field: string): Refusal | undefined =>
-  isOpen(account) ? undefined : refusal('account_closed', 'That account is closed', field);
-
 export const checkInstitutionName = (name: string) =>
   checkLine(name, { field: 'institutionName', label: 'Institution name', limit: 60 });
 

@@ -1,15 +1,7 @@
 import type { Day } from './days';
 import { sum, toCents, type Cents } from './money';
-import {
-  checkDailyLimit,
-  checkItemLimit,
-  checkPositive,
-  isBankCashAccount,
-  DEFAULT_MONEY_LIMITS,
-  type MoneyLimits,
-} from './money-rules';
-import { refusal, type Refusal } from './refusal';
-import type { Account } from './wire/accounts';
+import { checkDailyLimit, checkItemLimit, checkPositive, type MoneyLimits } from './money-rules';
+import type { Refusal } from './refusal';
 import type { Deposit } from './wire/deposits';
 
 export const DEPOSIT_STATUSES = ['submitted', 'under_review', 'accepted', 'rejected'] as const;
@@ -37,17 +29,3 @@ export const checkDepositAmount = (
   checkPositive(amount) ??
   checkItemLimit(amount, limits, 'deposit') ??
   checkDailyLimit(amount, depositedToday, limits, 'deposit');
-
-export function checkDeposit(
-  account: Pick<Account, 'type' | 'isExternal'>,
-  amount: Cents,
-  depositedToday: Cents,
-  limits = DEFAULT_MONEY_LIMITS,
-) {
-  if (isBankCashAccount(account)) return checkDepositAmount(amount, depositedToday, limits);
-  return refusal(
-    'deposit_account_invalid',
-    'Deposit to a checking or savings account at the bank',
-    'accountId',
-  );
-}

@@ -1,16 +1,7 @@
-import { checkOpen } from './accounts';
 import { isDay, type Day } from './days';
 import { sum, toCents, type Cents } from './money';
-import {
-  checkDailyLimit,
-  checkItemLimit,
-  checkPositive,
-  isBankCashAccount,
-  DEFAULT_MONEY_LIMITS,
-  type MoneyLimits,
-} from './money-rules';
+import { checkDailyLimit, checkItemLimit, checkPositive, type MoneyLimits } from './money-rules';
 import { refusal, type Refusal } from './refusal';
-import type { Account } from './wire/accounts';
 import type { Movement } from './wire/movements';
 
 export const MOVEMENT_KINDS = ['transfer', 'payment'] as const;
@@ -20,8 +11,6 @@ export const MOVEMENT_STATUSES = ['scheduled', 'processing', 'completed', 'faile
 export type MovementStatus = (typeof MOVEMENT_STATUSES)[number];
 
 export const NOT_CANCELLABLE = refusal('not_cancellable', 'Only a scheduled item can be cancelled');
-
-type Party = Pick<Account, 'id' | 'type' | 'isExternal' | 'availableBalance' | 'closedOn'>;
 
 /** Failed and cancelled items moved nothing. */
 export const isLive = ({ status }: Pick<Movement, 'status'>): boolean =>
@@ -51,16 +40,10 @@ export function checkMovementDay(day: Day, today: Day): Refusal | undefined {
   return refusal('date_too_far', 'Choose a date at most a year ahead', 'scheduledFor');
 }
 
-function checkSource(from: Party): Refusal | undefined {
-  if (isBankCashAccount(from)) return checkOpen(from, 'fromAccountId');
-  return refusal('source_invalid', 'Send from a checking or savings account at the bank', 'fromAccountId');
-}
-
-export function checkDestination(to: Party, fromAccountId: string): Refusal | undefined {
-  if (to.id === fromAccountId) return refusal('same_account', 'Choose two different accounts', 'toAccountId');
-  if (!to.isExternal) return checkOpen(to, 'toAccountId');
-  return refusal('destination_invalid', 'Transfers go only to your accounts at the bank', 'toAccountId');
-}
+export const checkDestination = (toAccountId: string, fromAccountId: string): Refusal | undefined =>
+  toAccountId === fromAccountId
+    ? refusal('same_account', 'Choose two different accounts', 'toAccountId')
+    : undefined;
 
 /** A transfer names an account and a payment names a payee, never both. */
 export function checkRecipient(request: {
@@ -78,36 +61,26 @@ export function checkRecipient(request: {
     : undefined;
 }
 
-export interface ProposedMovement {
+interface ProposedAmount {
   kind: MovementKind;
   amount: Cents;
-  scheduledFor: Day;
-  today: Day;
-  from: Party;
-  /** For a transfer. */
-  to?: Party;
   /** `paymentsOn` its date. */
   paidThatDay: Cents;
-  limits?: MoneyLimits;
+  limits: MoneyLimits;
 }
 
-export function checkMovementAmount(proposal: Omit<ProposedMovement, 'from'> & { from?: Party }) {
-  const { kind, amount, scheduledFor, today, from, paidThatDay, limits = DEFAULT_MONEY_LIMITS } = proposal;
-  const isShort = from !== undefined && scheduledFor === today && amount > toCents(from.availableBalance);
-  return (
-    checkPositive(amount) ??
-    checkItemLimit(amount, limits, kind) ??
-    (kind === 'payment' ? checkDailyLimit(amount, paidThatDay, limits, kind) : undefined) ??
-    (isShort ? refusal('insufficient_funds', 'Exceeds available balance', 'amount') : undefined)
-  );
-}
+export const checkMovementAmount = ({
+  kind,
+  amount,
+  paidThatDay,
+  limits,
+}: ProposedAmount): Refusal | undefined =>
+  checkPositive(amount) ??
+  checkItemLimit(amount, limits, kind) ??
+  (kind === 'payment' ? checkDailyLimit(amount, paidThatDay, limits, kind) : undefined);
 
-export function checkMovement(proposal: ProposedMovement): Refusal | undefined {
-  const { from, to, scheduledFor, today } = proposal;
-  return (
-    checkSource(from) ??
-    (to && checkDestination(to, from.id)) ??
-    checkMovementDay(scheduledFor, today) ??
-    checkMovementAmount(proposal)
-  );
-}
+/** The form's warning for an item dated today. The database decides, as it takes the hold. */
+export const checkFunds = (amount: Cents, availableBalance: string): Refusal | undefined =>
+  amount > toCents(availableBalance)
+    ? refusal('insufficient_funds', 'Exceeds available balance', 'amount')
+    : undefined;

@@ -64,6 +64,32 @@ async function reviewTransfer(amount) {
 }
 
 describe('moving money', () => {
+  test("the forms state and hold the bank's own limits", async () => {
+    const api = createFakeApi();
+    api.bank.config = {
+      limits: {
+        transfer: '20000.00',
+        payment: '100.00',
+        dailyPayment: '150.00',
+        deposit: '60.00',
+        dailyDeposit: '70.00',
+      },
+    };
+    addFakeAccount(api.bank, '50000.00');
+    addFakeAccount(api.bank, '0.00', { type: 'savings' });
+    await signIn(api);
+    await tab('Deposit');
+    await sees('Up to $60.00 per check and $70.00 per day');
+    await fill({ Amount: '60.01' });
+    await tap('Continue');
+    await sees('Exceeds the limit of $60.00 per check');
+    await tab('Move money');
+    await reviewTransfer('20000.01');
+    await sees('Exceeds the limit of $20,000.00 per transfer');
+    await reviewTransfer('20000');
+    await enabledButton('Confirm');
+  });
+
   test('typed amounts mean what people mean, and a double tap and a lost answer make one movement', async () => {
     const { api } = bankWithAccounts();
     await signIn(api);

@@ -1,4 +1,4 @@
-import { checkCardInUse } from '@bank/contract/cards';
+import { isCardInUse } from '@bank/contract/cards';
 import type { DebitCard } from '@bank/contract/wire/cards';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -25,7 +25,7 @@ export function CardPanel({ card }: { card: DebitCard }) {
     onError: toastError,
   });
   const on = card.status === 'active';
-  const inUse = !checkCardInUse(card.status);
+  const inUse = isCardInUse(card.status);
   const disabled = !online || isPending;
   return (
     <View style={styles.panel}>

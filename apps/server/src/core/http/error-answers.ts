@@ -16,10 +16,18 @@ export function describeIssue(field: string, problem: string): HttpError {
   return malformed(`${field}${/^[a-z]/.test(problem) ? '' : ':'} ${problem}`, field);
 }
 
-function fromDatabase({ code = '', message, hint }: pg.DatabaseError): HttpError | undefined {
+/** The request's field that a refusal of the database is about. */
+const REFUSED_FIELDS: Record<string, string> = {
+  source_invalid: 'fromAccountId',
+  destination_invalid: 'toAccountId',
+  deposit_account_invalid: 'accountId',
+  insufficient_funds: 'amount',
+};
+
+function fromDatabase({ code = '', message, hint = 'refused' }: pg.DatabaseError): HttpError | undefined {
   // Raised by our own `refuse()`, with the status in the code.
   if (code.startsWith('BK'))
-    return new HttpError(Number(code.slice(2)), { code: hint ?? 'refused', message });
+    return new HttpError(Number(code.slice(2)), { code: hint, message, field: REFUSED_FIELDS[hint] });
   if (code === '22003') {
     return new HttpError(422, { code: 'amount_too_large', message: 'That would make the balance too large' });
   }

@@ -1,4 +1,4 @@
-import { checkDeposit, depositsOn, type CheckSide } from '@bank/contract/deposits';
+import { checkDepositAmount, depositsOn, type CheckSide } from '@bank/contract/deposits';
 import { toCents } from '@bank/contract/money';
 import type { List } from '@bank/contract/wire/common';
 import type { Deposit, DepositRequest } from '@bank/contract/wire/deposits';
@@ -54,15 +54,13 @@ export async function stageCheckImages(images: Record<CheckSide, Buffer>, stage:
 
 type NewDeposit = DepositRequest & { frontPath: string; backPath: string; idempotencyKey?: string };
 
-/** `db` must be a transaction. */
+/** `db` must be a transaction. Triggers check that the account takes checks. */
 export async function addDeposit(db: Database, userId: string, deposit: NewDeposit): Promise<string> {
   await lockMoney(db, userId);
   const today = await bankToday(db);
-  const account = await readAccount(db, userId, deposit.accountId);
+  await readAccount(db, userId, deposit.accountId);
   const earlier = await selectDeposits(db, userId).where('submittedOn', '=', today).execute();
-  enforce(
-    checkDeposit(account, toCents(deposit.amount), depositsOn(today, earlier), await readMoneyLimits(db)),
-  );
+  enforce(checkDepositAmount(toCents(deposit.amount), depositsOn(today, earlier), await readMoneyLimits(db)));
   const added = db.insertInto('deposits').values({ ...deposit, userId, submittedOn: today });
   return (await added.returning('id').executeTakeFirstOrThrow()).id;
 }

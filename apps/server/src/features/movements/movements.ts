@@ -1,5 +1,12 @@
 import { toCents } from '@bank/contract/money';
-import { checkMovement, checkRecipient, NOT_CANCELLABLE, paymentsOn } from '@bank/contract/movements';
+import {
+  checkDestination,
+  checkMovementAmount,
+  checkMovementDay,
+  checkRecipient,
+  NOT_CANCELLABLE,
+  paymentsOn,
+} from '@bank/contract/movements';
 import { checkPayeeUnchanged } from '@bank/contract/payees';
 import type { Movement, MovementRequest } from '@bank/contract/wire/movements';
 import { bankToday, type Database } from '../../core/database/connection';
@@ -10,7 +17,7 @@ import { readMoneyLimits } from './limits';
 import { lockMoney } from './lock-money';
 import { movementColumns, readMovement } from './queries';
 
-/** `db` must be a transaction. A trigger sets the status, copies the payee and takes the hold. */
+/** `db` must be a transaction. Triggers check the accounts and funds, set the status, copy the payee and take the hold. */
 export async function addMovement(
   db: Database,
   userId: string,
@@ -31,17 +38,12 @@ export async function addMovement(
     .select(['kind', 'status', 'scheduledFor', 'amount'])
     .where((eb) => eb.and({ userId, scheduledFor, kind: 'payment' }))
     .execute();
+  const from = await readAccount(db, userId, fromAccountId);
+  if (toAccountId) enforce(checkDestination((await readAccount(db, userId, toAccountId)).id, from.id));
+  enforce(checkMovementDay(scheduledFor, today));
+  const paidThatDay = paymentsOn(scheduledFor, thatDay);
   enforce(
-    checkMovement({
-      kind,
-      amount: toCents(amount),
-      scheduledFor,
-      today,
-      from: await readAccount(db, userId, fromAccountId),
-      to: toAccountId ? await readAccount(db, userId, toAccountId) : undefined,
-      paidThatDay: paymentsOn(scheduledFor, thatDay),
-      limits: await readMoneyLimits(db),
-    }),
+    checkMovementAmount({ kind, amount: toCents(amount), paidThatDay, limits: await readMoneyLimits(db) }),
   );
   const added = db
     .insertInto('moneyMovements')

@@ -3,6 +3,7 @@ import { toDecimal } from '@bank/contract/money';
 import { isBankCashAccount, type MoneyLimits } from '@bank/contract/money-rules';
 import {
   checkDestination,
+  checkFunds,
   checkMovementAmount,
   checkMovementDay,
   paymentsOn,
@@ -53,15 +54,17 @@ const schemaFor = ({ kind, today, accounts, payees, movements, limits }: Known) 
       fromAccountId: ruledText(() => (from ? undefined : unchosen('movements.chooseAccount'))),
       toAccountId: ruledText(() => {
         if (kind !== 'transfer') return undefined;
-        return to ? checkDestination(to, fromAccountId) : unchosen('movements.chooseAccount');
+        return to ? checkDestination(to.id, fromAccountId) : unchosen('movements.chooseAccount');
       }),
       payeeId: ruledText((payeeId) =>
         kind !== 'payment' || payees.some(({ id }) => id === payeeId)
           ? undefined
           : unchosen('movements.choosePayee'),
       ),
-      amount: typedAmount((amount) =>
-        checkMovementAmount({ kind, amount, scheduledFor, today, from, paidThatDay, limits }),
+      amount: typedAmount(
+        (amount) =>
+          checkMovementAmount({ kind, amount, paidThatDay, limits }) ??
+          (from && scheduledFor === today ? checkFunds(amount, from.availableBalance) : undefined),
       ),
       scheduledFor: ruledText((day) =>
         isDay(day) ? checkMovementDay(day, today) : unchosen('common.dayMissing'),
