@@ -40,7 +40,8 @@ test('a sweep removes every plain copy, and the wipe leaves nothing', async () =
   await createVault();
   await userFile('draft').write(bytesOf('draft'));
   const kept = appFiles();
-  for (const folder of ['ImagePicker', 'Camera', 'ImageManipulator', 'Contacts']) writePicture(folder, {});
+  for (const folder of ['ImagePicker', 'DocumentPicker', 'Camera', 'ImageManipulator', 'Contacts'])
+    writePicture(folder, {});
   await shareDocument(report('shared'));
   await sweepTemporaryFiles();
   expect(appFiles()).toEqual(kept);

@@ -34,7 +34,6 @@ export function PasscodeBoxes({ typed, invalid, refusals }: Props) {
   useAnnouncement(typed > 0 && progress);
   return (
     <View role="status">
-      {' '}
       <View accessible role="img" aria-label={progress}>
         <Animated.View style={shake}>
           <CodeBoxes secret value={'0'.repeat(typed)} length={PASSCODE_LENGTH} invalid={invalid} />

@@ -13,7 +13,7 @@ const codeOf = (error: unknown) => (error as { code?: unknown }).code;
 
 async function pickFolder(): Promise<Directory | undefined> {
   try {
-    return await Directory.pickDirectoryAsync();
+    return await whileInUse(Directory.pickDirectoryAsync());
   } catch (error) {
     if (CANCELLED.has(codeOf(error))) return undefined;
     throw error;

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { whileInUse } from '../in-use';
 import { thenRemove } from '../storage/plain-copies';
 import { readFileBytes } from '../storage/temporary-files';
 
@@ -12,7 +13,7 @@ export async function pickFile(
   types: string[],
   maxBytes: number,
 ): Promise<PickedFile | 'tooLarge' | undefined> {
-  const asset = (await getDocumentAsync({ type: types, base64: false })).assets?.[0];
+  const asset = (await whileInUse(getDocumentAsync({ type: types, base64: false }))).assets?.[0];
   if (!asset) return undefined;
   return thenRemove(asset.uri, async (uri) =>
     (asset.size ?? 0) > maxBytes ? 'tooLarge' : { name: asset.name, bytes: await readFileBytes(uri) },

@@ -2,9 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { newId } from '../ids';
 
 const OUR_FOLDER = 'Temporary';
+const PICKED_PHOTOS = 'ImagePicker';
 
 /** The others are where the camera, the pickers and the image manipulator leave plain copies. */
-const FOLDERS = [OUR_FOLDER, 'ImagePicker', 'Camera', 'ImageManipulator', 'Contacts'];
+const FOLDERS = [OUR_FOLDER, PICKED_PHOTOS, 'DocumentPicker', 'Camera', 'ImageManipulator', 'Contacts'];
 
 /** A place for a file that the phone itself will write. */
 export function newTemporaryFile(name: string): File {
@@ -39,7 +40,9 @@ export function removeTemporaryFile(uri: string): Promise<void> {
   return Promise.resolve();
 }
 
-export function sweepTemporaryFiles(): Promise<void> {
-  for (const name of FOLDERS) removeIfPossible(() => new Directory(Paths.cache, name));
+export function sweepTemporaryFiles({ keepPickedPhotos = false } = {}): Promise<void> {
+  for (const name of FOLDERS)
+    if (!(keepPickedPhotos && name === PICKED_PHOTOS))
+      removeIfPossible(() => new Directory(Paths.cache, name));
   return Promise.resolve();
 }

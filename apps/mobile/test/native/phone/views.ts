@@ -51,7 +51,12 @@ export function installViews({ global, task }) {
     cloneNodeWithNewProps: (view, changes) => clone(view, changes, view.children),
     cloneNodeWithNewChildren: (view) => clone(view, {}, []),
     cloneNodeWithNewChildrenAndProps: (view, changes) => clone(view, changes, []),
-    appendChild: (view, child) => view.children.push(child),
+    appendChild(view, child) {
+      // Only a development build checks this.
+      if (child.type === 'RCTRawText' && !/Text/.test(view.type))
+        throw new Error(`The text "${child.props.text}" is outside a <Text>`);
+      view.children.push(child);
+    },
     createChildSet: () => [],
     appendChildToSet: (set, child) => set.push(child),
     completeRoot(_root, children) {

@@ -1,4 +1,12 @@
-import { createAbsenceTimer, isInDoubt, isOverdue, MINUTE_MS, type Absence, type Presence } from './absence';
+import {
+  createAbsenceTimer,
+  isInDoubt,
+  isOverdue,
+  MINUTE_MS,
+  type Absence,
+  type LockDelay,
+  type Presence,
+} from './absence';
 import type { LockPorts } from './lock';
 import type { Scene } from './scene';
 
@@ -44,7 +52,7 @@ export function createAutoLock(
     },
 
     /** Call about every second. A phone does not sleep while the app is on screen, so the steady clock is enough. */
-    async checkIdle(): Promise<void> {
+    checkIdle: async (): Promise<void> => {
       const { presence, delay } = scene.state;
       const { lastAt, absorbed } = ports.use();
       const { steady } = ports.now();
@@ -52,6 +60,15 @@ export function createAutoLock(
       if (presence === 'background' || steady - Math.max(lastAt, attendedAt) < limit) return;
       attendedAt = steady;
       await onLeft('untouched');
+    },
+
+    /** False if the choice could not be saved. */
+    setDelay: async (delay: LockDelay): Promise<boolean> => {
+      const stored = scene.record.get();
+      if (!stored || !scene.isOpen()) return false;
+      const kept = await scene.record.commit({ ...stored, delay });
+      scene.update();
+      return kept;
     },
 
     /** The user has just proved who they are. */

@@ -91,3 +91,5 @@ export function createPasscodePad(ports: LockPorts, scene: Scene, on: Outcomes) 
     },
   };
 }
+
+export type PasscodePad = ReturnType<typeof createPasscodePad>;

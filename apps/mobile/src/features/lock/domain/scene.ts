@@ -26,6 +26,7 @@ export function createScene({ publish, writeRecord }: LockPorts) {
     record,
     attemptsLeft,
     update,
+    isOpen: () => state.phase === 'open',
 
     get state(): LockState {
       return state;

@@ -4,8 +4,8 @@ import { userEntryNames } from '../../../core/storage/user-storage';
 
 /**
  * Removes the plain files that the last run left. If Android killed that run behind the picker, the picked
- * photo is one of them and is collected only after unlocking, so the sweep waits for the next launch.
+ * photo is one of them and is collected only after unlocking, so it stays.
  */
 export async function sweepLastRun(): Promise<void> {
-  if ((await userEntryNames(PICK_UNDER_WAY)).length === 0) await sweepTemporaryFiles();
+  await sweepTemporaryFiles({ keepPickedPhotos: (await userEntryNames(PICK_UNDER_WAY)).length > 0 });
 }
