@@ -14,6 +14,7 @@ export const FILLED_BY_TRIGGER = [
   'cards.user_id',
   'deposits.confirmation_code',
   'money_movements.confirmation_code',
+  'transactions.merchant',
   'transactions.user_id',
 ];
 

@@ -1,5 +1,6 @@
 import { merchantKey } from '@bank/contract/merchants';
 import { foldForSearch } from '@bank/contract/search';
+import { tagKey } from '@bank/contract/tags';
 import { nameKey, tidy } from '@bank/contract/text';
 import { summarise } from '@bank/contract/totals';
 import { transactionMatcher } from '@bank/contract/transactions';
@@ -57,7 +58,10 @@ describe('search', () => {
     const spellings = {
       "Nonna's": ['nonnas', 'NONNA’S', 'nonna`s'],
       MACYS: ["macy's", 'macy´s'],
-      'TRADER JOE S #552': ["trader joe's", 'trader joes', 'traderjoes'],
+      'TRADER JOE S #552': ["trader joe's", 'trader joes', 'traderjoes', 'traderjo'],
+      'AMZN Mktp US*7Q2LM41': ['amazon', 'amazon.com', 'amzn'],
+      'WHOLEFDS PDX 10148': ['whole foods'],
+      "MCDONALD'S F1": ['mc donalds'],
       'WAL-MART': ['walmart', 'wal mart', 'walm', 'wal–mart'],
       'ATT*BILL': ['at&t', 'a.t.t.', 'att bill', 'at&t*bill'],
       'Oak & Anvil': ['oak and anvil', 'oak&anvil', 'oak + anvil'],
@@ -84,13 +88,14 @@ describe('search', () => {
     const amounts = {
       'Ref 18437': '-184.00',
       Near: '-85.00',
+      'Seabright 2469216520': '-1.00',
       Fuel: '-84.37',
       Seabright: '-216.47',
       Refund: '216.00',
     };
     for (const [description, amount] of Object.entries(amounts))
       await bank.post(user.checking, amount, description);
-    for (const q of ['84', '$84', '84.', '84.3', '84,37', '-84.37', '(84.37)'])
+    for (const q of ['84', '$84', '84.', '84.3', '84,37', '-84.37', '(84.37)', '$ 84', '84 dollars'])
       expect(await found(user, q), q).toEqual(['Fuel']);
     for (const q of ['84.30', '84.00', '8']) expect(await found(user, q), q).toEqual([]);
     expect(await found(user, 'seabright 216')).toEqual(['Seabright']);
@@ -147,9 +152,7 @@ describe('search', () => {
 
 test('rows and indexes can be rebuilt with an empty search path, as a restore does', async () => {
   const { user } = await customerWith('Rebuilt');
-  await bank.sql(
-    "set local search_path = ''; select public.merchant_of('POS 4411 CVS SAN JOSE CA'); reindex table public.transactions",
-  );
+  await bank.sql("set local search_path = ''; reindex table public.transactions");
   expect(await found(user, 'built')).toEqual(['Rebuilt']);
 });
 
@@ -189,6 +192,7 @@ const PIECES = [
     '12',
   ],
   ...['a-b', 'a&b', 'A B', 'and', '&', '-', '.', '*', '(', '+', '[', '^', '$', '–', '\u00ad', '4.3', '1,250'],
+  ...['AMZN ', 'amazon', 'SQ *', '125', '99991250', 'cafe.com'],
   ...['a', 'b', 'ab', ' ', ' ', ' ', '\u00a0', '\t', '\n'],
 ];
 const phrase = fc
@@ -271,6 +275,7 @@ test('the server and the phone give the same rows, in the same order, and the sa
 describe.each([
   ['search_fold', foldForSearch, (text) => text],
   ['name_key', nameKey, tidy],
+  ['tag_key', tagKey, tidy],
   ['merchant_key', merchantKey, (text) => text],
 ])('%s', (name, twin, asStored) => {
   test('agrees with its JavaScript twin', async () => {
@@ -290,7 +295,10 @@ describe.each([
       .flat()
       // Unicode 17 stopped counting these as lowercase.
       .filter((character) => !'ʕˤ'.includes(character));
-    const unit = fc.oneof(fc.constantFrom(...characters), fc.constantFrom(...PIECES, 'Σ', '*'));
+    const unit = fc.oneof(
+      fc.constantFrom(...characters),
+      fc.constantFrom(...PIECES, 'Σ', '*', '\u200d', '\ufe0f'),
+    );
     const texts = [...characters, ...fc.sample(fc.string({ unit }), { seed: SEED, numRuns: 3000 })].map(
       asStored,
     );

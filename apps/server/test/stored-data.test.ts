@@ -125,6 +125,31 @@ test("1.1.0's plain one-time code secret is sealed at start-up, and its codes st
   expect((await office.http.post('/auth/otp', { challengeId, code })).status).toBe(200);
 });
 
+test("1.1.0's look-alike tags become one, which has the rows and the rules of all", async () => {
+  const backup = join(RELEASES, '1.1.0');
+  const env = await restore(backup);
+  const { username } = JSON.parse(fs.readFileSync(join(backup, 'expected.json'), 'utf8'));
+  const lookAlikes = `
+    with made as (
+      insert into tags (user_id, name)
+      select user_id, unnest(array['Mom''s ❤', 'Mom’s ❤\ufe0f', 'Mo\u00adm''s\u200b ❤']) from credentials
+      where username = '${username}' returning id, user_id, length(name) - 6 as place),
+    rules as (insert into tag_rules (user_id, tag_id, contains) select user_id, id, 'Florist ' || place from made)
+    insert into transaction_tags (transaction_id, tag_id)
+    select unnest(array(select id from transactions where user_id = made.user_id order by seq limit 2 offset place)), id from made`;
+  postgres('psql', '-c', lookAlikes, env.DATABASE_URL);
+  const server = await startServer(env);
+  onTestFinished(server.stop);
+
+  const user = await operator({ url: () => server.url }).signIn(username);
+  const kept = (await user.get('/tags')).body.items.filter(({ name }) => name.includes('❤'));
+  expect(kept).toMatchObject([{ name: "Mom's ❤", count: 4 }]);
+  expect((await user.get('/tag-rules')).body.items.filter(({ tagId }) => tagId === kept[0].id)).toHaveLength(
+    3,
+  );
+  expect((await user.post('/tags', { name: 'MOM’S ❤\ufe0f' })).body).toMatchObject({ tagId: kept[0].id });
+});
+
 test.each([
   ['', 'DATA_KEY: is not set'],
   ['short', 'DATA_KEY: must have at least 32'],

@@ -55,48 +55,62 @@ function amountsMeant(typed: string): SearchWord['amounts'] {
   return [magnitude(amount), cents(magnitude(amount) + 10 ** (2 - decimals) - 1)];
 }
 
+/** This many letters in a row seldom occur by chance, wherever they start or end. */
+const TELLING_LENGTH = 6;
+
+/** A short number lies inside nearly every long reference, so it must stand alone or near a number's start. */
+export const isShortNumber = (text: string): boolean => /^\d{1,3}$/.test(text);
+
 /**
- * A word is found anywhere as it was typed. With other marks it must start a word, so `at&t` is not in SEATTLE. Across
- * spaces it must be whole words, so `rent` is not in STORE NTH.
+ * A word is found anywhere as it was typed. With other marks a short one must start a word, so `at&t` is not in SEATTLE.
+ * Across spaces it must also end one, so `rent` is not in STORE NTH.
  */
 function spellings(text: string, isAmount: boolean): string {
-  // One or two digits lie inside nearly every reference number.
-  if (/^\d\d?$/.test(text)) return `(?<![0-9])${text}(?![0-9])`;
+  if (isShortNumber(text)) return text.length < 3 ? `(?<![0-9])${text}(?![0-9])` : `(?<![0-9]{4})${text}`;
   const letters = Array.from(text.replace(ANY_MARKS, ''), escaped);
   if (isAmount || letters.length < 2) return escaped(text);
   const inWord = `[^${MARKS} \\t\\n\u00a0]`;
-  const wholeWords = `${letters.join(`[${MARKS} ]*`)}(?!${inWord})`;
-  return `${escaped(text)}|(?<!${inWord})(?:${letters.join(`[${MARKS}]*`)}|${wholeWords})`;
+  const [start, end] = [`(?<!${inWord})`, `(?!${inWord})`];
+  const acrossMarks = letters.join(`[${MARKS}]*`);
+  const acrossSpaces = start + letters.join(`[${MARKS} ]*`);
+  const forms =
+    letters.length < TELLING_LENGTH ? [start + acrossMarks, acrossSpaces + end] : [acrossMarks, acrossSpaces];
+  return [escaped(text), ...forms].join('|');
 }
 
 const bare = (typed: string) => typed.replace(OUTER_MARKS, '');
 
 function searchWord(typed: string): SearchWord {
-  const text = bare(typed) || typed;
+  const text = bare(typed).replace(/^(?:www\.)?([a-z-]{3,})\.com$/, '$1') || typed;
   const amounts = amountsMeant(typed) ?? amountsMeant(text);
   return { text, amounts, pattern: new RegExp(spellings(text, amounts !== undefined)) };
 }
 
-/** "and" and lone marks are left out, unless the query has nothing else. A comma parts words, but not digits. */
+/** A comma parts words but not digits, and `&` parts words but not initials. */
+const BETWEEN_WORDS = /\s+|(?<=[,;*])(?=\D)|(?<=\D[,;])|(?<=[a-z]{3})[&+](?=[a-z]{3})/;
+
+/** "and" and lone marks are left out, unless the query has nothing else. */
 export function searchWords(query: string): SearchWord[] {
-  const typed = [...new Set(foldForSearch(query).split(/\s+|(?<=[,;*])(?=\D)/))].filter(Boolean);
+  const folded = foldForSearch(query).replace(/(\$)\s+(?=\d)|(\d)\s*(?:dollars?|bucks|usd)\b/g, '$1$2');
+  const typed = [...new Set(folded.split(BETWEEN_WORDS))].filter(Boolean);
   const telling = typed.filter((word) => !['', 'and'].includes(bare(word)));
   return (telling.length > 0 ? telling : typed).map(searchWord);
 }
 
 export interface Searchable {
   description: string;
+  merchant?: string;
   note: string | null;
   receiptText?: string | null;
   amount: string;
   tags: readonly { name: string }[];
 }
 
-/** Every word must occur in the description, the note, a receipt or a tag name, or mean the amount. */
+/** Every word must occur in the description, the merchant, the note, a receipt or a tag name, or mean the amount. */
 export function matchesSearch(row: Searchable, words: readonly SearchWord[]): boolean {
   if (words.length === 0) return true;
   const text = foldForSearch(
-    [row.description, row.note, row.receiptText, ...row.tags.map((tag) => tag.name)].join('\n'),
+    [row.description, row.merchant, row.note, row.receiptText, ...row.tags.map((tag) => tag.name)].join('\n'),
   );
   const size = magnitude(toCents(row.amount));
   return words.every(

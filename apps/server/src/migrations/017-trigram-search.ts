@@ -1,3 +1,5 @@
+import merchantNames from './017-merchant-names';
+
 export default String.raw`
 create extension if not exists pg_trgm;
 create extension if not exists btree_gin;
@@ -16,91 +18,31 @@ alter trigger follow_inserts on transactions rename to zz_follow_inserts;
 create function letters_of(folded text) returns text language sql immutable parallel safe
   return regexp_replace(replace(folded, ' ', '') collate "C", '[^a-z0-9\u0370-\u1fff\u3040-\ud7ff]+', '', 'g');
 
--- Every new row pays for the next three functions. They compare words with lists where they can, since a long pattern
--- takes three times as long, and they call only built-in functions, since a restore has an empty search path.
+${merchantNames}
 
--- Drops what banks and card processors put before a name. In "Debit card fee" those words are the name.
-create function without_lead_in(name text) returns text language plpgsql immutable parallel safe as $$
-declare lead_in text collate "C";
-begin
-  if upper(right(name, 4)) = ' FEE' then return name; end if;
-  loop
-    lead_in := upper(split_part(name, ' ', 1) || ' ' || split_part(name, ' ', 2));
-    if lead_in <> all('{DEBIT CARD,CHECK CARD,CARD PURCHASE,VISA PURCHASE,VISA DEBIT,VISA DDA,PIN PURCHASE,WITH PIN,
-        PURCHASE AT,AUTHORIZED ON,RECURRING PAYMENT,POS WITHDRAWAL,ACH WITHDRAWAL,ACH CREDIT}') then
-      lead_in := split_part(lead_in, ' ', 1);
-      exit when lead_in <> all('{POS,ACH,DBT,CRD,DDA,PUR,DEBIT,CHECKCARD,PURCHASE,RECURRING,APLPAY,PENDING:,REVERSAL:}')
-        and (length(lead_in) < 4 or ltrim(lead_in, '#X/0123456789') <> '');
-    end if;
-    name := ltrim(substr(name, length(lead_in) + 1), ' -');
-  end loop;
-  while name like '%*%'
-      and upper(rtrim(split_part(name, '*', 1))) = any('{SQ,TST,SP,PP,PAYPAL,PY,IN,DD,BT,IC,FS,WPY,SUMUP,GOOGLE}') loop
-    name := ltrim(substr(name, strpos(name, '*') + 1));
-  end loop;
-  return case when upper(left(name, 4)) in ('WWW.', 'ORIG')
-    then regexp_replace(name, '(?i)^(?:www\.|orig co name: *)', '') else name end;
-end $$;
+create function searched_text(description text, merchant text, note text, receipt_text text) returns text
+language sql immutable parallel safe
+  return search_fold(description || coalesce(E'\n' || nullif(merchant, description), '')
+    || coalesce(E'\n' || note, '') || coalesce(E'\n' || receipt_text, ''));
 
--- Ends a name where a store number, a reference, a web address, the next field or a town and its state start.
-create function without_trailer(name text) returns text language plpgsql immutable parallel safe as $$
-begin
-  name := regexp_replace(name, '(?xi) (?: [*\#] | \s{3} | \.(?:com|net|org)\M
-    | \ (?:des:|(?:ppd|ccd|web|co|orig)\ id\M|0\d|\S*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d\d[a-z]) ).*', '');
-  if right(name, 1) between '0' and '9' then name := regexp_replace(name, '\d{4,}$', ''); end if;
-  name := rtrim(replace(name, '  ', ' '), ' -,:/(');
-  if upper(split_part(name, ' ', -1)) in ('REF', 'CONF', 'ON') or name ilike '% __ card' then
-    name := regexp_replace(name, ' \S+$', '');
-  end if;
-  -- Codes that are also words or titles count only after a large city.
-  if name like '% % __' and right(name, 2) = any('{CO,HI,IN,MD,PA}') then
-    name := regexp_replace(name, '(?i) (?:denver|honolulu|indianapolis|baltimore|philadelphia|pittsburgh) ..$', '');
-  elsif name like '% % __' and right(name, 2) = any('{AK,AL,AR,AZ,CA,CT,DC,DE,FL,GA,IA,IL,KS,KY,LA,MA,MI,MN,MO,MS,MT,
-      NC,ND,NE,NH,NJ,NM,NV,NY,OH,OK,OR,RI,SC,SD,TN,TX,UT,VA,VT,WA,WI,WV,WY}') then
-    name := left(name, -4 - length(split_part(name, ' ', -2)));
-    if upper(split_part(name, ' ', -1)) = any('{SAN,SANTA,LOS,LAS,NEW,FORT,SAINT,EL,PALO,KANSAS,JERSEY,LAKE}') then
-      name := regexp_replace(name, '(?i)(?: salt)? \S+$', '');
-    end if;
-  end if;
-  return rtrim(name, ' -,');
-end $$;
-
--- Only a name that is all in capitals changes. A first word that reads as initials stays.
-create function in_ordinary_case(name text) returns text language plpgsql immutable parallel safe as $$
-declare first_word text collate "C" := split_part(split_part(name, ' ', 1), '/', 1);
-begin
-  if name <> upper(name) then return name; end if;
-  if octet_length(name) > length(name) then
-    return case when name = upper(name collate "und-x-icu") then initcap(name collate "und-x-icu") else name end;
-  end if;
-  name := rtrim(replace(initcap(name) || ' ', '''S ', '''s '));
-  if name like '%___ S' then name := left(name, -2) || '''s'; end if;
-  if length(first_word) <= 4 and first_word not in ('ST', 'DR', 'MR', 'MRS', 'MT')
-      and first_word ~ '&|^(?:[^AEIOUY.'']+|ACH|AMC|ATM|ATT|IRS|REI|UPS|US|USPS)$' then
-    return overlay(name placing first_word from 1);
-  end if;
-  return name;
-end $$;
-
--- Where nothing would be left, the description stands. Uber has two trades, which people tag apart.
-create function merchant_of(description text) returns text language sql immutable parallel safe
-  return case when ' ' || description like '% UBER%EATS%' then 'Uber Eats' else in_ordinary_case(coalesce(
-    nullif(without_trailer(without_lead_in(btrim(replace(left(description, 140), E'\n', ' ')) collate "C")), ''),
-    left(description, 140)) collate "C") end;
-
--- Two merchants are the same when their keys are: Wal-Mart and Walmart. The twin of merchantKey in the contract.
-create function merchant_key(merchant text) returns text language sql immutable parallel safe
-  return coalesce(nullif(letters_of(search_fold(merchant)), ''), merchant);
-
+-- Search reads the merchant, and a generated column cannot read another, so a trigger fills it.
+alter table transactions drop search_text, add merchant text, add receipt_text text check (receipt_text <> '');
 -- One statement, so that the table is rewritten once.
 alter table transactions
-  drop search_text,
-  add receipt_text text check (receipt_text <> ''),
-  add merchant text collate "C" not null generated always as (merchant_of(description)) stored,
-  add search_text text collate "C" not null generated always as (
-    search_fold(description || coalesce(E'\n' || note, '') || coalesce(E'\n' || receipt_text, ''))) stored,
-  add search_letters text collate "C" not null generated always as (letters_of(
-    search_fold(description || coalesce(E'\n' || note, '') || coalesce(E'\n' || receipt_text, '')))) stored;
+  alter merchant type text collate "C" using merchant_of(description),
+  alter merchant set not null,
+  add search_text text collate "C" not null
+    generated always as (searched_text(description, merchant, note, receipt_text)) stored,
+  add search_letters text collate "C" not null
+    generated always as (letters_of(searched_text(description, merchant, note, receipt_text))) stored;
+
+create function name_merchant() returns trigger language plpgsql as $$
+begin
+  new.merchant := merchant_of(new.description);
+  return new;
+end $$;
+create trigger name_merchant before insert or update of description, merchant on transactions
+  for each row execute function name_merchant();
 
 -- Every search reads the whole pending list, so it is kept short.
 create index transactions_by_text on transactions using gin (user_id, search_letters gin_trgm_ops)
@@ -174,4 +116,21 @@ begin
   return null;
 end $$;
 create trigger undo_rule after update of undone_by on tag_changes for each row execute function undo_rule();
+
+-- Names that look alike are one tag. The twin of tagKey in the contract.
+create function tag_key(name text) returns text language sql immutable parallel safe
+  return name_key(regexp_replace(regexp_replace(
+    translate(name, '‘’ʼ´′“”‐‑–−' || chr(96), $$'''''""----'$$),
+    '[\u00ad\u034f\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\U000e0100-\U000e01ef]', '', 'g'),
+    '(^|[\u0001-\u05ff])[\u200c\u200d]+|[\u200c\u200d]+$', '\1', 'g'));
+
+-- Of each set that now counts as one, the most used stays.
+select merge_tags(id, kept_id) from (
+  select id, first_value(id) over (partition by user_id, key
+    order by (select count(*) from transaction_tags where tag_id = alike.id) desc, length(name), id) as kept_id
+  from (select id, user_id, name, tag_key(name) as key, count(*) over (partition by user_id, tag_key(name)) from tags) alike
+  where count > 1) pairs
+where id <> kept_id;
+alter table tags drop name_key;
+alter table tags add name_key text not null generated always as (tag_key(name)) stored, add unique (user_id, name_key);
 `;

@@ -28,7 +28,7 @@ export const readTag = (db: Database, userId: string, id: string): Promise<Tag> 
 /** Inside a transaction, the tag found cannot be renamed or deleted until that ends. */
 export const findTag = (db: Database, userId: string, name: string): Promise<TagLabel | undefined> =>
   tagsOf(db, userId)
-    .where('nameKey', '=', sql<string>`name_key(${tidy(name)})`)
+    .where('nameKey', '=', sql<string>`tag_key(${tidy(name)})`)
     .forKeyShare()
     .executeTakeFirst();
 

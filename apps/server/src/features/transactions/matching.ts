@@ -1,5 +1,5 @@
 import { toDecimal } from '@bank/contract/money';
-import { searchWords, type SearchWord } from '@bank/contract/search';
+import { isShortNumber, searchWords, type SearchWord } from '@bank/contract/search';
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -64,7 +64,7 @@ export const inAmountRange = ({ minAmount, maxAmount }: TransactionFilter): Cond
 export function rowHolds({ text, pattern, amounts }: SearchWord): Condition {
   const [minAmount, maxAmount] = amounts?.map(toDecimal) ?? [];
   return sql`((search_letters like '%' || letters_of(${text}) || '%'
-      and (${text.length > 2 ? sql`strpos(transactions.search_text, ${text}) > 0` : false}
+      and (${isShortNumber(text) ? false : sql`strpos(transactions.search_text, ${text}) > 0`}
         or regexp_like(transactions.search_text, ${pattern.source})))
     or ${amounts ? inAmountRange({ minAmount, maxAmount }) : false})`;
 }
