@@ -378,6 +378,17 @@ CREATE FUNCTION bank_today() RETURNS date
     LANGUAGE sql STABLE
     RETURN ((bank_now() AT TIME ZONE (SELECT app_config.time_zone FROM app_config)))::date;
 
+CREATE FUNCTION chain_named(name text) RETURNS text
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $_$
+declare
+  chains constant jsonb := $json${"7ELEVEN":"7-Eleven","7ELEVEN*":"7-Eleven","AIRBNB*":"Airbnb","AMZN*":"Amazon","AMAZONMKTPL":"Amazon","AMAZONMKTPLACE":"Amazon","AMAZONMKTP":"Amazon","AMAZONMARK":"Amazon","AMAZONMARKETPLACE":"Amazon","AMAZONRETA":"Amazon","AMAZONRETAIL":"Amazon","AMAZONCOM":"Amazon","AMAZONPRIME":"Amazon Prime","AMAZONPRIME*":"Amazon Prime","AMAZONPRIMEMEMBERSHIP":"Amazon Prime","AMZNPRIME":"Amazon Prime","APL":"Apple","APLITUNES":"Apple","APPLESTORE":"Apple","ATT":"AT&T","ATTBILL":"AT&T","ATTPAYMENT":"AT&T","BARNESNOB*":"Barnes & Noble","BARNESNOBLE":"Barnes & Noble","BARNESNOBLE*":"Barnes & Noble","BESTBUY":"Best Buy","BESTBUYCOM":"Best Buy","CHEVRON*":"Chevron","CHICKFILA*":"Chick-fil-A","CHICKFIL":"Chick-fil-A","CHIPOTLE*":"Chipotle","COSTCOWHSE":"Costco","COSTCOWHOLESALE":"Costco","CVS*":"CVS","DOORDASH*":"DoorDash","DDDOORDASH":"DoorDash","DUNKIN*":"Dunkin'","EBAY*":"eBay","EBAYO":"eBay","EXXON*":"ExxonMobil","EXXONMOBIL*":"ExxonMobil","HOMEDEPOT":"Home Depot","LOWES":"Lowe's","LYFT*":"Lyft","MCDONALDS":"McDonald's","MCDONALDS*":"McDonald's","PAYPAL":"PayPal","SHELLOIL":"Shell","SHELLSERVICE":"Shell","SOUTHWES":"Southwest Airlines","SOUTHWESTAIR":"Southwest Airlines","SPOTIFY*":"Spotify","SPOTIFYUSA":"Spotify","STARBUCKS*":"Starbucks","STARBUCKSSTORE":"Starbucks","TARGETT":"Target","TRADERJOE":"Trader Joe's","TRADERJOES":"Trader Joe's","UBERTRIP":"Uber","UBERTECHNOLOGIES":"Uber","UBR":"Uber","UBEREATS":"Uber Eats","WALGREENS*":"Walgreens","WALMART":"Walmart","WALMART*":"Walmart","WMSUPERCENTER":"Walmart","WMSUPERC":"Walmart","WALWALMART":"Walmart","WHOLEFDS*":"Whole Foods","WHOLEFOODS":"Whole Foods"}$json$;
+  words constant text collate "C" := translate(case when name ilike 'the %' then substr(name, 5) else name end, '/-''&.', ' ');
+begin
+  return coalesce(chains ->> upper(split_part(words, ' ', 1) || split_part(words, ' ', 2)),
+    chains ->> (split_part(words, ' ', 1) || '*'));
+end $_$;
+
 CREATE FUNCTION charge_card(card_id uuid, price numeric, merchant text) RETURNS uuid
     LANGUAGE plpgsql
     AS $$
@@ -804,10 +815,12 @@ begin
   if octet_length(name) > length(name) then
     return case when name = upper(name collate "und-x-icu") then initcap(name collate "und-x-icu") else name end;
   end if;
-  name := rtrim(replace(initcap(name) || ' ', '''S ', '''s '));
+  name := replace(initcap(name), chr(96), '''') || ' ';
+  name := rtrim(replace(replace(replace(replace(name, '''S ', '''s '), ' Of ', ' of '), ' And ', ' and '), ' Atm ', ' ATM '));
   if name like '%___ S' then name := left(name, -2) || '''s'; end if;
-  if length(first_word) <= 4 and first_word not in ('ST', 'DR', 'MR', 'MRS', 'MT')
-      and first_word ~ '&|^(?:[^AEIOUY.'']+|ACH|AMC|ATM|ATT|IRS|REI|UPS|US|USPS)$' then
+  if name like 'Mc___%' then return overlay(name placing upper(substr(name, 3, 1)) from 3); end if;
+  if length(first_word) <= 4 and first_word <> all('{ST,DR,MR,MRS,MT}') and (first_word ~ '&|^[^AEIOUY.'']+$'
+      or first_word = any('{AAA,ACH,AMC,ATM,AWS,HEB,IHOP,IKEA,IRS,MTA,NYC,REI,UPS,US,USAA,USPS,YMCA}')) then
     return overlay(name placing first_word from 1);
   end if;
   return name;
@@ -930,58 +943,27 @@ CREATE FUNCTION merchant_key(merchant text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN COALESCE(NULLIF(letters_of(search_fold(merchant)), ''::text), merchant);
 
-CREATE FUNCTION without_lead_in(name text) RETURNS text
-    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
-    AS $$
-declare lead_in text collate "C";
-begin
-  if upper(right(name, 4)) = ' FEE' then return name; end if;
-  loop
-    lead_in := upper(split_part(name, ' ', 1) || ' ' || split_part(name, ' ', 2));
-    if lead_in <> all('{DEBIT CARD,CHECK CARD,CARD PURCHASE,VISA PURCHASE,VISA DEBIT,VISA DDA,PIN PURCHASE,WITH PIN,
-        PURCHASE AT,AUTHORIZED ON,RECURRING PAYMENT,POS WITHDRAWAL,ACH WITHDRAWAL,ACH CREDIT}') then
-      lead_in := split_part(lead_in, ' ', 1);
-      exit when lead_in <> all('{POS,ACH,DBT,CRD,DDA,PUR,DEBIT,CHECKCARD,PURCHASE,RECURRING,APLPAY,PENDING:,REVERSAL:}')
-        and (length(lead_in) < 4 or ltrim(lead_in, '#X/0123456789') <> '');
-    end if;
-    name := ltrim(substr(name, length(lead_in) + 1), ' -');
-  end loop;
-  while name like '%*%'
-      and upper(rtrim(split_part(name, '*', 1))) = any('{SQ,TST,SP,PP,PAYPAL,PY,IN,DD,BT,IC,FS,WPY,SUMUP,GOOGLE}') loop
-    name := ltrim(substr(name, strpos(name, '*') + 1));
-  end loop;
-  return case when upper(left(name, 4)) in ('WWW.', 'ORIG')
-    then regexp_replace(name, '(?i)^(?:www\.|orig co name: *)', '') else name end;
-end $$;
-
-CREATE FUNCTION without_trailer(name text) RETURNS text
+CREATE FUNCTION merchant_of(description text) RETURNS text
     LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
     AS $_$
+declare
+  line constant text collate "C" := btrim(replace(left(description, 140), E'\n', ' '));
+  name text collate "C" := without_lead_in(line);
 begin
-  name := regexp_replace(name, '(?xi) (?: [*\#] | \s{3} | \.(?:com|net|org)\M
-    | \ (?:des:|(?:ppd|ccd|web|co|orig)\ id\M|0\d|\S*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d\d[a-z]) ).*', '');
-  if right(name, 1) between '0' and '9' then name := regexp_replace(name, '\d{4,}$', ''); end if;
-  name := rtrim(replace(name, '  ', ' '), ' -,:/(');
-  if upper(split_part(name, ' ', -1)) in ('REF', 'CONF', 'ON') or name ilike '% __ card' then
-    name := regexp_replace(name, ' \S+$', '');
+  -- Each check or payment to a friend has a payee of its own, and Uber has two trades, which people tag apart.
+  if name like 'VENMO *%' or name like 'CASH APP*%' then name := regexp_replace(name, ' ?\*', ' '); end if;
+  if name ilike 'check %' and name ~* '^check [# ]*\d+$' then return in_ordinary_case(name); end if;
+  if name like 'UBER%EATS%' then return 'Uber Eats'; end if;
+  -- In what a person typed, such as "Rent for March 2026", only a last number that is no year is a store's.
+  name := case when line <> upper(line) and name = line and line !~ '[*#]|\d{5}|\d[-/a-z]+\d|\w\.\w|[A-Z]{2}|   '
+    then regexp_replace(name, '[ -]+(?!(?:19|20)\d\d$)\d{3,}$', '') else without_trailer(name) end;
+  if ltrim(name, ' #0123456789') = '' then return coalesce(nullif(in_ordinary_case(line), ''), ' '); end if;
+  -- Pay from a chain is no refund of what was bought there.
+  if line like '%PAYROLL%' then
+    return in_ordinary_case(name) || case when name ilike '%payroll%' then '' else ' Payroll' end;
   end if;
-  -- Codes that are also words or titles count only after a large city.
-  if name like '% % __' and right(name, 2) = any('{CO,HI,IN,MD,PA}') then
-    name := regexp_replace(name, '(?i) (?:denver|honolulu|indianapolis|baltimore|philadelphia|pittsburgh) ..$', '');
-  elsif name like '% % __' and right(name, 2) = any('{AK,AL,AR,AZ,CA,CT,DC,DE,FL,GA,IA,IL,KS,KY,LA,MA,MI,MN,MO,MS,MT,
-      NC,ND,NE,NH,NJ,NM,NV,NY,OH,OK,OR,RI,SC,SD,TN,TX,UT,VA,VT,WA,WI,WV,WY}') then
-    name := left(name, -4 - length(split_part(name, ' ', -2)));
-    if upper(split_part(name, ' ', -1)) = any('{SAN,SANTA,LOS,LAS,NEW,FORT,SAINT,EL,PALO,KANSAS,JERSEY,LAKE}') then
-      name := regexp_replace(name, '(?i)(?: salt)? \S+$', '');
-    end if;
-  end if;
-  return rtrim(name, ' -,');
+  return coalesce(chain_named(name), in_ordinary_case(name));
 end $_$;
-
-CREATE FUNCTION merchant_of(description text) RETURNS text
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN CASE WHEN ((' '::text || description) ~~ '% UBER%EATS%'::text) THEN 'Uber Eats'::text ELSE in_ordinary_case((COALESCE(NULLIF(without_trailer(without_lead_in((btrim(replace("left"(description, 140), '
-'::text, ' '::text)) COLLATE "C"))), ''::text), "left"(description, 140)) COLLATE "C")) END;
 
 CREATE FUNCTION merge_tag_rules(from_id uuid, into_id uuid) RETURNS void
     LANGUAGE plpgsql
@@ -1022,6 +1004,14 @@ begin
   update transaction_tags set posted_at = new.posted_at where transaction_id = new.id;
   update attachments set posted_at = new.posted_at where transaction_id = new.id;
   return null;
+end $$;
+
+CREATE FUNCTION name_merchant() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  new.merchant := merchant_of(new.description);
+  return new;
 end $$;
 
 CREATE FUNCTION note_declined_tags() RETURNS trigger
@@ -1206,6 +1196,13 @@ begin
   end if;
 end $$;
 
+CREATE FUNCTION searched_text(description text, merchant text, note text, receipt_text text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN search_fold((((description || COALESCE(('
+'::text || NULLIF(merchant, description)), ''::text)) || COALESCE(('
+'::text || note), ''::text)) || COALESCE(('
+'::text || receipt_text), ''::text)));
+
 CREATE TABLE transactions (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     seq bigint NOT NULL,
@@ -1222,14 +1219,10 @@ CREATE TABLE transactions (
     is_transfer boolean DEFAULT false NOT NULL,
     is_reversed boolean DEFAULT false NOT NULL,
     reversal_of uuid,
+    merchant text NOT NULL COLLATE pg_catalog."C",
     receipt_text text,
-    merchant text GENERATED ALWAYS AS (merchant_of(description)) STORED NOT NULL COLLATE pg_catalog."C",
-    search_text text GENERATED ALWAYS AS (search_fold(((description || COALESCE(('
-'::text || note), ''::text)) || COALESCE(('
-'::text || receipt_text), ''::text)))) STORED NOT NULL COLLATE pg_catalog."C",
-    search_letters text GENERATED ALWAYS AS (letters_of(search_fold(((description || COALESCE(('
-'::text || note), ''::text)) || COALESCE(('
-'::text || receipt_text), ''::text))))) STORED NOT NULL COLLATE pg_catalog."C",
+    search_text text GENERATED ALWAYS AS (searched_text(description, merchant, note, receipt_text)) STORED NOT NULL COLLATE pg_catalog."C",
+    search_letters text GENERATED ALWAYS AS (letters_of(searched_text(description, merchant, note, receipt_text))) STORED NOT NULL COLLATE pg_catalog."C",
     is_upcoming boolean DEFAULT false NOT NULL,
     sightings jsonb,
     core_id text COLLATE pg_catalog."C",
@@ -1335,6 +1328,10 @@ begin
   values (new.id, new.balance_as_of, new.current_balance, true);
   return null;
 end $$;
+
+CREATE FUNCTION tag_key(name text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN name_key(regexp_replace(regexp_replace(translate(name, ('‘’ʼ´′“”‐‑–−'::text || chr(96)), '''''''''''""----'''::text), '[\u00ad\u034f\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\U000e0100-\U000e01ef]'::text, ''::text, 'g'::text), '(^|[\u0001-\u05ff])[\u200c\u200d]+|[\u200c\u200d]+$'::text, '\1'::text, 'g'::text));
 
 CREATE FUNCTION tag_new_rows() RETURNS trigger
     LANGUAGE plpgsql
@@ -1464,6 +1461,90 @@ begin
   update balance_alerts set enabled = false where account_id = new.id and enabled;
   return null;
 end $$;
+
+CREATE FUNCTION without_lead_in(name text) RETURNS text
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $$
+declare lead_in text collate "C"; whole constant text := name;
+begin
+  if upper(right(name, 4)) = ' FEE' then return name; end if;
+  loop
+    lead_in := upper(split_part(name, ' ', 1) || ' ' || split_part(name, ' ', 2));
+    if lead_in <> all('{DEBIT CARD,CHECK CARD,CARD PURCHASE,VISA PURCHASE,VISA DEBIT,VISA DDA,PIN PURCHASE,WITH PIN,
+        PURCHASE AT,PURCHASE RETURN,PURCHASE INTL,AUTHORIZED ON,RECURRING PAYMENT,POS WITHDRAWAL,POS DEB,POS PURCH,
+        ACH WITHDRAWAL,ACH CREDIT,ACH DEPOSIT,ACH PMT,MOBILE PURCHASE,SIGNATURE PURCHASE,ELECTRONIC WITHDRAWAL,
+        EXTERNAL WITHDRAWAL,PREAUTHORIZED DEBIT,DIRECT DEBIT,PMNT SENT,PURCHASE -VISA,REVERSAL ON}') then
+      if lead_in = any('{WITHDRAWAL POS,WITHDRAWAL ACH,WITHDRAWAL DEBIT,DIGITAL CARD,VISA CHECK}')
+          or rtrim(lead_in, '#X0123456789') = any('{"CARD ","VISA "}') then
+        lead_in := split_part(lead_in, ' ', 1);
+      elsif lead_in = any('{POINT OF,PURCHASE WITH,MONEY TRANSFER}') then
+        lead_in := substring(name from '(?i)^(?:point of sale(?: withdrawal)?|purchase with pin|.* authorized on)');
+        exit when lead_in is null;
+      else
+        lead_in := split_part(lead_in, ' ', 1);
+        exit when lead_in <> all('{POS,ACH,DBT,CRD,DDA,PUR,DEBIT,CHECKCARD,CHKCARD,PURCHASE,RECURRING,APLPAY,GGLPAY,
+            DEBIT-,PENDING:,REVERSAL:}')
+          and (length(lead_in) < 4 or lead_in = '7-11' or ltrim(lead_in, '#*X/:-0123456789') <> '');
+      end if;
+    end if;
+    name := ltrim(substr(name, length(lead_in) + 1), ' -');
+  end loop;
+  -- "Purchase of a desk" and "2026 taxes" are a person's words.
+  if left(name, 1) between 'a' and 'z' and whole !~ ' \d{4} |\d/\d|[A-Z]{2}' then return whole; end if;
+  while name like '%*%' and upper(rtrim(split_part(name, '*', 1))) = any('{"",SQ,SQU,TST,SP,PP,PAYPAL,PY,IN,INT,DD,BT,
+      IC,FS,FSP,WPY,SUMUP,GOOGLE,ADY,EB,CKO,CKE,CLV,CLOVER,PAR,SPO,UEP,ZTL,IZ,PMT,MED,WL,LS,2CO,DRI,DNH,GDP,ACT,NYX,
+      CTLP,SSP,FH,OLO,TOAST,STRIPE,SQUARE,PADDLE.NET}') loop
+    name := ltrim(substr(name, strpos(name, '*') + 1));
+  end loop;
+  return case when upper(left(name, 3)) = any('{WWW,ORI,PAY,"SP ","SQ ",TST}') then regexp_replace(name,
+    '(?i)^(?:www\.|orig co name: *|paypal +(?:des:)?inst xfer +(?:id:|\d{6} )?(?!web id)|(?:sp|sq|tst) +)', '') else name end;
+end $$;
+
+CREATE FUNCTION without_town(name text, had_reference boolean) RETURNS text
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $_$
+declare town constant text collate "C" := upper(split_part(name, ' ', -2));
+begin
+  if not (right(name, 2) = any('{AK,AL,AR,AZ,CA,CT,DC,DE,FL,GA,IA,IL,KS,KY,LA,MA,MI,MN,MO,MS,MT,NC,ND,NE,NH,NJ,NM,NV,NY,
+        OH,OK,OR,RI,SC,SD,TN,TX,UT,VA,VT,WA,WI,WV,WY}')
+      or right(name, 2) = any('{CO,HI,ID,IN,MD,ME,PA,PR}') and (had_reference or town = any(
+        '{DENVER,BOULDER,HONOLULU,BOISE,INDIANAPOLIS,BALTIMORE,BETHESDA,PORTLAND,PHILADELPHIA,PITTSBURGH}'))) then
+    return name;
+  end if;
+  name := left(name, -4 - length(town));
+  if town = any('{CITY,BEACH,PARK,SPRINGS,HILL,HILLS,VALLEY,CREEK,VIEW,GROVE,FALLS,HEIGHTS,RAPIDS,ROUGE,ARBOR,ROCK,VISTA,
+        OAKS,MOINES,CHRISTI,ALTO,RATON}')
+      or upper(split_part(name, ' ', -1)) = any('{SAN,SANTA,LOS,LAS,LA,EL,NEW,FORT,FT,SAINT,ST,NORTH,SOUTH,EAST,WEST,N}') then
+    name := regexp_replace(name, '(?i)(?: salt| new| west| south)? \S+$', '');
+  end if;
+  return name;
+end $_$;
+
+CREATE FUNCTION without_trailer(whole text) RETURNS text
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $_$
+declare name text collate "C" := regexp_replace(whole,
+  '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|\S*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
+begin
+  if name like '%:%' then
+    name := regexp_replace(name, '(?i) (?:(?:des|id|indn|type):|(?:ppd|ccd|web|tel|co|orig) (?:id|entry)\M|: ).*', '');
+  end if;
+  if name like '%.%' then
+    name := regexp_replace(name,
+      '(?i)(?: (?:www\.|http|help\.)| \S+\.(?:com|net|org|co|io)(?:/| ?[a-z]{2}$)|\.(?:com|net|org)\M).*', '');
+  end if;
+  if right(name, 1) between '0' and '9' then name := regexp_replace(name, '(?i)\d{4,}$|(?<= store) \d+$', ''); end if;
+  name := rtrim(replace(name, '  ', ' '), ' -,:/(');
+  if upper(split_part(name, ' ', -1)) = any('{REF,CONF,CONFIRMATION,TRANSACTION,ON}') or name ilike '% __ card' then
+    name := regexp_replace(name, ' \S+$', '');
+  end if;
+  if name like '% % __' then name := without_town(name, substr(whole, length(name) + 1) ~ '^ +[SP]?\d{15}'); end if;
+  name := rtrim(name, ' -,&');
+  if upper(split_part(name, ' ', -1)) = any('{INC,INC.,LLC,LTD,LTD.}') then
+    name := regexp_replace(name, ',? \S+$', '');
+  end if;
+  return name;
+end $_$;
 
 ALTER TABLE accounts ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
     SEQUENCE NAME accounts_seq_seq
@@ -1905,10 +1986,10 @@ CREATE TABLE tags (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     user_id uuid NOT NULL,
     name text NOT NULL,
-    name_key text GENERATED ALWAYS AS (name_key(name)) STORED NOT NULL,
     search_text text GENERATED ALWAYS AS (search_fold(name)) STORED NOT NULL COLLATE pg_catalog."C",
     color text DEFAULT 'orange'::text NOT NULL,
     last_used_at timestamp with time zone,
+    name_key text GENERATED ALWAYS AS (tag_key(name)) STORED NOT NULL,
     CONSTRAINT tags_color_check CHECK ((color = ANY (ARRAY['orange'::text, 'green'::text, 'blue'::text, 'purple'::text, 'pink'::text, 'teal'::text, 'amber'::text, 'grey'::text]))),
     CONSTRAINT tags_name_check CHECK ((name <> ''::text))
 );
@@ -2445,6 +2526,8 @@ CREATE TRIGGER mark_payee_paid AFTER INSERT ON money_movements FOR EACH ROW WHEN
 COMMENT ON TRIGGER mark_payee_paid ON money_movements IS 'Only a payment that the user confirmed has a key';
 
 CREATE TRIGGER move_place AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.posted_at <> old.posted_at)) EXECUTE FUNCTION move_place();
+
+CREATE TRIGGER name_merchant BEFORE INSERT OR UPDATE OF description, merchant ON transactions FOR EACH ROW EXECUTE FUNCTION name_merchant();
 
 CREATE TRIGGER note_changed_charge AFTER UPDATE OF amount, posted_at, description ON transactions FOR EACH ROW WHEN (((new.amount <> old.amount) OR (new.posted_at <> old.posted_at) OR (new.description <> old.description))) EXECUTE FUNCTION note_new_charges();
 
