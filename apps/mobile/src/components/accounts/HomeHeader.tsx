@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { appInfo } from '../../core/config/app-info';
 import { useProfile } from '../../features/session/application/useProfile';
-import { shadow, space } from '../../theme/tokens';
+import { radius, shadow, space } from '../../theme/tokens';
 import { RefreshButton } from '../feedback/refreshing';
 import { BrandMark } from '../kit/BrandMark';
 import { useSurface } from '../kit/Card';
@@ -18,15 +17,12 @@ export function HomeHeader({ onRefresh }: { onRefresh: () => Promise<unknown> })
       style={[
         useSurface(),
         styles.panel,
-        { borderTopWidth: 0, paddingTop: useSafeAreaInsets().top + space.m },
+        { borderTopWidth: 0, paddingTop: useSafeAreaInsets().top + space.xs },
       ]}
     >
-      <BrandMark size={46} />
+      <BrandMark size={34} />
       <View style={styles.words}>
-        <Text variant="caption" ink="second" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {appInfo.bankName}
-        </Text>
-        <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="strong" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {name ? t('accounts.greeting', { name }) : t('accounts.welcome')}
         </Text>
       </View>
@@ -40,9 +36,9 @@ const styles = StyleSheet.create({
     zIndex: 1,
     marginHorizontal: space.gutter,
     paddingHorizontal: 14,
-    paddingBottom: 14,
-    borderBottomLeftRadius: 28,
-    borderBottomRightRadius: 28,
+    paddingBottom: space.s,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,

@@ -7,7 +7,7 @@ import { Text } from './Text';
 export function FactRow({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.row}>
-      <Text variant="detail" ink="second">
+      <Text variant="detail" ink="second" style={styles.label}>
         {label}
       </Text>
       {typeof children === 'string' ? (
@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.gutter,
   },
-  value: { flex: 1, textAlign: 'right' },
+  label: { flexShrink: 1 },
+  value: { flex: 1, minWidth: '40%', textAlign: 'right' },
 });

@@ -5,12 +5,14 @@ import { common, refusals } from './common';
 import { crash } from './crash';
 import { deposits } from './deposits';
 import { drafts } from './drafts';
+import { help } from './help';
 import { history } from './history';
 import { locations } from './locations';
 import { lock } from './lock';
 import { more } from './more';
 import { movements } from './movements';
 import { notes } from './notes';
+import { outlook } from './outlook';
 import { photos } from './photos';
 import { session } from './session';
 import { statements } from './statements';
@@ -26,12 +28,14 @@ export const en = {
   crash,
   deposits,
   drafts,
+  help,
   history,
   locations,
   lock,
   more,
   movements,
   notes,
+  outlook,
   photos,
   session,
   statements,

@@ -1,0 +1,32 @@
+export const help = {
+  contact: 'Contact the bank',
+  noContact: 'Call the number on the back of your card or on a statement.',
+  signIn: {
+    ask: 'Forgot your password?',
+    forgotten: 'The bank resets your password',
+    account_locked: 'The bank can unlock it',
+    not_enrolled: 'The bank can enroll you',
+  },
+  unknown: {
+    ask: "I don't recognize this",
+    hint: 'A charge can show a company name that differs from the store, or an amount that includes a tip. If it still is not yours, tell the bank now.',
+    quote: 'What to tell the bank',
+    description: 'Description',
+    account: 'Account',
+    details: 'Details',
+    copy: 'Copy details',
+    cards: 'Stop new charges',
+  },
+  numbers: {
+    title: 'Account numbers',
+    action: 'Show account numbers',
+    why: 'They can be used to move money.',
+    hint: 'Give these to an employer for direct deposit, or to someone who sends you money.',
+    accountNumber: 'Account number',
+    routingNumber: 'Routing number',
+    copy: 'Copy',
+    copyNamed: 'Copy: {{name}}',
+    missing: 'Ask the bank for it',
+  },
+  copied: '{{name}} copied',
+} as const;

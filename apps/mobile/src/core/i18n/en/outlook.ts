@@ -1,0 +1,18 @@
+export const outlook = {
+  onItsWay: '{{amount}} on its way to {{name}}',
+  yourAccounts: 'your accounts',
+  inChecks: '{{amount}} in checks waiting for the bank',
+  failed: '{{kind}} of {{amount}} to {{name}} failed',
+  rejected: 'Your check for {{amount}} was rejected',
+  problems: '{{count}} items did not go through',
+  seeWhy: 'See which, and why',
+  problemsTitle: 'Did not go through',
+  dismissAll: 'Dismiss all',
+  short: '{{name}} is {{amount}} short',
+  shortDetail: 'For what is scheduled through {{day}}',
+  overLimit: 'Payments on {{day}} pass the daily limit',
+  overLimitDetail: 'Move one to another day, or it will fail',
+  due: '{{kind}} on {{day}}',
+  more: '{{count}} more scheduled',
+  actions: { transfer: 'Transfer', pay: 'Pay', statements: 'Statements', numbers: 'Numbers' },
+} as const;
