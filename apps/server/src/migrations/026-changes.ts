@@ -67,6 +67,7 @@ create trigger log_change after insert or update or delete on cards for each row
 create trigger log_change after insert or update on deposits for each row execute function log_change('deposits');
 create trigger log_change after insert or update on money_movements for each row execute function log_change('movements');
 create trigger log_change after insert or update or delete on payees for each row execute function log_change('payees');
+create trigger log_change after insert or update or delete on receipts for each row execute function log_change('receipts');
 create trigger log_change after insert or update of revoked_at on sessions for each row execute function log_change('sessions');
 create trigger log_change after insert or update or delete on tag_rules for each row execute function log_change('tag-rules');
 create trigger log_change after insert or update or delete on tags for each row execute function log_change('tags');
