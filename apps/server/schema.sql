@@ -2481,6 +2481,8 @@ CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON payees FOR EACH RO
 
 CREATE TRIGGER log_change AFTER UPDATE OF state ON push_deliveries FOR EACH ROW EXECUTE FUNCTION log_change('alerts', 'select user_id from pushes where id = $1.push_id and alert_id is not null');
 
+CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON receipts FOR EACH ROW EXECUTE FUNCTION log_change('receipts');
+
 CREATE TRIGGER log_change AFTER INSERT OR UPDATE OF revoked_at ON sessions FOR EACH ROW EXECUTE FUNCTION log_change('sessions');
 
 CREATE TRIGGER log_change AFTER INSERT OR DELETE ON sign_in_notices FOR EACH ROW EXECUTE FUNCTION log_change('sessions', 'select user_id from sessions where id = $1.session_id');
