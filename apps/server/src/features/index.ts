@@ -10,7 +10,9 @@ import { exportFiles } from './exports';
 import { imports } from './imports';
 import { locations } from './locations';
 import { movements } from './movements';
+import { netWorth } from './net-worth';
 import { notes } from './notes';
+import { ownTransfers } from './own-transfers';
 import { payees } from './payees';
 import { receipts } from './receipts';
 import { session } from './session';
@@ -28,6 +30,8 @@ export const features: Feature[] = [
   session,
   accounts,
   imports,
+  ownTransfers,
+  netWorth,
   transactions,
   changes,
   tags,

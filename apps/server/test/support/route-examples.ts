@@ -7,6 +7,13 @@ import { csvOf, statementForm } from './outside';
 const blank = sharp({ create: { width: 40, height: 20, channels: 3, background: 'teal' } }).jpeg();
 const SMALL_IMAGES = [await blank.toBuffer(), await blank.resize(30).toBuffer()];
 const STATEMENT = Buffer.from(csvOf([['2026-12-13', '-3.00', 'Kiosk']]));
+const OUTSIDE_ACCOUNT = {
+  institutionName: 'CU',
+  nickname: 'Fund',
+  type: 'savings',
+  last4: '1234',
+  currentBalance: '5',
+};
 
 /** A signed-in customer, with the id of one of their rows of each kind. */
 export async function customerWithIds(bank) {
@@ -16,6 +23,10 @@ export async function customerWithIds(bank) {
   const tag = await find('/tags');
   const otherTag = (await user.post('/tags', { name: 'Other' })).body.id;
   const tagging = { transactionIds: [user.row.id], add: ['In bulk'] };
+  const fund = (await user.post('/accounts', OUTSIDE_ACCOUNT)).body;
+  const move = async ({ id }, amount) =>
+    (await user.post(`/accounts/${id}/transactions`, { postedAt: '2026-01-05', amount, description: 'Move' }))
+      .body.id;
   const ids = {
     checking: user.checking.id,
     savings: user.savings.id,
@@ -23,6 +34,8 @@ export async function customerWithIds(bank) {
     row: user.row.id,
     manualRow: await find('/transactions', ({ isManual }) => isManual),
     import: (await user.post(`/accounts/${user.outside.id}/imports`, statementForm(STATEMENT))).body.id,
+    moneyOut: await move(user.outside, '-77.00'),
+    moneyIn: await move(fund, '77.00'),
     photo: user.photo.id,
     receipt: (await user.post('/receipts', form({ file: SMALL_IMAGES[0] }))).body.id,
     tag,
@@ -50,13 +63,6 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
   const filter = { accountId: ids.checking, tagId: [ids.tag] };
   const filtered = [{ query: filter }, {}];
   const from = { fromAccountId: ids.checking, amount: '1.00' };
-  const outsideAccount = {
-    institutionName: 'CU',
-    nickname: 'Fund',
-    type: 'savings',
-    last4: '1234',
-    currentBalance: '5',
-  };
   return {
     'GET /health': plain,
     'GET /config': plain,
@@ -69,7 +75,7 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'GET /changes': plain,
     'GET /accounts': plain,
     'GET /accounts/{id}/numbers': at(ids.checking),
-    'POST /accounts': sending(outsideAccount),
+    'POST /accounts': sending(OUTSIDE_ACCOUNT),
     'PATCH /accounts/{id}': at(ids.outside, { nickname: 'Renamed' }),
     'GET /accounts/{id}/transactions': [
       { path: { id: ids.checking }, query: { tagId: [ids.tag] } },
@@ -85,6 +91,11 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'GET /accounts/{id}/imports': at(ids.outside),
     'GET /imports/{id}': at(ids.import),
     'DELETE /imports/{id}': at(ids.import),
+    'GET /net-worth': plain,
+    'GET /transfer-suggestions': plain,
+    'PATCH /transfer-suggestions': sending({ fromId: ids.moneyOut, toId: ids.moneyIn, isTransfer: true }),
+    'GET /transactions/{id}/transfer': at(ids.moneyOut),
+    'PATCH /transactions/{id}/transfer': at(ids.moneyOut, { isTransfer: false }),
     'GET /transactions': filtered,
     'GET /transactions/summary': filtered,
     'GET /transactions/photos': filtered,
@@ -115,8 +126,13 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'POST /tag-rules': sending({ contains: 'fuel', tagId: ids.tag }),
     'PATCH /tag-rules/{id}': at(ids.rule, { contains: 'émile', tagId: ids.otherTag }),
     'GET /payees': plain,
-    'POST /payees': sending({ kind: 'person', name: 'Ada', email: 'ada@example.com' }),
-    'PATCH /payees/{id}': at(ids.payee, { name: 'Renamed' }),
+    'POST /payees': sending({
+      kind: 'person',
+      name: 'Ada',
+      email: 'ada@example.com',
+      linkedAccountId: ids.outside,
+    }),
+    'PATCH /payees/{id}': at(ids.payee, { name: 'Renamed', linkedAccountId: ids.outside }),
     'GET /movements': plain,
     'GET /movements/{id}': at(ids.movement),
     'POST /movements': sending(

@@ -10,7 +10,9 @@ import type { healthEndpoints } from './health';
 import type { importEndpoints } from './imports';
 import type { locationEndpoints } from './locations';
 import type { movementEndpoints } from './movements';
+import type { netWorthEndpoints } from './net-worth';
 import type { noteEndpoints } from './notes';
+import type { ownTransferEndpoints } from './own-transfers';
 import type { payeeEndpoints } from './payees';
 import type { receiptEndpoints } from './receipts';
 import type { sessionEndpoints } from './session';
@@ -26,6 +28,8 @@ export type Endpoints = typeof healthEndpoints &
   typeof sessionEndpoints &
   typeof accountEndpoints &
   typeof importEndpoints &
+  typeof ownTransferEndpoints &
+  typeof netWorthEndpoints &
   typeof transactionEndpoints &
   typeof changeEndpoints &
   typeof updateGateEndpoints &

@@ -14,6 +14,7 @@ export const payeeDetails = z.object({
 const payee = payeeDetails.extend({
   id,
   userId: id,
+  linkedAccountId: id.nullable(),
   paidBefore: z.boolean().describe('Whether the user has confirmed a payment to these details'),
 });
 export type Payee = z.output<typeof payee>;
@@ -24,6 +25,9 @@ const payeeFields = z.object({
   accountRef: text.nullish().describe('Required for a company'),
   phone: text.nullish().describe('A person needs this or an e-mail address'),
   email: text.nullish(),
+  linkedAccountId: id
+    .nullish()
+    .describe('The outside account that this payee is. Payments to it are not spending'),
 });
 export type PayeeFields = z.output<typeof payeeFields>;
 

@@ -1,17 +1,27 @@
 import { checkPayee, tidyPayee } from '@bank/contract/payees';
+import { refusal } from '@bank/contract/refusal';
 import type { Payee, PayeeFields } from '@bank/contract/wire/payees';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
 import { deleteOwn } from '../../core/database/own-rows';
 import { enforce, notFound } from '../../core/errors';
+import { readAccount } from '../accounts/queries';
 
 const selectPayees = (db: Database, userId: string) =>
   db.selectFrom('payees').selectAll().where('userId', '=', userId);
 
-function validPayee(fields: PayeeFields) {
+const LINK_NOT_OUTSIDE = refusal(
+  'link_not_outside',
+  'Link an outside account. To pay an account at this bank, make a transfer',
+  'linkedAccountId',
+);
+
+async function validPayee(db: Database, userId: string, { linkedAccountId, ...fields }: PayeeFields) {
   const payee = tidyPayee(fields);
   enforce(checkPayee(payee));
-  return payee;
+  const account = linkedAccountId && (await readAccount(db, userId, linkedAccountId));
+  enforce(account && !account.isExternal ? LINK_NOT_OUTSIDE : undefined);
+  return { ...payee, linkedAccountId };
 }
 
 export const listPayees = (db: Database, userId: string): Promise<Payee[]> =>
@@ -28,7 +38,7 @@ export const readPayee = (db: Database, userId: string, id: string, { lock = fal
     .executeTakeFirstOrThrow(() => notFound('Payee'));
 
 export async function addPayee(db: Database, userId: string, fields: PayeeFields): Promise<string> {
-  const added = db.insertInto('payees').values({ userId, ...validPayee(fields) });
+  const added = db.insertInto('payees').values({ userId, ...(await validPayee(db, userId, fields)) });
   return (await added.returning('id').executeTakeFirstOrThrow()).id;
 }
 
@@ -37,7 +47,7 @@ export const editPayee = (db: Database, userId: string, id: string, changes: Par
     const payee = await readPayee(db, userId, id, { lock: true });
     return db
       .updateTable('payees')
-      .set(validPayee({ ...payee, ...changes }))
+      .set(await validPayee(db, userId, { ...payee, ...changes }))
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
