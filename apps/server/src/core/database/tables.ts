@@ -225,6 +225,12 @@ export interface Institutions {
   userId: string | null;
 }
 
+export interface LinkedPayments {
+  accountId: string;
+  creditId: string | null;
+  movementId: string;
+}
+
 export interface Locations {
   address: string;
   hours: string;
@@ -289,6 +295,7 @@ export interface Payees {
   email: string | null;
   id: Generated<string>;
   kind: 'company' | 'person';
+  linkedAccountId: string | null;
   name: string;
   paidBefore: Generated<boolean>;
   phone: string | null;
@@ -498,6 +505,18 @@ export interface TransactionTags {
   transactionId: string;
 }
 
+export interface TransferHabits {
+  fromKey: string;
+  toKey: string;
+  userId: string;
+}
+
+export interface TransferPairs {
+  fromId: string;
+  isTransfer: boolean;
+  toId: string;
+}
+
 export interface UnreadFiles {
   attempts: Generated<number>;
   dueAt: Generated<string>;
@@ -555,6 +574,7 @@ export interface DB {
   idempotencyKeys: IdempotencyKeys;
   imports: Imports;
   institutions: Institutions;
+  linkedPayments: LinkedPayments;
   locations: Locations;
   looseFiles: LooseFiles;
   moneyLimits: MoneyLimits;
@@ -583,6 +603,8 @@ export interface DB {
   tags: Tags;
   transactions: Transactions;
   transactionTags: TransactionTags;
+  transferHabits: TransferHabits;
+  transferPairs: TransferPairs;
   unreadFiles: UnreadFiles;
   users: Users;
   valueTimes: ValueTimes;
