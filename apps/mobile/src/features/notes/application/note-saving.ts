@@ -1,4 +1,5 @@
 import { checkNote, storedNote, type CurrentNote } from '@bank/contract/notes';
+import type { Transaction } from '@bank/contract/wire/transactions';
 import { createStore } from 'zustand';
 import { api } from '../../../core/api/api';
 import { hasCode } from '../../../core/api/api-error';
@@ -6,9 +7,16 @@ import { connectivity } from '../../../core/api/connectivity';
 import { refusalMessage } from '../../../core/i18n/messages';
 import { perSignIn } from '../../../core/sign-in';
 import { catchUp, writeRow } from '../../../core/store/catch-up';
-import { dropDraft, findDraft, keepDraft, setActivity } from '../../drafts/application/drafts';
+import {
+  dropDraft,
+  findDraft,
+  keepDraft,
+  nextPosition,
+  setActivity,
+  showDraft,
+} from '../../drafts/application/drafts';
 import { failureOf } from '../../drafts/application/failure';
-import type { NoteDraft } from '../../drafts/domain/draft';
+import { subjectOf, type NoteDraft } from '../../drafts/domain/draft';
 
 const PAUSE_BEFORE_SAVING_MS = 700;
 const UNANSWERED_KEPT = 20;
@@ -27,17 +35,58 @@ export function findNoteDraft(id: string): NoteDraft | undefined {
 }
 
 /** True if a save was waiting for the typing to pause. */
-export function cancelSave(id: string): boolean {
+function cancelSave(id: string): boolean {
   clearTimeout(timers().get(id));
   return timers().delete(id);
 }
 
-export function saveAfterPause(id: string): void {
-  cancelSave(id);
-  timers().set(
+/** The note as the bank has it, as far as this phone knows. */
+export function noteAtBank({ id, note, noteVersion }: Transaction) {
+  const saved = savedNotes().getState()[id];
+  return saved && saved.noteVersion >= noteVersion ? saved : { text: note ?? '', noteVersion };
+}
+
+/** Each keystroke is stored on the phone, and a pause sends it. */
+export function typeNote(row: Transaction, text: string): void {
+  const { id } = row;
+  const atBank = noteAtBank(row);
+  const draft = findNoteDraft(id) ?? {
+    type: 'note',
     id,
-    setTimeout(() => void saveNote(id), PAUSE_BEFORE_SAVING_MS),
-  );
+    subject: subjectOf(row),
+    position: nextPosition(),
+    text,
+    baseVersion: atBank.noteVersion,
+    unanswered: [],
+  };
+  if (text !== atBank.text || draft.unanswered.length > 0) return keepText(draft, text);
+  cancelSave(id);
+  void dropDraft(draft);
+}
+
+/** Ends a conflict with this text, which then replaces the other device's. */
+export function settleConflict(id: string, text: string): void {
+  const draft = findNoteDraft(id);
+  if (!draft?.theirs) return;
+  const { note, noteVersion } = draft.theirs;
+  if (text === (note ?? '')) return void dropDraft(draft);
+  keepText({ ...draft, theirs: undefined, baseVersion: noteVersion }, text);
+  finishTyping(id);
+}
+
+function keepText(draft: NoteDraft, text: string): void {
+  const refusal = checkNote(text);
+  const failure = draft.theirs ? draft.failure : refusal && refusalMessage(refusal);
+  // What is typed offline waits for a tap, even if the connection returns a moment later.
+  const sends = failure === undefined && connectivity.getState().online;
+  showDraft({ ...draft, text, failure }, sends ? { step: 'typing' } : undefined);
+  void keepDraft(draft);
+  cancelSave(draft.id);
+  if (sends) timers().set(draft.id, setTimeout(finishTyping, PAUSE_BEFORE_SAVING_MS, draft.id));
+}
+
+export function finishTyping(id: string): void {
+  if (cancelSave(id)) void saveNote(id);
 }
 
 /** Saves a transaction's draft. Its saves go one at a time, so that they cannot overtake each other. */

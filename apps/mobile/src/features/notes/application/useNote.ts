@@ -1,38 +1,20 @@
-import { checkNote } from '@bank/contract/notes';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { connectivity } from '../../../core/api/connectivity';
-import { refusalMessage } from '../../../core/i18n/messages';
+import { restoreDrafts, useDrafts } from '../../drafts/application/drafts';
 import {
-  dropDraft,
-  keepDraft,
-  nextPosition,
-  restoreDrafts,
-  showDraft,
-  useDrafts,
-} from '../../drafts/application/drafts';
-import { subjectOf, type NoteDraft } from '../../drafts/domain/draft';
-import { cancelSave, findNoteDraft, saveAfterPause, saveNote, savedNotes } from './note-saving';
+  findNoteDraft,
+  finishTyping,
+  noteAtBank,
+  savedNotes,
+  saveNote,
+  settleConflict,
+  typeNote,
+} from './note-saving';
 
 export type NoteStatus = 'untouched' | 'saving' | 'saved' | 'notSent';
 
-function type(draft: NoteDraft, text: string): void {
-  const refusal = checkNote(text);
-  const failure = draft.theirs ? draft.failure : refusal && refusalMessage(refusal);
-  // What is typed offline waits for a tap, even if the connection returns a moment later.
-  const saves = failure === undefined && connectivity.getState().online;
-  showDraft({ ...draft, text, failure }, saves ? { step: 'typing' } : undefined);
-  void keepDraft(draft);
-  if (saves) saveAfterPause(draft.id);
-  else cancelSave(draft.id);
-}
-
-function saveIfTyping(id: string): void {
-  if (cancelSave(id)) void saveNote(id);
-}
-
-/** A transaction's note as it is being edited. */
+/** A transaction's note as it is being edited: its draft, if it has one, lies over the row. */
 export function useNote(row: Transaction) {
   const { id } = row;
   const ready = useDrafts(({ unread }) => unread?.includes(id) === false);
@@ -41,43 +23,17 @@ export function useNote(row: Transaction) {
   const draft = useDrafts(() => findNoteDraft(id));
   const busy = useDrafts(({ activities }) => activities[id] !== undefined);
   const lastSave = useStore(savedNotes(), (notes) => notes[id]);
-  const saved = lastSave && lastSave.noteVersion >= row.noteVersion ? lastSave : undefined;
-  const atBank = saved ?? { text: row.note ?? '', noteVersion: row.noteVersion };
+  const atBank = noteAtBank(row);
 
   useEffect(
     () => () => {
-      saveIfTyping(id);
+      finishTyping(id);
       savedNotes().setState({ [id]: undefined });
     },
     [id],
   );
 
-  const change = (text: string) => {
-    if (!ready) return;
-    const edited = findNoteDraft(id) ?? {
-      type: 'note',
-      id,
-      subject: subjectOf(row),
-      position: nextPosition(),
-      text,
-      baseVersion: atBank.noteVersion,
-      unanswered: [],
-    };
-    if (text !== atBank.text || edited.unanswered.length > 0) return type(edited, text);
-    cancelSave(id);
-    void dropDraft(edited);
-  };
-
-  /** Ends a conflict with this text, which then replaces the other device's. */
-  const resolve = (text: string) => {
-    if (!draft?.theirs) return;
-    const { note, noteVersion } = draft.theirs;
-    if (text === (note ?? '')) return void dropDraft(draft);
-    type({ ...draft, theirs: undefined, baseVersion: noteVersion }, text);
-    saveIfTyping(id);
-  };
-
-  const settled: NoteStatus = saved ? 'saved' : 'untouched';
+  const settled: NoteStatus = atBank === lastSave ? 'saved' : 'untouched';
   const unsettled: NoteStatus = busy ? 'saving' : 'notSent';
   return {
     /** False until the saved drafts are read, since typing sooner would replace one. */
@@ -87,9 +43,9 @@ export function useNote(row: Transaction) {
     status: draft ? unsettled : settled,
     failure: draft?.failure,
     theirs: draft?.theirs,
-    change,
-    resolve,
-    finish: () => saveIfTyping(id),
+    change: (text: string) => void (ready && typeNote(row, text)),
+    resolve: (text: string) => settleConflict(id, text),
+    finish: () => finishTyping(id),
     retry: () => void saveNote(id),
   };
 }
