@@ -5,10 +5,13 @@ export interface Entry<Value> {
   remove: () => Promise<void>;
 }
 
-export const pack = (version: number, value: unknown): string => JSON.stringify({ version, value });
+const VERSION = 1;
 
-/** A release that changes an entry's format raises its version and converts the older ones here. */
-export function unpack<Value>(version: number, text: string): Value | undefined {
-  const stored = JSON.parse(text) as { version: number; value: Value };
-  return stored.version === version ? stored.value : undefined;
+export const pack = (value: unknown): string => JSON.stringify({ version: VERSION, value });
+
+/** Another version's entry is unreadable, not absent, so nothing writes over it. A new format takes a new name. */
+export function unpack<Value>(text: string): Value {
+  const { version, value } = JSON.parse(text) as { version: number; value: Value };
+  if (version !== VERSION) throw new Error(`Cannot read a stored entry of version ${version}`);
+  return value;
 }

@@ -4,7 +4,6 @@ import { userEntry, userEntryNames } from './user-storage';
 
 // Copies of what the bank holds. They are files, since Android allows entries 6 MB in all, which drafts need.
 const PREFIX = 'cache:';
-const VERSION = 1;
 
 const fileOf = (name: string) => userFile(PREFIX + name);
 
@@ -16,12 +15,12 @@ export const readCopy = <Value>(name: string): Promise<Value | undefined> =>
   fileOf(name)
     .read()
     .then((bytes) =>
-      bytes ? unpack<Value>(VERSION, new TextDecoder().decode(bytes)) : oldEntryOf<Value>(name).read(),
+      bytes ? unpack<Value>(new TextDecoder().decode(bytes)) : oldEntryOf<Value>(name).read(),
     )
     .catch(() => undefined);
 
 export async function saveCopy(name: string, value: unknown): Promise<void> {
-  await fileOf(name).write(new TextEncoder().encode(pack(VERSION, value)));
+  await fileOf(name).write(new TextEncoder().encode(pack(value)));
   await oldEntryOf(name).remove();
 }
 

@@ -6,21 +6,18 @@ import { inVault } from './vault';
 const PREFIX = 'user:';
 
 /** Belongs to the signed-in user: encrypted, never evicted, and removed by the wipe. Keep it under 1 MB. */
-export function userEntry<Value>(name: string, version = 1): Entry<Value> {
+export function userEntry<Value>(name: string): Entry<Value> {
   const key = PREFIX + name;
   return {
     read: () =>
       inVault(async ({ unseal }) => {
         const sealed = await AsyncStorage.getItem(key);
         if (sealed === null) return undefined;
-        return unpack<Value>(version, new TextDecoder().decode(await unseal(base64.decode(sealed))));
+        return unpack<Value>(new TextDecoder().decode(await unseal(base64.decode(sealed))));
       }),
     write: (value) =>
       inVault(async ({ seal }) => {
-        await AsyncStorage.setItem(
-          key,
-          base64.encode(await seal(new TextEncoder().encode(pack(version, value)))),
-        );
+        await AsyncStorage.setItem(key, base64.encode(await seal(new TextEncoder().encode(pack(value)))));
       }),
     remove: () => inVault(() => AsyncStorage.removeItem(key)),
   };
