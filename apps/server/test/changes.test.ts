@@ -91,6 +91,24 @@ test('plain SQL on any table shows under its topic', async () => {
   expect((await next()).changed).toEqual(['sessions']);
 });
 
+test("an account's closing day is news when it comes", async () => {
+  const user = await bank.customer({ checking: '0' });
+  await bank.setNow('2031-03-03T15:00:00Z');
+  await bank.sql("update accounts set closed_on = '2031-03-04' where user_id = $1", user.userId);
+  const { cursor } = (await (await bank.signIn(user.username)).get('/changes')).body;
+  await bank.setNow('2031-03-04T15:00:00Z');
+  const { body } = await (await bank.signIn(user.username)).get(`/changes?cursor=${cursor}`);
+  await bank.setNow();
+  expect(body.accounts).toMatchObject([{ closedOn: '2031-03-04' }]);
+});
+
+test('an insert locks balances only after its other triggers, the log among them, have run', async () => {
+  const [last] = await bank.sql(`select action_statement from information_schema.triggers
+    where event_object_table = 'transactions' and event_manipulation = 'INSERT' and action_orientation = 'STATEMENT'
+    order by action_order desc`);
+  expect(last.action_statement).toContain('follow_ledger');
+});
+
 test('a deleted row is named, and a deleted account is missing from the accounts', async () => {
   const user = await bank.customer();
   const account = await outsideAccount(user);

@@ -96,6 +96,22 @@ test('a long list shows saved matches before the bank answers, and Select all le
   expect(await tagSelection(api)).toMatchObject({ filter: {}, maxSeq: rows.at(-1).seq });
 });
 
+test('an older row joins and leaves a long list by the feed alone, with no page fetched again', async () => {
+  const { api, bank, rows } = bankWith('Motel', 'Old inn', ...Array(600).fill('Fuel'));
+  rows[1].note = 'First';
+  await signIn(api);
+  await tap('Search');
+  await press('checkbox', 'Has note');
+  await sees('Old inn');
+  api.calls.length = 0;
+  rows[0].note = 'Second';
+  bank.transactions = bank.transactions.filter((row) => row !== rows[1]);
+  await comeBack();
+  await sees('Motel');
+  expect(screen.queryByText('Old inn')).toBeNull();
+  expect(api.calls.map(({ name }) => name)).not.toContain('GET /transactions');
+});
+
 test("a tag's list and total agree after a row loses the tag, and the list stays mounted", async () => {
   const { api, bank, rows } = bankWith('Inn', 'Fuel');
   for (const row of rows) tagFakeRow(bank, row, 'Trip');
@@ -204,7 +220,7 @@ test('a failed refresh says so and recovers, a row once seen is there offline, a
   await restart(api);
   await sees(/Test Customer/);
   const asked = () => api.calls.map(({ name }) => name).filter((name) => name !== 'POST /devices');
-  await waitFor(() => expect(asked().sort()).toEqual(['GET /changes', 'GET /config', 'GET /sessions']));
+  await waitFor(() => expect(asked().sort()).toEqual(['GET /changes', 'GET /config', 'GET /me']));
 });
 
 test('Not sent shows a row as it has posted, and its note goes when the user deletes it', async () => {

@@ -86,7 +86,24 @@ async function expectToEqualTheBank(phone, user) {
   expect(rows.length).toBeGreaterThan(5);
 }
 
-test.each([1, 2, 3])('both phones end equal to the bank, in memory and on disk: seed %i', async (seed) => {
+test('a slow page does not bring back a row or an account that was deleted meanwhile', async () => {
+  const user = await bank.customer();
+  const [kept, dropped] = [await outsideAccount(user), await outsideAccount(user)];
+  const phone = await startPhone(user);
+  const catchUp = () => Promise.all([phone.catchUp(), deliverAll(phone)]);
+  await catchUp();
+  const page = [await kept.type('2026-01-01', '-5'), await dropped.type('2026-01-01', '-6')];
+  const keep = phone.expectRows();
+  await user.delete(`/transactions/${page[0].id}`);
+  await user.delete(`/accounts/${dropped.id}`);
+  await catchUp();
+  keep(page);
+  expect(phone.bankStore().getState().rows.size).toBe(0);
+});
+
+const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 3) }, (_, index) => index + 1);
+
+test.each(SEEDS)('both phones end equal to the bank, in memory and on disk: seed %i', async (seed) => {
   const random = seededRandom(seed);
   const { pick } = random;
   const user = await bank.customer({ checking: '900', savings: '900' });
@@ -118,6 +135,8 @@ test.each([1, 2, 3])('both phones end equal to the bank, in memory and on disk: 
   ];
   const ofTheUser = [
     ({ phone }) => phone.catchUp(),
+    async ({ phone, call, row: { id } }) =>
+      phone.expectRows()([await call('GET /transactions/:id', { params: { id } })]),
     ({ phone, row }) => phone.addTag(row, pick(NAMES)),
     ({ phone, row }) => phone.addTag(row, pick(NAMES)),
     ({ phone, row, tag }) => phone.removeTag(row, row.tags[0] ?? tag),

@@ -1,13 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { queryClient } from '../query/query-client';
+import { refreshAfterReconnecting } from '../query/query-client';
 import { api } from './api';
 import { connectivity, onReconnect, setOnline } from './connectivity';
 
 const PROBE_INTERVAL_MS = 3000;
 
-/** Keeps asking our own server while offline, and refreshes what is on screen once it answers. */
+/** Keeps asking our own server while offline, and catches up once it answers. */
 export function watchConnectivity(): () => void {
   let probing = false;
   const probe = () => {
@@ -24,9 +24,7 @@ export function watchConnectivity(): () => void {
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
     isConnected === false ? setOnline(false) : probe(),
   );
-  const stopRefreshing = onReconnect(
-    () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
-  );
+  const stopRefreshing = onReconnect(refreshAfterReconnecting);
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state !== 'background'),
   );

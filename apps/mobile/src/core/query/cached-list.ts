@@ -94,9 +94,6 @@ export function updateCachedList<Item>(list: CachedList<Item>, change: (items: I
   if (state.fetchStatus === 'fetching') void queryClient.refetchQueries({ queryKey });
 }
 
-export const refreshCachedList = (list: { name: string }) =>
-  queryClient.invalidateQueries({ queryKey: listKey(list) });
-
 /** Replaces the row with the same id, or adds it at the end. */
 export const withRow = <Row extends { id: string }>(rows: Row[], row: Row): Row[] =>
   rows.some(({ id }) => id === row.id)

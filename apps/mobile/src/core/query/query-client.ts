@@ -1,10 +1,13 @@
 import type { Topic } from '@bank/contract/changes';
 import { QueryClient, type Query } from '@tanstack/react-query';
 
+/** `older-rows`: too many rows changed for the feed to name, so it sent only the recent ones. */
+export type News = Topic | 'older-rows';
+
 declare module '@tanstack/react-query' {
   interface Register {
     /** A query that names topics is fetched again when the bank reports a change to one. */
-    queryMeta: { changesWith?: readonly Topic[] };
+    queryMeta: { changesWith?: readonly News[] };
   }
 }
 
@@ -20,7 +23,7 @@ export const queryClient = new QueryClient({
 export const refreshEverything = (): Promise<void> => queryClient.invalidateQueries();
 
 /** Also retries those that failed, which would otherwise wait for their topic's next change. */
-export function refreshChanged(topics: Topic[]): void {
+export function refreshChanged(topics: News[]): void {
   const predicate = ({ meta, state }: Query) =>
     meta?.changesWith?.some(
       (topic) => topics.includes(topic) || (state.error && state.fetchStatus === 'idle'),
@@ -29,4 +32,9 @@ export function refreshChanged(topics: Topic[]): void {
   void queryClient.cancelQueries({ predicate }).then(() => queryClient.invalidateQueries({ predicate }));
 }
 
-export const refreshStale = (): void => undefined;
+/** Asks what changed, and fetches again whatever the feed does not report on. */
+export const refreshAfterReconnecting = (): void =>
+  void queryClient.invalidateQueries(
+    { predicate: ({ meta }) => !meta?.changesWith },
+    { cancelRefetch: false },
+  );

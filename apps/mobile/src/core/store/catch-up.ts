@@ -33,7 +33,7 @@ const feed = perSignIn((signIn) => {
     if (overtaken || cursor !== store.getState().cursor) return ask();
     running = undefined;
     store.setState((held) => ({ ...applyChanges(held, changes), updatedAt: Date.now(), error: null }));
-    refreshChanged(changes.changed);
+    refreshChanged(changes.replaced.length > 0 ? [...changes.changed, 'older-rows'] : changes.changed);
     void saveStore();
   }
 

@@ -20,12 +20,22 @@ export interface Holdings {
   rows: ReadonlyMap<string, Transaction>;
   /** By account, where its recent rows end. An account without an entry is held whole. */
   firstLeftOut: Record<string, Place | undefined>;
+  /** The rows that the feed has named as changed or deleted since it last replaced an account's. Not saved. */
+  named: ReadonlySet<string>;
 }
 
-export const NO_HOLDINGS: Holdings = { versions: {}, lastSeq: 0, rows: new Map(), firstLeftOut: {} };
+export const NO_HOLDINGS: Holdings = {
+  versions: {},
+  lastSeq: 0,
+  rows: new Map(),
+  firstLeftOut: {},
+  named: new Set(),
+};
 
 /** The `firstLeftOut` of an account whose rows have yet to arrive. */
 export const ALL_LEFT_OUT: Place = { postedAt: '2999-12-31', seq: Number.MAX_SAFE_INTEGER };
+
+export const placeOf = ({ postedAt, seq }: Place): Place => ({ postedAt, seq });
 
 /** Recent rows are complete, saved, and kept current by the feed alone. */
 export function isRecent({ firstLeftOut }: Holdings, row: Transaction): boolean {
@@ -73,5 +83,7 @@ export function applyChanges(before: Holdings, changes: Changes): Holdings {
   const ends = { ...before.firstLeftOut };
   for (const { accountId, firstLeftOut } of replaced) ends[accountId] = firstLeftOut ?? undefined;
   held.firstLeftOut = Object.fromEntries((accounts ?? []).map(({ id }) => [id, ends[id]]));
+  const ids = [...before.named, ...changes.deletedIds, ...changes.transactions.map(({ id }) => id)];
+  held.named = new Set(replaced.length > 0 ? [] : ids);
   return { ...held, rows: rowsAfter(held, changes) };
 }

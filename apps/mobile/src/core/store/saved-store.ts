@@ -6,12 +6,12 @@ import { oneAtATime } from '../one-at-a-time';
 import { queryClient } from '../query/query-client';
 import { perSignIn } from '../sign-in';
 import { dropCopies, readCopy, saveCopy } from '../storage/saved-copies';
-import { ALL_LEFT_OUT, isRecent, NO_HOLDINGS, type Holdings } from './holdings';
+import { ALL_LEFT_OUT, isRecent, NO_HOLDINGS, placeOf, type Holdings } from './holdings';
 import { isOldCopy, readOldHead, readOldRows } from './old-copies';
 import { bankStore } from './store';
 
 // A file for each account's recent rows, so that a note rewrites only those, and a head for the rest.
-export type Head = Omit<Holdings, 'rows' | 'firstLeftOut'>;
+export type Head = Omit<Holdings, 'rows' | 'firstLeftOut' | 'named'>;
 export interface AccountRows {
   rows: Transaction[];
   firstLeftOut?: Place;
@@ -28,7 +28,7 @@ export const restoreStore = perSignIn(async () => {
   const head = (await readCopy<Head>(HEAD)) ?? (await readOldHead());
   store.setState(head);
   const rows = new Map<string, Transaction>();
-  const held: Holdings = { ...head, rows, firstLeftOut: {} };
+  const held: Holdings = { ...NO_HOLDINGS, ...head, rows, firstLeftOut: {} };
   for (const { id } of head.accounts ?? []) {
     const file = await readCopy<AccountRows>(ROWS + id);
     if (!file) held.cursor = undefined;
@@ -57,7 +57,7 @@ function recentRowsOf(held: Holdings, accountId: string): AccountRows {
   const [surplus] = rows.splice(MAX_RECENT_ROWS_PER_ACCOUNT);
   return {
     rows,
-    firstLeftOut: surplus ? { postedAt: surplus.postedAt, seq: surplus.seq } : held.firstLeftOut[accountId],
+    firstLeftOut: surplus ? placeOf(surplus) : held.firstLeftOut[accountId],
   };
 }
 

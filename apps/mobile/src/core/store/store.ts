@@ -28,8 +28,11 @@ export function expectRows(): (answered: Transaction[]) => boolean {
   const store = bankStore();
   const before = store.getState().rows;
   return (answered) => {
+    const { accounts, named } = store.getState();
     const rows = new Map(store.getState().rows);
-    const current = answered.filter(({ id }) => rows.get(id) === before.get(id));
+    const isGone = ({ id, accountId }: Transaction) =>
+      !rows.has(id) && (named.has(id) || accounts?.every((account) => account.id !== accountId));
+    const current = answered.filter((row) => rows.get(row.id) === before.get(row.id) && !isGone(row));
     for (const row of current) rows.set(row.id, replaceEqualDeep(rows.get(row.id), row));
     store.setState({ rows });
     return current.length === answered.length;

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ClosedAccounts } from '../../components/accounts/ClosedAccounts';
 import { HomeHeader } from '../../components/accounts/HomeHeader';
@@ -16,7 +16,7 @@ import { MovementNotices } from '../../components/movements/MovementNotices';
 import { LostPickNotice } from '../../components/photos/LostPickNotice';
 import { NewSignInNotice } from '../../components/session/NewSignInNotice';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
-import { refreshEverything, refreshStale } from '../../core/query/query-client';
+import { refreshEverything } from '../../core/query/query-client';
 import { useAccounts } from '../../features/accounts/application/accounts';
 import { byInstitution, totalsOf } from '../../features/accounts/domain/overview';
 
@@ -25,7 +25,6 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const accounts = useAccounts();
   const { items, updatedAt } = accounts;
-  useFocusEffect(refreshStale);
   return (
     <Screen header={<HomeHeader onRefresh={refreshEverything} />} onRefresh={refreshEverything}>
       <OfflineBanner inset updatedAt={updatedAt} />

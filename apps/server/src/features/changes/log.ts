@@ -9,10 +9,12 @@ const CURSOR = /^(\d+:\d+:[\d,]*)_(\d{1,11})_(\w+)$/;
 
 /**
  * Sums up the user's log as a snapshot sees it. It comes out differently after a restore that lost something which
- * the cursor had seen, after a sweep, and after an upgrade, which may give rows new fields.
+ * the cursor had seen, after a sweep, after an upgrade, which may give rows new fields, and once an account's
+ * closing day has come, which no write marks.
  */
 const checksum = (userId: string, snapshot: RawBuilder<unknown>) => sql`(
   select left(md5(concat_ws(' ', ${userId}::uuid, (select count(*) from schema_migrations),
+    (select count(*) from accounts where user_id = ${userId} and closed_on <= bank_today()),
     sum(extract(epoch from logged_at)))), 16)
   from changes where user_id = ${userId} and pg_visible_in_snapshot(xid, ${snapshot}))`;
 

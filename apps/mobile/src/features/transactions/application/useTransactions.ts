@@ -7,6 +7,7 @@ import { api } from '../../../core/api/api';
 import { useOnline } from '../../../core/api/connectivity';
 import { bankToday } from '../../../core/bank-day';
 import { refreshEverything } from '../../../core/query/query-client';
+import { placeOf } from '../../../core/store/holdings';
 import { bankStore, expectRows, useBankStore } from '../../../core/store/store';
 import { recentMatches, useAskingTheBank, useRecentMatches } from './recent-matches';
 
@@ -33,14 +34,15 @@ async function fetchPage(filter: TransactionFilter, cursor: string | undefined, 
   const query = { ...filter, to, cursor, limit: cursor ? MAX_PAGE_SIZE : undefined };
   const { items, nextCursor } = await api.call('GET /transactions', { query, signal });
   keep(items);
-  return { ids: items.map(({ id }) => id), nextCursor };
+  const last = items.at(-1);
+  return { ids: items.map(({ id }) => id), end: last && placeOf(last), nextCursor };
 }
 
-/** Recent matches below the gap wait until the bank's pages reach them, or rows would arrive above them. */
-function merged(matches: Transaction[], listed: Transaction[], gap: Place | undefined): Transaction[] {
-  const settled = gap ? matches.filter((row) => newestFirst(row, gap) < 0) : matches;
-  if (listed.length === 0) return settled.length > 0 ? settled : matches;
-  return [...new Set([...settled, ...listed])].sort(newestFirst);
+/** Matches beyond the pages' reach wait for them, or rows would arrive above them. */
+function merged(matches: Transaction[], listed: Transaction[], reach: Place | undefined): Transaction[] {
+  const all = listed.length > 0 ? [...new Set([...matches, ...listed])].sort(newestFirst) : matches;
+  const settled = reach ? all.filter((row) => newestFirst(row, reach) <= 0) : all;
+  return settled.length > 0 ? settled : all;
 }
 
 /** The endless list for a filter, which must keep its identity: the phone's matches at once, and then the bank's. */
@@ -48,6 +50,7 @@ export function useTransactions(filter: TransactionFilter): TransactionsState {
   const online = useOnline();
   const { matches, gap, complete } = useRecentMatches(filter);
   const held = useBankStore(({ rows }) => rows);
+  const named = useBankStore((state) => state.named);
   const feedError = useBankStore(({ error }) => error);
   const { data, error, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['transactions', filter],
@@ -55,16 +58,19 @@ export function useTransactions(filter: TransactionFilter): TransactionsState {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     ...useAskingTheBank(filter, !complete),
+    // The feed brings single rows of any age, but none for a renamed tag, which a search may now match.
+    meta: { changesWith: filter.q ? ['older-rows', 'tags'] : ['older-rows'] },
   });
   const whole = complete || (data !== undefined && !hasNextPage);
   const hasMore = !whole && online && !error;
 
   const rows = useMemo(() => {
-    const ids = complete ? [] : (data?.pages.flatMap((page) => page.ids) ?? []);
+    const ids = complete || !data ? [] : [...data.pages.flatMap((page) => page.ids), ...named];
     const listed = ids.flatMap((id) => held.get(id) ?? []).filter(transactionMatcher(filter));
-    const found = merged(matches ?? [], listed, hasMore ? gap : undefined);
+    const reach = [gap ?? [], data?.pages.at(-1)?.end ?? []].flat().sort(newestFirst).at(-1);
+    const found = merged(matches ?? [], listed, hasMore ? reach : undefined);
     return found.length > 0 || whole || (matches && !online) ? found : undefined;
-  }, [complete, data, held, filter, matches, hasMore, gap, whole, online]);
+  }, [complete, data, held, named, filter, matches, hasMore, gap, whole, online]);
 
   // The list reports its end only once for the same rows, so the wish is kept until it has grown.
   const [end, setEnd] = useState<{ filter: TransactionFilter; length: number }>();
