@@ -17,7 +17,7 @@ import { passwordChecker } from './features/session/passwords';
 const EXPORT_CONNECTIONS = 2;
 const PATIENT_POOL_WAIT_MS = 60_000;
 
-interface ServerOptions {
+interface ServerOptions extends Pick<Services, 'sampleStatement'> {
   demoUsers?: DemoUser[];
   logStream?: LogStream;
   /** Runs once the schema is current, before the first request is taken. */
@@ -64,6 +64,7 @@ export async function startServer(env: Environment, options: ServerOptions = {})
       checkPassword,
       log: app.log,
       demoUsers,
+      sampleStatement: options.sampleStatement,
     };
     const patientServices = { ...services, db: patientDb };
     for (const feature of features) await feature.setUp?.(app, services);

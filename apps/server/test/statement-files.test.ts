@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { readStatement } from '../src/features/imports/reading/read-statement';
+import { EXPECTED, LAYOUTS } from './support/layouts';
 import { csvOf, ofxAccount, ofxFile, ofxOf } from './support/outside';
 
 const read = (content, accountType?, choices = {}) =>
@@ -15,168 +16,8 @@ const refusalOf = (content) =>
     ({ refusal }) => `${refusal.code}: ${refusal.message}`,
   );
 
-// Every layout holds these two rows.
-const EXPECTED = ['2026-10-02 -4120 CORNER SHOP', '2026-10-19 104120 THANK YOU'];
-const BALANCE = { day: '2026-10-19', amount: 150000 };
-
 describe('layouts that leave nothing open', () => {
-  test.each([
-    [
-      'newest first, a type and a balance, a trailing comma and a row not yet posted',
-      'checking',
-      BALANCE,
-      [
-        'Details,Posting Date,Description,Amount,Type,Balance,Check or Slip #',
-        'DEBIT,10/20/2026,"POS DEBIT   KIOSK",-3.00,MISC_DEBIT, ,,',
-        'CREDIT,10/19/2026,"THANK YOU",1041.20,DEBIT_CARD,1500.00,,',
-        'DEBIT,10/02/2026,"CORNER     SHOP",-41.20,DEBIT_CARD,458.80,,',
-      ],
-    ],
-    [
-      'a card with a type beside negative purchases',
-      'credit',
-      undefined,
-      [
-        'Transaction Date,Post Date,Description,Category,Type,Amount,Memo',
-        '10/18/2026,10/19/2026,THANK YOU,,Payment,1041.20,',
-        '09/30/2026,10/02/2026,CORNER SHOP,Groceries,Sale,-41.20,',
-      ],
-    ],
-    [
-      'a card with a type beside positive purchases',
-      'credit',
-      undefined,
-      [
-        'Transaction Date,Clearing Date,Description,Merchant,Category,Type,Amount (USD),Purchased By',
-        '10/19/2026,10/19/2026,"THANK YOU","Thank You","Payment","Payment","-1041.20","A Customer"',
-        '10/01/2026,10/02/2026,"CORNER SHOP","Corner","Grocery","Purchase","41.20","A Customer"',
-      ],
-    ],
-    [
-      'a summary above the header',
-      'checking',
-      BALANCE,
-      [
-        'Description,,Summary Amt.',
-        'Beginning balance as of 10/01/2026,,"500.00"',
-        'Total credits,,"1,041.20"',
-        '',
-        'Date,Description,Amount,Running Bal.',
-        '10/01/2026,Beginning balance as of 10/01/2026,,"500.00"',
-        '10/02/2026,"CORNER SHOP","-41.20","458.80"',
-        '10/05/2026,"Fee waived","","458.80"',
-        '10/19/2026,"THANK YOU","1,041.20","1,500.00"',
-      ],
-    ],
-    [
-      'no header',
-      'checking',
-      undefined,
-      ['"10/19/2026","1041.20","*","","THANK YOU"', '"10/02/2026","-41.20","*","1042","CORNER SHOP"'],
-    ],
-    [
-      'no header, and a balance',
-      'checking',
-      BALANCE,
-      ['10/2/26,CORNER SHOP,458.8,-41.2', '10/19/26,THANK YOU,1500,1041.2'],
-    ],
-    [
-      'a status, and credits with a minus',
-      'credit',
-      undefined,
-      [
-        'Status,Date,Description,Debit,Credit,Member Name',
-        'Pending,10/21/2026,"KIOSK",3.00,,A CUSTOMER',
-        'Cleared,10/19/2026,"THANK YOU",,-1041.20,A CUSTOMER',
-        'Cleared,10/02/2026,"CORNER SHOP",41.20,,A CUSTOMER',
-      ],
-    ],
-    [
-      'two cards on one account',
-      'credit',
-      undefined,
-      [
-        'Transaction Date,Posted Date,Card No.,Description,Category,Debit,Credit',
-        '2026-10-20,,1111,KIOSK,Other,3.00,',
-        '2026-10-19,2026-10-19,1111,THANK YOU,Payment/Credit,,1041.20',
-        '2026-10-01,2026-10-02,2222,CORNER SHOP,Merchandise,41.20,',
-      ],
-    ],
-    [
-      'one amount beside Debit or Credit',
-      'savings',
-      BALANCE,
-      [
-        'Account Number,Transaction Description,Transaction Date,Transaction Type,Transaction Amount,Balance',
-        '2290,THANK YOU,10/19/26,Credit,1041.2,1500',
-        '2290,CORNER SHOP,10/02/26,Debit,41.2,458.8',
-      ],
-    ],
-    [
-      'an indicator among other amounts and types',
-      'checking',
-      undefined,
-      [
-        'Posting Date,Amount,type,Credit Debit Indicator,Instructed Currency,Instructed Amount,Description',
-        '10/02/2026,41.20,Transfer,Debit,EUR,38.00,CORNER SHOP',
-        '10/19/2026,1041.20,POS,Credit,,,THANK YOU',
-      ],
-    ],
-    [
-      'debits with a minus, under title lines',
-      'checking',
-      BALANCE,
-      [
-        '"Account Name : Free Checking"',
-        '"Date Range : 10/01/2026-10/31/2026"',
-        'Transaction Number,Date,Description,Memo,Amount Debit,Amount Credit,Balance,Check Number,Fees  ',
-        'b,10/19/2026,THANK YOU,,,1041.20,1500.00,,',
-        'c,10/07/2026,COMMENT,Rate change,,,,,',
-        'a,10/02/2026,,CORNER SHOP,-41.20,,458.80,,',
-      ],
-    ],
-    [
-      'withdrawals and deposits with zeros and dollar signs',
-      'checking',
-      BALANCE,
-      [
-        'Date,Type,CheckNumber,Description,Withdrawal (-),Deposit (+),RunningBalance',
-        'Posted Transactions',
-        '10/19/2026,ACH,,THANK YOU,$0.00,"$1,041.20","$1,500.00"',
-        '10/02/2026,VISA,,CORNER SHOP,$41.20,$0.00,$458.80',
-      ],
-    ],
-    [
-      'a card whose balance is what is owed',
-      'credit',
-      { ...BALANCE, amount: -50000 },
-      [
-        'Date,Payee,Charges,Payments,Balance',
-        '2 Oct 2026,CORNER SHOP,41.20,,1541.20',
-        '19 Oct 2026,THANK YOU,,1041.20,500.00',
-      ],
-    ],
-    [
-      'a spreadsheet with semicolons, decimal commas, units and a total',
-      'checking',
-      undefined,
-      [
-        'sep=;',
-        'AMOUNT ;NAME ;DATE ',
-        '$;;',
-        '-41,2;CORNER SHOP;02.10.2026',
-        ';;',
-        '1.041,2;THANK YOU;19.10.2026',
-        '1.000;;Total',
-      ],
-    ],
-    [
-      'headings in another language',
-      'checking',
-      undefined,
-      ['Fecha,Concepto,Importe', '2026-10-02,CORNER SHOP,-41.20', '2026-10-19,THANK YOU,1041.20'],
-    ],
-  ])('%s', async (_name, type, balance, file) => {
+  test.each(LAYOUTS)('%s', async (_name, type, balance, file) => {
     const statement = await read(file, type);
     expect(linesOf(statement)).toEqual(EXPECTED);
     expect(statement.balance).toEqual(balance);
@@ -193,6 +34,24 @@ describe('layouts that leave nothing open', () => {
       expect(linesOf(await read(file, 'checking'))).toEqual(EXPECTED);
     },
   );
+
+  test('a wallet that mostly receives payments keeps its signs', async () => {
+    const file = [
+      'Date,Name,Type,Amount',
+      '2026-10-01,A,Payment,5',
+      '2026-10-02,B,Charge,6',
+      '2026-10-03,C,Withdrawal,-7',
+    ];
+    expect((await read(file, 'checking')).rows.map((row) => row.amount)).toEqual([500, 600, -700]);
+    expect(asked(await read(file.slice(0, 3), 'checking'))).toEqual(['purchasesArePositive']);
+  });
+
+  test('a balance on the first row alone does not make the others pending', async () => {
+    const later = ['02', '03', '04'].map((day) => `2026-10-${day},B,-1,`);
+    expect(
+      (await read(['Date,Name,Amount,Balance', '2026-10-01,A,-1,9', ...later], 'checking')).rows,
+    ).toHaveLength(4);
+  });
 
   test('what is left out is counted', async () => {
     const file = [
@@ -253,6 +112,16 @@ describe('questions', () => {
     ]);
     const moneyOut = { purchasesArePositive: questions[0].options[0].value };
     expect(linesOf(await read(card, 'credit', moneyOut))).toEqual(EXPECTED);
+  });
+
+  test('so is a new account whose rows show a card, as it will be once it is added', async () => {
+    const file = csvOf([
+      ['2026-10-02', '-5', 'A'],
+      ['2026-10-03', '-6', 'B'],
+      ['2026-10-19', '11', 'ONLINE PAYMENT THANK YOU'],
+    ]);
+    const statement = await read(file);
+    expect([statement.account.type, asked(statement)]).toEqual(['credit', ['purchasesArePositive']]);
   });
 
   test('so is a file with no negative amount, unless its balance shows the way', async () => {
@@ -324,6 +193,33 @@ describe('OFX', () => {
       linesOf(await read(`<?xml version="1.0" encoding="UTF-8"?><?OFX OFXHEADER="200"?>${xml}`)),
     ).toEqual(expected);
     expect(linesOf(await read(body.replace(/<\/\w+>/g, '')))).toEqual(expected);
+  });
+
+  const typed = (...entries) =>
+    entries.reduce(
+      (file, [type]) => file.replace('OTHER<', `${type}<`),
+      ofxOf(
+        entries.map(([, amount]) => ['2026-10-02', amount, 'A']),
+        { balance: ['2026-10-31', '70'] },
+      ),
+    );
+  const figures = async (file) => {
+    const { rows, balance } = await read(file);
+    return [...rows, balance].map(({ amount }) => amount / 100);
+  };
+
+  test('a type overrules a sign only in a file that breaks the standard throughout', async () => {
+    expect(await figures(typed(['POS', '-1'], ['DEBIT', '2'], ['DEP', '3']))).toEqual([-1, 2, 3, 70]);
+    expect(await figures(typed(['POS', '1'], ['DEP', '3']))).toEqual([1, 3, 70]);
+    expect(await figures(typed(['POS', '1'], ['DEBIT', '2'], ['INT', '3']))).toEqual([-1, -2, 3, 70]);
+    const card = typed(['DEBIT', '1'], ['DEBIT', '2'], ['PAYMENT', '-3']).replaceAll('STMTRS', 'CCSTMTRS');
+    expect(await figures(card)).toEqual([-1, -2, 3, -70]);
+  });
+
+  test('a bare < stays in the name', async () => {
+    expect(linesOf(await read(ofxOf([['2026-10-02', '-1', 'I <3 NY<MEMO>x']])))).toEqual([
+      '2026-10-02 -100 I <3 NY',
+    ]);
   });
 
   test('debits that are written without a sign are money out', async () => {

@@ -1,3 +1,5 @@
+import type { Day } from '@bank/contract/days';
+import type { SampleFile } from '@bank/contract/wire/imports';
 import type { DemoUser } from '@bank/contract/wire/session';
 import type { FastifyBaseLogger } from 'fastify';
 import type { CheckPassword } from '../features/session/passwords';
@@ -21,4 +23,6 @@ export interface Services {
   log: FastifyBaseLogger;
   /** Empty outside the sandbox. */
   demoUsers: DemoUser[];
+  /** Only in the sandbox. */
+  sampleStatement?: (today: Day) => SampleFile;
 }

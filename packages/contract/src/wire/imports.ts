@@ -85,9 +85,10 @@ const preview = z.object({
     type: z.enum(ACCOUNT_TYPES).nullable(),
     last4: z.string().nullable(),
   }),
-  balanceAfter: z.string().nullable().describe("With accountId: the account's balance after the import"),
+  balanceAfter: z.string().nullable().describe('Null for a new account whose file states no balance'),
   takesBalance: z.boolean().describe("Whether the file's balance would replace the one stated"),
   warning: z.string().nullable().describe("Why the file looks like another account's"),
+  likelyAccountId: id.nullable().describe('The outside account that the warning names'),
 });
 export type ImportPreview = z.output<typeof preview>;
 
@@ -99,6 +100,9 @@ const undoEffect = z.object({
   withUserWork: z.number().describe('Of those, the ones with a tag, a note, a photo or an edit'),
 });
 export type UndoEffect = z.output<typeof undoEffect>;
+
+const sampleFile = z.object({ name: z.string(), content: z.string() });
+export type SampleFile = z.output<typeof sampleFile>;
 
 const statementFile = { files: ['file'], maxFileBytes: MAX_IMPORT_BYTES } as const;
 
@@ -123,6 +127,10 @@ export const importEndpoints = {
     summary: "An account's imports, newest first",
     query: pageQuery,
     response: listOf(pastImport),
+  },
+  'GET /imports/samples': {
+    summary: 'Files to try importing; empty outside the sandbox',
+    response: listOf(sampleFile),
   },
   'GET /imports/:id': {
     summary: 'An import, and what undoing it would remove',

@@ -1,4 +1,6 @@
 import { importEndpoints } from '@bank/contract/wire/imports';
+import { bankToday } from '../../core/database/connection';
+import { wholeList } from '../../core/database/paging';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
 import { asOutsideAccount } from '../accounts/outside-accounts';
@@ -21,6 +23,8 @@ export const imports: Feature = {
       };
     },
     'GET /accounts/:id/imports': ({ db, userId, params, query }) => listImports(db, userId, params.id, query),
+    'GET /imports/samples': async ({ db, sampleStatement }) =>
+      wholeList(sampleStatement ? [sampleStatement(await bankToday(db))] : []),
     'GET /imports/:id': async ({ db, userId, params }) => ({
       ...(await readImport(db, userId, params.id)),
       ...(await undoEffect(db, params.id)),

@@ -1,5 +1,5 @@
 import type { Day } from '@bank/contract/days';
-import { toDecimal } from '@bank/contract/money';
+import { cents, toDecimal } from '@bank/contract/money';
 import type { Database } from '../../core/database/connection';
 import { balanceInForce, type OutsideAccount } from '../accounts/outside-accounts';
 import { inTurns } from './in-turns';
@@ -22,9 +22,18 @@ export const daysCovered = ({ rows }: Statement) => ({
   to: rows.at(-1)?.day ?? null,
 });
 
-/** A download made in the evening is stamped with tomorrow's day in Greenwich. */
-export const balanceOf = ({ balance }: Statement, today: Day): FileBalance | undefined =>
-  balance && { ...balance, day: balance.day > today ? today : balance.day };
+/**
+ * A download made in the evening is stamped with tomorrow's day in Greenwich, and one made on Saturday may hold Monday's
+ * rows. Those leave the balance, since they will count when their day comes.
+ */
+export function balanceOf({ balance, rows }: Statement, today: Day): FileBalance | undefined {
+  if (!balance || balance.day <= today) return balance;
+  const toCome = rows.filter(({ day }) => day > today && day <= balance.day);
+  return {
+    day: today,
+    amount: cents(toCome.reduce<number>((rest, { amount }) => rest - amount, balance.amount)),
+  };
+}
 
 /** Of two balances for one day, the file's is the later unless it was imported before, or lacks a row of that day. */
 async function isLatest(

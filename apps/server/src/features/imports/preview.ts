@@ -11,7 +11,7 @@ import { balanceOf, daysCovered, planImport, type Plan } from './plan';
 import { readStatement } from './reading/read-statement';
 import { unreadable } from './reading/refusals';
 import type { HeldRow } from './sightings';
-import { last4InName, wrongAccountWarning } from './wrong-account';
+import { doubtsAbout, last4InName } from './wrong-account';
 
 async function sumBetween(db: Database, accountId: string, after: Day, upTo: Day): Promise<number> {
   const { total } = await db
@@ -24,18 +24,20 @@ async function sumBetween(db: Database, accountId: string, after: Day, upTo: Day
   return total;
 }
 
+/** Null for a new account whose file states no balance. */
 async function balanceAfter(
   db: Database,
-  account: OutsideAccount,
+  account: OutsideAccount | undefined,
   { fresh, replaced, balance }: Plan,
   today: Day,
 ) {
-  const asOf = balance?.day ?? account.balanceAsOf;
+  const start = balance ?? (account && { day: account.balanceAsOf, amount: toCents(account.currentBalance) });
+  if (!start) return null;
+  const asOf = start.day;
   const effect = ({ postedAt, amount, alreadyCounted }: HeldRow) =>
     postedAt <= today && (balance ? postedAt > asOf : !alreadyCounted) ? toCents(amount) : 0;
-  let total = balance
-    ? balance.amount + (await sumBetween(db, account.id, asOf, today))
-    : toCents(account.currentBalance);
+  let total: number = start.amount;
+  if (account && balance) total += await sumBetween(db, account.id, asOf, today);
   for (const { before, after } of replaced) total += effect(after) - effect(before);
   for (const { day, amount } of fresh) total += day > asOf && day <= today ? amount : 0;
   if (!DECIMAL_PATTERN.test((total / 100).toFixed(2)))
@@ -87,8 +89,12 @@ export async function previewImport(
       type: statement.account.type ?? null,
       last4: statement.account.last4 ?? last4InName(fileName) ?? null,
     },
-    balanceAfter: account ? await balanceAfter(db, account, plan, today) : null,
+    balanceAfter: await balanceAfter(db, account, plan, today),
     takesBalance: plan.balance !== undefined,
-    warning: (account && (await wrongAccountWarning(db, account, statement, plan, fileName))) ?? null,
+    ...(await doubtsAbout(db, userId, account, {
+      described: statement.account,
+      fresh: plan.fresh,
+      fileName,
+    })),
   };
 }

@@ -4,8 +4,9 @@ import { readAmount } from '../../../core/reading/amounts';
 import { columnsNamed, headingWords, type Role } from './csv-headings';
 import { isAmountLike, isDayLike, type Table } from './csv-table';
 import { cleanText } from './descriptions';
+import { currencyIn } from './refusals';
 import { balanceSteps } from './running-balance';
-import { directionOf } from './signs';
+import { meaningOf } from './signs';
 
 /** Positions from 0. There is an `amount`, or else a `debit`, a `credit` or both. */
 export interface Columns {
@@ -20,7 +21,8 @@ export interface Columns {
   /** Another day, such as that of the purchase. */
   otherDate?: number;
   balance?: number;
-  status?: number;
+  fee?: number;
+  statuses: number[];
   account?: number;
   checkNumber?: number;
   currency?: number;
@@ -95,12 +97,20 @@ function findDirections(table: Table, free: number[]): number[] {
       headingWords(table.headings[at] ?? ''),
     );
   const plain = free.filter(
-    (at) => holds(table, at, saysSide) && valuesAt(table, at).every((cell) => directionOf(cell)),
+    (at) => holds(table, at, saysSide) && valuesAt(table, at).every((cell) => meaningOf(cell).direction),
   );
   // A lone C may as well mean cleared.
   const isTold = (at: number) => !/status|cl(ea)?r/i.test(table.headings[at] ?? '');
   return [...new Set([...plain.filter(isTold), ...free.filter(isType)])];
 }
+
+/** A column of codes. Under a heading such as Foreign Currency, they say nothing of the amounts. */
+const unnamedCurrency = (table: Table) =>
+  positions(table).find(
+    (at) =>
+      !/curr|ccy|desc|name|payee|type/i.test(table.headings[at] ?? '') &&
+      table.sample.every((cells) => cells[at]?.length === 3 && currencyIn(cells[at])),
+  );
 
 function mainColumns(table: Table) {
   const date = findDate(table);
@@ -138,10 +148,11 @@ export function findColumns(table: Table, chosen: ChosenColumns | undefined): Co
     directions: findDirections(table, positions(table).filter(isFree)),
     otherDate: columnsNamed(table.headings, 'date').flat().find(isFree),
     balance: optional('balance'),
-    status: optional('status'),
+    fee: optional('fee'),
+    statuses: columnsNamed(table.headings, 'status').flatMap((group) => group.find(isFree) ?? []),
     account: listsCards ? undefined : optional('account'),
     checkNumber: optional('checkNumber'),
-    currency: optional('currency'),
+    currency: optional('currency') ?? unnamedCurrency(table),
     ...main,
   };
 }

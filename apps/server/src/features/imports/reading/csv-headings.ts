@@ -3,18 +3,18 @@ const HEADINGS = {
   // The posting day is the one that balances and OFX files go by.
   date: [
     /\b(post(ed|ing)?|clear(ed|ing)|book(ed|ing)|processed)\b.*\b(date|on)\b|date post|^posted$/,
-    /\b(date|day)\b|^(trans?|post)date$/,
+    /\b(date|day)\b|^(trans?|post)?date(time)?$/,
   ],
   description: [
     /^((transaction|trans?) )?desc(ription)?$/,
     /^(payee|merchant|vendor|counterparty)( name)?$|^name$/,
     /^(?!account).*\b(desc|description|payee)\b/,
     /\b(narrative|narration|particulars)\b|^(transaction )?details?$|^transaction$/,
-    /^memo$/,
+    /^(memo|notes?|action)$/,
   ],
   amount: [
     /^(full amount|net( amount)?)$/,
-    /^((transaction|trans?) )?(amount|amt)( usd)?$/,
+    /^((transaction|trans?) )?(amount|amt)( usd| total)?$/,
     /^(?!.*\b(foreign|original|instructed|fees?|tax|rewards?|balance|principal|interest)\b).*\b(amount|amt)\b/,
     /^(value|sum|total)( usd)?$/,
   ],
@@ -28,8 +28,9 @@ const HEADINGS = {
   ],
   /** Money out beside Deposits, and money in beside Charges. */
   payments: [/^payments?( amount)?$/],
-  balance: [/^(?!.*\b(available|beginning|opening|starting|rewards?)\b).*\bbal(ance)?\b/],
-  status: [/\bstatus\b|^state$/],
+  fee: [/^fees?$/],
+  balance: [/^(?!.*\b(available|beginning|opening|starting|rewards?|impact)\b).*\bbal(ance)?\b/],
+  status: [/\bstatus\b|^state$/, /^balance impact$/],
   account: [/^(account|acct)( (number|no|num|id))?$/, /^account name$/],
   checkNumber: [/^(check|chk)\b/],
   currency: [/^(currency( code)?|ccy)$/],

@@ -7,22 +7,16 @@ import { BadLine } from '../../../core/reading/text';
 import type { Columns } from './csv-columns';
 import { filledWidth, SIDE_AFTER_AMOUNT, type Table } from './csv-table';
 import { describe } from './descriptions';
-import { quoted, requireDollars } from './refusals';
-import { directionOf, usualSign } from './signs';
+import { currencyIn, quoted, requireDollars } from './refusals';
+import { meaningOf, usualSign } from './signs';
 import type { Statement, WrittenRow } from './statement';
 
 const NOT_POSTED =
-  /^(pending|processing|authori[sz]|(on )?hold|temporary|unposted|uncleared|scheduled|declined|denied|cancel|void|failed)/i;
+  /^(pending|processing|authori[sz]|(on )?hold|temporary|unposted|uncleared|scheduled|declined|denied|cancel|void|failed|memo)/i;
 const BALANCE_LINE =
   /^((beginning|opening|starting|previous|ending|closing) balance( as of .*)?|balance (brought )?forward)$/i;
 const TOTAL_LINE =
   /^((grand |sub-?)?totals?|sum|net|balance)( (of )?(debits|credits|deposits|withdrawals|payments|charges))?:?$/i;
-const OTHER_CURRENCY = new RegExp(
-  `[€£¥₹₩]|\\b(${Intl.supportedValuesOf('currency').join('|')})\\b|\\b(CA?|AU?|NZ|MX)\\$`,
-);
-
-/** The code or symbol of a currency in a heading or an amount. */
-export const currencyIn = (text: string): string | undefined => OTHER_CURRENCY.exec(text)?.[0];
 
 function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
   const known = new Map<string, Value>();
@@ -44,9 +38,13 @@ export function rowReader(
   const decimalMark = decimalMarkOf([...moneyAt, columns.balance].flatMap(cellsAt));
   const centsIn = (cell: string) => readAmount(cell.replace(SIDE_AFTER_AMOUNT, ''), decimalMark)?.amount;
   const signAt = (at?: number) => usualSign(cellsAt(at).map((cell) => centsIn(cell) ?? 0));
-  const [debitSign, creditSign] = [signAt(columns.debit), signAt(columns.credit)];
+  const [debitSign, creditSign, feeSign] = [
+    signAt(columns.debit),
+    signAt(columns.credit),
+    signAt(columns.fee),
+  ];
   const dayIn = remembering((cell) => readDay(cell, dateOrder));
-  const directionIn = remembering((cell) => directionOf(cell, type));
+  const meaningIn = remembering((cell) => meaningOf(cell, type));
   const widest = Math.max(
     table.width,
     table.sample.length > 2 ? Math.min(...table.sample.map(filledWidth)) : 0,
@@ -64,7 +62,7 @@ export function rowReader(
     const date = cell(columns.date);
     const texts = columns.descriptions.map(cell);
     const [text = ''] = texts;
-    if (NOT_POSTED.test(cell(columns.status)) || NOT_POSTED.test(date)) return 'pending';
+    if ([columns.date, ...columns.statuses].some((at) => NOT_POSTED.test(cell(at)))) return 'pending';
     if (BALANCE_LINE.test(text)) return 'totals';
 
     const day = dayIn(date);
@@ -84,16 +82,21 @@ export function rowReader(
 
     const [amount, debit, credit] = [money(columns.amount), money(columns.debit), money(columns.credit)];
     const balance = columns.balance === undefined ? undefined : centsIn(cell(columns.balance));
-    // A remark, such as of a fee waived, fills neither of two columns, or only repeats the balance.
-    if (columns.amount !== undefined && amount === undefined && balance === undefined)
+    // A remark, such as of a fee waived, has none. Only a column of balances can show that no amount was lost.
+    if ((amount ?? debit ?? credit ?? columns.balance) === undefined)
       throw new BadLine(line, `${quoted(text)} has no amount`);
     const side = SIDE_AFTER_AMOUNT.exec(cell(columns.amount))?.[0] ?? '';
+    const kinds = columns.directions.map(cell);
+    const meanings = [side, ...kinds].map(meaningIn);
+    const fee = columns.fee === undefined ? undefined : centsIn(cell(columns.fee));
     return {
       line,
       day,
       amount: amount ?? cents(creditSign * (credit ?? 0) - debitSign * (debit ?? 0)),
-      description: describe(line, texts, cell(columns.checkNumber)),
-      direction: [side, ...columns.directions.map(cell)].map(directionIn).find(Boolean),
+      description: describe(line, texts, { kind: kinds.at(-1), checkNumber: cell(columns.checkNumber) }),
+      direction: meanings.find(({ direction }) => direction)?.direction,
+      leaning: meanings.find(({ leaning }) => leaning)?.leaning,
+      fee: fee && cents(-feeSign * fee),
       balance,
     };
   };

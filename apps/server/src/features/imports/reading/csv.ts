@@ -1,18 +1,29 @@
+import type { AccountType } from '@bank/contract/accounts';
 import { BadLine } from '../../../core/reading/text';
 import { inTurns } from '../in-turns';
 import { columnsQuestion, findColumns } from './csv-columns';
 import { settleDateOrder } from './csv-days';
-import { currencyIn, rowReader } from './csv-rows';
+import { rowReader } from './csv-rows';
 import { isDayLike, readTable, type Table } from './csv-table';
-import { notAStatement, quoted, requireDollars, requireWithinLimit } from './refusals';
-import { closingBalance, oldestFirst, withoutUnposted } from './running-balance';
+import { currencyIn, notAStatement, quoted, requireDollars, requireWithinLimit } from './refusals';
+import { addFees, closingBalance, oldestFirst, withoutUnposted } from './running-balance';
 import { settleSigns } from './signs';
 import { chooseAccount, last4Of, masked, typeNamedIn } from './source-account';
 import { emptyStatement, FIRST_ROWS, type Context, type Statement, type WrittenRow } from './statement';
 
+const CARD_PAYMENT = /(payment|pymt)\W{1,5}thank|^directpay /i;
+
 /** What follows a label such as `Account Number :` above the header. */
 const titled = ({ titles }: Table, label: RegExp): string =>
   titles.map((title) => label.exec(title.slice(0, 200))?.[1]).find(Boolean) ?? '';
+
+function typeShownIn(table: Table, account: string): AccountType | undefined {
+  const named = typeNamedIn(
+    [account, titled(table, /account (?:name|type)\W+(.*)/i), ...table.headings].join(),
+  );
+  const paysCard = table.sample.some((cells) => cells.some((cell) => CARD_PAYMENT.test(cell)));
+  return named ?? (paysCard ? 'credit' : undefined);
+}
 
 /** A row without an amount is a remark only if the balance stands still. */
 function requireAmounts(rows: WrittenRow[]): void {
@@ -48,8 +59,8 @@ export async function readCsv(bytes: Buffer, context: Context): Promise<Statemen
     ({ cells }) => accountOf(cells) === id || !accounts.has(accountOf(cells)),
   );
 
-  const typeNamed = typeNamedIn([id, titled(table, /account (?:name|type)\W+(.*)/i), ...headings].join());
-  const type = context.accountType ?? typeNamed;
+  const typeShown = typeShownIn(table, id);
+  const type = context.accountType ?? typeShown;
   const days = await settleDateOrder(table.records, columns, choices.dateOrder);
   const readRow = rowReader(table, columns, days.dateOrder ?? 'mdy', type);
   const leftOut = { ...emptyStatement(layout).leftOut, titles: table.titles.length, blank: table.blankLines };
@@ -63,23 +74,26 @@ export async function readCsv(bytes: Buffer, context: Context): Promise<Statemen
   if (written.length + leftOut.pending === 0) throw notAStatement('This file holds no transactions');
 
   const ordered = oldestFirst(written);
+  const withAmount = ordered.filter((row) => row.amount !== 0);
+  const signs =
+    columns.amount === undefined ? undefined : settleSigns(withAmount, type, choices.purchasesArePositive);
+  const purchasesArePositive = signs?.purchasesArePositive;
+  addFees(ordered);
   requireAmounts(ordered);
   const moving = ordered.filter((row) => row.amount !== 0);
-  const rows = columns.status === undefined ? withoutUnposted(moving) : moving;
-  leftOut.zero += ordered.length - moving.length;
+  const rows = columns.statuses.length === 0 ? withoutUnposted(moving) : moving;
   const unposted = new Set(moving.slice(rows.length));
+  leftOut.zero += ordered.length - moving.length;
   leftOut.pending += unposted.size;
-  const signs =
-    columns.amount === undefined ? undefined : settleSigns(rows, type, choices.purchasesArePositive);
-  const purchasesArePositive = signs?.purchasesArePositive;
+  const fileType = typeShown ?? (purchasesArePositive ? 'credit' : undefined);
   return {
     layout,
     rows,
     firstRows: written.filter((row) => row.amount !== 0 && !unposted.has(row)).slice(0, FIRST_ROWS),
     leftOut,
-    balance: closingBalance(rows, type),
+    balance: closingBalance(rows, type ?? fileType),
     account: {
-      type: typeNamed ?? (purchasesArePositive ? 'credit' : undefined),
+      type: fileType,
       last4: last4Of(id || titled(table, /account (?:number|no|#)\W*(.*)/i)),
     },
     questions: [...days.questions, ...(signs?.questions ?? [])],

@@ -10,10 +10,19 @@ const namesSomeone = (text: string) => /\p{L}/u.test(text.replace(BANKING_WORDS,
 
 export const cleanText = (text: string): string => tidy(text.replace(/[\p{Cc}\p{Cs}]/gu, ' ')).normalize();
 
+const ESCAPES: Partial<Record<string, string>> = {
+  '&amp;': '&',
+  '&lt;': '<',
+  '&gt;': '>',
+  '&quot;': '"',
+  '&apos;': "'",
+  '&#39;': "'",
+};
+
 /** Some banks escape for HTML even in a CSV. Our own export puts an apostrophe before what a spreadsheet would rewrite. */
 const unwrapped = (text: string) =>
   cleanText(text)
-    .replaceAll('&amp;', '&')
+    .replace(/&#?\w+;/g, (escape) => ESCAPES[escape] ?? escape)
     .replace(/^"(.*)"$/, '$1')
     .replace(/^'(?=[-=+@\d])/, '');
 
@@ -22,11 +31,12 @@ export const joined = (first: string, second: string): string =>
   second.includes(first) ? second : `${first} ${second}`;
 
 /**
- * The first of a row's texts, with the next added if it names nobody. It depends on that row alone, so that the row reads
+ * The first of a row's texts, with the next added if it names nobody, or else its kind. It depends on that row alone, so that the row reads
  * the same in every download.
  */
-export function describe(line: number, texts: string[], checkNumber = ''): string {
-  const [first = 'No description', ...others] = texts.map(unwrapped).filter(Boolean);
+export function describe(line: number, texts: string[], { kind = '', checkNumber = '' }): string {
+  const given = texts.map(unwrapped).filter((text) => !/^(no description)?$/i.test(text));
+  const [first = cleanText(kind) || 'No description', ...others] = given;
   const number =
     /^(check|draft)$/i.test(first) && /^\d*[1-9]\d*$/.test(checkNumber) ? checkNumber : undefined;
   const more = number ?? (others.length > 0 && !namesSomeone(first) ? others.find(namesSomeone) : undefined);

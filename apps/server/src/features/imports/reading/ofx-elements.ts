@@ -60,6 +60,12 @@ export async function visitOfx(text: string, visitor: OfxVisitor): Promise<void>
       onselfclosingtag: ignore,
     },
   );
-  for await (const chunk of inChunks(text)) tokenizer.write(chunk);
+  // A bare `<`, as in `I <3 NY`, would open a tag that swallows the next. Values are cut from the text itself.
+  const slice = (from: number, to: number) =>
+    text
+      .slice(from, to + 1)
+      .replace(/<(?=[^a-z/?!])/gi, ' ')
+      .slice(0, to - from);
+  for await (const chunk of inChunks({ length: text.length, slice })) tokenizer.write(chunk);
   tokenizer.end();
 }

@@ -1,5 +1,5 @@
-import type { AccountType } from '@bank/contract/accounts';
-import { cents, type Cents } from '@bank/contract/money';
+import { isCashType, type AccountType } from '@bank/contract/accounts';
+import { magnitude, negate, type Cents } from '@bank/contract/money';
 import { readAmount } from '../../../core/reading/amounts';
 import { readDay } from '../../../core/reading/days';
 import { BadLine } from '../../../core/reading/text';
@@ -8,16 +8,9 @@ import { cleanText, describe, joined } from './descriptions';
 import { visitOfx } from './ofx-elements';
 import { notAStatement, quoted, requireDollars, requireWithinLimit, unreadable } from './refusals';
 import { oldestFirst } from './running-balance';
-import { usualSign } from './signs';
+import { meaningOf, settleSigns } from './signs';
 import { chooseAccount, last4Of, masked, typeNamedIn } from './source-account';
-import {
-  emptyStatement,
-  FIRST_ROWS,
-  type Context,
-  type Direction,
-  type Statement,
-  type WrittenRow,
-} from './statement';
+import { emptyStatement, FIRST_ROWS, type Context, type Statement, type WrittenRow } from './statement';
 
 const LAYOUT = 'ofx';
 /** The standard cuts a name here, and banks go on with it in the memo. */
@@ -94,62 +87,66 @@ function amountIn({ line, values }: Aggregate, tag: string): Cents {
   throw new BadLine(line, written ? `${quoted(written)} is not an amount` : 'the amount is missing');
 }
 
-function directionOfType(type = ''): Direction | undefined {
-  if (/^(credit|dep|directdep)$/i.test(type)) return 1;
-  return /^(debit|directdebit|check)$/i.test(type) ? -1 : undefined;
-}
-
-function readEntry(entry: Aggregate): WrittenRow {
-  const { NAME = '', MEMO = '', TRNTYPE, CHECKNUM, FITID, CURSYM } = entry.values;
+function readEntry(entry: Aggregate, type: AccountType | undefined): WrittenRow {
+  const { NAME = '', MEMO = '', TRNTYPE = '', CHECKNUM, FITID, CURSYM } = entry.values;
   requireDollars(CURSYM);
   const name = NAME.length === LONGEST_NAME && MEMO ? joined(NAME, MEMO) : NAME;
   return {
     line: entry.line,
     day: dayIn(entry, 'DTPOSTED'),
     amount: amountIn(entry, 'TRNAMT'),
-    description: describe(entry.line, name || MEMO ? [name, MEMO] : [TRNTYPE ?? ''], CHECKNUM),
-    direction: directionOfType(TRNTYPE),
+    description: describe(entry.line, [name, MEMO], { kind: TRNTYPE, checkNumber: CHECKNUM }),
+    ...meaningOf(TRNTYPE, type),
     sourceId: FITID && cleanText(FITID.slice(0, 255)),
   };
 }
 
 /** The standard writes money out with a minus. A few banks write debits as positive, with or without credits as negative. */
-function mendSigns(rows: WrittenRow[]): void {
-  const debits = rows.filter((row) => row.direction === -1).map((row) => row.amount);
-  if (debits.length === 0 || debits.some((amount) => amount < 0)) return;
-  const creditSign = usualSign(rows.filter((row) => row.direction === 1).map((row) => row.amount));
-  for (const row of rows) row.amount = cents(row.amount * (row.direction === -1 ? -1 : creditSign));
+function hasStandardSigns(rows: WrittenRow[]): boolean {
+  const goingOut = rows.filter((row) => (row.direction ?? row.leaning) === -1);
+  const positive = goingOut.filter((row) => row.amount > 0);
+  return positive.length * 2 <= goingOut.length || positive.every((row) => !row.direction);
 }
 
 const typeOf = (part: AccountPart): AccountType | undefined =>
   part.isCard ? 'credit' : typeNamedIn(part.values.ACCTTYPE ?? '');
 
-export async function readOfx(text: string, { choicesFor }: Context): Promise<Statement> {
+export async function readOfx(text: string, { accountType, choicesFor }: Context): Promise<Statement> {
   if (/<\/STMTTRN>/i.test(text) && !/<\/OFX>/i.test(text))
     throw unreadable('This file stops before its end. Download it again');
   const { parts, institutionName } = await readParts(text);
   const idOf = (part: AccountPart) => part.values.ACCTID ?? '';
   const accounts = new Map(parts.map((part) => [idOf(part), typeOf(part)]));
-  const id = chooseAccount(accounts, (await choicesFor(LAYOUT)).sourceAccount);
+  const choices = await choicesFor(LAYOUT);
+  const id = chooseAccount(accounts, choices.sourceAccount);
   if (typeof id !== 'string') return emptyStatement(LAYOUT, id);
 
+  const type = accounts.get(id) ?? accountType;
   const statement = emptyStatement(LAYOUT);
   const rows: WrittenRow[] = [];
   for (const part of parts.filter((part) => idOf(part) === id)) {
     if (part.hasInvestments)
       throw unreadable('This is an investment account. Only bank, card and loan accounts can be imported');
     requireDollars(part.values.CURDEF);
-    await inTurns(part.entries, (entry) => rows.push(readEntry(entry)));
+    await inTurns(part.entries, (entry) => rows.push(readEntry(entry, type)));
     statement.leftOut.pending += part.pending;
     if (part.balance?.values.BALAMT && part.balance.values.DTASOF)
       statement.balance = { day: dayIn(part.balance, 'DTASOF'), amount: amountIn(part.balance, 'BALAMT') };
   }
   const moving = rows.filter((row) => row.amount !== 0);
   statement.leftOut.zero = rows.length - moving.length;
-  mendSigns(moving);
+  const ordered = oldestFirst(moving);
+  if (!hasStandardSigns(ordered)) {
+    const { purchasesArePositive, questions } = settleSigns(ordered, type, choices.purchasesArePositive);
+    Object.assign(statement, { questions, choices: { purchasesArePositive } });
+    // Such a bank writes what is owed as positive too.
+    if (statement.balance && type && !isCashType(type))
+      statement.balance.amount = negate(magnitude(statement.balance.amount));
+  }
+  if (accounts.size > 1) statement.choices.sourceAccount = masked(id);
   return {
     ...statement,
-    rows: oldestFirst(moving),
+    rows: ordered,
     firstRows: moving.slice(0, FIRST_ROWS),
     account: {
       // Some banks give a code, such as B1.
@@ -160,6 +157,5 @@ export async function readOfx(text: string, { choicesFor }: Context): Promise<St
       type: accounts.get(id),
       last4: last4Of(id),
     },
-    choices: accounts.size > 1 ? { sourceAccount: masked(id) } : {},
   };
 }

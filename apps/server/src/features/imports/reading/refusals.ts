@@ -15,6 +15,13 @@ export const unreadable = (message: string) =>
 export const notAStatement = (whatItIs: string) =>
   unreadable(`${whatItIs}. On your bank's site, download the account's activity as OFX, QFX or CSV`);
 
+const CURRENCY = new RegExp(
+  `[€£¥₹₩]|\\b(${Intl.supportedValuesOf('currency').join('|')})\\b|\\b(CA?|AU?|NZ|MX)\\$`,
+);
+
+/** The code or symbol of a currency in a heading or an amount. */
+export const currencyIn = (text: string): string | undefined => CURRENCY.exec(text)?.[0];
+
 export function requireDollars(currency = ''): void {
   if (/^(|usd|(us)?\$|us dollars?|840)$/i.test(currency)) return;
   const message = `This file is in ${quoted(currency)}. Only accounts in US dollars can be imported`;

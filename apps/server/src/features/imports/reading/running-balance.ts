@@ -1,6 +1,9 @@
 import { isCashType, type AccountType } from '@bank/contract/accounts';
+import { addDays } from '@bank/contract/days';
 import { cents } from '@bank/contract/money';
 import { byDay, type FileBalance, type WrittenRow } from './statement';
+
+const MOST_DAYS_PENDING = 10;
 
 type Step = Partial<Pick<WrittenRow, 'amount' | 'balance'>>;
 
@@ -30,12 +33,26 @@ export function oldestFirst(rows: WrittenRow[]): WrittenRow[] {
   return (isNewestFirst ? reversed : [...rows]).sort(byDay);
 }
 
-/** Where all rows but the latest have a balance, those have not posted yet. */
+/** Where all rows but those of the last few days have a balance, those have not posted yet. */
 export function withoutUnposted(rows: WrittenRow[]): WrittenRow[] {
-  const firstWithout = rows.findIndex((row) => row.balance === undefined);
-  const onlyTheLatest =
-    firstWithout > 0 && rows.slice(firstWithout).every((row) => row.balance === undefined);
-  return onlyTheLatest ? rows.slice(0, firstWithout) : rows;
+  const posted = rows.findIndex((row) => row.balance === undefined);
+  const rest = rows.slice(posted);
+  // A single balance above many rows is only where the file starts from.
+  if (posted < (rest.length > 2 ? 2 : 1)) return rows;
+  const lastPossible = addDays(rest[0]?.day ?? '', MOST_DAYS_PENDING);
+  return rest.every(({ balance, day }) => balance === undefined && day <= lastPossible)
+    ? rows.slice(0, posted)
+    : rows;
+}
+
+/** Adds each fee to its row's signed amount, in place, unless the amount includes it as far as the balance shows. */
+export function addFees(rows: WrittenRow[]): void {
+  const withFee = ({ amount, fee }: WrittenRow) => cents(amount + (fee ?? 0));
+  const areExtra = rows.some(
+    (row, at) =>
+      row.fee && row.amount && (row.balance ?? NaN) - (rows[at - 1]?.balance ?? NaN) === withFee(row),
+  );
+  for (const row of rows) if (areExtra || row.amount === 0) row.amount = withFee(row);
 }
 
 /** The balance at the end of the last day that has one. `rows` are signed, and oldest first. */

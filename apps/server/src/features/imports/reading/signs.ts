@@ -7,24 +7,28 @@ import { balanceSteps } from './running-balance';
 import type { Direction, WrittenRow } from './statement';
 
 const MONEY_IN =
-  /^(c|in)$|\b(cr|crdt|credits?|dep|deposits?|dividend|dslip|income|refund|return|transfer (from|in))\b/;
+  /^(c|in)$|\b(cr|crdt|credits?|dep|deposits?|directdep|div|dividend|dslip|income|refund|return|transfer (from|in))\b/;
 const MONEY_OUT =
-  /^(d|out|w d)$|\b(dr|db|dbit|debits?|charge|check|expense|fee|pos|purchase|sale|withdrawals?|transfer (to|out))\b/;
+  /^(d|out|w d)$|\b(dr|db|dbit|(direct)?debits?|check|expense|purchase|sale|withdrawals?|transfer (to|out))\b/;
+/** A payment or a charge is money in to the one who is paid, and a refund keeps the type of its purchase. */
+const USUALLY_OUT = /\b(atm|cash|charge|fee|pay|payment|pos|repeatpmt|srvchg)\b/;
 
-/** Which way a word such as `Sale` or `ACH_CREDIT` says that money went. */
-export function directionOf(written: string, type?: AccountType): Direction | undefined {
+/** What a word such as `Sale` or `ACH_CREDIT` says of the way that money went. */
+export function meaningOf(written: string, type?: AccountType): Pick<WrittenRow, 'direction' | 'leaning'> {
   const words = written
+    .slice(0, 100)
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[^a-z]+/g, ' ')
     .replace('credit card', '')
     .trim();
-  if (MONEY_IN.test(words)) return 1;
-  if (MONEY_OUT.test(words)) return -1;
-  if (!type) return undefined;
-  // These two mean the opposite on a card or a loan.
-  if (/\binterest\b/.test(words)) return isCashType(type) ? 1 : -1;
-  if (/\bpayment\b/.test(words)) return isCashType(type) ? -1 : 1;
-  return undefined;
+  const isDebt = type !== undefined && !isCashType(type);
+  if (MONEY_IN.test(words)) return { direction: 1 };
+  if (MONEY_OUT.test(words)) return { direction: -1 };
+  if (type && /\b(int|interest)\b/.test(words)) return { direction: isDebt ? -1 : 1 };
+  if (isDebt && /\b(charge|fee)\b/.test(words)) return { direction: -1 };
+  if (isDebt && /\bpayment\b/.test(words)) return { direction: 1 };
+  return USUALLY_OUT.test(words) ? { leaning: -1 } : {};
 }
 
 /** The sign that most amounts have. One with the other sign is a reversal. */
@@ -33,9 +37,11 @@ export const usualSign = (amounts: readonly number[]): Direction =>
 
 const usualSignOf = (rows: WrittenRow[]) => usualSign(rows.map((row) => row.amount));
 
+const isPositive = (row: WrittenRow) => row.amount > 0;
+
 function signQuestion(rows: WrittenRow[]): ImportQuestion[] {
   const sign = usualSignOf(rows);
-  const example = rows.filter((row) => Math.sign(row.amount) === sign).at(-1);
+  const example = rows.findLast((row) => Math.sign(row.amount) === sign);
   if (!example) return [];
   const row = `${quoted(example.description)} for ${formatMoney(magnitude(example.amount))}`;
   const options = [
@@ -45,38 +51,58 @@ function signQuestion(rows: WrittenRow[]): ImportQuestion[] {
   return [{ choice: 'purchasesArePositive', message: `Was ${row} money out or money in?`, options }];
 }
 
-/** Whether purchases are positive, as far as the words beside the amounts or a running balance show it. */
+/** Whether purchases are positive, as far as a running balance or the words beside the amounts show it. */
 function shownBy(rows: WrittenRow[], holdsCash: boolean): boolean | undefined {
-  const agreeing = rows.reduce((lead, row) => lead + (row.direction ?? 0) * Math.sign(row.amount), 0);
-  if (agreeing !== 0 && Math.abs(agreeing) * 2 >= rows.length) return agreeing < 0;
   const { along, against } = balanceSteps(rows);
-  return holdsCash && along !== against ? against > along : undefined;
+  if (holdsCash && along !== against) return against > along;
+  const agreeing = rows.reduce((lead, row) => lead + (row.direction ?? 0) * Math.sign(row.amount), 0);
+  return agreeing !== 0 && Math.abs(agreeing) * 2 >= rows.length ? agreeing < 0 : undefined;
 }
 
 /** An account that holds cash writes money out with a minus. Cards differ, and a file that is mostly positive may be one. */
 function customFor(rows: WrittenRow[], type: AccountType | undefined): false | undefined {
-  const isCustomary = type ? isCashType(type) && rows.some((row) => row.amount < 0) : usualSignOf(rows) < 0;
+  const isCustomary = type ? isCashType(type) && !rows.every(isPositive) : usualSignOf(rows) < 0;
   return isCustomary ? false : undefined;
+}
+
+/** A balance of cash that falls by a row's amount shows money out, whatever the words say. */
+function directByBalance(rows: WrittenRow[]): void {
+  rows.forEach((row, at) => {
+    const change = (row.balance ?? NaN) - (rows[at - 1]?.balance ?? NaN);
+    // Within a day, banks list rows in any order.
+    const isSure = !row.direction || row.day !== rows[at - 1]?.day;
+    if (isSure && Math.abs(change) === row.amount) row.direction = change > 0 ? 1 : -1;
+  });
+}
+
+/** For amounts without signs: finds each row's direction, and returns the rows that one answer can settle together. */
+function directUnsigned(rows: WrittenRow[], holdsCash: boolean): WrittenRow[] {
+  const goes = (direction: Direction) => rows.some((row) => row.direction === direction);
+  const saysOut = goes(-1);
+  const { along, against } = balanceSteps(rows);
+  const goesBothWays = (saysOut && (holdsCash || goes(1))) || (along > 0 && against > 0);
+  if (!goesBothWays) return rows.filter((row) => !row.direction);
+
+  if (holdsCash) directByBalance(rows);
+  for (const row of rows) row.direction ??= row.leaning;
+  const untold = rows.find((row) => !row.direction);
+  if (!untold) return [];
+  const cause = `nothing shows whether ${quoted(untold.description)} is money in or out. Download another format`;
+  throw new BadLine(untold.line, cause);
 }
 
 /** Gives each row our sign, in place: negative for money out. `rows` are oldest first. */
 export function settleSigns(rows: WrittenRow[], type: AccountType | undefined, choice: boolean | undefined) {
+  const holdsCash = type !== undefined && isCashType(type);
   const going = (direction?: Direction) => rows.filter((row) => row.direction === direction);
-  const [moneyIn, moneyOut, unmarked] = [going(1), going(-1), going(undefined)];
   const hasNoSigns =
-    usualSignOf(moneyIn) > 0 && usualSignOf(moneyOut) > 0 && unmarked.every((row) => row.amount > 0);
+    rows.every(isPositive) ||
+    (going(undefined).every(isPositive) &&
+      [going(1), going(-1)].every((side) => side.length > 0 && usualSignOf(side) > 0) &&
+      going(-1).filter(isPositive).length * 2 > going(-1).length);
 
-  const [untold] = unmarked;
-  if (hasNoSigns && untold) {
-    const { along, against } = balanceSteps(unmarked);
-    const goesBothWays = (moneyIn.length > 0 && moneyOut.length > 0) || (along > 0 && against > 0);
-    const cause = `nothing shows whether ${quoted(untold.description)} is money in or out. Download OFX or QFX instead`;
-    if (goesBothWays) throw new BadLine(untold.line, cause);
-  }
-
-  const bySign = hasNoSigns ? unmarked : rows;
-  const purchasesArePositive =
-    shownBy(bySign, type !== undefined && isCashType(type)) ?? choice ?? customFor(bySign, type);
+  const bySign = hasNoSigns ? directUnsigned(rows, holdsCash) : rows;
+  const purchasesArePositive = shownBy(bySign, holdsCash) ?? choice ?? customFor(bySign, type);
   const questions = purchasesArePositive === undefined ? signQuestion(bySign) : [];
   for (const row of rows) {
     const factor = (hasNoSigns && row.direction) || (purchasesArePositive ? -1 : 1);

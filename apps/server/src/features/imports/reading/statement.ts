@@ -21,6 +21,10 @@ export interface WrittenRow extends FileRow {
   line: number;
   /** What a word beside the amount says. */
   direction?: Direction;
+  /** What it suggests, which counts only once the file has shown that it writes no signs. */
+  leaning?: Direction;
+  /** From a column of its own, with our sign. The amount may or may not include it. */
+  fee?: Cents;
   balance?: Cents;
 }
 

@@ -1,0 +1,288 @@
+/** Every layout holds these two rows. */
+export const EXPECTED = ['2026-10-02 -4120 CORNER SHOP', '2026-10-19 104120 THANK YOU'];
+const BALANCE = { day: '2026-10-19', amount: 150000 };
+
+/** Downloads that leave nothing open, as `[what marks it out, the account's type, its balance, its lines]`. */
+export const LAYOUTS = [
+  [
+    'newest first, a type and a balance, a trailing comma and a row not yet posted',
+    'checking',
+    BALANCE,
+    [
+      'Details,Posting Date,Description,Amount,Type,Balance,Check or Slip #',
+      'DEBIT,10/20/2026,"POS DEBIT   KIOSK",-3.00,MISC_DEBIT, ,,',
+      'CREDIT,10/19/2026,"THANK YOU",1041.20,DEBIT_CARD,1500.00,,',
+      'DEBIT,10/02/2026,"CORNER     SHOP",-41.20,DEBIT_CARD,458.80,,',
+    ],
+  ],
+  [
+    'a card with a type beside negative purchases',
+    'credit',
+    undefined,
+    [
+      'Transaction Date,Post Date,Description,Category,Type,Amount,Memo',
+      '10/18/2026,10/19/2026,THANK YOU,,Payment,1041.20,',
+      '09/30/2026,10/02/2026,CORNER SHOP,Groceries,Sale,-41.20,',
+    ],
+  ],
+  [
+    'a card with a type beside positive purchases',
+    'credit',
+    undefined,
+    [
+      'Transaction Date,Clearing Date,Description,Merchant,Category,Type,Amount (USD),Purchased By',
+      '10/19/2026,10/19/2026,"THANK YOU","Thank You","Payment","Payment","-1041.20","A Customer"',
+      '10/01/2026,10/02/2026,"CORNER SHOP","Corner","Grocery","Purchase","41.20","A Customer"',
+    ],
+  ],
+  [
+    'a summary above the header',
+    'checking',
+    BALANCE,
+    [
+      'Description,,Summary Amt.',
+      'Beginning balance as of 10/01/2026,,"500.00"',
+      'Total credits,,"1,041.20"',
+      '',
+      'Date,Description,Amount,Running Bal.',
+      '10/01/2026,Beginning balance as of 10/01/2026,,"500.00"',
+      '10/02/2026,"CORNER SHOP","-41.20","458.80"',
+      '10/05/2026,"Fee waived","","458.80"',
+      '10/19/2026,"THANK YOU","1,041.20","1,500.00"',
+    ],
+  ],
+  [
+    'no header',
+    'checking',
+    undefined,
+    ['"10/19/2026","1041.20","*","","THANK YOU"', '"10/02/2026","-41.20","*","1042","CORNER SHOP"'],
+  ],
+  [
+    'no header, and a balance',
+    'checking',
+    BALANCE,
+    ['10/2/26,CORNER SHOP,458.8,-41.2', '10/19/26,THANK YOU,1500,1041.2'],
+  ],
+  [
+    'a status, and credits with a minus',
+    'credit',
+    undefined,
+    [
+      'Status,Date,Description,Debit,Credit,Member Name',
+      'Pending,10/21/2026,"KIOSK",3.00,,A CUSTOMER',
+      'Cleared,10/19/2026,"THANK YOU",,-1041.20,A CUSTOMER',
+      'Cleared,10/02/2026,"CORNER SHOP",41.20,,A CUSTOMER',
+    ],
+  ],
+  [
+    'two cards on one account',
+    'credit',
+    undefined,
+    [
+      'Transaction Date,Posted Date,Card No.,Description,Category,Debit,Credit',
+      '2026-10-20,,1111,KIOSK,Other,3.00,',
+      '2026-10-19,2026-10-19,1111,THANK YOU,Payment/Credit,,1041.20',
+      '2026-10-01,2026-10-02,2222,CORNER SHOP,Merchandise,41.20,',
+    ],
+  ],
+  [
+    'one amount beside Debit or Credit',
+    'savings',
+    BALANCE,
+    [
+      'Account Number,Transaction Description,Transaction Date,Transaction Type,Transaction Amount,Balance',
+      '2290,THANK YOU,10/19/26,Credit,1041.2,1500',
+      '2290,CORNER SHOP,10/02/26,Debit,41.2,458.8',
+    ],
+  ],
+  [
+    'an indicator among other amounts and types',
+    'checking',
+    undefined,
+    [
+      'Posting Date,Amount,type,Credit Debit Indicator,Instructed Currency,Instructed Amount,Description',
+      '10/02/2026,41.20,Transfer,Debit,EUR,38.00,CORNER SHOP',
+      '10/19/2026,1041.20,POS,Credit,,,THANK YOU',
+    ],
+  ],
+  [
+    'debits with a minus, under title lines',
+    'checking',
+    BALANCE,
+    [
+      '"Account Name : Free Checking"',
+      '"Date Range : 10/01/2026-10/31/2026"',
+      'Transaction Number,Date,Description,Memo,Amount Debit,Amount Credit,Balance,Check Number,Fees  ',
+      'b,10/19/2026,THANK YOU,,,1041.20,1500.00,,',
+      'c,10/07/2026,COMMENT,Rate change,,,,,',
+      'a,10/02/2026,,CORNER SHOP,-41.20,,458.80,,',
+    ],
+  ],
+  [
+    'withdrawals and deposits with zeros and dollar signs',
+    'checking',
+    BALANCE,
+    [
+      'Date,Type,CheckNumber,Description,Withdrawal (-),Deposit (+),RunningBalance',
+      'Posted Transactions',
+      '10/19/2026,ACH,,THANK YOU,$0.00,"$1,041.20","$1,500.00"',
+      '10/02/2026,VISA,,CORNER SHOP,$41.20,$0.00,$458.80',
+    ],
+  ],
+  [
+    'a card whose balance is what is owed',
+    'credit',
+    { ...BALANCE, amount: -50000 },
+    [
+      'Date,Payee,Charges,Payments,Balance',
+      '2 Oct 2026,CORNER SHOP,41.20,,1541.20',
+      '19 Oct 2026,THANK YOU,,1041.20,500.00',
+    ],
+  ],
+  [
+    'a spreadsheet with semicolons, decimal commas, units and a total',
+    'checking',
+    undefined,
+    [
+      'sep=;',
+      'AMOUNT ;NAME ;DATE ',
+      '$;;',
+      '-41,2;CORNER SHOP;02.10.2026',
+      ';;',
+      '1.041,2;THANK YOU;19.10.2026',
+      '1.000;;Total',
+    ],
+  ],
+  [
+    'headings in another language',
+    'checking',
+    undefined,
+    ['Fecha,Concepto,Importe', '2026-10-02,CORNER SHOP,-41.20', '2026-10-19,THANK YOU,1041.20'],
+  ],
+  [
+    'a wallet with gross, fee and net, and a hold beside its payment',
+    'checking',
+    BALANCE,
+    [
+      '\ufeff"Date","Time","TimeZone","Name","Type","Status","Currency","Gross","Fee","Net","Balance","Balance Impact"',
+      '"10/01/2026","09:12:40","PDT","CORNER SHOP","General Authorization","Completed","USD","-41.20","0.00","-41.20","500.00","Memo"',
+      '"10/02/2026","10:00:01","PDT","CORNER SHOP","Express Checkout Payment","Completed","USD","-41.20","0.00","-41.20","458.80","Debit"',
+      '"10/19/2026","23:59:59","PDT","","THANK YOU","Completed","USD","1,072.60","-31.40","1,041.20","1,500.00","Credit"',
+    ],
+  ],
+  [
+    'a wallet whose amounts leave out the fee',
+    'checking',
+    BALANCE,
+    [
+      'Date,Time,Name,Type,Status,Currency,Amount,Fees,Total,Exchange Rate,Balance',
+      '10/02/2026,10:00:01,CORNER SHOP,Mobile Payment,Completed,USD,-41.20,0.00,-41.20,,458.80',
+      '10/19/2026,11:00:00,THANK YOU,Website Payment,Completed,USD,1072.60,-31.40,1041.20,,1500.00',
+    ],
+  ],
+  [
+    'a wallet with spaced signs, balances on lines of their own and a footer',
+    'checking',
+    undefined,
+    [
+      'Account Statement - (@a-customer) ,,,,,,,,,,',
+      'Account Activity,,,,,,,,,,',
+      ',ID,Datetime,Type,Status,Note,Amount (total),Amount (tip),Amount (fee),Beginning Balance,Ending Balance,Disclaimer',
+      ',,,,,,,,,$500.00,,',
+      ',4170000000000000001,2026-10-02T18:01:02,Payment,Complete,CORNER SHOP,- $41.20,0,,,,',
+      ',4170000000000000002,2026-10-19T01:01:02,Charge,Complete,THANK YOU,"+ $1,041.20",0,,,,',
+      ',,,,,,,,,,"$1,500.00","In case of errors,\ncall us."',
+    ],
+  ],
+  [
+    'a fee in a column of its own',
+    'checking',
+    BALANCE,
+    [
+      'Transaction Number,Date,Description,Memo,Amount Debit,Amount Credit,Balance,Check Number,Fees',
+      'b,10/19/2026,THANK YOU,,,1041.20,1500.00,,0.00',
+      'a,10/02/2026,CORNER SHOP,,,,458.80,,-41.20',
+    ],
+  ],
+  [
+    'no signs, and a transfer that only the balance explains',
+    'savings',
+    BALANCE,
+    [
+      'Date,Type,Description,Amount,Balance',
+      '10/02/2026,Withdrawal,CORNER SHOP,41.20,458.80',
+      '10/19/2026,Transfer,THANK YOU,1041.20,1500.00',
+    ],
+  ],
+  [
+    'five decimals, and ids that look like days',
+    'checking',
+    BALANCE,
+    [
+      '"Transaction ID","Posting Date","Effective Date","Transaction Type","Amount","Check Number","Reference Number","Description","Transaction Category","Type","Balance","Memo","Extended Description"',
+      '"20261019","10/19/2026","10/18/2026","Credit","1041.20000","","46001","THANK YOU","Income","ACH","1500.00000","","Deposit ACH THANK YOU"',
+      '"20261002","10/2/2026","10/2/2026","Debit","-41.20000","","46000","CORNER SHOP","Food","Card","458.80000","","Withdrawal CORNER SHOP"',
+    ],
+  ],
+  [
+    'spaces after the commas, and a time',
+    'savings',
+    undefined,
+    [
+      'Date, Time, Amount, Type, Description',
+      '2026-10-19,23:41:05,1041.2,Deposit,THANK YOU',
+      '2026-10-02,01:02:03,-41.2,Withdrawal,CORNER SHOP',
+    ],
+  ],
+  [
+    'pending rows marked in the date',
+    'checking',
+    undefined,
+    [
+      '"Transaction Date","Transaction Description","Amount"',
+      '"PENDING - 10/20/2026","KIOSK","- $3"',
+      '"2026-10-19","THANK YOU","+ $1041.2"',
+      '"2026-10-02","CORNER SHOP","- $41.2"',
+    ],
+  ],
+  [
+    'a cash account at a broker, with small print below',
+    'checking',
+    BALANCE,
+    [
+      '',
+      '',
+      'Run Date,Action,Symbol,Description,Type,Quantity,Price ($),Fees ($),Amount ($),Cash Balance ($),Settlement Date',
+      ' 10/19/2026," THANK YOU", ," No Description",Cash,0.000,,,1041.2,1500.00,',
+      ' 10/02/2026," CORNER SHOP", ," No Description",Cash,0.000,,,-41.2,458.80,',
+      '',
+      '"The data in this spreadsheet is for your use, and is not for distribution."',
+      'Date downloaded 10/31/2026 9:14 pm',
+    ],
+  ],
+  [
+    'a card under its number and balance',
+    'credit',
+    undefined,
+    [
+      'A Bank of Delaware',
+      'Account Number: XXXXXXXXXXXX1111',
+      'Account Balance as of October 31 2026:    $12.00',
+      ' ',
+      'Transaction Date,Description,Category,Amount',
+      '10/19/2026,"THANK YOU","CREDIT",1041.20',
+      '10/02/2026,"CORNER SHOP","DEBIT",-41.20',
+    ],
+  ],
+  [
+    'the export of release 1.1.0',
+    'checking',
+    undefined,
+    [
+      '\ufeffDate,Account,Description,Amount,Tags,Note,Status,Transfer,Photos,ID',
+      '2026-10-20,Fund (2290),KIOSK,-3.00,,,pending,no,0,c',
+      '2026-10-19,Fund (2290),THANK YOU,1041.20,"Home, Work","Two\nlines",posted,no,1,b',
+      '2026-10-02,Fund (2290),CORNER SHOP,-41.20,,,posted,yes,0,a',
+    ],
+  ],
+];
