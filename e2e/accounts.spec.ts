@@ -38,15 +38,15 @@ test('manual transactions move an outside balance, and can be edited and deleted
   await app.inspect('account-empty');
   await app.tap('Add transaction');
   await app.fill({ Amount: '12,50', Description: 'Flowers' });
-  await app.sees('$112.50');
+  await app.sees('$112.50 owed');
   await app.inspect('manual-transaction');
   await app.tap('Back');
   await app.tap('Keep editing');
   await app.tap('Save');
   await app.tap(/Flowers/);
   await app.tap('Edit transaction');
-  await app.control('radio', 'Money in').click();
-  await app.sees('$87.50');
+  await app.control('radio', 'Payment').click();
+  await app.sees('$87.50 owed');
   await app.tap('Save');
   await app.sees('+$12.50');
   await app.tap('Edit transaction');

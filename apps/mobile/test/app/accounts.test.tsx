@@ -73,7 +73,7 @@ test('renaming an outside account sends no balance, and leaves alone what anothe
     balanceAsOf: '2026-12-01',
   });
   await signIn(api);
-  await tap(/Balance entered Dec 1, 2026/);
+  await tap(/Balance stated Dec 1, 2026/);
   await tap('Edit account');
   account.type = 'credit';
   await fill({ Nickname: 'Old checking' });
@@ -126,7 +126,7 @@ test('correcting a description leaves alone a balance that another device entere
   const account = addFakeAccount(api.bank, '50.00', { isExternal: true, balanceAsOf: '2026-12-01' });
   const row = addFakeTransaction(api.bank, account, { amount: '-50.00', description: 'Flowrs' });
   await signIn(api);
-  await tap(/Balance entered/);
+  await tap(/Balance stated/);
   await tap('Flowrs');
   await tap('Edit transaction');
   row.alreadyCounted = true;
@@ -168,7 +168,7 @@ test('a deleted account’s rows leave the phone', async () => {
   addFakeTransaction(api.bank, account);
   await signIn(api);
   await waitFor(() => expect(isSaved(account)).toBe(true));
-  await tap(/Balance entered/);
+  await tap(/Balance stated/);
   await tap('Edit account');
   await tap('Delete account');
   await tap('Delete');

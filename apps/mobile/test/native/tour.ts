@@ -9,6 +9,7 @@ export const TOUR = [
   { taps: ['Home', 'Everyday', /-\$\d/], shows: 'Note' },
   { taps: ['Home', 'Search'], shows: /^[-+]\$\d/ },
   { taps: ['Home', 'Add outside account'], shows: 'Nickname' },
+  { taps: ['Home', /Balance stated/, 'Past imports'], shows: 'Choose a file' },
   { taps: ['Move money'], shows: 'Amount' },
   { taps: ['Deposit'], shows: 'Amount' },
   { taps: ['Cards'], shows: 'Reorder' },

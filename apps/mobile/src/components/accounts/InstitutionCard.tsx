@@ -34,9 +34,10 @@ function AccountRow({ account }: { account: Account }) {
   );
 }
 
-export function InstitutionCard({ institution, accounts }: InstitutionGroup) {
+export function InstitutionCard({ institution: { name }, accounts, isNamesake }: InstitutionGroup) {
+  const { t } = useTranslation();
   return (
-    <RowGroup caption={institution.name}>
+    <RowGroup caption={isNamesake ? t('accounts.namesake', { name }) : name}>
       {accounts.map((account) => (
         <AccountRow key={account.id} account={account} />
       ))}

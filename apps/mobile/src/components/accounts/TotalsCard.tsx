@@ -1,4 +1,4 @@
-import type { Cents } from '@bank/contract/money';
+import { magnitude, type Cents } from '@bank/contract/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatInstant } from '../../core/i18n/dates';
@@ -19,15 +19,16 @@ function Debt({
   label: string;
   amount: Cents | undefined;
 }) {
+  const { t } = useTranslation();
   if (amount === undefined) return null;
   return (
     <View accessible style={styles.debt}>
       <IconTile name={ACCOUNT_LOOKS[type].icon} tone={ACCOUNT_LOOKS[type].tone} size={30} round />
       <View>
         <Text variant="caption" ink="second">
-          {label}
+          {amount < 0 ? t(`accounts.overpaid.${type}`) : label}
         </Text>
-        <Money amount={amount} />
+        <Money amount={magnitude(amount)} />
       </View>
     </View>
   );

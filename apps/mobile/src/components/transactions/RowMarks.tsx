@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
+import { BalanceMark } from './BalanceMark';
 
-/** Says that a row has a note, and how many photos. */
-export function RowMarks({ row: { note, attachmentCount: count } }: { row: Transaction }) {
+/** Says that a row has a note, how many photos, and if it leaves the balance alone. */
+export function RowMarks({ row }: { row: Transaction }) {
+  const { note, attachmentCount: count } = row;
   const { t } = useTranslation();
   return (
     <>
@@ -24,6 +26,7 @@ export function RowMarks({ row: { note, attachmentCount: count } }: { row: Trans
           )}
         </View>
       )}
+      <BalanceMark row={row} />
     </>
   );
 }

@@ -26,6 +26,8 @@ export interface CallOptions {
   /** Give one to repeat a request safely. Without it, each call that creates something takes a new key. */
   idempotencyKey?: string;
   signal?: AbortSignal;
+  /** How long the bank may be silent, for work that can outlast the usual 15 seconds. */
+  patienceMs?: number;
   /** Bytes sent of an upload, or received of a download. A streamed download has no total. */
   onProgress?: (done: number, total: number | undefined) => void;
 }

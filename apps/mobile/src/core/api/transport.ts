@@ -19,7 +19,8 @@ const http = axios.create({
 async function requestBody({ body, files }: AnyInput) {
   if (!files) return body;
   const form = new FormData();
-  for (const [name, value] of Object.entries(body ?? {})) form.append(name, String(value));
+  for (const [name, value] of Object.entries(body ?? {}))
+    if (value !== undefined) form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
   for (const [name, file] of Object.entries(files)) form.append(name, await formPart(file));
   return form;
 }
@@ -38,17 +39,17 @@ function readAnswer({ status, headers, data }: AxiosResponse<unknown>, { downloa
 }
 
 /** Ends a transfer when the caller gives up, or after 15 s without progress. A slow one that still moves goes on. */
-function watchTransfer({ signal, onProgress }: CallOptions) {
+function watchTransfer({ signal, onProgress, patienceMs = TIMEOUT_MS }: CallOptions) {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let timer = setTimeout(abort, TIMEOUT_MS);
+  let timer = setTimeout(abort, patienceMs);
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
   return {
     signal: controller.signal,
     progressed: (done: number, total?: number) => {
       clearTimeout(timer);
-      timer = setTimeout(abort, TIMEOUT_MS);
+      timer = setTimeout(abort, patienceMs);
       onProgress?.(done, total);
     },
     failure: () => (signal?.aborted ? cancelledError() : networkError()),

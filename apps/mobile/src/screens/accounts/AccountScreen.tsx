@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AccountHero } from '../../components/accounts/AccountHero';
+import { OutsideActions } from '../../components/accounts/OutsideActions';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineNotice } from '../../components/feedback/Notice';
 import { RefreshButton } from '../../components/feedback/refreshing';
 import { SearchableList } from '../../components/history/SearchableList';
-import { Button } from '../../components/kit/Button';
 import { IconButton } from '../../components/kit/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -44,18 +43,7 @@ function AccountPage({ route, navigation }: ScreenProps<'Account'>) {
     >
       <SearchableList history={history} accountName={account?.nickname}>
         {account && <AccountHero account={account} />}
-        {account?.isExternal && (
-          <>
-            <OfflineNotice />
-            <Button
-              variant="secondary"
-              icon="add"
-              label={t('transactions.add')}
-              needsConnection
-              onPress={() => navigation.navigate('ManualTransaction', { accountId })}
-            />
-          </>
-        )}
+        {account?.isExternal && <OutsideActions accountId={accountId} />}
       </SearchableList>
     </Screen>
   );

@@ -1,11 +1,8 @@
-import { ACCOUNT_TYPES, isCashType } from '@bank/contract/accounts';
-import { useWatch } from 'react-hook-form';
+import { toCents } from '@bank/contract/money';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
+import { AccountFields, BalanceFields } from '../../components/accounts/AccountFields';
 import { SubmitButton } from '../../components/inputs/SubmitButton';
-import { SwitchRow } from '../../components/inputs/SwitchRow';
-import { AmountField, TextField } from '../../components/inputs/TextField';
-import { Card } from '../../components/kit/Card';
+import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -15,54 +12,32 @@ import { deleteOutsideAccount, useAccount } from '../../features/accounts/applic
 import { useOutsideAccountForm } from '../../features/accounts/application/useOutsideAccountForm';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function OutsideAccountScreen({ route }: ScreenProps<'OutsideAccount'>) {
+export function OutsideAccountScreen({ route, navigation }: ScreenProps<'OutsideAccount'>) {
   const { t } = useTranslation();
   const { accountId } = route.params;
   const account = useAccount(accountId);
   const { finish, screensToLeave } = useFormExit();
-  const { form, submit } = useOutsideAccountForm(account, () => finish(t('accounts.saved')));
+  const { form, submit, keepsBalance } = useOutsideAccountForm(account, () => finish(t('accounts.saved')));
   const { control, formState } = form;
-  const [type, opposite] = useWatch({ control, name: ['type', 'opposite'] });
-  const holdsCash = isCashType(type);
   // A deleted account's own screen, under this one, goes too.
   const remove = (id: string) => deleteOutsideAccount(id).then(() => finish(t('accounts.deleted'), 2));
   return (
     <Screen header={<Header title={t(accountId ? 'accounts.editOutside' : 'accounts.addOutside')} />}>
-      <Card>
-        <TextField
-          control={control}
-          name="institutionName"
-          label={t('accounts.institutionName')}
-          autoCapitalize="words"
-        />
-        <TextField control={control} name="nickname" label={t('accounts.nickname')} autoCapitalize="words" />
-        <ChoiceField
-          control={control}
-          name="type"
-          label={t('accounts.type')}
-          choices={ACCOUNT_TYPES.map((value) => ({ value, label: t(`accounts.types.${value}`) }))}
-        />
-        <TextField
-          control={control}
-          name="last4"
-          label={t('accounts.last4')}
-          inputMode="numeric"
-          autoComplete="off"
-        />
-        <AmountField
-          control={control}
-          name="balance"
-          label={t(holdsCash ? 'accounts.balance' : 'accounts.balanceOwed')}
-          hint={t('accounts.balanceHint')}
-        />
-      </Card>
-      <RowGroup>
-        <SwitchRow
-          title={t(holdsCash ? 'accounts.overdrawnSwitch' : 'accounts.inCreditSwitch')}
-          value={opposite}
-          onChange={(value) => form.setValue('opposite', value, { shouldDirty: true })}
-        />
-      </RowGroup>
+      {accountId === undefined && (
+        <RowGroup>
+          <Row
+            icon="download-outline"
+            title={t('imports.title')}
+            detail={t('imports.offer')}
+            onPress={() => navigation.replace('Import', {})}
+          />
+        </RowGroup>
+      )}
+      <AccountFields form={form} />
+      <BalanceFields
+        form={form}
+        held={account && { amount: toCents(account.currentBalance), isKept: keepsBalance }}
+      />
       <SubmitButton control={control} label={t('common.save')} onPress={submit} />
       {account && (
         <DeleteButton

@@ -7,6 +7,7 @@ import { deposits } from './deposits';
 import { drafts } from './drafts';
 import { help } from './help';
 import { history } from './history';
+import { imports } from './imports';
 import { locations } from './locations';
 import { lock } from './lock';
 import { more } from './more';
@@ -30,6 +31,7 @@ export const en = {
   drafts,
   help,
   history,
+  imports,
   locations,
   lock,
   more,

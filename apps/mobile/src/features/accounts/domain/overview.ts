@@ -1,5 +1,6 @@
 import { isCashType, isOpen, type AccountType } from '@bank/contract/accounts';
 import { magnitude, negate, sum, toCents, type Cents } from '@bank/contract/money';
+import { nameKey } from '@bank/contract/text';
 import type { Account } from '@bank/contract/wire/accounts';
 
 export interface Totals {
@@ -24,13 +25,18 @@ export function totalsOf(accounts: Account[]): Totals {
 export interface InstitutionGroup {
   institution: Account['institution'];
   accounts: Account[];
+  /** An outside institution that is named like the bank itself. */
+  isNamesake: boolean;
 }
 
 /** The open accounts in the order of the list, which has the bank's own accounts first. */
 export function byInstitution(accounts: Account[]): InstitutionGroup[] {
   const groups = new Map<string, InstitutionGroup>();
+  const bankName = nameKey(accounts.find(({ isExternal }) => !isExternal)?.institution.name ?? '');
   for (const account of accounts.filter(isOpen)) {
-    const group = groups.get(account.institutionId) ?? { institution: account.institution, accounts: [] };
+    const { institution } = account;
+    const isNamesake = !institution.isHomeBank && nameKey(institution.name) === bankName;
+    const group = groups.get(account.institutionId) ?? { institution, accounts: [], isNamesake };
     group.accounts.push(account);
     groups.set(account.institutionId, group);
   }
