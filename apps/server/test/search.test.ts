@@ -2,7 +2,7 @@ import { merchantKey } from '@bank/contract/merchants';
 import { foldForSearch } from '@bank/contract/search';
 import { tagKey } from '@bank/contract/tags';
 import { nameKey, tidy } from '@bank/contract/text';
-import { summarise } from '@bank/contract/totals';
+import { summarize } from '@bank/contract/totals';
 import { transactionMatcher } from '@bank/contract/transactions';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -263,7 +263,9 @@ test('the server and the phone give the same rows, in the same order, and the sa
     // Full pages come from reading the latest rows, and the last page from the indexes.
     const limit = Math.ceil((expected.length + 1) / pages);
     expect((await everyPage(user, { ...filter, limit })).map(({ id }) => id)).toEqual(expected);
-    expect((await user.get(`/transactions/summary?${queryString(filter)}`)).body).toEqual(summarise(matches));
+    expect((await user.get(`/transactions/summary?${queryString(filter)}`)).body).toEqual(
+      summarize(matches, filter),
+    );
   };
   await fc.assert(fc.asyncProperty(filters, fc.integer({ min: 1, max: 3 }), agree), {
     seed: SEED,

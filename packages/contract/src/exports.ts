@@ -1,7 +1,11 @@
-export const EXPORT_FORMATS = ['csv', 'zip'] as const;
+export const EXPORT_FORMATS = ['xlsx', 'csv', 'zip'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export const EXPORT_TYPES = { csv: 'text/csv', zip: 'application/zip' } as const;
+export const EXPORT_TYPES = {
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  csv: 'text/csv',
+  zip: 'application/zip',
+} as const;
 
 const MAX_PART_LENGTH = 40;
 

@@ -1,6 +1,7 @@
 import type { Day } from './days';
 import { merchantKey } from './merchants';
 import { magnitude, toCents, type Cents } from './money';
+import { asksForRests, untaggedRest } from './parts';
 import { refusal, type Refusal } from './refusal';
 import { matchesSearch, searchWords } from './search';
 import { checkLine } from './text';
@@ -27,14 +28,17 @@ export function checkManualTransaction({ amount, description }: { amount?: strin
 export const countedByDefault = (postedAt: Day, balanceAsOf: Day | null): boolean =>
   balanceAsOf !== null && postedAt < balanceAsOf;
 
-/** A voided transaction and its reversal cancel out, and would only swell both totals. */
-export const isCounted = (row: Transaction): boolean => !row.isReversed && row.reversalOf === null;
+/** A voided transaction and its reversal cancel out, and an opening balance is no movement of money. */
+export const isCounted = (row: Transaction): boolean =>
+  !row.isReversed && row.reversalOf === null && !row.isOpening;
 
 export const isDebit = (row: Transaction): boolean => row.amount.startsWith('-');
 
 /** An untagged credit is income as far as anyone can tell, so only a tag has refunds. */
 export const isSpending = (row: Transaction): boolean =>
   isCounted(row) && !row.isTransfer && (isDebit(row) || row.tags.length > 0);
+
+export const hasUntaggedSpending = (row: Transaction): boolean => isDebit(row) && untaggedRest(row) > 0;
 
 /** The server's list filter as a predicate, for rows held on the phone. */
 export function transactionMatcher(filter: TransactionFilter): (row: Transaction) => boolean {
@@ -49,7 +53,7 @@ export function transactionMatcher(filter: TransactionFilter): (row: Transaction
     (filter.minAmount === undefined || size(row.amount) >= size(filter.minAmount)) &&
     (filter.maxAmount === undefined || size(row.amount) <= size(filter.maxAmount)) &&
     (merchant === undefined || merchantKey(row.merchant ?? '') === merchant) &&
-    agrees(filter.untagged, row.tags.length === 0) &&
+    agrees(filter.untagged, asksForRests(filter) ? hasUntaggedSpending(row) : row.tags.length === 0) &&
     agrees(filter.hasNote, row.note !== null) &&
     agrees(filter.hasPhoto, row.attachmentCount > 0) &&
     agrees(filter.noPhoto, row.attachmentCount === 0) &&

@@ -105,6 +105,12 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'PATCH /transactions/{id}/note': at(ids.row, { note: 'Changed' }),
     'GET /transactions/{id}/tag-suggestions': at(ids.row),
     'POST /transactions/{id}/tags': at(ids.row, { name: 'Added' }),
+    'PATCH /transactions/{id}/parts': at(ids.row, {
+      parts: [{ name: 'Kept', tagId: ids.tag, amount: '0.01' }],
+    }),
+    'PATCH /transactions/{id}/tags/{tagId}': [
+      { path: { id: ids.row, tagId: ids.tag }, body: { amount: '0.02' } },
+    ],
     'POST /transactions/{id}/attachments': at(ids.row, { kind: 'receipt', file: image }),
     'GET /attachments/{id}/file': at(ids.photo),
     'POST /receipts': sending({ file: image }),

@@ -14,7 +14,7 @@ const figures = z.object({
 });
 
 const tagTotal = z.object({
-  tagId: id.nullable().describe('Null for untagged debits'),
+  tagId: id.nullable().describe('Null for untagged debits, and for what a split leaves over'),
   tag: tagLabel.nullable(),
   count: z.number(),
   spent,
@@ -26,7 +26,9 @@ export type MonthTotal = z.output<typeof monthTotal>;
 
 const summary = figures.extend({
   spentBeforeRefunds: total.describe('Money out, without transfers'),
-  byTag: z.array(tagTotal).describe('Most spent first. A row with two tags counts under both'),
+  byTag: z
+    .array(tagTotal)
+    .describe('Most spent first. A row with two tags counts under both, or with its part under each'),
   byMonth: z.array(monthTotal).describe('Oldest first'),
 });
 export type Summary = z.output<typeof summary>;
@@ -36,7 +38,8 @@ export type ListedPhoto = z.output<typeof listedPhoto>;
 
 export const totalEndpoints = {
   'GET /transactions/summary': {
-    summary: 'Totals of the transactions that pass a filter. Sums leave out reversed pairs',
+    summary:
+      'Totals of the transactions that pass a filter. Sums leave out reversed pairs and opening balances, and under a filter of one tag they take its parts',
     query: transactionFilter.extend({
       breakdown: z.stringbool().optional().describe('False leaves byTag and byMonth empty, which is quicker'),
     }),

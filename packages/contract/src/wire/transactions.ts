@@ -10,6 +10,11 @@ const MAX_FILTER_TAGS = 20;
 export const tagLabel = z.object({ id, name: z.string(), color: z.enum(TAG_COLORS) });
 export type TagLabel = z.output<typeof tagLabel>;
 
+const rowTag = tagLabel.extend({
+  amount: money.nullish().describe('The part of the row that it covers, without a sign. Null is the whole'),
+});
+export type RowTag = z.output<typeof rowTag>;
+
 export const attachment = z.object({
   id,
   transactionId: id,
@@ -40,9 +45,14 @@ export const transaction = z.object({
     .describe('Part of the balance that was stated, which it therefore leaves alone'),
   isUpcoming: z.boolean().optional().describe('Left out of the balance until its day'),
   isTransfer: z.boolean(),
+  isOpening: z.boolean().optional().describe('An opening balance, which is not money in or out'),
   isReversed: z.boolean(),
   reversalOf: id.nullable(),
-  tags: z.array(tagLabel),
+  tags: z.array(rowTag),
+  partsShrunk: z
+    .boolean()
+    .optional()
+    .describe('The parts as typed no longer fit, so they shrank in proportion'),
   attachments: z.array(attachment),
   attachmentCount: z.number(),
 });

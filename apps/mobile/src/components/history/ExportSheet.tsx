@@ -13,7 +13,7 @@ import { RowGroup } from '../kit/RowGroup';
 import { Sheet } from '../overlays/Sheet';
 import { ButtonPair } from './ButtonPair';
 
-const ICONS = { csv: 'grid-outline', zip: 'images-outline' } as const;
+const ICONS = { xlsx: 'grid-outline', csv: 'document-text-outline', zip: 'images-outline' } as const;
 
 interface Props {
   filter: TransactionFilter;
@@ -31,7 +31,7 @@ function progress(bytes: number | undefined): string {
 
 function ExportForm({ filter, subject, onClose }: Props) {
   const { t } = useTranslation();
-  const [format, setFormat] = useState<ExportFormat>('csv');
+  const [format, setFormat] = useState<ExportFormat>('xlsx');
   const { running, received, failure, run, cancel } = useExport(filter, subject);
   const send = async (destination: Destination) => {
     if (!(await run(format, destination))) return;

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { enforce, HttpError, notFound } from '../../core/errors';
 import { findOrCreateTags } from '../tags/queries';
+import { partUnder } from '../totals/counted';
 import { allMatches } from '../transactions/all-matches';
 import { applyChange, findChange, inTurn } from './changes';
 
@@ -62,11 +63,14 @@ export function changeTags(
     await sql`update tags set last_used_at = clock_timestamp() where ${among(addedIds)}`.execute(db);
 
     const chosen = filter ? await allMatches(db, userId, filter) : among(transactionIds);
+    // Tagging a list of untagged spending takes only what it showed of a split row.
+    const part = filter?.untagged && added.length === 1 ? partUnder(userId, filter) : undefined;
     return applyChange(
       db,
       userId,
       undoId,
-      sql`select transactions.id as transaction_id, tag_id, tag_id = any(${addedIds}::uuid[]) as added
+      sql`select transactions.id as transaction_id, account_id, posted_at, seq, tag_id,
+          ${part ?? null}::numeric as part, tag_id = any(${addedIds}::uuid[]) as added
         from transactions, unnest(${[...addedIds, ...new Set(remove)]}::uuid[]) tag_id
         where ${chosen} and not ${among(exceptIds)} and seq <= ${maxSeq}`,
     );
@@ -87,10 +91,12 @@ export function undoChange(db: Database, userId: string, id: string): Promise<Ta
       userId,
       randomUUID(),
       // The join leaves out manual transactions that were deleted since.
-      sql`select transaction_id, tag_id, not added as added
-        from tag_change_parts part, unnest(transaction_ids) transaction_id
-        join transactions on transactions.id = transaction_id
-        where part.user_id = ${userId} and change_id = ${id}`,
+      sql`with noted as (select * from tag_change_parts where user_id = ${userId} and change_id = ${id})
+        select transaction_id, account_id, posted_at, seq, tag_id, part, not added as added
+        from (select unnest(transaction_ids) as transaction_id, tag_id, added from noted) links
+        left join (select key::uuid as transaction_id, tag_id, value::numeric as part from noted, jsonb_each(amounts)) parts
+          using (transaction_id, tag_id)
+        join transactions on transactions.id = transaction_id`,
     );
     await db
       .updateTable('tagChanges')

@@ -1,13 +1,12 @@
-import { Readable } from 'node:stream';
 import { EXPORT_TYPES, exportFileName } from '@bank/contract/exports';
 import { exportEndpoints } from '@bank/contract/wire/exports';
 import { bankToday } from '../../core/database/connection';
 import type { Feature } from '../../core/feature';
 import { routes } from '../../core/http/routes';
-import { allMatches } from '../transactions/all-matches';
 import { dropAbandonedBatches, openBatches } from './batches';
-import { csvChunks } from './csv';
+import { csvStream } from './csv';
 import { endingWhenStalled } from './stall';
+import { xlsxStream } from './xlsx';
 import { zipStream } from './zip';
 
 const STALL_MS = 2 * 60_000;
@@ -16,11 +15,12 @@ export const exportFiles: Feature = {
   routes: routes(exportEndpoints, {
     'GET /transactions/export': async ({ patientDb: db, files, userId, query: { format, ...filter } }) => {
       const fileName = exportFileName(format, await bankToday(db));
-      const batches = await openBatches(db, await allMatches(db, userId, filter));
-      const file =
-        format === 'zip'
-          ? zipStream(batches.read(), files)
-          : Readable.from(csvChunks(batches.read()), { objectMode: false });
+      const batches = await openBatches(db, userId, filter);
+      const file = {
+        xlsx: () => xlsxStream(batches.read(), batches.count),
+        csv: () => csvStream(batches.read()),
+        zip: () => zipStream(batches.read(), files),
+      }[format]();
       // If this fails, the job below cleans up.
       const content = endingWhenStalled(file, STALL_MS).once(
         'close',
@@ -29,7 +29,7 @@ export const exportFiles: Feature = {
       return {
         content,
         fileName,
-        type: format === 'csv' ? `${EXPORT_TYPES.csv}; charset=utf-8` : EXPORT_TYPES.zip,
+        type: format === 'csv' ? `${EXPORT_TYPES.csv}; charset=utf-8` : EXPORT_TYPES[format],
       };
     },
   }),

@@ -1,17 +1,20 @@
 import { extname } from 'node:path';
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { fileNamePart } from '@bank/contract/exports';
 import { ZipFile } from 'yazl';
 import type { FileStore } from '../../core/files/store';
 import type { ExportedRow } from './batches';
-import { csvChunks } from './csv';
+import { exportColumns } from './columns';
+import { csvStream } from './csv';
 
 /** Names photos by date, merchant and amount, numbering those that would clash on a disk that ignores case. */
 function photoNamer() {
   const uses = new Map<string, number>();
-  return ({ postedAt, description, amount }: ExportedRow, path: string) => {
-    const stem = [postedAt, fileNamePart(description) || 'transaction', amount.replace('-', '')].join('_');
+  return ({ postedAt, description, fullAmount }: ExportedRow, path: string) => {
+    const stem = [postedAt, fileNamePart(description) || 'transaction', fullAmount.replace('-', '')].join(
+      '_',
+    );
     const key = stem.toUpperCase().toLowerCase();
     const use = (uses.get(key) ?? 0) + 1;
     uses.set(key, use);
@@ -20,7 +23,7 @@ function photoNamer() {
 }
 
 /** The CSV, then each photo in turn. It reads only as fast as the archive is read. */
-export function zipStream(batches: AsyncIterable<ExportedRow[]>, files: FileStore): Readable {
+export function zipStream(slices: AsyncIterable<ExportedRow[]>, files: FileStore): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   let source: Readable | undefined;
@@ -42,7 +45,7 @@ export function zipStream(batches: AsyncIterable<ExportedRow[]>, files: FileStor
       photos.push(...named);
       return named.map(({ name }) => name).join(', ');
     };
-    await add('transactions.csv', Readable.from(csvChunks(batches, listPhotos), { objectMode: false }), true);
+    await add('transactions.csv', csvStream(slices, exportColumns({ kind: 'text', of: listPhotos })), true);
 
     const missing: string[] = [];
     for (const { name, path } of photos) {

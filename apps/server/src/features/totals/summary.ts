@@ -1,37 +1,49 @@
 import type { MonthTotal, Summary, TagTotal } from '@bank/contract/wire/totals';
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { allMatches } from '../transactions/all-matches';
-import { allOf, inRange, IS_COUNTED, withOwnTag, type Condition } from '../transactions/matching';
+import {
+  allOf,
+  inRange,
+  IS_COUNTED,
+  untaggedRests,
+  withOwnTag,
+  type Condition,
+} from '../transactions/matching';
+import { countsFor, signedPart } from './counted';
 
 type MonthRow = MonthTotal & { spentBeforeRefunds: string };
 
 /** The whole first, then each month. Rows are summed by day and kind, so that each costs one addition. */
-async function monthTotals(db: Database, matches: Condition, byMonth: boolean): Promise<MonthRow[]> {
+async function monthTotals(
+  db: Database,
+  matches: Condition,
+  counted: RawBuilder<string>,
+  byMonth: boolean,
+): Promise<MonthRow[]> {
   const day = byMonth ? sql`posted_at` : sql`null::date`;
-  const total = (where: string) => sql.raw(`coalesce(sum(amount) filter (where counts and ${where}), 0.00)`);
+  const total = (where: string) => sql.raw(`coalesce(sum(amount) filter (where ${where}), 0.00)`);
   const { rows } = await sql<MonthRow>`
     select month, coalesce(sum(count), 0)::int as count,
       ${total('not debit')} as money_in, -${total('debit')} as money_out,
       -${total('not is_transfer')} as spent, -${total('debit and not is_transfer')} as spent_before_refunds
     from (
-      select to_char(${day}, 'YYYY-MM') as month, amount < 0 as debit, is_transfer, ${IS_COUNTED} as counts,
-        count(*), sum(amount) as amount
-      from transactions where ${matches} group by ${day}, 2, 3, 4) days
+      select to_char(${day}, 'YYYY-MM') as month, amount < 0 as debit, is_transfer, count(*), sum(${counted}) as amount
+      from transactions where ${matches} group by ${day}, 2, 3) days
     group by rollup (month) order by grouping(month) desc, month`.execute(db);
   return rows;
 }
 
 /** A full join is never a loop, so the links are read once however new their tag is to the planner. */
-async function tagTotals(db: Database, matches: Condition, links: Condition): Promise<TagTotal[]> {
+async function tagTotals(db: Database, matches: Condition, links: RawBuilder<unknown>): Promise<TagTotal[]> {
   const { rows } = await sql<TagTotal>`
     select tag_id, count, spent,
       case when tag_id is not null then json_build_object('id', id, 'name', name, 'color', color) end as tag
     from (
-      select tag_id, count(amount), -sum(amount) as spent
+      select tag_id, count(amount), -sum(${signedPart(sql`part`)}) as spent
       from (select seq, amount from transactions where ${matches} and ${IS_COUNTED} and not is_transfer) counted
-      full join (select seq, tag_id from transaction_tags where ${links}) link using (seq)
+      full join (${links}) link using (seq)
       where tag_id is not null or amount < 0 group by tag_id) totals
     left join tags on tags.id = tag_id
     where count > 0
@@ -39,7 +51,7 @@ async function tagTotals(db: Database, matches: Condition, links: Condition): Pr
   return rows;
 }
 
-/** Its twin is `summarise` in the contract. */
+/** Its twin is `summarize` in the contract. */
 export async function readSummary(
   db: Database,
   userId: string,
@@ -47,9 +59,11 @@ export async function readSummary(
   breakdown: boolean,
 ): Promise<Summary> {
   const matches = await allMatches(db, userId, filter);
-  const links = filter.untagged ? sql.lit(false) : allOf([withOwnTag(userId), inRange(filter)]);
+  const tagged = filter.untagged ? sql.lit(false) : allOf([withOwnTag(userId), inRange(filter)]);
+  const links = sql`select seq, tag_id, part from transaction_tags where ${tagged}
+    union all select seq, null, part from (${untaggedRests(userId, filter)}) rests`;
   const [[whole, ...months], byTag] = await Promise.all([
-    monthTotals(db, matches, breakdown),
+    monthTotals(db, matches, countsFor(userId, filter), breakdown),
     breakdown ? tagTotals(db, matches, links) : [],
   ]);
   if (!whole) throw new Error('A rollup always has its total');

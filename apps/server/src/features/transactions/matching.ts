@@ -1,4 +1,5 @@
 import { toDecimal } from '@bank/contract/money';
+import { asksForRests } from '@bank/contract/parts';
 import { isShortNumber, searchWords, type SearchWord } from '@bank/contract/search';
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
@@ -36,7 +37,17 @@ export const inRange = ({ accountId, from, to }: TransactionFilter): Condition =
   ]);
 
 /** Its twin is `isCounted` in the contract. */
-export const IS_COUNTED = sql<boolean>`(not is_reversed and reversal_of is null)`;
+export const IS_COUNTED = sql<boolean>`(not is_reversed and reversal_of is null and not is_opening)`;
+
+/** Selects `(seq, part)`: what is left of each row whose tags all have parts. Its twin is `untaggedRest`. */
+export const untaggedRests = (userId: string, filter: TransactionFilter) => sql`
+  select seq, part from (
+    select seq, (select abs(amount) from transactions where id = split.transaction_id) - (
+        select sum(part) from transaction_tags where transaction_id = split.transaction_id having every(part is not null)
+      ) as part
+    from transaction_tags split where ${withOwnTag(userId)} and part is not null and ${inRange(filter)}
+    group by transaction_id, seq offset 0) splits
+  where part > 0`;
 
 /** The part of a filter that the indexes of `transactions` answer in list order. */
 export function inScope(userId: string, filter: TransactionFilter): Condition {
@@ -79,6 +90,8 @@ export const tagsHoldingAny = (userId: string, words: SearchWord[]) =>
 export function passing(userId: string, filter: TransactionFilter, hasLink: HasLink): Condition {
   const { tagId = [], untagged, hasNote, hasPhoto, noPhoto, spending, q = '' } = filter;
   const isTagged = hasLink(withOwnTag(userId));
+  const hasRest =
+    asksForRests(filter) && seqAmong(sql`select seq from (${untaggedRests(userId, filter)}) rests`);
   const withPhoto = seqAmong(sql`select seq from attachments where ${inOwnAccount(userId)}`);
 
   const matchesWord = (word: SearchWord): Condition => {
@@ -89,7 +102,7 @@ export function passing(userId: string, filter: TransactionFilter, hasLink: HasL
   return allOf([
     inAmountRange(filter),
     ...tagId.map((id) => hasLink(sql`tag_id = ${id}`)),
-    holdsIf(untagged, sql`not ${isTagged}`),
+    holdsIf(untagged, sql`(not ${isTagged} or ${hasRest})`),
     holdsIf(
       spending,
       sql`${IS_COUNTED} and not is_transfer and (amount < 0 or ${untagged ? false : isTagged})`,

@@ -1,4 +1,4 @@
-import type { Attachment, TagLabel, Transaction } from '@bank/contract/wire/transactions';
+import type { Attachment, RowTag, Transaction } from '@bank/contract/wire/transactions';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { notFound } from '../../core/errors';
@@ -21,11 +21,16 @@ export const rowColumns = [
   'transactions.alreadyCounted',
   'transactions.isUpcoming',
   'transactions.isTransfer',
+  'transactions.isOpening',
   'transactions.isReversed',
   'transactions.reversalOf',
-  sql<TagLabel[]>`(
-    select coalesce(json_agg(json_build_object('id', tags.id, 'name', name, 'color', color) order by tags.search_text, name_key collate "C"), '[]')
+  sql<RowTag[]>`(
+    select coalesce(json_agg(json_build_object('id', tags.id, 'name', name, 'color', color, 'amount', part::text)
+      order by tags.search_text, name_key collate "C"), '[]')
     from transaction_tags join tags on tags.id = tag_id where transaction_id = transactions.id)`.as('tags'),
+  sql<boolean>`(select count(shrunk_from) > 0 from transaction_tags where transaction_id = transactions.id)`.as(
+    'partsShrunk',
+  ),
   sql<Attachment[]>`(
     select coalesce(json_agg(json_build_object('id', id, 'transactionId', transaction_id, 'kind', kind,
       'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) order by created_at), '[]')

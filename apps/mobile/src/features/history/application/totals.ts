@@ -1,4 +1,4 @@
-import { summarise } from '@bank/contract/totals';
+import { summarize } from '@bank/contract/totals';
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -24,7 +24,10 @@ export function useSummary(filter: TransactionFilter, { breakdown = false } = {}
   // After a failure the last answer may be out of date, and a wrong total is worse than none.
   const answered = error && online ? undefined : data;
   const counted = complete || !online ? matches : undefined;
-  const own = useMemo(() => counted && summarise(counted, { breakdown }), [counted, breakdown]);
+  const own = useMemo(
+    () => counted && summarize(counted, { ...filter, breakdown }),
+    [counted, filter, breakdown],
+  );
   return {
     summary: own ?? answered,
     fromSaved: !online && own !== undefined,
