@@ -65,7 +65,7 @@ export function FiguresBar({ totals: { summary, error, refresh } }: { totals: Su
 const styles = StyleSheet.create({
   bar: {
     borderRadius: radius.block,
-    paddingVertical: 10,
+    paddingVertical: 7,
     paddingHorizontal: space.m,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDebounced } from '../../core/useDebounced';
 import type { History } from '../../features/history/application/useHistory';
 import { hasChips, NO_CHIPS } from '../../features/history/domain/choices';
 import { space } from '../../theme/tokens';
 import { SearchField } from '../inputs/SearchField';
 import { Chip } from '../kit/Chip';
-import { ChipRow } from '../kit/ChipRow';
 import { PeriodChip } from './PeriodChip';
 import { TagsChip } from './TagsChip';
 
@@ -17,7 +16,7 @@ const SWITCHES = ['untagged', 'spending', 'hasNote', 'hasPhoto'] as const;
 type Props = Pick<History, 'choices' | 'choose'>;
 
 /** It keeps the text to itself until typing pauses, so that a keystroke draws nothing else. */
-function SearchBox({ choices: { query }, choose }: Props) {
+export function SearchBox({ choices: { query }, choose }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(query);
   const settled = useDebounced(typed.trim(), SEARCH_DELAY_MS);
@@ -34,34 +33,43 @@ function SearchBox({ choices: { query }, choose }: Props) {
   );
 }
 
-export function Filters({ choices, choose }: Props) {
+export function FilterChips({ choices, choose }: Props) {
   const { t } = useTranslation();
   return (
-    <View style={styles.filters}>
-      <SearchBox choices={choices} choose={choose} />
-      <ChipRow role="group" aria-label={t('history.filters.label')}>
-        <PeriodChip period={choices.period} onChange={(period) => choose({ period })} />
-        <TagsChip tagIds={choices.tagIds} onChange={(tagIds) => choose({ tagIds })} />
-        {SWITCHES.map((name) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={t(`history.filters.${name}`)}
-            selected={choices[name]}
-            onPress={() => choose({ [name]: !choices[name] })}
-          />
-        ))}
-        {hasChips(choices) && (
-          <Chip
-            icon="close"
-            label={t('history.filters.clear')}
-            aria-label={t('history.filters.clearAll')}
-            onPress={() => choose(NO_CHIPS)}
-          />
-        )}
-      </ChipRow>
-    </View>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('history.filters.label')}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      <PeriodChip period={choices.period} onChange={(period) => choose({ period })} />
+      <TagsChip tagIds={choices.tagIds} onChange={(tagIds) => choose({ tagIds })} />
+      {SWITCHES.map((name) => (
+        <Chip
+          key={name}
+          role="checkbox"
+          label={t(`history.filters.${name}`)}
+          selected={choices[name]}
+          onPress={() => choose({ [name]: !choices[name] })}
+        />
+      ))}
+      {hasChips(choices) && (
+        <Chip
+          icon="close"
+          label={t('history.filters.clear')}
+          aria-label={t('history.filters.clearAll')}
+          onPress={() => choose(NO_CHIPS)}
+        />
+      )}
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: space.xs } });
+const styles = StyleSheet.create({
+  // It runs to the screen's edges, and a chip's touch target is taller than the chip.
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter, marginVertical: -5 },
+  chips: { paddingHorizontal: space.gutter, gap: space.s },
+});

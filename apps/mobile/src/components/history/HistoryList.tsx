@@ -9,8 +9,7 @@ import { NONE_SELECTED } from '../../features/history/domain/selection';
 import { space } from '../../theme/tokens';
 import { EmptyState } from '../feedback/EmptyState';
 import { OfflineBanner } from '../feedback/OfflineBanner';
-import { Button } from '../kit/Button';
-import { SectionCaption } from '../kit/RowGroup';
+import { IconButton } from '../kit/IconButton';
 import { Text } from '../kit/Text';
 import { TransactionList } from '../transactions/TransactionList';
 import { ExportSheet } from './ExportSheet';
@@ -24,8 +23,10 @@ interface Props {
   subject?: string;
   /** For a list whose filter the user cannot change. */
   empty?: ReactElement;
-  /** Above the rows, and scrolling with them. */
-  children: ReactNode;
+  /** These three stand above the rows in this order, and scroll with them. */
+  top: ReactNode;
+  besideTools: ReactNode;
+  children?: ReactNode;
 }
 
 function NoRows({ choices }: History) {
@@ -37,14 +38,14 @@ function NoRows({ choices }: History) {
 }
 
 /** A list of transactions, with bulk tagging and export of its matches. */
-export function HistoryList({ history, totals, subject, empty, children }: Props) {
+export function HistoryList({ history, totals, subject, empty, top, besideTools, children }: Props) {
   const { t } = useTranslation();
   const { filter, list } = history;
   const matches = totals.summary?.count;
   const bulk = useBulkTagging(filter, list, matches);
   const [exporting, setExporting] = useState(false);
   const { selection, last } = bulk;
-  const link = { compact: true, variant: 'link', needsConnection: true } as const;
+  const toolsOff = !list.online || Boolean(selection) || list.rows?.length === 0;
   return (
     <>
       <OfflineBanner />
@@ -56,32 +57,27 @@ export function HistoryList({ history, totals, subject, empty, children }: Props
         onRefresh={history.refresh}
         empty={empty ?? <NoRows {...history} />}
       >
+        {top}
+        <View style={styles.tools}>
+          <View style={styles.lead}>{besideTools}</View>
+          <IconButton
+            icon="checkmark-circle-outline"
+            label={t('history.bulk.select')}
+            disabled={toolsOff}
+            onPress={() => bulk.select(NONE_SELECTED)}
+          />
+          <IconButton
+            icon="share-outline"
+            label={t('history.export.title')}
+            disabled={toolsOff}
+            onPress={() => setExporting(true)}
+          />
+        </View>
         {children}
         {!list.online && (
           <Text variant="detail" ink="second">
             {t('history.offlineLimits')}
           </Text>
-        )}
-        {list.rows?.length !== 0 && (
-          <View style={styles.tools}>
-            <View style={styles.caption}>
-              <SectionCaption>{t('history.rows')}</SectionCaption>
-            </View>
-            <Button
-              {...link}
-              icon="checkmark-circle-outline"
-              label={t('history.bulk.select')}
-              disabled={Boolean(selection)}
-              onPress={() => bulk.select(NONE_SELECTED)}
-            />
-            <Button
-              {...link}
-              icon="share-outline"
-              label={t('history.export.title')}
-              disabled={Boolean(selection)}
-              onPress={() => setExporting(true)}
-            />
-          </View>
         )}
       </TransactionList>
       {selection ? <SelectionBar bulk={bulk} /> : last && <UndoBar bulk={bulk} last={last} />}
@@ -93,12 +89,6 @@ export function HistoryList({ history, totals, subject, empty, children }: Props
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginVertical: -space.s,
-    marginRight: -space.s,
-  },
-  caption: { flexGrow: 1, paddingBottom: space.xs },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  lead: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { chosenDay } from '../../core/forms';
-import { formatDay, formatMonth } from '../../core/i18n/dates';
+import { formatRange } from '../../core/i18n/dates';
 import { i18n } from '../../core/i18n/i18n';
 import { NAMED_PERIODS, rangeOf, wholeMonth, type Period } from '../../features/history/domain/period';
 import { bankToday } from '../../core/bank-day';
@@ -20,11 +20,7 @@ interface Props {
 }
 
 function periodLabel(period: Period): string {
-  if (typeof period === 'string') return i18n.t(`history.periods.${period}`);
-  const { from, to } = period;
-  const month = wholeMonth(from);
-  if (from === month.from && to === month.to) return formatMonth(from);
-  return i18n.t('history.periods.range', { from: formatDay(from), to: formatDay(to) });
+  return typeof period === 'string' ? i18n.t(`history.periods.${period}`) : formatRange(period);
 }
 
 const rangeSchema = object({ from: chosenDay(), to: chosenDay() }).test(

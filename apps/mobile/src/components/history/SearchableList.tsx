@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useSummary } from '../../features/history/application/totals';
 import type { History } from '../../features/history/application/useHistory';
+import { hasChips } from '../../features/history/domain/choices';
 import { useTags } from '../../features/tags/application/tags';
 import { FiguresBar } from './FiguresBar';
-import { Filters } from './Filters';
+import { FilterChips, SearchBox } from './Filters';
 import { HistoryList } from './HistoryList';
 
 interface Props {
@@ -13,15 +14,22 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The list of one account, or of all, under its search, filter chips and figures. */
+/** The list of one account, or of all, under its search and filter chips. A filter also shows its sums. */
 export function SearchableList({ history, accountName, children }: Props) {
-  const totals = useSummary(history.filter);
-  const tag = useTags().items?.find(({ id }) => id === history.choices.tagIds[0]);
+  const { choices, filter, list } = history;
+  const totals = useSummary(filter);
+  const tag = useTags().items?.find(({ id }) => id === choices.tagIds[0]);
+  const showsSums = (choices.query !== '' || hasChips(choices)) && list.rows?.length !== 0;
   return (
-    <HistoryList history={history} totals={totals} subject={tag?.name ?? accountName}>
-      {children}
-      <Filters {...history} />
-      {history.list.rows?.length !== 0 && <FiguresBar totals={totals} />}
+    <HistoryList
+      history={history}
+      totals={totals}
+      subject={tag?.name ?? accountName}
+      top={children}
+      besideTools={<SearchBox {...history} />}
+    >
+      <FilterChips {...history} />
+      {showsSums && <FiguresBar totals={totals} />}
     </HistoryList>
   );
 }

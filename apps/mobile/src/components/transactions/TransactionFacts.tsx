@@ -7,11 +7,11 @@ import { useAccount } from '../../features/accounts/application/accounts';
 import { radius, space } from '../../theme/tokens';
 import { accountTitle } from '../accounts/account-looks';
 import { Card } from '../kit/Card';
-import { IconTile } from '../kit/IconTile';
 import { Money } from '../kit/Money';
 import { Pill } from '../kit/Pill';
 import { Text } from '../kit/Text';
-import { STATUS_TONES, statusOf, tileOf } from './transaction-looks';
+import { MerchantTile } from './MerchantTile';
+import { STATUS_TONES, statusOf } from './transaction-looks';
 
 /** Kept short, so that tags, note and photos are within reach without scrolling. */
 export function TransactionFacts({ row }: { row: Transaction }) {
@@ -21,7 +21,7 @@ export function TransactionFacts({ row }: { row: Transaction }) {
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
-        <IconTile {...tileOf(row)} size={48} round />
+        <MerchantTile row={row} size={48} />
         <View style={styles.words}>
           <Money signed variant="figure" amount={toCents(row.amount)} />
           <Text variant="strong" selectable>

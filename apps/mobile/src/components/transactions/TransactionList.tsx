@@ -1,19 +1,22 @@
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../core/i18n/dates';
 import { useAccounts } from '../../features/accounts/application/accounts';
 import { isSelected, type Selection } from '../../features/history/domain/selection';
 import type { TransactionsState } from '../../features/transactions/application/useTransactions';
-import { space } from '../../theme/tokens';
+import { sectionOf, withHeadings, type ListItem } from '../../features/transactions/domain/sections';
+import { radius, space } from '../../theme/tokens';
 import { NotLoaded } from '../feedback/NotLoaded';
 import { usePullToRefresh } from '../feedback/refreshing';
 import { Skeleton } from '../feedback/Skeleton';
+import { useSurface } from '../kit/Card';
 import { Text } from '../kit/Text';
 import { useBottomClearance } from '../layout/Screen';
+import { ListHeading } from './ListHeading';
 import { TransactionRow } from './TransactionRow';
 
 interface Props {
@@ -29,10 +32,22 @@ interface Props {
   onRefresh: () => Promise<unknown>;
 }
 
-const keyOf = ({ id }: Transaction) => id;
+const keyOf = ({ key }: ListItem) => key;
+const typeOf = ({ row }: ListItem) => (row ? 'row' : 'heading');
 
 // Otherwise the list holds on to the old first row, and new rows arrive out of sight above it.
 const NEW_ROWS_SHOW = { disabled: true };
+
+/** The list is one card, of which each item draws its own slice. */
+function CardSlice({
+  first,
+  last,
+  ruled,
+  children,
+}: Record<'first' | 'last' | 'ruled', boolean> & { children: ReactNode }) {
+  const edges = { borderTopWidth: ruled ? 1 : 0, borderBottomWidth: last ? 1 : 0 };
+  return <View style={[useSurface(), edges, first && styles.first, last && styles.last]}>{children}</View>;
+}
 
 function Footer({ list, empty }: Pick<Props, 'list' | 'empty'>) {
   if (!list.rows) return <NotLoaded {...list} />;
@@ -41,37 +56,45 @@ function Footer({ list, empty }: Pick<Props, 'list' | 'empty'>) {
   return list.error && list.online ? <NotLoaded {...list} /> : null;
 }
 
-/** The endless, virtualised list. */
+/** The endless, virtualized list. */
 export function TransactionList({ list, filter, selection, onSelect, empty, children, onRefresh }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const allAccounts = useAccounts().items;
   const accounts = filter.accountId ? undefined : allAccounts;
-  const query = filter.q ?? '';
   const open = useCallback(
     ({ id }: Transaction) => navigation.navigate('Transaction', { transactionId: id }),
     [navigation],
   );
-  const renderRow = useCallback(
-    ({ item }: { item: Transaction }) => (
-      <TransactionRow
-        row={item}
-        query={query}
-        accountName={accounts?.find(({ id }) => id === item.accountId)?.nickname}
-        selected={selection && isSelected(selection, item)}
-        onPress={(selection && onSelect) ?? open}
-        onLongPress={onSelect}
-      />
+  const items = useMemo(() => withHeadings(list.rows ?? []), [list.rows]);
+  const renderItem = useCallback(
+    ({ item, index }: { item: ListItem; index: number }) => (
+      <CardSlice first={index === 0} last={index === items.length - 1} ruled={!item.row}>
+        {item.row ? (
+          <TransactionRow
+            row={item.row}
+            filter={filter}
+            dated={sectionOf(item.row) !== 'day'}
+            accountName={accounts?.find(({ id }) => id === item.row.accountId)?.nickname}
+            selected={selection && isSelected(selection, item.row)}
+            onPress={(selection && onSelect) ?? open}
+            onLongPress={onSelect}
+          />
+        ) : (
+          <ListHeading heading={item.heading} />
+        )}
+      </CardSlice>
     ),
-    [query, accounts, selection, onSelect, open],
+    [items.length, filter, accounts, selection, onSelect, open],
   );
   const reach = list.reachesBackTo
     ? t('transactions.savedReach', { day: formatDay(list.reachesBackTo) })
     : t('transactions.savedWhole');
   return (
     <FlashList
-      data={list.rows}
-      renderItem={renderRow}
+      data={items}
+      renderItem={renderItem}
+      getItemType={typeOf}
       keyExtractor={keyOf}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
@@ -98,5 +121,12 @@ export function TransactionList({ list, filter, selection, onSelect, empty, chil
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.gutter, paddingBottom: space.m, gap: space.m },
+  header: { paddingTop: space.m, paddingBottom: 10, gap: 10 },
+  first: { borderTopLeftRadius: radius.block, borderTopRightRadius: radius.block },
+  last: {
+    borderBottomLeftRadius: radius.block,
+    borderBottomRightRadius: radius.block,
+    paddingBottom: space.xs,
+    marginBottom: space.s,
+  },
 });

@@ -1,30 +1,29 @@
-import { toCents } from '@bank/contract/money';
 import { searchWords } from '@bank/contract/search';
-import type { Transaction } from '@bank/contract/wire/transactions';
+import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDay } from '../../core/i18n/dates';
-import { markMatches, noteExcerpt } from '../../features/transactions/domain/match-reasons';
-import { radius, shadow, space } from '../../theme/tokens';
-import { useColors } from '../../theme/useColors';
+import { bankToday } from '../../core/bank-day';
+import { formatNearDay } from '../../core/i18n/dates';
+import { holdsAnyWord, markMatches, noteExcerpt } from '../../features/transactions/domain/match-reasons';
+import { space } from '../../theme/tokens';
 import { UnsentMark } from '../drafts/UnsentMark';
-import { useSurface } from '../kit/Card';
 import { IconTile } from '../kit/IconTile';
-import { Money } from '../kit/Money';
-import { Pill } from '../kit/Pill';
 import { SideBySide } from '../kit/SideBySide';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { RowTags } from '../tags/RowTags';
 import { MarkedText } from './MarkedText';
+import { MerchantTile } from './MerchantTile';
+import { RowAmount } from './RowAmount';
 import { RowMarks } from './RowMarks';
-import { STATUS_TONES, statusOf, tileOf } from './transaction-looks';
 
 interface Props {
   row: Transaction;
-  /** The search that the row matched. */
-  query?: string;
+  /** What the row matched. It decides what is marked, and which part of a split shows. */
+  filter?: TransactionFilter;
+  /** False under a heading that gives the day. */
+  dated?: boolean;
   /** Shown in a list that spans accounts. */
   accountName?: string;
   /** Undefined unless the list is selecting rows. */
@@ -33,49 +32,63 @@ interface Props {
   onLongPress?: (row: Transaction) => void;
 }
 
+/** A line of a `TransactionList` or a `RowGroup`. */
 export const TransactionRow = memo(function TransactionRow({
   row,
-  query = '',
+  filter = {},
+  dated = true,
   accountName,
   selected,
   onPress,
   onLongPress,
 }: Props) {
   const { t } = useTranslation();
-  const { accent } = useColors();
-  const status = statusOf(row);
-  const words = searchWords(query);
-  const excerpt = noteExcerpt(row.note ?? '', words);
-  const selectable = selected !== undefined;
-  const selectionTile = {
-    name: selected ? 'checkmark' : 'ellipse-outline',
-    tone: selected ? 'accent' : 'neutral',
-  } as const;
+  const name = row.merchant ?? row.description;
+  const words = searchWords(filter.q ?? '');
+  const elsewhere = words.filter((word) => !holdsAnyWord(name, [word]));
+  const excerpt =
+    noteExcerpt(row.note ?? '', words) ??
+    noteExcerpt(row.description, elsewhere) ??
+    noteExcerpt(row.receiptText ?? '', elsewhere);
+  const facts = [
+    row.isReversed && t('transactions.statuses.reversed'),
+    row.reversalOf && t('transactions.reversal'),
+    row.partsShrunk && t('transactions.partsShrunk'),
+    dated && formatNearDay(row.postedAt, bankToday()),
+    accountName,
+  ].filter(Boolean);
   return (
     <Tappable
-      role={selectable ? 'checkbox' : 'button'}
+      role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       onPress={() => onPress(row)}
       onLongPress={onLongPress && (() => onLongPress(row))}
-      style={[styles.row, useSurface(), selected && { borderColor: accent }]}
+      style={styles.row}
     >
-      <IconTile {...(selectable ? selectionTile : tileOf(row))} round />
+      {selected === undefined ? (
+        <MerchantTile row={row} />
+      ) : (
+        <IconTile
+          round
+          name={selected ? 'checkmark' : 'ellipse-outline'}
+          tone={selected ? 'accent' : 'neutral'}
+        />
+      )}
       <View style={styles.words}>
-        <SideBySide align="baseline" beside={<Money signed amount={toCents(row.amount)} />}>
-          <MarkedText numberOfLines={2} pieces={markMatches(row.description, words)} />
+        <SideBySide beside={<RowAmount row={row} filter={filter} />}>
+          <MarkedText variant="row" numberOfLines={2} pieces={markMatches(name, words)} />
+          <View style={styles.details}>
+            {facts.length > 0 && (
+              <Text variant="detail" ink="second" numberOfLines={2} style={styles.facts}>
+                {facts.join(' · ')}
+              </Text>
+            )}
+            <RowTags row={row} words={words} />
+            <RowMarks row={row} />
+            <UnsentMark transactionId={row.id} />
+          </View>
         </SideBySide>
-        <View style={styles.details}>
-          <Text variant="detail" ink="second">
-            {[formatDay(row.postedAt), accountName].filter(Boolean).join(' · ')}
-          </Text>
-          <RowMarks row={row} />
-          {status !== 'posted' && (
-            <Pill label={t(`transactions.statuses.${status}`)} tone={STATUS_TONES[status]} />
-          )}
-          <UnsentMark transactionId={row.id} />
-        </View>
         {excerpt && <MarkedText variant="detail" ink="second" numberOfLines={2} pieces={excerpt} />}
-        <RowTags row={row} words={words} />
       </View>
     </Tappable>
   );
@@ -83,15 +96,21 @@ export const TransactionRow = memo(function TransactionRow({
 
 const styles = StyleSheet.create({
   row: {
-    borderRadius: radius.field,
-    paddingHorizontal: space.m,
-    paddingVertical: 10,
-    marginBottom: space.s,
+    minHeight: 54,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    ...shadow.row,
+    gap: space.m,
   },
   words: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  details: {
+    marginTop: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 5,
+    rowGap: 3,
+  },
+  facts: { maxWidth: '100%' },
 });

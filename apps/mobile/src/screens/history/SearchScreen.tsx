@@ -10,12 +10,13 @@ import type { ScreenProps } from '../../navigation/routes';
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   const history = useHistory(undefined, route.params);
+  const { period } = history.choices;
   const actions = (
     <>
       <IconButton
         icon="stats-chart-outline"
         label={t('history.spending.title')}
-        onPress={() => navigation.push('Spending')}
+        onPress={() => navigation.push('Spending', period === 'all' ? undefined : { period })}
       />
       <RefreshButton onRefresh={history.refresh} />
     </>

@@ -1,54 +1,38 @@
-import type { TagTotal } from '@bank/contract/wire/totals';
-import { useMemo, useState } from 'react';
+import { UNTAGGED_SPENDING } from '@bank/contract/totals';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { RefreshButton } from '../../components/feedback/refreshing';
-import { Bars, type Bar } from '../../components/history/Bars';
-import { TotalCard } from '../../components/history/TotalCard';
+import { SpendingCard } from '../../components/history/SpendingCard';
+import { TagBars } from '../../components/history/TagBars';
+import { Button } from '../../components/kit/Button';
 import { Text } from '../../components/kit/Text';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { tagTone } from '../../components/tags/tag-looks';
-import { useSummary } from '../../features/history/application/totals';
-import { rangeOf, type Period } from '../../features/history/domain/period';
-import { useBankToday } from '../../core/bank-day';
+import { useSpending } from '../../features/history/application/useSpending';
+import type { Period } from '../../features/history/domain/period';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
+export function SpendingScreen({ route, navigation }: ScreenProps<'Spending'>) {
   const { t } = useTranslation();
-  const today = useBankToday();
-  const [period, setPeriod] = useState<Period>('thisMonth');
-  const totals = useSummary(
-    useMemo(() => rangeOf(period, today), [period, today]),
-    { breakdown: true },
-  );
+  const [period, setPeriod] = useState<Period>(route.params?.period ?? 'thisMonth');
+  const spending = useSpending(period);
+  const { totals } = spending;
   const { summary, refresh } = totals;
-  const barOf = ({ tag, count, spent }: TagTotal): Bar => ({
-    key: tag?.id ?? 'untagged',
-    label: tag?.name ?? t('history.filters.untagged'),
-    tone: tag ? tagTone(tag.color) : 'neutral',
-    count,
-    spent,
-    onPress: () =>
-      tag
-        ? navigation.push('TagPage', { tagId: tag.id, period })
-        : navigation.push('Search', { untagged: true, spending: true, period }),
-  });
+  const openTag = (tagId: string | null) =>
+    tagId
+      ? navigation.push('TagPage', { tagId, period })
+      : navigation.push('Search', { ...UNTAGGED_SPENDING, period });
   return (
     <Screen
       onRefresh={refresh}
       header={<Header title={t('history.spending.title')} actions={<RefreshButton onRefresh={refresh} />} />}
     >
       <OfflineBanner inset />
-      <TotalCard
-        spent={summary?.spentBeforeRefunds}
-        detail={t('history.spending.spentDetail')}
-        period={period}
-        onPeriod={setPeriod}
-      />
+      <SpendingCard spending={spending} period={period} onPeriod={setPeriod} />
       {totals.fromSaved && <Notice title={t('history.fromSaved')} />}
       {!summary && <NotLoaded {...totals} />}
       {summary?.byTag.length === 0 && (
@@ -60,9 +44,15 @@ export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
       )}
       {summary && summary.byTag.length > 0 && (
         <>
-          <Bars caption={t('history.spending.byTag')} bars={summary.byTag.map(barOf)} />
+          <TagBars totals={summary.byTag} earlier={spending.earlier?.byTag} onOpen={openTag} />
+          <Button
+            variant="secondary"
+            icon="list-outline"
+            label={t('history.spending.listAll')}
+            onPress={() => navigation.push('Search', { spending: true, period })}
+          />
           <Text variant="detail" ink="second">
-            {t('history.spending.overlap')}
+            {t('history.spending.method')}
           </Text>
         </>
       )}

@@ -9,7 +9,7 @@ import { TagRulesScreen } from './TagRulesScreen';
 declare module '../../navigation/routes' {
   interface Routes {
     Search: Partial<Choices> | undefined;
-    Spending: undefined;
+    Spending: { period: Period } | undefined;
     TagRules: undefined;
     TagPage: { tagId: string; period?: Period };
   }

@@ -9,6 +9,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { NoteSection } from '../../components/notes/NoteSection';
 import { PhotosSection } from '../../components/photos/PhotosSection';
+import { SplitSection } from '../../components/splits/SplitSection';
 import { RuleOffer } from '../../components/tag-rules/RuleOffer';
 import { TagsSection } from '../../components/tags/TagsSection';
 import { TransactionFacts } from '../../components/transactions/TransactionFacts';
@@ -45,6 +46,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
         <>
           <TransactionFacts row={row} />
           <TagsSection row={row} />
+          <SplitSection row={row} />
           <RuleOffer row={row} />
           <NoteSection row={row} />
           <PhotosSection row={row} />

@@ -1,7 +1,9 @@
+import { splits } from './splits';
+
 export const transactions = {
   title: 'Transaction',
   search: 'Search transactions',
-  searchHint: 'Description, tag, note or amount',
+  searchHint: 'Name, tag, note, amount',
   emptyTitle: 'No transactions yet',
   noMatchTitle: 'No matches',
   noMatchBody: 'Try fewer words, or another spelling.',
@@ -12,6 +14,11 @@ export const transactions = {
   description: 'Description',
   amount: 'Amount',
   statuses: { pending: 'Pending', posted: 'Posted', reversed: 'Reversed' },
+  headings: { upcoming: 'Upcoming', pending: 'Pending', today: 'Today', yesterday: 'Yesterday' },
+  reversal: 'Reversal',
+  partOf: 'of {{amount}}',
+  partsShrunk: 'Split adjusted',
+  splits,
   hasNote: 'Has a note',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',

@@ -30,12 +30,3 @@ export function rangeOf(period: Period, today: Day): Partial<DayRange> {
     lastYear: wholeYear(year - 1),
   }[period];
 }
-
-/** The part of a month that lies in a range, so that a month's bar opens just the rows that it summed. */
-export function monthWithin(month: string, range: Partial<DayRange>): DayRange {
-  const { from, to } = wholeMonth(month);
-  return {
-    from: range.from && range.from > from ? range.from : from,
-    to: range.to && range.to < to ? range.to : to,
-  };
-}

@@ -1,0 +1,45 @@
+import { cents, toCents, type Cents } from '@bank/contract/money';
+import type { MonthTotal } from '@bank/contract/wire/totals';
+import { useMemo } from 'react';
+import { useBankToday } from '../../../core/bank-day';
+import { rangeOf, type DayRange, type Period } from '../domain/period';
+import { chartMonths, rangeBefore } from '../domain/period-steps';
+import { useSummary } from './totals';
+
+function useSpendingIn({ from, to }: Partial<DayRange>, tagId: string | undefined) {
+  const filter = useMemo(
+    () => ({ from, to, tagId: tagId ? [tagId] : undefined, spending: true }),
+    [from, to, tagId],
+  );
+  return useSummary(filter, { breakdown: true });
+}
+
+/** What was spent in a period, in the one before it and month by month: on one tag, or in all. */
+export function useSpending(period: Period, tagId?: string) {
+  const today = useBankToday();
+  const range = rangeOf(period, today);
+  const before = rangeBefore(period, today);
+  const charted = chartMonths(period, today);
+  const totals = useSpendingIn(range, tagId);
+  const earlier = useSpendingIn(before ?? range, tagId);
+  const byMonth = useSpendingIn(charted, tagId).summary?.byMonth;
+
+  // Among all spending a tagged credit may be income, so only a tag's own figure is net of refunds.
+  const spentIn = ({ moneyOut, moneyIn }: Pick<MonthTotal, 'moneyIn' | 'moneyOut'>): Cents =>
+    cents(toCents(moneyOut) - (tagId ? toCents(moneyIn) : 0));
+  return {
+    totals,
+    spent: totals.summary && spentIn(totals.summary),
+    // Set against a part of the earlier rows, any change would be false.
+    earlier:
+      before && earlier.summary && !earlier.fromSaved
+        ? { ...before, spent: spentIn(earlier.summary), byTag: earlier.summary.byTag }
+        : undefined,
+    months: charted.names.map((month) => {
+      const total = byMonth?.find((one) => one.month === month);
+      return { month, amount: total ? spentIn(total) : cents(0) };
+    }),
+  };
+}
+
+export type Spending = ReturnType<typeof useSpending>;
