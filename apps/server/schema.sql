@@ -613,6 +613,31 @@ begin
     where s.user_id = alert.user_id and session_is_active(s);
 end $$;
 
+CREATE FUNCTION fit_parts(row_id uuid) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+declare size numeric;
+begin
+  select abs(amount) into size from transactions where id = row_id for no key update;
+  update transaction_tags link set part = fitted, shrunk_from = nullif(typed, fitted)
+  from (
+    select tag_id, typed, case when total <= size then typed
+      else round(size * so_far / total, 2) - round(size * (so_far - typed) / total, 2) end as fitted
+    from (
+      select tag_id, typed, sum(typed) over () as total, sum(typed) over (order by typed desc, tag_id) as so_far
+      from transaction_tags, coalesce(shrunk_from, part) typed where transaction_id = row_id and part is not null) parts
+  ) fit
+  where transaction_id = row_id and link.tag_id = fit.tag_id and part <> fitted;
+end $$;
+
+CREATE FUNCTION follow_amount() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform fit_parts(new.id) from transaction_tags where transaction_id = new.id and part is not null limit 1;
+  return null;
+end $$;
+
 CREATE FUNCTION follow_delivery() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -678,6 +703,14 @@ begin
       where id = (select credit_id from linked_payments where movement_id = new.id) and sightings is null;
     end if;
   end if;
+  return null;
+end $$;
+
+CREATE FUNCTION follow_new_part() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform fit_parts(new.transaction_id);
   return null;
 end $$;
 
@@ -1116,8 +1149,13 @@ begin
       from (select user_id from tags where id in (from_id, into_id) order by id for update) pair) then
     perform refuse(404, 'not_found', 'Tag not found');
   end if;
-  -- "is true" and "offset 0" make this one primary-key probe per link,
-  -- however stale the planner's idea of either tag's size.
+  -- "is true" and "offset 0" make these one primary-key probe per link, however stale the planner's idea of either
+  -- tag's size. On a row with both tags the parts add up, and if either covers the whole row, so does the sum.
+  update transaction_tags kept set (part, shrunk_from) = (
+    select kept.part + part, nullif(coalesce(kept.shrunk_from, kept.part) + coalesce(shrunk_from, part), kept.part + part)
+    from transaction_tags where transaction_id = kept.transaction_id and (tag_id = from_id) is true)
+  where tag_id = into_id and part is not null and exists (
+    select from transaction_tags where transaction_id = kept.transaction_id and (tag_id = from_id) is true offset 0);
   update transaction_tags moved set tag_id = into_id where tag_id = from_id and not exists (
     select from transaction_tags where transaction_id = moved.transaction_id and (tag_id = into_id) is true offset 0);
   update tags set last_used_at = (select max(last_used_at) from tags where id in (from_id, into_id))
@@ -1862,7 +1900,8 @@ CREATE UNLOGGED TABLE export_batches (
     export_id uuid NOT NULL,
     number integer NOT NULL,
     transaction_ids uuid[] NOT NULL,
-    created_at timestamp with time zone DEFAULT now() NOT NULL
+    created_at timestamp with time zone DEFAULT now() NOT NULL,
+    amounts numeric[] NOT NULL
 );
 
 CREATE TABLE feed_runs (
@@ -2119,7 +2158,8 @@ CREATE TABLE tag_change_parts (
     change_id uuid NOT NULL,
     tag_id uuid NOT NULL,
     added boolean NOT NULL,
-    transaction_ids uuid[] NOT NULL
+    transaction_ids uuid[] NOT NULL,
+    amounts jsonb
 );
 
 CREATE TABLE tag_changes (
@@ -2147,7 +2187,11 @@ CREATE TABLE transaction_tags (
     tag_id uuid NOT NULL,
     account_id uuid NOT NULL,
     posted_at date NOT NULL,
-    seq bigint NOT NULL
+    seq bigint NOT NULL,
+    part numeric(14,2),
+    shrunk_from numeric(14,2),
+    CONSTRAINT transaction_tags_check CHECK (((shrunk_from IS NULL) OR (part IS NOT NULL))),
+    CONSTRAINT transaction_tags_part_check CHECK (((part >= (0)::numeric) AND (part <> 'NaN'::numeric)))
 );
 
 CREATE TABLE transfer_habits (
@@ -2537,9 +2581,11 @@ CREATE UNIQUE INDEX tag_rules_tag_id_md5_idx ON tag_rules USING btree (tag_id, m
 
 CREATE INDEX tag_rules_user_id_idx ON tag_rules USING btree (user_id);
 
-CREATE INDEX transaction_tags_in_order ON transaction_tags USING btree (tag_id, posted_at DESC, seq DESC) INCLUDE (account_id);
+CREATE INDEX transaction_tags_in_order ON transaction_tags USING btree (tag_id, posted_at DESC, seq DESC) INCLUDE (account_id, part);
 
-CREATE INDEX transactions_by_account ON transactions USING btree (account_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, reversal_of);
+CREATE INDEX transaction_tags_with_part ON transaction_tags USING btree (tag_id, posted_at) WHERE (part IS NOT NULL);
+
+CREATE INDEX transactions_by_account ON transactions USING btree (account_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, is_opening, reversal_of);
 
 CREATE INDEX transactions_by_amount ON transactions USING btree (user_id, abs(amount));
 
@@ -2549,7 +2595,7 @@ CREATE INDEX transactions_by_merchant ON transactions USING btree (user_id, merc
 
 CREATE INDEX transactions_by_text ON transactions USING gin (user_id, search_letters gin_trgm_ops) WITH (gin_pending_list_limit='256');
 
-CREATE UNIQUE INDEX transactions_by_user ON transactions USING btree (user_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, reversal_of);
+CREATE UNIQUE INDEX transactions_by_user ON transactions USING btree (user_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, is_opening, reversal_of);
 
 CREATE INDEX transactions_pending ON transactions USING btree (id) WHERE (status = 'pending'::text);
 
@@ -2595,9 +2641,11 @@ CREATE TRIGGER claim_pdf AFTER INSERT ON attachments FOR EACH ROW WHEN (((new.re
 
 CREATE TRIGGER claim_pdf AFTER INSERT ON receipts FOR EACH ROW WHEN ((new.pdf_path IS NOT NULL)) EXECUTE FUNCTION track_files('pdf_path');
 
+CREATE TRIGGER copy_new_place BEFORE UPDATE OF transaction_id ON transaction_tags FOR EACH ROW EXECUTE FUNCTION copy_place();
+
 CREATE TRIGGER copy_place BEFORE INSERT OR UPDATE OF transaction_id ON attachments FOR EACH ROW EXECUTE FUNCTION copy_place();
 
-CREATE TRIGGER copy_place BEFORE INSERT OR UPDATE OF transaction_id ON transaction_tags FOR EACH ROW EXECUTE FUNCTION copy_place();
+CREATE TRIGGER copy_place BEFORE INSERT ON transaction_tags FOR EACH ROW WHEN ((new.seq IS NULL)) EXECUTE FUNCTION copy_place();
 
 CREATE TRIGGER drop_due_schedule BEFORE UPDATE OF min_version ON app_config FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION drop_due_schedule();
 
@@ -2610,6 +2658,10 @@ CREATE TRIGGER end_sign_ins AFTER UPDATE ON credentials FOR EACH ROW WHEN (((old
 CREATE TRIGGER end_sign_ins AFTER UPDATE ON users FOR EACH ROW WHEN ((old.enrolled AND (NOT new.enrolled))) EXECUTE FUNCTION end_sign_ins('id');
 
 CREATE TRIGGER fail_voided_item AFTER UPDATE OF is_reversed ON transactions FOR EACH ROW WHEN (((new.core_id IS NOT NULL) AND new.is_reversed AND (NOT old.is_reversed))) EXECUTE FUNCTION fail_voided_item();
+
+CREATE TRIGGER fit_parts AFTER INSERT ON transaction_tags FOR EACH ROW WHEN ((new.part IS NOT NULL)) EXECUTE FUNCTION follow_new_part();
+
+CREATE TRIGGER fit_parts AFTER UPDATE OF amount ON transactions FOR EACH ROW WHEN ((new.amount <> old.amount)) EXECUTE FUNCTION follow_amount();
 
 CREATE TRIGGER follow AFTER INSERT OR UPDATE OF due_at ON push_deliveries FOR EACH ROW WHEN ((new.state = 'pending'::text)) EXECUTE FUNCTION follow_delivery();
 

@@ -180,6 +180,7 @@ export interface Deposits {
 }
 
 export interface ExportBatches {
+  amounts: ArrayType<string>;
   createdAt: Generated<string>;
   exportId: string;
   number: number;
@@ -435,6 +436,7 @@ export interface Statements {
 
 export interface TagChangeParts {
   added: boolean;
+  amounts: Json | null;
   changeId: string;
   tagId: string;
   transactionIds: string[];
@@ -499,8 +501,10 @@ export interface Transactions {
 
 export interface TransactionTags {
   accountId: Generated<string>;
+  part: string | null;
   postedAt: Generated<string>;
   seq: Generated<number>;
+  shrunkFrom: string | null;
   tagId: string;
   transactionId: string;
 }
