@@ -67,6 +67,7 @@ test('plain SQL on any table shows under its topic', async () => {
     ["update accounts set nickname = 'New' where user_id = $1", 'accounts'],
     ["update institutions set name = 'New' where user_id = $1", 'accounts'],
     ["update transactions set note = 'New' where user_id = $1", 'transactions'],
+    ['update transactions set is_transfer = true where user_id = $1', 'amounts'],
     [`update attachments set kind = 'check' where account_id ${mine}`, 'transactions'],
     [`delete from transaction_tags where account_id ${mine}`, 'tags', 'transactions'],
     ["update tags set color = 'teal' where user_id = $1", 'tags'],

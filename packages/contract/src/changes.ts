@@ -2,6 +2,8 @@
 export const TOPICS = [
   'accounts',
   'alerts',
+  // Transactions came, went or count differently. An edited note or tag is only `transactions`.
+  'amounts',
   'cards',
   'deposits',
   'movements',

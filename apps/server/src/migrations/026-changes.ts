@@ -45,6 +45,7 @@ begin
     insert into changes (user_id, topic, account_id, transaction_ids)
     select user_id, 'transactions', account_id, case when count(*) <= most_listed then array_agg(id) end
     from changed group by user_id, account_id;
+    if tg_op <> 'UPDATE' then insert into changes (user_id, topic) select distinct user_id, 'amounts' from changed; end if;
   else
     insert into changes (user_id, topic, account_id, transaction_ids)
     select * from (
@@ -71,6 +72,11 @@ create trigger log_change after insert or update or delete on receipts for each 
 create trigger log_change after insert or update of revoked_at on sessions for each row execute function log_change('sessions');
 create trigger log_change after insert or update or delete on tag_rules for each row execute function log_change('tag-rules');
 create trigger log_change after insert or update or delete on tags for each row execute function log_change('tags');
+create trigger log_change after update on transactions for each row
+  when ((new.amount, new.posted_at, new.is_transfer) <> (old.amount, old.posted_at, old.is_transfer))
+  execute function log_change('amounts');
+create trigger log_change after insert or update on transfer_pairs for each row
+  execute function log_change('amounts', 'select user_id from transactions where id = $1.from_id');
 create trigger log_change after update of name on institutions for each row
   execute function log_change('accounts', 'select user_id from accounts where institution_id = $1.id');
 create trigger log_change after update of state on push_deliveries for each row

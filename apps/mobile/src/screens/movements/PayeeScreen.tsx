@@ -13,6 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PAYEE_LOOKS } from '../../components/movements/movement-looks';
 import { DeleteButton } from '../../components/overlays/DeleteButton';
 import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuard';
+import { LinkedAccountField } from '../../components/own-transfers/LinkedAccountField';
 import { deletePayee } from '../../features/payees/application/payees';
 import { usePayeeForm } from '../../features/payees/application/usePayeeForm';
 import type { ScreenProps } from '../../navigation/routes';
@@ -79,6 +80,7 @@ export function PayeeScreen({ route }: ScreenProps<'Payee'>) {
             />
           </>
         )}
+        <LinkedAccountField control={control} name="linkedAccountId" />
       </Card>
       {payee && <Notice title={t('scheduledUnchanged')} detail={t('editBody')} />}
       <SubmitButton control={control} label={tCommon('save')} onPress={submit} />

@@ -14,6 +14,7 @@ import { more } from './more';
 import { movements } from './movements';
 import { notes } from './notes';
 import { outlook } from './outlook';
+import { netWorth, ownTransfers } from './overview';
 import { photos } from './photos';
 import { session } from './session';
 import { statements } from './statements';
@@ -36,8 +37,10 @@ export const en = {
   lock,
   more,
   movements,
+  netWorth,
   notes,
   outlook,
+  ownTransfers,
   photos,
   session,
   statements,

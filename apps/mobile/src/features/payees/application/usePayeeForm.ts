@@ -5,10 +5,9 @@ import {
   checkPhone,
   PAYEE_KINDS,
   tidyPayee,
-  type PayeeDetails,
   type PayeeKind,
 } from '@bank/contract/payees';
-import type { Payee } from '@bank/contract/wire/payees';
+import type { Payee, PayeeFields } from '@bank/contract/wire/payees';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -19,7 +18,10 @@ import { pickContact } from '../../../core/device/contacts';
 import { ruledText, submitter } from '../../../core/forms';
 import { addPayee, editPayee } from './payees';
 
-type Values = { kind: PayeeKind } & Record<'name' | 'accountRef' | 'phone' | 'email', string>;
+type Values = { kind: PayeeKind } & Record<
+  'name' | 'accountRef' | 'phone' | 'email' | 'linkedAccountId',
+  string
+>;
 
 /** Only the fields that the chosen kind shows are sent. */
 const detailsOf = ({ kind, name, accountRef, phone, email }: Values) =>
@@ -32,6 +34,7 @@ const schema = lazy((values: Values) =>
     accountRef: ruledText(() => checkAccountRef(detailsOf(values))),
     phone: ruledText(() => checkPhone(detailsOf(values))),
     email: ruledText(() => checkEmail(detailsOf(values))),
+    linkedAccountId: string().defined(),
   }),
 );
 
@@ -41,14 +44,15 @@ const valuesOf = (payee: Payee | undefined): Values => ({
   accountRef: payee?.accountRef ?? '',
   phone: payee?.phone ?? '',
   email: payee?.email ?? '',
+  linkedAccountId: payee?.linkedAccountId ?? '',
 });
 
 export function usePayeeForm(payee: Payee | undefined, onSaved: () => void) {
   const form = useForm<Values>({ resolver: yupResolver(schema), defaultValues: valuesOf(payee) });
   const withKey = useIdempotencyKey();
-  const editsOf = useEdits<PayeeDetails>(payee);
+  const editsOf = useEdits<PayeeFields>(payee);
   const submit = submitter(form, async (values) => {
-    const details = detailsOf(values);
+    const details = { ...detailsOf(values), linkedAccountId: values.linkedAccountId || null };
     await (payee ? editPayee(payee.id, editsOf(details)) : withKey((key) => addPayee(details, key)));
     onSaved();
   });
