@@ -1065,6 +1065,7 @@ begin
     insert into changes (user_id, topic, account_id, transaction_ids)
     select user_id, 'transactions', account_id, case when count(*) <= most_listed then array_agg(id) end
     from changed group by user_id, account_id;
+    if tg_op <> 'UPDATE' then insert into changes (user_id, topic) select distinct user_id, 'amounts' from changed; end if;
   else
     insert into changes (user_id, topic, account_id, transaction_ids)
     select * from (
@@ -2726,6 +2727,10 @@ CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON statements FOR EAC
 CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON tag_rules FOR EACH ROW EXECUTE FUNCTION log_change('tag-rules');
 
 CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON tags FOR EACH ROW EXECUTE FUNCTION log_change('tags');
+
+CREATE TRIGGER log_change AFTER UPDATE ON transactions FOR EACH ROW WHEN (((new.amount <> old.amount) OR (new.posted_at <> old.posted_at) OR (new.is_transfer <> old.is_transfer))) EXECUTE FUNCTION log_change('amounts');
+
+CREATE TRIGGER log_change AFTER INSERT OR UPDATE ON transfer_pairs FOR EACH ROW EXECUTE FUNCTION log_change('amounts', 'select user_id from transactions where id = $1.from_id');
 
 CREATE TRIGGER log_change AFTER UPDATE ON users FOR EACH ROW EXECUTE FUNCTION log_change('profile', 'select $1.id');
 
