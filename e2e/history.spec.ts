@@ -65,12 +65,15 @@ test('a trip across two accounts is tagged, undone and redone, summed, and expor
   await app.inspect('history-tagged');
 
   await app.tap('Spending by tag');
+  await app.sees('$175.45 more than May 24–28, 2026');
+  await app.tap('Earlier period');
+  await app.tap('Earlier period');
   await app.sees('No spending in this period');
   await app.inspect('spending-empty');
-  await app.tap('Dates: This month');
+  await app.tap('Dates: May 19–23, 2026');
   await app.control('radio', 'All time').click();
-  await app.tap(/^Coast 3 transactions \$254\.45$/);
-  await expect(app.button(/^June 2026 2 transactions \$14\.35$/)).toBeVisible();
+  await app.tap('Coast $254.45 3 transactions');
+  await expect(app.control('checkbox', 'June 2026, $14.35')).toBeVisible();
   await app.sees('$254.45');
   await expect(app.button(/^Photo of/)).toHaveCount(2);
   await app.inspect('tag-page');
@@ -91,8 +94,10 @@ test('a trip across two accounts is tagged, undone and redone, summed, and expor
   expect(await sharp(files[rows[2].Photos]).metadata()).toMatchObject({ format: 'jpeg', width: 200 });
   expect(Object.keys(files)).toHaveLength(3);
 
-  await app.tap(/^May 2026 1 transaction/);
-  await expect(app.button(/Seabright|Café|The day/)).toHaveCount(1);
+  await app.control('checkbox', 'May 2026, $240.10').click();
+  await expect(app.button(/^(Seabright|Café|The day)/)).toHaveCount(1);
+  await app.tap('Back');
+  await app.tap('List all spending');
   await app.control('checkbox', 'Has note').click();
   await app.sees('No matches');
   await app.inspect('history-empty');
@@ -101,11 +106,13 @@ test('a trip across two accounts is tagged, undone and redone, summed, and expor
 test('the demo user reads spending by tag, and manages rules', async ({ app }) => {
   await app.signIn({ username: 'demo' });
   await app.tap('Search');
+  await app.tap('Dates: All time');
+  await app.control('radio', 'Last year').click();
   await app.sees(/^\+\$\d{2,3},/);
   await app.inspect('history');
   await app.tap('Spending by tag');
-  await app.tap('Dates: This month');
-  await app.control('radio', 'Last year').click();
+  await expect(app.button('Dates: Last year')).toBeVisible();
+  await app.control('checkbox', /^November/).click();
   await expect(app.button(/^Groceries/)).toBeVisible();
   await app.inspect('spending');
   await app.tap('Back');
