@@ -95,7 +95,14 @@ describe('what is stored', () => {
       .toBuffer();
     expect(original.includes('SecretPhone')).toBe(true);
     const { body: photo } = await upload(await purchase(), original);
-    expect(Object.keys(photo).sort()).toEqual(['createdAt', 'id', 'kind', 'transactionId']);
+    expect(Object.keys(photo).sort()).toEqual([
+      'createdAt',
+      'filedBy',
+      'id',
+      'kind',
+      'pageCount',
+      'transactionId',
+    ]);
     for (const [query, size] of [
       ['', [1200, 1600]],
       ['?size=thumb', [300, 400]],

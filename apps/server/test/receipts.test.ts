@@ -62,7 +62,7 @@ describe('reading', () => {
       transactionId: row,
       filedBy: 'bank',
     });
-    expect(await user.attachments(row)).toMatchObject([{ id: body.id, kind: 'receipt' }]);
+    expect(await user.attachments(row)).toMatchObject([{ id: body.id, kind: 'receipt', filedBy: 'bank' }]);
   });
 
   test('a 1080×9000 screenshot stays readable to its last line', async () => {
@@ -300,6 +300,7 @@ describe('PDFs', () => {
     const user = await shopper();
     const pdf = await pdfOf([hardware, ...Array(19).fill(hardware.slice(0, 3))]);
     const { body } = await user.attach(await user.charge('-84.37', 'Oak'), pdf, 'check');
+    expect(await user.attachments(body.transactionId)).toMatchObject([{ pageCount: 20 }]);
     const page = sharp((await user.get(`/attachments/${body.id}/file`)).bytes);
     expect(await page.metadata()).toMatchObject({ format: 'jpeg', width: 1236, height: 1600 });
     expect((await page.stats()).channels[0]).toMatchObject({

@@ -4,6 +4,8 @@ export const RECEIPT_STATES = ['reading', 'waiting', 'filed'] as const;
 
 export const MAX_UNFILED_RECEIPTS = 500;
 export const MAX_CANDIDATES = 3;
+/** How long after a purchase its charge may post. */
+export const DAYS_TO_POST = 5;
 /** How many characters of a receipt are kept. */
 export const MAX_RECEIPT_TEXT = 60_000;
 /** How many of a PDF's pages are read as pictures, for want of text of their own. */

@@ -15,6 +15,8 @@ export const TOUR = [
   { taps: ['Cards'], shows: 'Reorder' },
   { taps: ['More', 'Manage tags'], shows: /^\d+ transactions/ },
   { taps: ['More', 'Spending by tag'], shows: 'This month' },
+  { taps: ['More', 'Receipts'], shows: 'Waiting' },
+  { taps: ['More', 'Receipts', 'Choose a'], shows: /^[-+]\$\d/ },
   { taps: ['More', 'Alerts'], shows: /\$\d/ },
   { taps: ['More', 'Statements', / 20\d\d/], shows: 'Save', view: 'RNCWebView' },
   { taps: ['More', 'Locations'], shows: /\d mi/, view: 'RNMapsMapView' },

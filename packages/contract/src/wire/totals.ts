@@ -33,7 +33,9 @@ const summary = figures.extend({
 });
 export type Summary = z.output<typeof summary>;
 
-const listedPhoto = attachment.extend({ postedAt: day, description: z.string(), amount: money });
+const listedPhoto = attachment
+  .omit({ pageCount: true, filedBy: true })
+  .extend({ postedAt: day, description: z.string(), amount: money });
 export type ListedPhoto = z.output<typeof listedPhoto>;
 
 export const totalEndpoints = {

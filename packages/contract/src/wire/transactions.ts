@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ATTACHMENT_KINDS } from '../attachments';
+import { ATTACHMENT_KINDS, FILERS } from '../attachments';
 import { MAX_QUERY_LENGTH } from '../search';
 import { TAG_COLORS } from '../tags';
 import { day, id, instant, listOf, money, pageQuery, text } from './common';
@@ -19,6 +19,8 @@ export const attachment = z.object({
   id,
   transactionId: id,
   kind: z.enum(ATTACHMENT_KINDS),
+  pageCount: z.number().nullable().describe('Null unless it is a PDF'),
+  filedBy: z.enum(FILERS).nullable().describe('Null unless it came through `/receipts`'),
   createdAt: instant,
 });
 export type Attachment = z.output<typeof attachment>;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionSquares } from '../kit/ActionSquares';
+import { useAddReceipt } from '../receipts/useAddReceipt';
 
 export const SERVICES = [
   { route: 'Alerts', icon: 'notifications-outline' },
@@ -13,10 +14,16 @@ const ACTIONS = [{ route: 'Search', icon: 'search-outline' }, ...SERVICES] as co
 export function QuickActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { action: addReceipt, sheet } = useAddReceipt();
   const actions = ACTIONS.map(({ route, icon }) => ({
     icon,
     label: t(`accounts.actions.${route}`),
     onPress: () => navigation.navigate(route),
   }));
-  return <ActionSquares actions={actions} />;
+  return (
+    <>
+      <ActionSquares actions={[addReceipt, ...actions]} />
+      {sheet}
+    </>
+  );
 }

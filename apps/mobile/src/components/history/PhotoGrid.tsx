@@ -27,7 +27,7 @@ export function PhotoGrid({ filter }: { filter: TransactionFilter }) {
             onPress={() => navigation.navigate('Transaction', { transactionId })}
             style={styles.cell}
           >
-            <AttachmentImage id={id} size="thumb" style={styles.photo} />
+            <AttachmentImage id={id} transactionId={transactionId} size="thumb" style={styles.photo} />
           </Tappable>
         ))}
       </View>

@@ -7,16 +7,18 @@ import { Button } from '../kit/Button';
 export function LostPickNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const subject = useLostPick();
-  if (!subject) return null;
+  const lost = useLostPick();
+  if (!lost) return null;
+  const { subject } = lost;
   const open = () => {
     dismissLostPick();
-    navigation.navigate('Transaction', { transactionId: subject.id });
+    if (subject) navigation.navigate('Transaction', { transactionId: subject.id });
+    else navigation.navigate('Receipts');
   };
   return (
     <Notice
       tone="warning"
-      title={t('photos.pickLost', { name: subject.description })}
+      title={t('photos.pickLost', { name: subject?.description ?? t('receipts.title') })}
       detail={t('photos.pickLostBody')}
     >
       <Button compact label={t('photos.pickAgain')} onPress={open} />

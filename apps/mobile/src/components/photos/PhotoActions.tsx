@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/api/connectivity';
 import { openAppSettings } from '../../core/device/app-settings';
 import { useDrafts } from '../../features/drafts/application/drafts';
-import { deleteAttachment, markAttachment } from '../../features/photos/application/attachments';
+import { deletePhoto, markAttachment } from '../../features/photos/application/attachments';
 import { savePhotoToLibrary, sharePhoto } from '../../features/photos/application/exporting';
 import { usePhotoFile } from '../../features/photos/application/photo-files';
-import type { ShownPhoto } from '../../features/photos/application/usePhotos';
+import { hasPicture, isPdfPhoto, type ShownPhoto } from '../../features/photos/application/shown-photo';
 import { space } from '../../theme/tokens';
 import { toast, toastError } from '../feedback/toast';
 import { Button } from '../kit/Button';
@@ -16,20 +16,21 @@ import { Pill } from '../kit/Pill';
 import { Text } from '../kit/Text';
 import { Dialog } from '../overlays/Dialog';
 import { KindChoice } from './KindChoice';
+import { OpenPdfButton } from './OpenPdfButton';
 import { RemoveDraftDialog } from './RemoveDraftDialog';
 
 /** What can be done with the photo that the viewer shows. */
-export function PhotoActions({ transactionId, photo }: { transactionId: string; photo: ShownPhoto }) {
+export function PhotoActions({ photo }: { photo: ShownPhoto }) {
   const { t } = useTranslation();
-  const { id, kind, draft } = photo;
+  const { id, transactionId, kind, draft } = photo;
   const online = useOnline();
-  const file = usePhotoFile(id, 'full');
+  const file = usePhotoFile(photo, 'full', hasPicture(photo));
   const uploading = useDrafts(({ activities }) => activities[id] !== undefined);
   const [chosenKind, setChosenKind] = useState<AttachmentKind>();
   const [asking, setAsking] = useState(false);
 
   const mark = (chosen: AttachmentKind) => {
-    if (chosenKind !== undefined || chosen === kind) return;
+    if (transactionId === null || chosenKind !== undefined || chosen === kind) return;
     setChosenKind(chosen);
     void markAttachment(transactionId, id, chosen)
       .catch(toastError)
@@ -42,7 +43,7 @@ export function PhotoActions({ transactionId, photo }: { transactionId: string; 
     if (outcome === 'denied') toast({ title: t('photos.libraryDenied'), failed: true, action });
   };
   const remove = async () => {
-    await deleteAttachment(transactionId, id);
+    await deletePhoto(photo);
     toast({ title: t('photos.deleted') });
   };
 
@@ -55,7 +56,7 @@ export function PhotoActions({ transactionId, photo }: { transactionId: string; 
   return (
     <View style={styles.panel}>
       {online && !draft ? (
-        <KindChoice value={chosenKind ?? kind} onChange={mark} />
+        transactionId !== null && <KindChoice value={chosenKind ?? kind} onChange={mark} />
       ) : (
         <View style={styles.marks}>
           <Pill label={t(`photos.kinds.${kind}`)} />
@@ -68,7 +69,9 @@ export function PhotoActions({ transactionId, photo }: { transactionId: string; 
         </Text>
       )}
       <View style={styles.buttons}>
-        {file.failed ? (
+        {isPdfPhoto(photo) ? (
+          <OpenPdfButton photo={photo} style={styles.button} />
+        ) : file.failed ? (
           <Button
             compact
             icon="refresh"

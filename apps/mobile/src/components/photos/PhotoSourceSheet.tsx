@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Subject } from '../../features/drafts/domain/draft';
 import { pickPhotos, type PhotoSource } from '../../features/photos/application/picking';
 import { radius, space } from '../../theme/tokens';
+import { useTextWidth } from '../../theme/useTextWidth';
 import { ErrorNotice, Notice } from '../feedback/Notice';
 import { SettingsButton } from '../feedback/SettingsButton';
 import { useSurface } from '../kit/Card';
@@ -17,11 +18,15 @@ import { KindChoice } from './KindChoice';
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline', tone: 'accent' },
   { source: 'library', icon: 'images-outline', tone: 'info' },
+  { source: 'pdf', icon: 'document-text-outline', tone: 'success' },
 ] as const;
 
+const SOURCE_WIDTH = 84;
+
 interface Props {
-  subject: Subject;
-  /** How many more photos the transaction can take. */
+  /** None for receipts whose charges the bank is to find. */
+  subject?: Subject;
+  /** How many more photos it can take. */
   room: number;
   onClose: () => void;
 }
@@ -29,6 +34,7 @@ interface Props {
 export function PhotoSourceSheet({ subject, room, onClose }: Props) {
   const { t } = useTranslation();
   const surface = useSurface();
+  const flexBasis = useTextWidth(SOURCE_WIDTH);
   const [kind, setKind] = useState<AttachmentKind>('receipt');
   const [state, setState] = useState<'picking' | 'denied' | 'failed'>();
   const pick = async (source: PhotoSource) => {
@@ -37,21 +43,22 @@ export function PhotoSourceSheet({ subject, room, onClose }: Props) {
     if (outcome === 'closed') onClose();
     else setState(outcome);
   };
+  const words = subject ? 'photos' : 'receipts';
   return (
-    <Sheet title={t('photos.sourceTitle')} hint={t('photos.sourceHint')} onClose={onClose}>
-      <KindChoice value={kind} onChange={setKind} />
+    <Sheet title={t(`${words}.sourceTitle`)} hint={t(`${words}.sourceHint`)} onClose={onClose}>
+      {subject && <KindChoice value={kind} onChange={setKind} />}
       <View style={styles.sources}>
         {SOURCES.map(({ source, icon, tone }) => (
           <Tappable
             key={source}
             disabled={state === 'picking'}
             onPress={() => void pick(source)}
-            style={[styles.source, surface]}
+            style={[styles.source, surface, { flexBasis }]}
           >
             <IconTile name={icon} tone={tone} size={48} />
             <Text variant="row">{t(`photos.${source}`)}</Text>
             <Text variant="caption" ink="second" centered>
-              {source === 'camera' ? t('photos.cameraHint') : t('photos.libraryHint', { count: room })}
+              {t(`photos.${source}Hint`, { count: room })}
             </Text>
           </Tappable>
         ))}
@@ -72,6 +79,13 @@ export function PhotoSourceSheet({ subject, room, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', gap: space.m },
-  source: { flex: 1, borderRadius: radius.block, padding: space.gutter, alignItems: 'center', gap: 6 },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  source: {
+    flexGrow: 1,
+    borderRadius: radius.block,
+    paddingVertical: space.gutter,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    gap: 6,
+  },
 });

@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ShownPhoto } from '../../features/photos/application/usePhotos';
+import type { ShownPhoto } from '../../features/photos/application/shown-photo';
 import { space } from '../../theme/tokens';
 import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
 
 interface Props {
-  transactionId: string;
   photos: ShownPhoto[];
   /** More tiles, after the photos. */
   children?: ReactNode;
 }
 
 /** Thumbnails that open the viewer. */
-export function PhotoStrip({ transactionId, photos, children }: Props) {
+export function PhotoStrip({ photos, children }: Props) {
   const [openId, setOpenId] = useState<string>();
   const viewable = photos.filter(({ draft }) => draft?.converted !== false);
   const open = viewable.find(({ id }) => id === openId);
@@ -23,9 +22,7 @@ export function PhotoStrip({ transactionId, photos, children }: Props) {
         <PhotoTile key={photo.id} photo={photo} number={index + 1} onOpen={() => setOpenId(photo.id)} />
       ))}
       {children}
-      {open && (
-        <PhotoViewer transactionId={transactionId} photos={viewable} photo={open} onShow={setOpenId} />
-      )}
+      {open && <PhotoViewer photos={viewable} photo={open} onShow={setOpenId} />}
     </View>
   );
 }

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDrafts } from '../../features/drafts/application/drafts';
 import { usePhotoFile } from '../../features/photos/application/photo-files';
-import type { ShownPhoto } from '../../features/photos/application/usePhotos';
+import { hasPicture, isPdfPhoto, type ShownPhoto } from '../../features/photos/application/shown-photo';
 import { radius } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
+import { PdfMark } from './PdfMark';
 import { Picture } from './Picture';
 import { tile } from './tile-style';
 
@@ -17,12 +18,13 @@ interface Props {
   onOpen: () => void;
 }
 
-export function PhotoTile({ photo: { id, kind, draft }, number, onOpen }: Props) {
+export function PhotoTile({ photo, number, onOpen }: Props) {
+  const { id, kind, draft } = photo;
   const { t } = useTranslation();
   const { accent, backdrop, card, outline, tones } = useColors();
   const activity = useDrafts(({ activities }) => activities[id]);
   const viewable = draft?.converted !== false;
-  const file = usePhotoFile(id, 'thumb', viewable);
+  const file = usePhotoFile(photo, 'thumb', hasPicture(photo));
   const uri = file.uri ?? file.standIn;
   const percent = Math.round(100 * (activity?.step === 'sending' ? (activity.progress ?? 0) : 0));
   const waiting = draft !== undefined && !activity;
@@ -30,7 +32,7 @@ export function PhotoTile({ photo: { id, kind, draft }, number, onOpen }: Props)
   return (
     <View style={tile.column}>
       <Tappable
-        aria-label={t('photos.tile', { kind: kindName, number })}
+        aria-label={t(isPdfPhoto(photo) ? 'photos.pdfTile' : 'photos.tile', { kind: kindName, number })}
         disabled={!viewable}
         onPress={onOpen}
         style={[tile.square, { borderColor: waiting ? tones.warning.text : outline }]}
@@ -40,6 +42,7 @@ export function PhotoTile({ photo: { id, kind, draft }, number, onOpen }: Props)
           failed={(file.failed && uri === undefined) || (waiting && !viewable)}
           style={StyleSheet.absoluteFill}
         />
+        {isPdfPhoto(photo) && <PdfMark />}
         {activity && <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]} />}
       </Tappable>
       {activity && (

@@ -12,7 +12,9 @@ import { Icon } from '../kit/Icon';
 import { SectionCaption } from '../kit/RowGroup';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
-import { FailedUpload } from './FailedUpload';
+import { FiledLine } from '../receipts/FiledLine';
+import { FailedUploads } from './FailedUploads';
+import { LeftOutNotice } from './LeftOutNotice';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PhotoStrip } from './PhotoStrip';
 import { tile } from './tile-style';
@@ -38,7 +40,7 @@ export function PhotosSection({ row }: { row: Transaction }) {
           {t('photos.count', { taken, limit })}
         </Text>
       </View>
-      <PhotoStrip transactionId={row.id} photos={photos}>
+      <PhotoStrip photos={photos}>
         {room > 0 && (
           <Tappable aria-label={t('photos.add')} onPress={choose} style={tile.column}>
             <View
@@ -57,10 +59,12 @@ export function PhotosSection({ row }: { row: Transaction }) {
           {hints.join(' ')}
         </Text>
       )}
+      <LeftOutNotice transactionId={row.id} />
       {photos.map(
-        ({ id, draft }, index) =>
-          draft?.failure !== undefined && <FailedUpload key={id} draft={draft} number={index + 1} />,
+        ({ id, filedBy }, index) =>
+          filedBy && <FiledLine key={id} id={id} filedBy={filedBy} number={index + 1} />,
       )}
+      <FailedUploads photos={photos} />
       {choosing && (
         <PhotoSourceSheet subject={subjectOf(row)} room={room} onClose={() => setChoosing(false)} />
       )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { dropDraft } from '../../features/drafts/application/drafts';
 import type { PhotoDraft } from '../../features/drafts/domain/draft';
+import { discardDraft } from '../../features/photos/application/removals';
 import { Dialog } from '../overlays/Dialog';
 
 export function RemoveDraftDialog({ draft, onClose }: { draft: PhotoDraft; onClose: () => void }) {
@@ -10,9 +10,9 @@ export function RemoveDraftDialog({ draft, onClose }: { draft: PhotoDraft; onClo
       destructive
       icon="trash-outline"
       title={t('photos.removeTitle')}
-      body={t('photos.removeBody')}
+      body={t(draft.untried ? 'photos.removeBody' : 'photos.removeTriedBody')}
       confirmLabel={t('photos.remove')}
-      onConfirm={() => dropDraft(draft)}
+      onConfirm={() => discardDraft(draft)}
       onClose={onClose}
     />
   );

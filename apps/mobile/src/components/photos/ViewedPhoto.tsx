@@ -1,10 +1,11 @@
+import type { Size } from '@bank/contract/attachments';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
-import type { Size } from '../../core/device/image-size';
 import { usePhotoFile } from '../../features/photos/application/photo-files';
+import { hasPicture, type ShownPhoto } from '../../features/photos/application/shown-photo';
 import { useColors } from '../../theme/useColors';
 import { EmptyState } from '../feedback/EmptyState';
 
@@ -17,13 +18,23 @@ export function useStage() {
   return { size: measured ?? window, onLayout };
 }
 
+interface Props {
+  photo: ShownPhoto;
+  label: string;
+  stage: Size;
+  /** Width over height, once `onShape` has told it. */
+  shape: number | undefined;
+  onShape: (shape: number) => void;
+}
+
 /** One page of the viewer. It takes the photo's own shape, so that zooming and panning stop at its edges. */
-export function ViewedPhoto({ id, stage, label }: { id: string; stage: Size; label: string }) {
+export function ViewedPhoto({ photo, label, stage, shape, onShape }: Props) {
   const { t } = useTranslation();
   const { accent } = useColors();
-  const file = usePhotoFile(id, 'full');
+  const file = usePhotoFile(photo, 'full', hasPicture(photo));
   const uri = file.uri ?? file.standIn;
-  const [shape, setShape] = useState<number>();
+  if (!hasPicture(photo))
+    return <EmptyState icon="document-text-outline" tone="neutral" title={t('photos.pdf')} />;
   if (uri === undefined && file.failed)
     return <EmptyState icon="image-outline" tone="neutral" title={t('photos.loadFailed')} />;
   if (uri === undefined)
@@ -37,7 +48,7 @@ export function ViewedPhoto({ id, stage, label }: { id: string; stage: Size; lab
       contentFit="contain"
       // Otherwise it is decoded at the size of the screen, and small print blurs when zoomed.
       allowDownscaling={false}
-      onLoad={({ source }) => setShape(source.width / source.height)}
+      onLoad={({ source }) => onShape(source.width / source.height)}
       style={fitContainer(shape ?? stage.width / stage.height, stage)}
     />
   );

@@ -9,19 +9,26 @@ import { toast } from '../feedback/toast';
 import { Button } from '../kit/Button';
 import { Text } from '../kit/Text';
 import { useBottomClearance } from '../layout/Screen';
+import type { DocumentWords } from './PdfPane';
 
 /** Save and Share, at the foot of the viewer. */
-export function DocumentActions({ document }: { document: Document }) {
+export function DocumentActions({
+  document,
+  words = 'statements',
+}: {
+  document: Document;
+  words?: DocumentWords;
+}) {
   const { t } = useTranslation();
   const share = useMutation({
     mutationFn: () => shareDocument(document),
-    onError: () => toast({ title: t('statements.shareFailed'), failed: true }),
+    onError: () => toast({ title: t(`${words}.shareFailed`), failed: true }),
   });
   const save = useMutation({
     mutationFn: () => saveDocument(document),
-    onSuccess: (outcome) => outcome === 'saved' && toast({ title: t('statements.saved') }),
+    onSuccess: (outcome) => outcome === 'saved' && toast({ title: t(`${words}.saved`) }),
     onError: () =>
-      toast({ title: t('statements.saveFailed'), detail: t('statements.saveFailedHint'), failed: true }),
+      toast({ title: t(`${words}.saveFailed`), detail: t('statements.saveFailedHint'), failed: true }),
   });
   const frame = { borderColor: useColors().outline, paddingBottom: space.m + useBottomClearance() };
   return (

@@ -8,8 +8,14 @@ import { PdfView } from './PdfView';
 
 const DRAW_TIMEOUT_MS = 20_000;
 
+/** Where the sentences that name the document are. */
+export type DocumentWords = 'statements' | 'photos.document';
+
 /** A PDF, or what to do instead on a phone that cannot draw it. */
-export function PdfPane(props: Pick<PdfViewProps, 'document' | 'title'>) {
+export function PdfPane({
+  words = 'statements',
+  ...props
+}: Pick<PdfViewProps, 'document' | 'title'> & { words?: DocumentWords }) {
   const { t } = useTranslation();
   const { page, accent } = useColors();
   const [state, setState] = useState<'drawing' | 'shown' | 'failed'>('drawing');
@@ -27,7 +33,7 @@ export function PdfPane(props: Pick<PdfViewProps, 'document' | 'title'>) {
         <EmptyState
           icon="document-outline"
           tone="neutral"
-          title={t('statements.cannotShow')}
+          title={t(`${words}.cannotShow`)}
           body={t('statements.cannotShowBody')}
         />
       </ScrollView>

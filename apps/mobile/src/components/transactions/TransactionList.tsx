@@ -23,9 +23,11 @@ interface Props {
   list: TransactionsState;
   filter: TransactionFilter;
   /** While there is one, a tap selects a row instead of opening it. */
-  selection: Selection | undefined;
+  selection?: Selection;
   /** Also starts a selection, on a long press. It must keep its identity. */
-  onSelect: ((row: Transaction) => void) | undefined;
+  onSelect?: (row: Transaction) => void;
+  /** What a tap does in place of opening the row. */
+  onChoose?: (row: Transaction) => void;
   empty: ReactNode;
   /** Scrolls with the rows. */
   children: ReactNode;
@@ -57,7 +59,16 @@ function Footer({ list, empty }: Pick<Props, 'list' | 'empty'>) {
 }
 
 /** The endless, virtualized list. */
-export function TransactionList({ list, filter, selection, onSelect, empty, children, onRefresh }: Props) {
+export function TransactionList({
+  list,
+  filter,
+  selection,
+  onSelect,
+  onChoose,
+  empty,
+  children,
+  onRefresh,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const allAccounts = useAccounts().items;
@@ -77,7 +88,7 @@ export function TransactionList({ list, filter, selection, onSelect, empty, chil
             dated={sectionOf(item.row) !== 'day'}
             accountName={accounts?.find(({ id }) => id === item.row.accountId)?.nickname}
             selected={selection && isSelected(selection, item.row)}
-            onPress={(selection && onSelect) ?? open}
+            onPress={(selection && onSelect) ?? onChoose ?? open}
             onLongPress={onSelect}
           />
         ) : (
@@ -85,7 +96,7 @@ export function TransactionList({ list, filter, selection, onSelect, empty, chil
         )}
       </CardSlice>
     ),
-    [items.length, filter, accounts, selection, onSelect, open],
+    [items.length, filter, accounts, selection, onSelect, onChoose, open],
   );
   const reach = list.reachesBackTo
     ? t('transactions.savedReach', { day: formatDay(list.reachesBackTo) })

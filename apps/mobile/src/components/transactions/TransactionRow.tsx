@@ -12,6 +12,7 @@ import { IconTile } from '../kit/IconTile';
 import { SideBySide } from '../kit/SideBySide';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
+import { ReceiptMatch } from '../receipts/ReceiptMatch';
 import { RowTags } from '../tags/RowTags';
 import { MarkedText } from './MarkedText';
 import { MerchantTile } from './MerchantTile';
@@ -46,10 +47,7 @@ export const TransactionRow = memo(function TransactionRow({
   const name = row.merchant ?? row.description;
   const words = searchWords(filter.q ?? '');
   const elsewhere = words.filter((word) => !holdsAnyWord(name, [word]));
-  const excerpt =
-    noteExcerpt(row.note ?? '', words) ??
-    noteExcerpt(row.description, elsewhere) ??
-    noteExcerpt(row.receiptText ?? '', elsewhere);
+  const excerpt = noteExcerpt(row.note ?? '', words) ?? noteExcerpt(row.description, elsewhere);
   const facts = [
     row.isReversed && t('transactions.statuses.reversed'),
     row.reversalOf && t('transactions.reversal'),
@@ -89,6 +87,7 @@ export const TransactionRow = memo(function TransactionRow({
           </View>
         </SideBySide>
         {excerpt && <MarkedText variant="detail" ink="second" numberOfLines={2} pieces={excerpt} />}
+        <ReceiptMatch row={row} words={elsewhere} />
       </View>
     </Tappable>
   );

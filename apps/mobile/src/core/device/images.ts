@@ -1,13 +1,14 @@
+import { storedCheckSize } from '@bank/contract/attachments';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { JPEG_QUALITY, sizeToSend, trimmedSize, type PreparedImage, type PrepareOptions } from './image-size';
+import { JPEG_QUALITY, trimmedSize, type PreparedImage, type PrepareOptions } from './image-size';
 
 /**
- * Writes a picture anew from its pixels, as an upright JPEG of at most 1600 px with no metadata. It does so
+ * Writes a picture anew from its pixels, as an upright JPEG with no metadata. It does so
  * even for a small one, since iOS hands over HEIC and Android keeps the GPS position. The result is a temporary file.
  */
 export async function prepareImage(
   uri: string,
-  { rotate = 0, trimTo }: PrepareOptions = {},
+  { rotate = 0, trimTo, fit = storedCheckSize }: PrepareOptions = {},
 ): Promise<PreparedImage> {
   const context = ImageManipulator.manipulate(uri);
   // Each of these holds a full-size bitmap until it is released.
@@ -22,7 +23,7 @@ export async function prepareImage(
     // Only a render tells the size after the photo's own orientation is applied.
     let image = await render();
     const kept = trimmedSize(image, trimTo);
-    const { width, height } = sizeToSend(kept);
+    const { width, height } = fit(kept);
     if (kept.height < image.height)
       context.crop({ ...kept, originX: 0, originY: Math.floor((image.height - kept.height) / 2) });
     if (width < kept.width || height < kept.height) context.resize(width >= height ? { width } : { height });

@@ -1,15 +1,16 @@
-import { JPEG_QUALITY, sizeToSend, trimmedSize, type PreparedImage, type PrepareOptions } from './image-size';
+import { storedCheckSize } from '@bank/contract/attachments';
+import { JPEG_QUALITY, trimmedSize, type PreparedImage, type PrepareOptions } from './image-size';
 
 /** Drawn here, because the manipulator's browser build turns transparency black and keeps a PNG of every step. */
 export async function prepareImage(
   uri: string,
-  { rotate = 0, trimTo }: PrepareOptions = {},
+  { rotate = 0, trimTo, fit = storedCheckSize }: PrepareOptions = {},
 ): Promise<PreparedImage> {
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
   try {
     const turned = rotate % 180 === 0 ? bitmap : { width: bitmap.height, height: bitmap.width };
     const kept = trimmedSize(turned, trimTo);
-    const size = sizeToSend(kept);
+    const size = fit(kept);
     const canvas = new OffscreenCanvas(size.width, size.height);
     const pen = canvas.getContext('2d');
     if (!pen) throw new Error('This browser cannot draw images');

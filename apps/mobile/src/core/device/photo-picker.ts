@@ -7,11 +7,17 @@ import {
 } from 'expo-image-picker';
 import { whileInUse } from '../in-use';
 
-const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
+export interface PickedPhoto {
+  /** A temporary file. */
+  uri: string;
+  fileName?: string | null;
+}
 
-/** Up to `limit` temporary files, and none if the user cancels. The system's picker needs no permission. */
-export async function pickFromLibrary(limit: number): Promise<string[]> {
-  // To the picker a limit of 0 means no limit, and older Android pickers ignore it.
+const photosOf = ({ assets }: ImagePickerResult): PickedPhoto[] => assets ?? [];
+
+/** None if the user cancels. Older Android pickers ignore `limit`. The system's picker needs no permission. */
+export async function pickFromLibrary(limit: number): Promise<PickedPhoto[]> {
+  // To the picker a limit of 0 means no limit.
   if (limit < 1) return [];
   const result = await whileInUse(
     launchImageLibraryAsync({
@@ -21,18 +27,18 @@ export async function pickFromLibrary(limit: number): Promise<string[]> {
       orderedSelection: true,
     }),
   );
-  return urisOf(result).slice(0, limit);
+  return photosOf(result);
 }
 
-/** One temporary file, or none if the user cancels. Nothing goes to the camera roll. */
-export async function takePhoto(): Promise<string[] | 'denied'> {
+/** One photo, or none if the user cancels. Nothing goes to the camera roll. */
+export async function takePhoto(): Promise<PickedPhoto[] | 'denied'> {
   // iOS rejects instead of asking.
   if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-  return urisOf(await whileInUse(launchCameraAsync({ mediaTypes: ['images'] })));
+  return photosOf(await whileInUse(launchCameraAsync({ mediaTypes: ['images'] })));
 }
 
 /** What a picker returned after Android destroyed the app's activity behind it. It is given only once. */
-export async function recoverPickedPhotos(): Promise<string[]> {
+export async function recoverPickedPhotos(): Promise<PickedPhoto[]> {
   const result = await getPendingResultAsync();
-  return result && 'canceled' in result ? urisOf(result) : [];
+  return result && 'canceled' in result ? photosOf(result) : [];
 }

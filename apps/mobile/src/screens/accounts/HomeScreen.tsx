@@ -14,6 +14,7 @@ import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/layout/Screen';
 import { MovementNotices } from '../../components/movements/MovementNotices';
 import { LostPickNotice } from '../../components/photos/LostPickNotice';
+import { ReceiptNotices } from '../../components/receipts/ReceiptNotices';
 import { NewSignInNotice } from '../../components/session/NewSignInNotice';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { refreshEverything } from '../../core/query/query-client';
@@ -39,6 +40,7 @@ export function HomeScreen() {
       )}
       {items && items.length > 0 && <TotalsCard totals={totalsOf(items)} updatedAt={updatedAt} />}
       <QuickActions />
+      <ReceiptNotices />
       {byInstitution(items ?? []).map((group) => (
         <InstitutionCard key={group.institution.id} {...group} />
       ))}

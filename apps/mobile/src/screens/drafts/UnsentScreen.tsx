@@ -25,11 +25,16 @@ export function UnsentScreen({ navigation }: ScreenProps<'Unsent'>) {
       ) : (
         <OfflineNotice />
       )}
-      {groups.map((group) => (
+      {groups.map(({ subject, drafts }) => (
         <UnsentCard
-          key={group.subject.id}
-          {...group}
-          onOpen={() => navigation.navigate('Transaction', { transactionId: group.subject.id })}
+          key={subject?.id ?? 'receipts'}
+          subject={subject}
+          drafts={drafts}
+          onOpen={() =>
+            subject
+              ? navigation.navigate('Transaction', { transactionId: subject.id })
+              : navigation.navigate('Receipts')
+          }
         />
       ))}
       {waiting.length > 0 && <SendButton />}

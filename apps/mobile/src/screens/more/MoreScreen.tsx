@@ -36,6 +36,11 @@ export function MoreScreen() {
           title={t('more.spending')}
           onPress={() => navigation.navigate('Spending')}
         />
+        <Row
+          icon="receipt-outline"
+          title={t('receipts.title')}
+          onPress={() => navigation.navigate('Receipts')}
+        />
       </RowGroup>
       <RowGroup caption={t('more.services')}>
         {SERVICES.map(({ route, icon }) => (

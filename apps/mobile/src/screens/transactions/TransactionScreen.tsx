@@ -45,11 +45,11 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
       {row && (
         <>
           <TransactionFacts row={row} />
+          <PhotosSection row={row} />
           <TagsSection row={row} />
           <SplitSection row={row} />
           <RuleOffer row={row} />
           <NoteSection row={row} />
-          <PhotosSection row={row} />
           <UnsentNotice transactionId={row.id} />
         </>
       )}

@@ -33,6 +33,7 @@ export const rowColumns = [
   ),
   sql<Attachment[]>`(
     select coalesce(json_agg(json_build_object('id', id, 'transactionId', transaction_id, 'kind', kind,
+      'pageCount', page_count, 'filedBy', filed_by,
       'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) order by created_at), '[]')
     from attachments where transaction_id = transactions.id)`.as('attachments'),
   sql<number>`(select count(*) from attachments where transaction_id = transactions.id)`.as(

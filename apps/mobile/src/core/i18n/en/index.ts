@@ -16,6 +16,7 @@ import { notes } from './notes';
 import { outlook } from './outlook';
 import { netWorth, ownTransfers } from './overview';
 import { photos } from './photos';
+import { receipts } from './receipts';
 import { session } from './session';
 import { statements } from './statements';
 import { tags } from './tags';
@@ -42,6 +43,7 @@ export const en = {
   outlook,
   ownTransfers,
   photos,
+  receipts,
   session,
   statements,
   tags,

@@ -11,7 +11,7 @@ export async function deleteWithDrafts(
 ): Promise<void> {
   const { rows } = bankStore().getState();
   const drafts = Object.values(draftStore().getState().drafts).filter(({ subject }) => {
-    const row = rows.get(subject.id);
+    const row = subject && rows.get(subject.id);
     return row && goes(row);
   });
   await deletion.catch(unlessAlreadyGone);

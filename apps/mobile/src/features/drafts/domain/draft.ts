@@ -14,7 +14,6 @@ export const subjectOf = ({ id, description, amount, postedAt }: Subject): Subje
 
 interface AnyDraft {
   id: string;
-  subject: Subject;
   /** Orders the drafts. */
   position: number;
   /** Why it cannot be sent, or why the last attempt failed. */
@@ -24,6 +23,7 @@ interface AnyDraft {
 /** Its id is its transaction's. */
 export interface NoteDraft extends AnyDraft {
   type: 'note';
+  subject: Subject;
   text: string;
   baseVersion: number;
   /** Notes sent without an answer. A conflict with one of these is with this phone's own save. */
@@ -35,10 +35,17 @@ export interface NoteDraft extends AnyDraft {
 /** Its id becomes the photo's id at the bank. */
 export interface PhotoDraft extends AnyDraft {
   type: 'photo';
+  /** None for a receipt whose charge the bank is to find. */
+  subject?: Subject;
+  isPdf?: boolean;
   kind: AttachmentKind;
   idempotencyKey: string;
   /** False while its file is still the original, which is never sent. */
   converted: boolean;
+  /** True until the first upload starts. After that the bank may hold it, whatever the phone has heard. */
+  untried?: boolean;
+  /** The bank will not take this file, so a retry is of no use. */
+  unfit?: boolean;
 }
 
 export type Draft = NoteDraft | PhotoDraft;
@@ -50,13 +57,13 @@ export type Activity =
 /** The drafts of one transaction, or of all, oldest first. */
 export const draftsOf = (drafts: Record<string, Draft>, transactionId?: string): Draft[] =>
   Object.values(drafts)
-    .filter(({ subject }) => transactionId === undefined || subject.id === transactionId)
+    .filter(({ subject }) => transactionId === undefined || subject?.id === transactionId)
     .sort((a, b) => a.position - b.position);
 
-export function groupBySubject(drafts: Draft[]): { subject: Subject; drafts: Draft[] }[] {
-  const subjects = new Map(drafts.map(({ subject }) => [subject.id, subject]));
+export function groupBySubject(drafts: Draft[]): { subject: Subject | undefined; drafts: Draft[] }[] {
+  const subjects = new Map(drafts.map(({ subject }) => [subject?.id, subject]));
   return [...subjects.values()].map((subject) => ({
     subject,
-    drafts: drafts.filter((draft) => draft.subject.id === subject.id),
+    drafts: drafts.filter((draft) => draft.subject?.id === subject?.id),
   }));
 }

@@ -1,12 +1,15 @@
 import { shareDocument } from '../../../core/device/documents';
 import { addToPhotoLibrary } from '../../../core/device/photo-library';
 import { loadPhotoBytes } from './photo-files';
-import type { ShownPhoto } from './usePhotos';
+import type { ShownPhoto } from './shown-photo';
 
-const fileOf = async ({ id, kind }: ShownPhoto) => ({
-  name: `${kind}-${id.slice(-6)}.jpg`,
+export const fileNameOf = ({ id, kind }: ShownPhoto, extension: string) =>
+  `${kind}-${id.slice(-6)}.${extension}`;
+
+const fileOf = async (photo: ShownPhoto) => ({
+  name: fileNameOf(photo, 'jpg'),
   type: 'image/jpeg',
-  bytes: await loadPhotoBytes(id),
+  bytes: await loadPhotoBytes(photo),
 });
 
 export const sharePhoto = async (photo: ShownPhoto): Promise<void> => shareDocument(await fileOf(photo));

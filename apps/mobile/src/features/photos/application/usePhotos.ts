@@ -1,36 +1,39 @@
-import { MAX_ATTACHMENTS, type AttachmentKind } from '@bank/contract/attachments';
+import { MAX_ATTACHMENTS } from '@bank/contract/attachments';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useDrafts } from '../../drafts/application/drafts';
-import { draftsOf, type PhotoDraft } from '../../drafts/domain/draft';
+import { draftsOf } from '../../drafts/domain/draft';
 import { keptPhotos } from '../infrastructure/kept-photos';
+import { useIsWanted } from './removals';
+import { shownDraft, type ShownPhoto } from './shown-photo';
 import { finishUpload } from './uploads';
 
-export interface ShownPhoto {
-  id: string;
-  kind: AttachmentKind;
-  /** Set until the bank has it. */
-  draft?: PhotoDraft;
-}
-
-/** A transaction's photos: the bank's, then those not sent yet. */
-export function usePhotos({ id, attachments, attachmentCount }: Transaction) {
+/** The drafts of a transaction, or with none the receipts, that are not among those `atBank`. */
+export function useUnsentPhotos(transactionId: string | undefined, atBank?: { id: string }[]): ShownPhoto[] {
   const drafts = useDrafts(
-    useShallow((state) => draftsOf(state.drafts, id).filter((draft) => draft.type === 'photo')),
+    useShallow((state) =>
+      draftsOf(state.drafts)
+        .filter((draft) => draft.type === 'photo')
+        .filter(({ subject }) => subject?.id === transactionId),
+    ),
   );
 
   // An upload whose answer was lost shows up among the bank's photos, and needs no retry.
   useEffect(() => {
-    for (const photo of attachments) void finishUpload(photo);
-  }, [drafts, attachments]);
+    for (const { id } of atBank ?? []) void finishUpload(id);
+  }, [drafts, atBank]);
 
-  const unsent = drafts.filter((draft) => !attachments.some((photo) => photo.id === draft.id));
-  const photos: ShownPhoto[] = [
-    ...attachments,
-    ...unsent.map((draft) => ({ id: draft.id, kind: draft.kind, draft })),
-  ];
+  return drafts.filter((draft) => !atBank?.some(({ id }) => id === draft.id)).map(shownDraft);
+}
+
+/** A transaction's photos: the bank's, then those not sent yet. */
+export function usePhotos(row: Transaction) {
+  const unsent = useUnsentPhotos(row.id, row.attachments);
+  const attachments = row.attachments.filter(useIsWanted());
+  const attachmentCount = row.attachmentCount - (row.attachments.length - attachments.length);
+  const photos: ShownPhoto[] = [...attachments, ...unsent];
   const onPhone = useStore(
     keptPhotos(),
     ({ kept }) => attachments.filter((photo) => kept.some((file) => file.id === photo.id)).length,

@@ -9,6 +9,9 @@ const SAYS_NOTHING = new Set(['the', 'and', 'of', 'inc', 'llc', 'ltd', 'co', 'co
 /** A bank's description goes on with the town and the branch, which say little. */
 const NAME_WORDS = 3;
 const SHORTEST_MISREAD_WORD = 5;
+/** A name this long is still itself with one letter wrong, even in a short word. */
+const SHORTEST_MISREAD_NAME = 10;
+const MISREAD_NAME_SHARE = 0.9;
 
 /** The word with any one letter wrong, lost or doubled. */
 const misread = (word: string) =>
@@ -51,7 +54,10 @@ export function nameFinder(lines: string[]): (merchant: string) => number {
       all += weight(word, index);
       if (isPrinted(word, index, name)) found += weight(word, index);
     }
-    return name.join('').length < 2 ? 0 : found / all;
+    const whole = name.join('');
+    if (whole.length < 2) return 0;
+    const isMisread = found > 0 && whole.length >= SHORTEST_MISREAD_NAME && misread(whole).test(letters);
+    return Math.max(found / all, isMisread ? MISREAD_NAME_SHARE : 0);
   };
 }
 

@@ -13,7 +13,7 @@ const ROLES = [
   ['tendered', CASH],
   ['card', CARD],
   ['tendered', /tender|received|^pa(id|y)/],
-  ['total', /t.tal|tot.l|^tot|due|^amount|^balance|^refund|^sale|^purchase/],
+  ['total', /t.tal|tot.l|^tot|due|^(net)?(amount|amt)|^balance|^refund|^sale|^purchase/],
 ] as const;
 
 type Role = (typeof ROLES)[number][0];
@@ -26,7 +26,7 @@ interface Figure {
 }
 
 const AMOUNT =
-  /(?<![\d.,])(\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,7}) ?[.,] ?(\d\d)(?![\d%]|[./]\d)|\$ ?(\d{1,3}(?:,?\d{3})?)(?![.,]? ?\d)/g;
+  /(?<![\d.,])(\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,7}) ?[.,] ?(\d\d)(?![\d%]|[./:]\d)|\$ ?(\d{1,3}(?:,?\d{3})?)(?![.,]? ?\d)/g;
 /** Cash totals are rounded by less than this. */
 const ROUNDING = 10;
 
@@ -83,7 +83,6 @@ export function totalsIn(lines: string[]): Totals {
   ];
   const paid = tendered.map((amount) => amount - (change[0] ?? 0));
   const added = (having('subtotal').at(-1) ?? NaN) + (having('tax')[0] ?? 0) + (having('tip')[0] ?? 0);
-  const parts = new Set([...having('subtotal'), ...having('tax'), ...having('tip'), ...change]);
 
   const weights = new Map<number, number>();
   const weigh = (amounts: number[], weight: number) => {
@@ -103,6 +102,9 @@ export function totalsIn(lines: string[]): Totals {
 
   const [best, ...others] = [...weights].sort(([a, x], [b, y]) => y - x || b - a).map(([amount]) => amount);
   if (best === undefined) return { totals: [], isTotalStated: false, isRefund: false };
+  // No tax is half of a sale. Such a figure is a total with tax, whose label was misread.
+  const taxes = having('tax').filter((amount) => amount < best / 2);
+  const parts = new Set([...having('subtotal'), ...taxes, ...having('tip'), ...change]);
   return {
     totals: [best, ...others.filter((amount) => !parts.has(amount))],
     isTotalStated: stated.includes(best) || byCard.includes(best),

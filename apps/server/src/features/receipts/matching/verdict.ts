@@ -1,9 +1,8 @@
 import { addDays, type Day } from '@bank/contract/days';
 import { cents, toCents, toDecimal } from '@bank/contract/money';
-import { MAX_CANDIDATES } from '@bank/contract/receipts';
+import { DAYS_TO_POST, MAX_CANDIDATES } from '@bank/contract/receipts';
 import type { Facts } from './facts';
 
-const DAYS_TO_POST = 5;
 const LARGEST_TIP = 0.4;
 /** The share of a merchant's name from which a receipt counts as naming it. */
 const NAMED = 0.6;
