@@ -6,6 +6,7 @@ import { historyScreens } from '../screens/history/routes';
 import { locationsScreens } from '../screens/locations/routes';
 import { lockScreens } from '../screens/lock/routes';
 import { movementsScreens } from '../screens/movements/routes';
+import { overviewScreens } from '../screens/overview/routes';
 import { receiptsScreens } from '../screens/receipts/routes';
 import { statementsScreens } from '../screens/statements/routes';
 import { tagsScreens } from '../screens/tags/routes';
@@ -21,6 +22,7 @@ export const stackScreens: Screens = {
   ...locationsScreens,
   ...lockScreens,
   ...movementsScreens,
+  ...overviewScreens,
   ...receiptsScreens,
   ...statementsScreens,
   ...tagsScreens,

@@ -10,6 +10,8 @@ export const TOUR = [
   { taps: ['Home', 'Search'], shows: /^[-+]\$\d/ },
   { taps: ['Home', 'Add outside account'], shows: 'Nickname' },
   { taps: ['Home', /Balance stated/, 'Past imports'], shows: 'Choose a file' },
+  { taps: ['Home', 'Net worth'], shows: 'Owned' },
+  { taps: ['Home', /possible transfer/], shows: 'Not a transfer' },
   { taps: ['Move money'], shows: 'Amount' },
   { taps: ['Deposit'], shows: 'Amount' },
   { taps: ['Cards'], shows: 'Reorder' },

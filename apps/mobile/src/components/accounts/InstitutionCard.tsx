@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../core/i18n/dates';
 import { shownBalanceOf, type InstitutionGroup } from '../../features/accounts/domain/overview';
+import { useOutdatedSince } from '../../features/net-worth/application/net-worth';
 import { Money } from '../kit/Money';
 import { Row } from '../kit/Row';
 import { RowGroup } from '../kit/RowGroup';
 import { Text } from '../kit/Text';
+import { OutdatedRow } from '../net-worth/OutdatedRow';
 import { ACCOUNT_LOOKS, maskedNumber } from './account-looks';
 
 function AccountRow({ account }: { account: Account }) {
@@ -35,11 +37,15 @@ function AccountRow({ account }: { account: Account }) {
 }
 
 export function InstitutionCard({ institution: { name }, accounts, isNamesake }: InstitutionGroup) {
+  const outdatedSince = useOutdatedSince(accounts);
   const { t } = useTranslation();
   return (
     <RowGroup caption={isNamesake ? t('accounts.namesake', { name }) : name}>
       {accounts.map((account) => (
-        <AccountRow key={account.id} account={account} />
+        <View key={account.id}>
+          <AccountRow account={account} />
+          <OutdatedRow account={account} since={outdatedSince.get(account.id)} />
+        </View>
       ))}
     </RowGroup>
   );

@@ -8,6 +8,7 @@ import { Card } from '../kit/Card';
 import { IconTile } from '../kit/IconTile';
 import { Money } from '../kit/Money';
 import { Text } from '../kit/Text';
+import { NetWorthLink } from '../net-worth/NetWorthLink';
 import { ACCOUNT_LOOKS } from './account-looks';
 
 function Debt({
@@ -55,6 +56,7 @@ export function TotalsCard({ totals, updatedAt }: { totals: Totals; updatedAt: n
           <Debt type="loan" label={t('accounts.loansOwed')} amount={totals.loansOwed} />
         </View>
       )}
+      <NetWorthLink amount={totals.netWorth} />
     </Card>
   );
 }

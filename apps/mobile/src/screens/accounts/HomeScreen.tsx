@@ -13,6 +13,7 @@ import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/layout/Screen';
 import { MovementNotices } from '../../components/movements/MovementNotices';
+import { SuggestionsLink } from '../../components/own-transfers/SuggestionsLink';
 import { LostPickNotice } from '../../components/photos/LostPickNotice';
 import { ReceiptNotices } from '../../components/receipts/ReceiptNotices';
 import { NewSignInNotice } from '../../components/session/NewSignInNotice';
@@ -44,6 +45,7 @@ export function HomeScreen() {
       {byInstitution(items ?? []).map((group) => (
         <InstitutionCard key={group.institution.id} {...group} />
       ))}
+      <SuggestionsLink />
       <ClosedAccounts accounts={items ?? []} />
       <OfflineNotice />
       <Button

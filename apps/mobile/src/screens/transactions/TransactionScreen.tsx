@@ -1,3 +1,4 @@
+import { isCounted } from '@bank/contract/transactions';
 import { useTranslation } from 'react-i18next';
 import { UnsentNotice } from '../../components/drafts/UnsentNotice';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -8,6 +9,7 @@ import { IconButton } from '../../components/kit/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { NoteSection } from '../../components/notes/NoteSection';
+import { TransferSection } from '../../components/own-transfers/TransferSection';
 import { PhotosSection } from '../../components/photos/PhotosSection';
 import { SplitSection } from '../../components/splits/SplitSection';
 import { RuleOffer } from '../../components/tag-rules/RuleOffer';
@@ -51,6 +53,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
           <RuleOffer row={row} />
           <NoteSection row={row} />
           <UnsentNotice transactionId={row.id} />
+          {isCounted(row) && <TransferSection row={row} />}
         </>
       )}
     </Screen>

@@ -1,14 +1,19 @@
 import { isCashType, isOpen, type AccountType } from '@bank/contract/accounts';
 import { magnitude, negate, sum, toCents, type Cents } from '@bank/contract/money';
 import { nameKey } from '@bank/contract/text';
+import { worthOf } from '@bank/contract/net-worth';
 import type { Account } from '@bank/contract/wire/accounts';
 
 export interface Totals {
   cash: Cents;
+  netWorth: Cents;
   /** Undefined when the user has no account of that type. */
   creditOwed: Cents | undefined;
   loansOwed: Cents | undefined;
 }
+
+export const worthOfAccounts = (accounts: Account[]) =>
+  worthOf(accounts.filter(isOpen).map(({ currentBalance }) => toCents(currentBalance)));
 
 export function totalsOf(accounts: Account[]): Totals {
   const balances = (wanted: (type: AccountType) => boolean) =>
@@ -19,7 +24,12 @@ export function totalsOf(accounts: Account[]): Totals {
     const owed = balances((type) => type === owing);
     return owed.length > 0 ? negate(sum(owed)) : undefined;
   };
-  return { cash: sum(balances(isCashType)), creditOwed: owedOn('credit'), loansOwed: owedOn('loan') };
+  return {
+    cash: sum(balances(isCashType)),
+    netWorth: toCents(worthOfAccounts(accounts).net),
+    creditOwed: owedOn('credit'),
+    loansOwed: owedOn('loan'),
+  };
 }
 
 export interface InstitutionGroup {
