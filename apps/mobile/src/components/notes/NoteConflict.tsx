@@ -1,6 +1,7 @@
-import { storedNote } from '@bank/contract/notes';
+import { checkNote, storedNote } from '@bank/contract/notes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { bothNotes } from '../../features/notes/domain/both-notes';
 import { radius, space } from '../../theme/tokens';
 import { Notice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
@@ -36,8 +37,23 @@ interface Props {
   onChoose: (text: string) => void;
 }
 
+/** Too long a result is not offered, since taking it would end the other two choices. */
+function KeepBoth({ mine, theirs, onChoose }: Props) {
+  const { t } = useTranslation();
+  const both = checkNote(mine) ? mine : bothNotes(theirs, mine);
+  if (checkNote(both)) {
+    return (
+      <Text variant="detail" ink="second">
+        {t('notes.bothTooLong')}
+      </Text>
+    );
+  }
+  return <Button compact label={t('notes.keepBoth')} onPress={() => onChoose(both)} style={styles.wide} />;
+}
+
 /** Both notes, for the user to choose between. Nothing is saved until they do. */
-export function NoteConflict({ mine, theirs, onChoose }: Props) {
+export function NoteConflict(props: Props) {
+  const { mine, theirs, onChoose } = props;
   const { t } = useTranslation();
   return (
     <Notice
@@ -48,14 +64,7 @@ export function NoteConflict({ mine, theirs, onChoose }: Props) {
     >
       <Version source={t('notes.mine')} text={mine} action={t('notes.keepMine')} onChoose={onChoose} />
       <Version source={t('notes.theirs')} text={theirs} action={t('notes.keepTheirs')} onChoose={onChoose} />
-      {storedNote(mine) !== null && storedNote(theirs) !== null && (
-        <Button
-          compact
-          label={t('notes.keepBoth')}
-          onPress={() => onChoose(`${theirs}\n${mine}`)}
-          style={styles.wide}
-        />
-      )}
+      {storedNote(mine) !== null && storedNote(theirs) !== null && <KeepBoth {...props} />}
     </Notice>
   );
 }

@@ -17,4 +17,5 @@ export const notes = {
   keepMine: 'Keep mine',
   keepTheirs: 'Use theirs',
   keepBoth: 'Keep both',
+  bothTooLong: 'Together they are too long for one note. Shorten yours above to keep both.',
 } as const;
