@@ -55,6 +55,7 @@ test('a trip across two accounts is tagged, undone and redone, summed, and expor
   await app.tap('Add tags');
   await app.fill({ 'Find or create a tag': 'Coast' });
   await app.inspect('history-add-tags');
+  await app.tap('Create “Coast”');
   await app.tap('Add to selected');
   await app.sees('Tagged 3 transactions');
   await expect(app.text('Coast')).toHaveCount(3);

@@ -1,6 +1,9 @@
+import { merchantKey, merchantOf } from './merchants';
 import { refusal, type Refusal } from './refusal';
 import { foldForSearch } from './search';
 import { checkLine, tidy } from './text';
+import type { TagRule } from './wire/tag-rules';
+import type { Transaction } from './wire/transactions';
 
 const MAX_PHRASE_LENGTH = 140;
 
@@ -15,14 +18,12 @@ export const checkRuleText = (contains: string): Refusal | undefined =>
     limit: MAX_PHRASE_LENGTH,
   });
 
-export const ruleMatches = (contains: string, description: string): boolean =>
-  ruleFold(description).includes(ruleFold(contains));
+/** SQL twin: `rule_matches`. */
+export const ruleMatches = (
+  { contains, byMerchant }: Pick<TagRule, 'contains' | 'byMerchant'>,
+  row: Pick<Transaction, 'description' | 'merchant'>,
+): boolean =>
+  merchantKey(contains) === merchantKey(merchantOf(row)) ||
+  (!byMerchant && ruleFold(row.description).includes(ruleFold(contains)));
 
 export const RULE_EXISTS = refusal('rule_exists', 'This tag already has a rule for that text', 'contains');
-
-/** The start of a description, up to its first store or reference number. */
-export function suggestRuleText(description: string): string {
-  const line = tidy(description);
-  const start = line.split(/[ *#]+[^ *#]*[0-9]/)[0] ?? '';
-  return start.length >= 3 ? start : line;
-}

@@ -72,6 +72,8 @@ test('rows do not wait for the totals, and all matches but one are tagged, with 
   await press('checkbox', 'Row 2');
   await tap('Add tags');
   await fill({ 'Find or create a tag': 'Trip' });
+  expect(await button('Add to selected')).toBeDisabled();
+  await tap('Create “Trip”');
   api.loseNextAnswer('POST /transactions/bulk-tags');
   await tap('Add to selected');
   await sees(/could not be reached/);
@@ -113,29 +115,34 @@ test('a tag just added is offered as a rule, which can be edited and tags the pa
   const api = bankWith(
     { description: 'Juniper Tea' },
     { description: 'Pantry' },
-    { description: 'Juniper Coffee #114' },
+    { description: 'POS 4411 JUNIPER COFFEE', merchant: 'Juniper Coffee' },
   );
-  api.scripted['GET /tag-rules/preview'] = (_, { query }) =>
-    query.contains === 'juniper' ? { count: 2, withoutTag: 1 } : { count: 1, withoutTag: 0 };
+  api.scripted['GET /tag-rules/preview'] = (_, { query }) => ({
+    count: query.contains === 'juniper' ? 2 : 1,
+    withoutTag: 1,
+    latest: [],
+  });
   api.scripted['POST /tag-rules'] = ({ tagRules, tags }, { body }) => {
     tagRules.push({ id: 'rule', tag: tags[0], ...body });
     return tagRules[0];
   };
   await signIn(api);
   await tap('Search');
-  await tap('Juniper Coffee #114');
+  await tap('Juniper Coffee');
+  await sees('POS 4411 JUNIPER COFFEE');
   await fill({ 'Add a tag': 'Drinks' });
   await tap('Create “Drinks”');
   await tap('Always tag this merchant');
-  expect(await screen.findByLabelText('Description contains')).toHaveDisplayValue('Juniper Coffee');
+  expect(await screen.findByLabelText('Merchant name')).toHaveDisplayValue('Juniper Coffee');
   await sees('1 past transaction matches');
+  await press('radio', 'Any text');
   await fill({ 'Description contains': 'juniper' });
   await sees('2 past transactions match');
   await press('switch', 'Tag past transactions too');
   await tap('Save rule');
   await sees('Rule saved');
   expect(api.bank.tagRules).toMatchObject([
-    { contains: 'juniper', tagId: api.bank.tags[0].id, applyToPast: true },
+    { contains: 'juniper', byMerchant: false, tagId: api.bank.tags[0].id, applyToPast: true },
   ]);
   expect(screen.queryByText('Always tag this merchant')).toBeNull();
 });

@@ -9,6 +9,7 @@ import { deposits } from './deposits';
 import { exportFiles } from './exports';
 import { imports } from './imports';
 import { locations } from './locations';
+import { merchants } from './merchants';
 import { movements } from './movements';
 import { netWorth } from './net-worth';
 import { notes } from './notes';
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   receipts,
   bulkTags,
   tagRules,
+  merchants,
   totals,
   exportFiles,
   payees,

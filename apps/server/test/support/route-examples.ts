@@ -131,6 +131,8 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'GET /tag-rules/preview': [{ query: { contains: 'fuel', tagId: ids.tag } }],
     'POST /tag-rules': sending({ contains: 'fuel', tagId: ids.tag }),
     'PATCH /tag-rules/{id}': at(ids.rule, { contains: 'émile', tagId: ids.otherTag }),
+    'GET /merchants/untagged': [{ query: { accountId: ids.checking } }],
+    'POST /merchants/tag': sending({ accountId: ids.checking, merchant: 'Bistro', tag: 'Dining' }),
     'GET /payees': plain,
     'POST /payees': sending({
       kind: 'person',

@@ -9,6 +9,7 @@ import type { exportEndpoints } from './exports';
 import type { healthEndpoints } from './health';
 import type { importEndpoints } from './imports';
 import type { locationEndpoints } from './locations';
+import type { merchantEndpoints } from './merchants';
 import type { movementEndpoints } from './movements';
 import type { netWorthEndpoints } from './net-worth';
 import type { noteEndpoints } from './notes';
@@ -39,6 +40,7 @@ export type Endpoints = typeof healthEndpoints &
   typeof receiptEndpoints &
   typeof bulkTagEndpoints &
   typeof tagRuleEndpoints &
+  typeof merchantEndpoints &
   typeof totalEndpoints &
   typeof exportEndpoints &
   typeof payeeEndpoints &

@@ -1,17 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDebounced } from '../../core/useDebounced';
 import type { History } from '../../features/history/application/useHistory';
-import { hasChips, NO_CHIPS } from '../../features/history/domain/choices';
-import { space } from '../../theme/tokens';
+import { hasChips, NO_CHIPS, SWITCHES } from '../../features/history/domain/choices';
 import { SearchField } from '../inputs/SearchField';
 import { Chip } from '../kit/Chip';
+import { AmountChip } from './AmountChip';
+import { ChipStrip, InView } from './ChipStrip';
 import { PeriodChip } from './PeriodChip';
 import { TagsChip } from './TagsChip';
 
 const SEARCH_DELAY_MS = 10;
-const SWITCHES = ['untagged', 'spending', 'hasNote', 'hasPhoto'] as const;
 
 type Props = Pick<History, 'choices' | 'choose'>;
 
@@ -20,9 +19,15 @@ export function SearchBox({ choices: { query }, choose }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(query);
   const settled = useDebounced(typed.trim(), SEARCH_DELAY_MS);
-  useEffect(() => {
-    if (settled !== query) choose({ query: settled });
-  }, [settled, query, choose]);
+  const search = useEffectEvent((text: string) => text !== query && choose({ query: text }));
+  useEffect(() => void search(settled), [settled]);
+
+  // Taking an offered filter takes its words out of the search.
+  const [shown, setShown] = useState(query);
+  if (shown !== query) {
+    setShown(query);
+    if (query !== settled) setTyped(query);
+  }
   return (
     <SearchField
       label={t('transactions.search')}
@@ -35,26 +40,32 @@ export function SearchBox({ choices: { query }, choose }: Props) {
 
 export function FilterChips({ choices, choose }: Props) {
   const { t } = useTranslation();
+  const { merchant, amounts } = choices;
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('history.filters.label')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip label={t('history.filters.label')}>
+      {merchant !== undefined && (
+        <Chip
+          selected
+          icon="close"
+          label={merchant}
+          aria-label={t('search.dropMerchant', { merchant })}
+          onPress={() => choose({ merchant: undefined })}
+        />
+      )}
       <PeriodChip period={choices.period} onChange={(period) => choose({ period })} />
       <TagsChip tagIds={choices.tagIds} onChange={(tagIds) => choose({ tagIds })} />
+      <InView when={amounts !== undefined}>
+        <AmountChip amounts={amounts} onChange={(range) => choose({ amounts: range })} />
+      </InView>
       {SWITCHES.map((name) => (
-        <Chip
-          key={name}
-          role="checkbox"
-          label={t(`history.filters.${name}`)}
-          selected={choices[name]}
-          onPress={() => choose({ [name]: !choices[name] })}
-        />
+        <InView key={name} when={choices[name]}>
+          <Chip
+            role="checkbox"
+            label={t(`history.filters.${name}`)}
+            selected={choices[name]}
+            onPress={() => choose({ [name]: !choices[name] })}
+          />
+        </InView>
       ))}
       {hasChips(choices) && (
         <Chip
@@ -64,12 +75,6 @@ export function FilterChips({ choices, choose }: Props) {
           onPress={() => choose(NO_CHIPS)}
         />
       )}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  // It runs to the screen's edges, and a chip's touch target is taller than the chip.
-  strip: { flexGrow: 0, marginHorizontal: -space.gutter, marginVertical: -5 },
-  chips: { paddingHorizontal: space.gutter, gap: space.s },
-});

@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { SummaryState } from '../../features/history/application/totals';
 import { useBulkTagging } from '../../features/history/application/useBulkTagging';
 import type { History } from '../../features/history/application/useHistory';
-import { hasChips } from '../../features/history/domain/choices';
 import { NONE_SELECTED } from '../../features/history/domain/selection';
 import { space } from '../../theme/tokens';
-import { EmptyState } from '../feedback/EmptyState';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { IconButton } from '../kit/IconButton';
 import { Text } from '../kit/Text';
 import { TransactionList } from '../transactions/TransactionList';
 import { ExportSheet } from './ExportSheet';
+import { NoRows } from './NoRows';
 import { SelectionBar } from './SelectionBar';
 import { UndoBar } from './UndoBar';
 
@@ -27,14 +26,6 @@ interface Props {
   top: ReactNode;
   besideTools: ReactNode;
   children?: ReactNode;
-}
-
-function NoRows({ choices }: History) {
-  const { t } = useTranslation();
-  if (!choices.query && !hasChips(choices))
-    return <EmptyState icon="receipt-outline" title={t('transactions.emptyTitle')} />;
-  const body = t(hasChips(choices) ? 'history.filters.noMatchBody' : 'transactions.noMatchBody');
-  return <EmptyState icon="search-outline" title={t('transactions.noMatchTitle')} body={body} />;
 }
 
 /** A list of transactions, with bulk tagging and export of its matches. */

@@ -19,7 +19,7 @@ interface Props {
   onChange: (period: Period) => void;
 }
 
-function periodLabel(period: Period): string {
+export function periodLabel(period: Period): string {
   return typeof period === 'string' ? i18n.t(`history.periods.${period}`) : formatRange(period);
 }
 

@@ -4,6 +4,7 @@ import type { History } from '../../features/history/application/useHistory';
 import { hasChips } from '../../features/history/domain/choices';
 import { useTags } from '../../features/tags/application/tags';
 import { FiguresBar } from './FiguresBar';
+import { FilterOffers } from './FilterOffers';
 import { FilterChips, SearchBox } from './Filters';
 import { HistoryList } from './HistoryList';
 
@@ -29,6 +30,7 @@ export function SearchableList({ history, accountName, children }: Props) {
       besideTools={<SearchBox {...history} />}
     >
       <FilterChips {...history} />
+      <FilterOffers {...history} />
       {showsSums && <FiguresBar totals={totals} />}
     </HistoryList>
   );

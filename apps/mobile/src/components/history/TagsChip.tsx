@@ -1,13 +1,12 @@
-import { MAX_BULK_TAGS } from '@bank/contract/bulk-tags';
+import { tagNamed } from '@bank/contract/tags';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toggled } from '../../features/history/domain/choices';
 import { useTags } from '../../features/tags/application/tags';
-import { NotLoaded } from '../feedback/NotLoaded';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
-import { ChipRow } from '../kit/ChipRow';
-import { Sheet } from '../overlays/Sheet';
+import { Sheet, SheetBody } from '../overlays/Sheet';
+import { TagPicker } from '../tags/TagPicker';
 
 interface Props {
   tagIds: string[];
@@ -17,13 +16,18 @@ interface Props {
 /** Shows the tags that a list is filtered by, and opens the sheet that changes them. */
 export function TagsChip({ tagIds, onChange }: Props) {
   const { t } = useTranslation();
-  const tags = useTags();
+  const tags = useTags().items ?? [];
   const [open, setOpen] = useState(false);
   const title = t('history.filters.tags');
-  const only = tagIds.length === 1 ? tags.items?.find(({ id }) => id === tagIds[0])?.name : undefined;
+  const picked = tags.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
+  const only = tagIds.length === 1 ? picked[0] : undefined;
   const chosen =
     only ?? (tagIds.length > 0 ? t('history.filters.tagCount', { count: tagIds.length }) : undefined);
   const close = () => setOpen(false);
+  const toggle = (name: string) => {
+    const tag = tagNamed(tags, name);
+    if (tag) onChange(toggled(tagIds, tag.id));
+  };
   return (
     <>
       <Chip
@@ -34,25 +38,13 @@ export function TagsChip({ tagIds, onChange }: Props) {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet
-          title={title}
-          hint={t(tags.items?.length === 0 ? 'history.filters.noTags' : 'history.filters.tagsHint')}
-          onClose={close}
-        >
-          {!tags.items && <NotLoaded {...tags} />}
-          <ChipRow>
-            {tags.items?.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="checkbox"
-                label={name}
-                selected={tagIds.includes(id)}
-                disabled={tagIds.length >= MAX_BULK_TAGS && !tagIds.includes(id)}
-                onPress={() => onChange(toggled(tagIds, id))}
-              />
-            ))}
-          </ChipRow>
-          <Button label={t('common.done')} onPress={close} />
+        <Sheet scrolls={false} title={title} onClose={close}>
+          <SheetBody
+            hint={t('history.filters.tagsHint')}
+            footer={<Button label={t('common.done')} onPress={close} />}
+          >
+            <TagPicker role="checkbox" picked={picked} onPick={toggle} />
+          </SheetBody>
         </Sheet>
       )}
     </>

@@ -6,16 +6,16 @@ import { Button } from '../kit/Button';
 import { ActionBar } from './ActionBar';
 
 /** Says what the last bulk change did. It stays until dismissed, so there is time to check the rows. */
-export function UndoBar({ bulk, last: { changed, kind, undone } }: { bulk: BulkTagging; last: LastChange }) {
+export function UndoBar({ bulk, last }: { bulk: BulkTagging; last: LastChange }) {
+  const { changed, kind, undone, repeated } = last;
   const { t } = useTranslation();
   const { mutate, isPending } = useMutation({ mutationFn: bulk.reverse, onError: toastError });
+  const unchanged = t('history.bulk.unchanged');
+  const done = t(`history.bulk.${undone ? 'undone' : kind}`, { count: changed });
+  const status = repeated ? t('history.bulk.unchangedSince', { done }) : done;
   return (
     <ActionBar
-      status={
-        changed === 0
-          ? t('history.bulk.unchanged')
-          : t(`history.bulk.${undone ? 'undone' : kind}`, { count: changed })
-      }
+      status={changed === 0 ? unchanged : status}
       closeLabel={t('history.bulk.dismiss')}
       onClose={bulk.dismiss}
       action={

@@ -18,13 +18,37 @@ interface Props {
   title: string;
   hint?: string;
   onClose: () => void;
+  /** False when the content is a `SheetBody` of its own. */
+  scrolls?: boolean;
   children: ReactNode;
 }
 
-function Panel({ title, hint, onClose, children }: Props) {
+type BodyProps = Pick<Props, 'hint' | 'children'> & { footer?: ReactNode };
+
+/** Content that scrolls, above a footer that stays in view. */
+export function SheetBody({ hint, footer, children }: BodyProps) {
+  const paddingBottom = useSafeAreaInsets().bottom + space.l;
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+      >
+        {hint !== undefined && (
+          <Text variant="detail" ink="second">
+            {hint}
+          </Text>
+        )}
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.content, styles.footer, { paddingBottom }]}>{footer}</View>}
+    </>
+  );
+}
+
+function Panel({ title, hint, onClose, scrolls = true, children }: Props) {
   const { t } = useTranslation();
   const { card, fieldOutline } = useColors();
-  const paddingBottom = useSafeAreaInsets().bottom + space.l;
   const drop = useSharedValue(320);
   useEffect(() => drop.set(withSpring(0, SPRING)), [drop]);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -54,17 +78,7 @@ function Panel({ title, hint, onClose, children }: Props) {
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          {hint !== undefined && (
-            <Text variant="detail" ink="second">
-              {hint}
-            </Text>
-          )}
-          {children}
-        </ScrollView>
+        {scrolls ? <SheetBody hint={hint}>{children}</SheetBody> : children}
       </Animated.View>
     </Backdrop>
   );
@@ -92,4 +106,5 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', marginTop: space.xs },
   title: { flex: 1 },
   content: { paddingHorizontal: space.l, paddingTop: space.xs, gap: space.m },
+  footer: { paddingTop: space.s },
 });

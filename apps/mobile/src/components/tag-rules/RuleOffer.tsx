@@ -1,4 +1,4 @@
-import { suggestRuleText } from '@bank/contract/tag-rules';
+import { merchantOf } from '@bank/contract/merchants';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ export function RuleOffer({ row }: { row: Transaction }) {
   const online = useOnline();
   const tag = useRuleOffer(row);
   const [draft, setDraft] = useState<RuleDraft>();
-  const text = suggestRuleText(row.description);
+  const text = merchantOf(row);
   return (
     <>
       {tag && (
@@ -24,8 +24,8 @@ export function RuleOffer({ row }: { row: Transaction }) {
             icon="flash-outline"
             title={t('history.rules.offer')}
             detail={t('history.rules.offerDetail', { text, tag: tag.name })}
-            disabled={!online}
-            onPress={() => setDraft({ contains: text, tagId: tag.id })}
+            disabled={!online || !tag.id}
+            onPress={() => setDraft({ contains: text, byMerchant: true, tagId: tag.id ?? '' })}
           />
         </RowGroup>
       )}

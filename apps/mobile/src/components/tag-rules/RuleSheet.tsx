@@ -1,78 +1,109 @@
+import { tagNamed } from '@bank/contract/tags';
+import type { SavedRule } from '@bank/contract/wire/tag-rules';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { deleteRule } from '../../features/tag-rules/application/rules';
-import { useRuleForm, type RuleDraft } from '../../features/tag-rules/application/useRuleForm';
+import { i18n } from '../../core/i18n/i18n';
+import { deleteRule, undoTagging } from '../../features/tag-rules/application/rules';
+import {
+  useRuleForm,
+  type RuleDraft,
+  type RuleFormState,
+} from '../../features/tag-rules/application/useRuleForm';
 import { useTags } from '../../features/tags/application/tags';
-import { toast } from '../feedback/toast';
-import { ChoiceField } from '../inputs/ChoiceField';
+import { toast, toastError } from '../feedback/toast';
+import { FieldFrame } from '../inputs/FieldFrame';
+import { Segmented } from '../inputs/Segmented';
 import { SubmitButton } from '../inputs/SubmitButton';
-import { SwitchRow } from '../inputs/SwitchRow';
 import { TextField } from '../inputs/TextField';
-import { Row } from '../kit/Row';
-import { RowGroup } from '../kit/RowGroup';
 import { DeleteButton } from '../overlays/DeleteButton';
-import { Sheet } from '../overlays/Sheet';
+import { Sheet, SheetBody } from '../overlays/Sheet';
+import { TagPicker } from '../tags/TagPicker';
+import { RuleMatches } from './RuleMatches';
+
+const KINDS = ['merchant', 'text'] as const;
 
 interface Props {
   draft: RuleDraft;
   onClose: () => void;
 }
 
-function RuleForm({ draft, onClose }: Props) {
+function tellSaved(change: SavedRule['change']): void {
+  const undo = (undoId: string) =>
+    undoTagging(undoId).then(() => toast({ title: i18n.t('history.rules.undone') }), toastError);
+  toast({
+    title: i18n.t('history.rules.saved'),
+    detail: change?.changed ? i18n.t('history.bulk.added', { count: change.changed }) : undefined,
+    action: change ? { label: i18n.t('tags.undo'), onPress: () => void undo(change.undoId) } : undefined,
+  });
+}
+
+function TagField({ control }: Pick<RuleFormState, 'control'>) {
   const { t } = useTranslation();
   const tags = useTags().items ?? [];
-  const finish = (title: string) => {
-    onClose();
-    toast({ title });
-  };
-  const { control, preview, applyToPast, setApplyToPast, submit } = useRuleForm(draft, () =>
-    finish(t('history.rules.saved')),
-  );
-  const { counts } = preview;
-  const uncounted = t(preview.failed ? 'history.rules.countFailed' : 'history.rules.counting');
-  const { id } = draft;
+  const { field, fieldState } = useController({ control, name: 'tagId' });
   return (
-    <>
+    <FieldFrame label={t('history.rules.tag')} error={fieldState.error?.message}>
+      <TagPicker
+        role="radio"
+        picked={tags.filter(({ id }) => id === field.value).map(({ name }) => name)}
+        onPick={(name) => field.onChange(tagNamed(tags, name)?.id)}
+      />
+    </FieldFrame>
+  );
+}
+
+function RuleForm({ draft, onClose }: Props) {
+  const { t } = useTranslation();
+  const form = useRuleForm(draft, (change) => {
+    onClose();
+    tellSaved(change);
+  });
+  const { control } = form;
+  const kind = form.byMerchant ? 'merchant' : 'text';
+  const { id } = draft;
+  const deleted = () => {
+    onClose();
+    toast({ title: t('history.rules.deleted') });
+  };
+  return (
+    <SheetBody
+      footer={<SubmitButton control={control} label={t('history.rules.save')} onPress={form.submit} />}
+    >
+      <Segmented
+        label={t('history.rules.matchBy')}
+        choices={KINDS.map((value) => ({ value, label: t(`history.rules.kinds.${value}.name`) }))}
+        value={kind}
+        onChange={(chosen) => form.setValue('byMerchant', chosen === 'merchant')}
+      />
       <TextField
         control={control}
         name="contains"
-        label={t('history.rules.contains')}
-        hint={t('history.rules.containsHint')}
+        label={t(`history.rules.kinds.${kind}.field`)}
+        hint={t(`history.rules.kinds.${kind}.hint`)}
         autoCorrect={false}
       />
-      <ChoiceField
-        control={control}
-        name="tagId"
-        label={t('history.rules.tag')}
-        hint={tags.length === 0 ? t('history.rules.needsTag') : undefined}
-        choices={tags.map((tag) => ({ value: tag.id, label: tag.name }))}
-      />
-      {preview.canCount && (
-        <RowGroup>
-          <Row
-            icon="time-outline"
-            title={counts ? t('history.rules.matches', { count: counts.count }) : uncounted}
-            detail={counts?.count ? t('history.rules.withoutTag', { count: counts.withoutTag }) : undefined}
-          />
-          <SwitchRow title={t('history.rules.applyToPast')} value={applyToPast} onChange={setApplyToPast} />
-        </RowGroup>
-      )}
-      <SubmitButton control={control} label={t('history.rules.save')} onPress={submit} />
+      <TagField control={control} />
+      {form.preview.canCount && <RuleMatches {...form} />}
       {id !== undefined && (
         <DeleteButton
           label={t('history.rules.delete')}
           question={t('history.rules.deleteTitle')}
           consequence={t('history.rules.deleteBody')}
-          onDelete={() => deleteRule(id).then(() => finish(t('history.rules.deleted')))}
+          onDelete={() => deleteRule(id).then(deleted)}
         />
       )}
-    </>
+    </SheetBody>
   );
 }
 
 export function RuleSheet(props: Props) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t(props.draft.id ? 'history.rules.edit' : 'history.rules.add')} onClose={props.onClose}>
+    <Sheet
+      scrolls={false}
+      title={t(props.draft.id ? 'history.rules.edit' : 'history.rules.add')}
+      onClose={props.onClose}
+    >
       <RuleForm {...props} />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { checkTagName, tagNamed } from '@bank/contract/tags';
-import type { TagLabel, Transaction } from '@bank/contract/wire/transactions';
+import type { RowTag, Transaction } from '@bank/contract/wire/transactions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,20 +8,28 @@ import { haptics } from '../../core/device/haptics';
 import { errorMessage, refusalMessage } from '../../core/i18n/messages';
 import { addTag, removeTag, useShownTags } from '../../features/tags/application/row-tags';
 import { useTagOffers } from '../../features/tags/application/useTagOffers';
-import { space } from '../../theme/tokens';
+import { space, TOUCH_TARGET } from '../../theme/tokens';
 import { ErrorText } from '../feedback/announcements';
 import { toast } from '../feedback/toast';
 import { TextBox } from '../inputs/TextBox';
+import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { SectionCaption } from '../kit/RowGroup';
 import { Text } from '../kit/Text';
+import { DiscardGuard } from '../overlays/DiscardGuard';
 import { TagChip } from './TagChip';
+import { useSingleTap } from './useSingleTap';
+
+/** The user's latest change. A removed tag's part of a split comes back with it. */
+type Change = Pick<RowTag, 'name' | 'amount'> & { added: boolean };
 
 /** A transaction's tags, the field that finds or creates one, and suggestions. */
 export function TagsSection({ row }: { row: Transaction }) {
   const { t } = useTranslation();
   const online = useOnline();
   const [typed, setTyped] = useState('');
+  const [last, setLast] = useState<Change>();
+  const singleTap = useSingleTap();
   const tags = useShownTags(row);
   const { tags: offered, newName } = useTagOffers(row.id, typed, tags);
   const refusal = newName === undefined ? undefined : checkTagName(newName);
@@ -31,26 +39,50 @@ export function TagsSection({ row }: { row: Transaction }) {
     haptics.error();
     toast({ title, detail: errorMessage(error), failed: true });
   };
-  const add = (name: string) => {
-    setTyped('');
+  const add = (name: string, amount?: RowTag['amount']) => {
     if (tagNamed(tags, name)) return;
     haptics.tap();
-    addTag(row, name).catch((error: unknown) => {
+    setLast({ name, added: true });
+    addTag(row, name, amount).catch((error: unknown) => {
       setTyped((newer) => newer || typed);
       report(t('tags.notAdded', { name }), error);
     });
   };
-  const remove = (tag: TagLabel) => {
+  const remove = (tag: RowTag) => {
     haptics.tap();
+    setLast({ ...tag, added: false });
     removeTag(row, tag).catch((error: unknown) => report(t('tags.notRemoved', { name: tag.name }), error));
   };
+  const choose = (name: string) => {
+    setTyped('');
+    add(name);
+  };
   const addTyped = () => {
-    if (online && !checkTagName(typed)) add(typed.trim());
+    if (online && !checkTagName(typed)) choose(typed.trim());
+  };
+  const lastOnRow = last && tagNamed(tags, last.name);
+  const undo = ({ name, amount }: Change) => {
+    if (lastOnRow) remove(lastOnRow);
+    else add(name, amount);
+    setLast(undefined);
   };
 
   return (
     <View style={styles.section}>
-      <SectionCaption>{t('tags.section')}</SectionCaption>
+      <View style={styles.heading}>
+        <SectionCaption>{t('tags.section')}</SectionCaption>
+        {last?.added === Boolean(lastOnRow) && (
+          <Button
+            compact
+            needsConnection
+            variant="link"
+            icon="arrow-undo-outline"
+            label={t('tags.undo')}
+            aria-label={t(last.added ? 'tags.undoAdd' : 'tags.undoRemove', { name: last.name })}
+            onPress={() => undo(last)}
+          />
+        )}
+      </View>
       {tags.length > 0 && (
         <View style={styles.chips}>
           {tags.map((tag) => (
@@ -60,7 +92,7 @@ export function TagsSection({ row }: { row: Transaction }) {
               icon="close"
               aria-label={t('tags.remove', { name: tag.name })}
               disabled={!online}
-              onPress={() => remove(tag)}
+              onPress={singleTap(() => remove(tag))}
             />
           ))}
         </View>
@@ -92,7 +124,7 @@ export function TagsSection({ row }: { row: Transaction }) {
               tag={tag}
               icon="add"
               aria-label={t('tags.add', { name: tag.name })}
-              onPress={() => add(tag.name)}
+              onPress={singleTap(() => choose(tag.name))}
             />
           ))}
           {newName !== undefined && !refusal && (
@@ -100,16 +132,26 @@ export function TagsSection({ row }: { row: Transaction }) {
               hollow
               tag={{ name: t('tags.create', { name: newName }), color: 'grey' }}
               icon="add"
-              onPress={addTyped}
+              onPress={singleTap(addTyped)}
             />
           )}
         </View>
       )}
+      <DiscardGuard dirty={typed.trim() !== ''} screensToLeave={0} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.s },
+  // As tall as Undo at all times, so that nothing moves when it comes.
+  heading: {
+    minHeight: TOUCH_TARGET,
+    marginVertical: -10,
+    marginRight: -space.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   chips: { marginVertical: -space.xs, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
 });

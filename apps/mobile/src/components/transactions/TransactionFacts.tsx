@@ -1,3 +1,4 @@
+import { merchantOf } from '@bank/contract/merchants';
 import { toCents } from '@bank/contract/money';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ export function TransactionFacts({ row }: { row: Transaction }) {
   const { t } = useTranslation();
   const account = useAccount(row.accountId);
   const status = statusOf(row);
+  const merchant = merchantOf(row);
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
@@ -25,7 +27,7 @@ export function TransactionFacts({ row }: { row: Transaction }) {
         <View style={styles.words}>
           <Money signed variant="figure" amount={toCents(row.amount)} />
           <Text variant="strong" selectable>
-            {row.description}
+            {merchant}
           </Text>
         </View>
       </View>
@@ -40,6 +42,11 @@ export function TransactionFacts({ row }: { row: Transaction }) {
           </Text>
         )}
       </View>
+      {merchant !== row.description && (
+        <Text variant="detail" ink="second" selectable>
+          {row.description}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -9,9 +9,11 @@ import { RefreshButton } from '../../components/feedback/refreshing';
 import { SpendingCard } from '../../components/history/SpendingCard';
 import { TagBars } from '../../components/history/TagBars';
 import { Button } from '../../components/kit/Button';
+import { RowGroup } from '../../components/kit/RowGroup';
 import { Text } from '../../components/kit/Text';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { TagMerchantsRow } from '../../components/merchants/TagMerchantsRow';
 import { useSpending } from '../../features/history/application/useSpending';
 import type { Period } from '../../features/history/domain/period';
 import type { ScreenProps } from '../../navigation/routes';
@@ -45,6 +47,11 @@ export function SpendingScreen({ route, navigation }: ScreenProps<'Spending'>) {
       {summary && summary.byTag.length > 0 && (
         <>
           <TagBars totals={summary.byTag} earlier={spending.earlier?.byTag} onOpen={openTag} />
+          {summary.byTag.some(({ tagId }) => tagId === null) && (
+            <RowGroup>
+              <TagMerchantsRow period={period} />
+            </RowGroup>
+          )}
           <Button
             variant="secondary"
             icon="list-outline"

@@ -40,7 +40,7 @@ export function TagRulesScreen() {
                 key={rule.id}
                 icon="flash-outline"
                 tone={tagTone(rule.tag.color)}
-                title={t('history.rules.phrase', { text: rule.contains })}
+                title={rule.byMerchant ? rule.contains : t('history.rules.phrase', { text: rule.contains })}
                 trailing={
                   <View style={styles.tag}>
                     <TagChip tag={rule.tag} />

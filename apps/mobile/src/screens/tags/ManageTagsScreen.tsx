@@ -1,4 +1,3 @@
-import { searchWords } from '@bank/contract/search';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,24 +12,22 @@ import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { Header } from '../../components/layout/Header';
 import { Screen, useBottomClearance } from '../../components/layout/Screen';
+import { TagMerchantsRow } from '../../components/merchants/TagMerchantsRow';
 import { ManagedTagRow } from '../../components/tags/ManagedTagRow';
 import { useTags } from '../../features/tags/application/tags';
-import { holdsAnyWord } from '../../features/transactions/domain/match-reasons';
+import { FINDABLE_FROM, tagsHolding } from '../../features/tags/domain/offers';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/tokens';
-
-/** Fewer than this fit on one screen, and need no search. */
-const SEARCHABLE_FROM = 10;
 
 export function ManageTagsScreen({ navigation }: ScreenProps<'ManageTags'>) {
   const { t } = useTranslation();
   const tags = useTags();
   const [typed, setTyped] = useState('');
-  const words = searchWords(typed);
-  const shown = tags.items?.filter(({ name }) => words.every((word) => holdsAnyWord(name, [word])));
+  const shown = tags.items && tagsHolding(tags.items, typed);
   const top = (
     <View style={styles.top}>
       <RowGroup>
+        <TagMerchantsRow />
         <Row
           icon="flash-outline"
           title={t('tags.rules')}
@@ -44,7 +41,7 @@ export function ManageTagsScreen({ navigation }: ScreenProps<'ManageTags'>) {
         needsConnection
         onPress={() => navigation.navigate('TagForm', {})}
       />
-      {(typed !== '' || (tags.items?.length ?? 0) >= SEARCHABLE_FROM) && (
+      {(typed !== '' || (tags.items?.length ?? 0) >= FINDABLE_FROM) && (
         <SearchField
           label={t('tags.find')}
           placeholder={t('tags.find')}

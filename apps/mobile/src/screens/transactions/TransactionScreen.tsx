@@ -8,6 +8,7 @@ import { toast } from '../../components/feedback/toast';
 import { IconButton } from '../../components/kit/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { OtherPurchases } from '../../components/merchants/OtherPurchases';
 import { NoteSection } from '../../components/notes/NoteSection';
 import { TransferSection } from '../../components/own-transfers/TransferSection';
 import { PhotosSection } from '../../components/photos/PhotosSection';
@@ -53,6 +54,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
           <RuleOffer row={row} />
           <NoteSection row={row} />
           <UnsentNotice transactionId={row.id} />
+          <OtherPurchases row={row} />
           {isCounted(row) && <TransferSection row={row} />}
         </>
       )}

@@ -7,7 +7,7 @@ import { createRule, deleteRule, editRule, listRules, previewRule, readRule } fr
 export const tagRules: Feature = {
   routes: routes(tagRuleEndpoints, {
     'GET /tag-rules': async ({ db, userId }) => wholeList(await listRules(db, userId)),
-    'GET /tag-rules/preview': ({ db, userId, query }) => previewRule(db, userId, query.contains, query.tagId),
+    'GET /tag-rules/preview': ({ db, userId, query }) => previewRule(db, userId, query),
     'POST /tag-rules': {
       create: ({ db, userId, body }) => createRule(db, userId, body),
       read: ({ db, userId }, id) => readRule(db, userId, id),

@@ -10,6 +10,7 @@ import { history } from './history';
 import { imports } from './imports';
 import { locations } from './locations';
 import { lock } from './lock';
+import { merchants } from './merchants';
 import { more } from './more';
 import { movements } from './movements';
 import { notes } from './notes';
@@ -17,6 +18,7 @@ import { outlook } from './outlook';
 import { netWorth, ownTransfers } from './overview';
 import { photos } from './photos';
 import { receipts } from './receipts';
+import { search } from './search';
 import { session } from './session';
 import { statements } from './statements';
 import { tags } from './tags';
@@ -36,6 +38,7 @@ export const en = {
   imports,
   locations,
   lock,
+  merchants,
   more,
   movements,
   netWorth,
@@ -44,6 +47,7 @@ export const en = {
   ownTransfers,
   photos,
   receipts,
+  search,
   session,
   statements,
   tags,

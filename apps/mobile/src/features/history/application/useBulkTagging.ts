@@ -17,6 +17,8 @@ export type TagEdit = { add: string[] } | { remove: string[] };
 export interface LastChange extends TagChange {
   kind: 'added' | 'removed';
   undone: boolean;
+  /** A later change did nothing, so this one can still be undone. */
+  repeated?: boolean;
 }
 
 /** Selecting rows of a list, changing their tags, and undoing that. `matches` counts those not loaded too. */
@@ -58,7 +60,9 @@ export function useBulkTagging(
     });
     unanswered.current = undefined;
     haptics.success();
-    setLast({ ...change, kind: 'add' in edit ? 'added' : 'removed', undone: false });
+    const keepsUndo = change.changed === 0 && last !== undefined && last.changed > 0 && !last.undone;
+    const kind = 'add' in edit ? 'added' : 'removed';
+    setLast(keepsUndo ? { ...last, repeated: true } : { ...change, kind, undone: false });
     select(undefined);
   }
 
@@ -66,7 +70,7 @@ export function useBulkTagging(
   async function reverse(): Promise<void> {
     if (!last) return;
     const change = await api.call('POST /undo/:undoId', { params: { undoId: last.undoId } });
-    setLast({ ...last, ...change, undone: !last.undone });
+    setLast({ ...change, kind: last.kind, undone: !last.undone });
   }
 
   const count = selection && selectedCount(selection, rows, matches);

@@ -1,4 +1,5 @@
 import { checkRuleText } from '@bank/contract/tag-rules';
+import type { SavedRule } from '@bank/contract/wire/tag-rules';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useQuery } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
@@ -17,45 +18,58 @@ const COUNT_DELAY_MS = 250;
 export interface RuleDraft {
   id?: string;
   contains: string;
+  byMerchant?: boolean;
   tagId: string;
 }
 
 const schema = object({
   contains: ruledText(checkRuleText),
   tagId: string().required(() => i18n.t('history.rules.tagMissing')),
+  byMerchant: boolean().defined(),
   applyToPast: boolean().defined(),
 });
 
-/** How many past transactions match. It never shows a count for text that has since been changed. */
-function usePreview(typed: string, tagId: string) {
+/** Which past transactions match. It never shows a count for text that has since been changed. */
+function usePreview(typed: string, byMerchant: boolean, tagId: string) {
   const contains = useDebounced(typed, COUNT_DELAY_MS);
   const canCount = useOnline() && !checkRuleText(typed);
   const { data, isError } = useQuery({
-    queryKey: ['tag-rule-preview', contains, tagId],
+    queryKey: ['tag-rule-preview', contains, byMerchant, tagId],
     queryFn: ({ signal }) =>
-      api.call('GET /tag-rules/preview', { query: { contains, tagId: tagId || undefined }, signal }),
+      api.call('GET /tag-rules/preview', {
+        query: { contains, byMerchant, tagId: tagId || undefined },
+        signal,
+      }),
     enabled: canCount && contains === typed,
     gcTime: 0,
   });
   return { canCount, failed: isError, counts: contains === typed ? data : undefined };
 }
 
-export function useRuleForm({ id, ...start }: RuleDraft, onSaved: () => void) {
+export function useRuleForm({ id, ...start }: RuleDraft, onSaved: (change: SavedRule['change']) => void) {
   const form = useForm({
     resolver: yupResolver(schema),
-    defaultValues: { contains: start.contains, tagId: start.tagId, applyToPast: false },
+    defaultValues: {
+      contains: start.contains,
+      byMerchant: start.byMerchant ?? false,
+      tagId: start.tagId,
+      applyToPast: false,
+    },
   });
-  const { control } = form;
-  const [contains, tagId, applyToPast] = useWatch({ control, name: ['contains', 'tagId', 'applyToPast'] });
+  const { control, setValue } = form;
+  const [contains, byMerchant, tagId, applyToPast] = useWatch({
+    control,
+    name: ['contains', 'byMerchant', 'tagId', 'applyToPast'],
+  });
   const withKey = useIdempotencyKey();
   return {
     control,
+    setValue,
+    byMerchant,
     applyToPast,
-    setApplyToPast: (wanted: boolean) => form.setValue('applyToPast', wanted),
-    preview: usePreview(contains, tagId),
-    submit: submitter(form, async (values) => {
-      await withKey((key) => saveRule(id, values, key));
-      onSaved();
-    }),
+    preview: usePreview(contains, byMerchant, tagId),
+    submit: submitter(form, async (values) => onSaved(await withKey((key) => saveRule(id, values, key)))),
   };
 }
+
+export type RuleFormState = ReturnType<typeof useRuleForm>;

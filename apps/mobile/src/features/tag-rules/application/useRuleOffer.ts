@@ -1,19 +1,19 @@
 import { ruleMatches } from '@bank/contract/tag-rules';
 import { tagNamed } from '@bank/contract/tags';
-import type { TagLabel, Transaction } from '@bank/contract/wire/transactions';
+import type { Transaction } from '@bank/contract/wire/transactions';
 import { useState } from 'react';
-import { useTags } from '../../tags/application/tags';
+import { useShownTags } from '../../tags/application/row-tags';
 import { useRules } from './rules';
 
-/** A tag that was put on the row since its screen opened, and that no rule would have added. */
-export function useRuleOffer({ tags, description }: Transaction): TagLabel | undefined {
-  const [tagsAtFirst] = useState(tags);
-  const known = useTags().items ?? [];
-  const rules = useRules().items;
-  if (!rules) return undefined;
-  // By name, because a new tag shows on the row before the bank has given it an id.
-  return tags
+/**
+ * A tag that was put on the row since its screen opened, and that no rule would have added. It is offered at once, so
+ * that nothing moves when the bank answers, and has an id only from then.
+ */
+export function useRuleOffer(row: Transaction): { name: string; id: string | undefined } | undefined {
+  const [tagsAtFirst] = useState(row.tags);
+  const rules = useRules().items ?? [];
+  const tag = useShownTags(row)
     .filter(({ name }) => !tagNamed(tagsAtFirst, name))
-    .flatMap(({ name }) => tagNamed(known, name) ?? [])
-    .find(({ id }) => !rules.some((rule) => rule.tagId === id && ruleMatches(rule.contains, description)));
+    .find(({ id }) => !rules.some((rule) => rule.tagId === id && ruleMatches(rule, row)));
+  return tag && { name: tag.name, id: tagNamed(row.tags, tag.name)?.id };
 }

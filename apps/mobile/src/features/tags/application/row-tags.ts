@@ -1,6 +1,6 @@
 import { defaultTagColor, tagNamed } from '@bank/contract/tags';
 import { tidy } from '@bank/contract/text';
-import type { TagLabel, Transaction } from '@bank/contract/wire/transactions';
+import type { RowTag, Transaction } from '@bank/contract/wire/transactions';
 import { createStore, useStore } from 'zustand';
 import { api } from '../../../core/api/api';
 import { hasCode } from '../../../core/api/api-error';
@@ -20,12 +20,12 @@ const pending = perSignIn(() => ({
   inTurn: oneAtATime(),
 }));
 
-export function shownTags(row: Transaction): TagLabel[] {
+export function shownTags(row: Transaction): RowTag[] {
   const edits = pending().edits.getState()[row.id];
   return edits?.length ? applyEdits(row.tags, edits) : row.tags;
 }
 
-export function useShownTags(row: Transaction): TagLabel[] {
+export function useShownTags(row: Transaction): RowTag[] {
   useStore(pending().edits, (edits) => edits[row.id]);
   return shownTags(row);
 }
@@ -43,18 +43,18 @@ async function editTags(id: string, edit: TagEdit, send: () => Promise<unknown>)
 }
 
 /** Shows at once. If it rejects, the row is back as it was. */
-export function addTag({ id }: Transaction, typed: string): Promise<void> {
+export function addTag({ id }: Transaction, typed: string, amount?: RowTag['amount']): Promise<void> {
   const name = tidy(typed);
   const known = tagNamed(bankStore().getState().tags ?? [], name);
   const tag = known ?? { id: newId(), name, color: defaultTagColor(name) };
   // By id where there is one, so that a tag which another phone has just renamed is not made again.
-  const request = { params: { id }, body: { name, tagId: known?.id } };
-  return editTags(id, { action: 'add', tag }, () =>
+  const request = { params: { id }, body: { name, tagId: known?.id, amount } };
+  return editTags(id, { action: 'add', tag: { ...tag, amount } }, () =>
     writeRow(id, api.call('POST /transactions/:id/tags', request), (row) => row),
   );
 }
 
-export const removeTag = ({ id }: Transaction, tag: TagLabel): Promise<void> =>
+export const removeTag = ({ id }: Transaction, tag: RowTag): Promise<void> =>
   editTags(id, { action: 'remove', tag }, () => {
     // A tag that was new when its chip was tapped has its real id by now.
     const tagId = tagNamed(bankStore().getState().rows.get(id)?.tags ?? [], tag.name)?.id ?? tag.id;

@@ -1,9 +1,22 @@
 import { foldForSearch } from '@bank/contract/search';
-import { tagNamed } from '@bank/contract/tags';
+import { tagKey, tagNamed } from '@bank/contract/tags';
 import { tidy } from '@bank/contract/text';
 import type { TagLabel } from '@bank/contract/wire/transactions';
 
 const MAX_OFFERS = 6;
+
+/** Fewer tags than this are seen at a glance, and need no find field. */
+export const FINDABLE_FROM = 10;
+
+const folded = (name: string) => foldForSearch(tagKey(name));
+
+/** The tags whose names hold the text: that very name first, then those that start with it. */
+export function tagsHolding<Tag extends { name: string }>(tags: readonly Tag[], typed: string): Tag[] {
+  const text = folded(typed);
+  const same = tagNamed(tags, typed);
+  const closeness = (tag: Tag) => (tag === same ? 2 : Number(folded(tag.name).startsWith(text)));
+  return tags.filter(({ name }) => folded(name).includes(text)).sort((a, b) => closeness(b) - closeness(a));
+}
 
 interface Known {
   /** The bank's suggestions, best first. */
@@ -15,16 +28,9 @@ interface Known {
 /** What the tag field offers for the text so far: existing tags, and the name to create if it is new. */
 export function tagOffers(typed: string, { suggested, all, applied }: Known) {
   const name = tidy(typed);
-  const folded = foldForSearch(name);
   const known = [...new Map([...suggested, ...(name ? all : [])].map((tag) => [tag.id, tag])).values()];
-  const same = tagNamed([...applied, ...known], name);
-  const closeness = (tag: TagLabel) =>
-    tag === same ? 2 : Number(foldForSearch(tag.name).startsWith(folded));
-  const tags = known
-    .filter(
-      (tag) => (tag === same || foldForSearch(tag.name).includes(folded)) && !tagNamed(applied, tag.name),
-    )
-    .sort((a, b) => closeness(b) - closeness(a))
+  const tags = tagsHolding(known, name)
+    .filter((tag) => !tagNamed(applied, tag.name))
     .slice(0, MAX_OFFERS);
-  return { tags, newName: name && !same ? name : undefined };
+  return { tags, newName: name && !tagNamed([...applied, ...known], name) ? name : undefined };
 }

@@ -1,0 +1,22 @@
+export const search = {
+  filterBy: 'Filter by',
+  namedTitle: 'Did you mean a filter?',
+  namedBody: 'No transaction has all of those words. Tap a filter above to use it in their place.',
+  savedTitle: 'No match on this phone',
+  savedBody: 'Only saved transactions were searched. Older ones can be found once you are back online.',
+  dropMerchant: 'Stop filtering by {{merchant}}',
+  amount: {
+    title: 'Amount',
+    spoken: 'Amount range: {{range}}',
+    hint: 'Money in and out alike. Both ends are included.',
+    least: 'At least',
+    most: 'At most',
+    noLimit: 'No limit',
+    between: '{{least}} – {{most}}',
+    atLeast: '{{least}} or more',
+    atMost: 'Up to {{most}}',
+    backwards: 'This cannot be less than the first amount',
+    apply: 'Apply amounts',
+    any: 'Any amount',
+  },
+} as const;
