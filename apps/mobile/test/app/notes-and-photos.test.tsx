@@ -261,7 +261,7 @@ test('a kill, a failed conversion or a failed upload keeps the photo, sends no o
 });
 
 test('a refused photo can be retried once there is room, and a phone with a full disk says so and still sends', async () => {
-  const { api } = await openPurchase();
+  const { api, row } = await openPurchase();
   await sees('0 of 5');
   api.failNext(UPLOAD, 422, { code: 'too_many_photos', message: 'A transaction can have at most 5 photos' });
   fileSystem.fault = (call, uri) => {
