@@ -112,8 +112,8 @@ export function matchesSearch(row: Searchable, words: readonly SearchWord[]): bo
   const text = foldForSearch(
     [row.description, row.merchant, row.note, row.receiptText, ...row.tags.map((tag) => tag.name)].join('\n'),
   );
-  const size = magnitude(toCents(row.amount));
+  const size = () => magnitude(toCents(row.amount));
   return words.every(
-    ({ pattern, amounts }) => pattern.test(text) || (amounts && size >= amounts[0] && size <= amounts[1]),
+    ({ pattern, amounts }) => pattern.test(text) || (amounts && size() >= amounts[0] && size() <= amounts[1]),
   );
 }

@@ -1,5 +1,5 @@
 import type { Day } from './days';
-import { merchantKey } from './merchants';
+import { merchantKey, merchantOf } from './merchants';
 import { magnitude, toCents, type Cents } from './money';
 import { asksForRests, untaggedRest } from './parts';
 import { refusal, type Refusal } from './refusal';
@@ -52,7 +52,7 @@ export function transactionMatcher(filter: TransactionFilter): (row: Transaction
     (filter.to === undefined || row.postedAt <= filter.to) &&
     (filter.minAmount === undefined || size(row.amount) >= size(filter.minAmount)) &&
     (filter.maxAmount === undefined || size(row.amount) <= size(filter.maxAmount)) &&
-    (merchant === undefined || merchantKey(row.merchant ?? '') === merchant) &&
+    (merchant === undefined || merchantKey(merchantOf(row)) === merchant) &&
     agrees(filter.untagged, asksForRests(filter) ? hasUntaggedSpending(row) : row.tags.length === 0) &&
     agrees(filter.hasNote, row.note !== null) &&
     agrees(filter.hasPhoto, row.attachmentCount > 0) &&

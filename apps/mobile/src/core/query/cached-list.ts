@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/api';
 import type { Answer } from '../api/api-client';
 import { readCopy, saveCopy } from '../storage/saved-copies';
+import { fromOldList } from '../store/old-copies';
 import { restoreStore } from '../store/saved-store';
 import { bankStore, useBankStore } from '../store/store';
 import { queryClient } from './query-client';
@@ -47,6 +48,7 @@ function kept<Item>(list: CachedList<Item>, copy: Copy<Item>): Copy<Item> {
 
 async function restore<Item>(list: CachedList<Item>): Promise<null> {
   const saved = await readCopy<Copy<Item>>(list.name);
+  if (saved && saved.version === undefined) saved.items = fromOldList(list.name, saved.items);
   if (saved) queryClient.setQueryData<Copy<Item>>(listKey(list), (fetched) => fetched ?? saved);
   await restoreStore();
   return null;

@@ -9,6 +9,9 @@ import { bankStore, expectRows } from './store';
 
 const ASK_EVERY_MS = 15_000;
 
+/** All that a screen shows of the time, so that an answer with nothing new draws and saves nothing. */
+const thisMinute = () => new Date().setSeconds(0, 0);
+
 const feed = perSignIn((signIn) => {
   const store = bankStore();
   let running: Promise<void> | undefined;
@@ -19,7 +22,7 @@ const feed = perSignIn((signIn) => {
   async function showAccountsFirst(): Promise<void> {
     const { items: accounts } = await api.call('GET /accounts');
     const firstLeftOut = Object.fromEntries(accounts.map(({ id }) => [id, ALL_LEFT_OUT]));
-    store.setState({ accounts, firstLeftOut, updatedAt: Date.now() });
+    store.setState({ accounts, firstLeftOut, updatedAt: thisMinute() });
     void saveStore();
   }
 
@@ -32,7 +35,7 @@ const feed = perSignIn((signIn) => {
     const changes = await api.call('GET /changes', { query: { cursor } });
     if (overtaken || cursor !== store.getState().cursor) return ask();
     running = undefined;
-    store.setState((held) => ({ ...applyChanges(held, changes), updatedAt: Date.now(), error: null }));
+    store.setState((held) => ({ ...applyChanges(held, changes), updatedAt: thisMinute(), error: null }));
     refreshChanged(changes.replaced.length > 0 ? [...changes.changed, 'older-rows'] : changes.changed);
     void saveStore();
   }

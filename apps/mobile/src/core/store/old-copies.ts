@@ -1,6 +1,7 @@
 import type { Account } from '@bank/contract/wire/accounts';
 import type { Tag } from '@bank/contract/wire/tags';
 import type { Attachment, Transaction } from '@bank/contract/wire/transactions';
+import type { Answer } from '../api/api-client';
 import { readCopy } from '../storage/saved-copies';
 import { userEntry } from '../storage/user-storage';
 import type { AccountRows, Head } from './saved-store';
@@ -25,6 +26,23 @@ type OldRow = Pick<
 
 const OLD_ROW_LIMIT = 500;
 
+type GrownList = 'alerts' | 'deposits' | 'movements' | 'payees' | 'statements' | 'tag-rules';
+
+/** The fields that each list's items have gained since. */
+const GAINED: { [Name in GrownList]: Partial<Answer<`GET /${Name}`>['items'][number]> } = {
+  alerts: {},
+  deposits: { confirmationCode: '' },
+  movements: {},
+  payees: { linkedAccountId: null, paidBefore: false },
+  statements: { isImported: false },
+  'tag-rules': { byMerchant: false },
+};
+
+export function fromOldList<Item>(name: string, items: Item[]): Item[] {
+  const gained = GAINED[name === 'failed-movements' ? 'movements' : (name as GrownList)];
+  return items.map((item) => ({ ...gained, ...item }));
+}
+
 export const isOldCopy = (name: string): boolean => /^(accounts$|tags$|recent:)/.test(name);
 
 export async function readOldHead(): Promise<Head> {
@@ -42,13 +60,18 @@ export async function readOldHead(): Promise<Head> {
 export async function readOldRows(accountId: string): Promise<AccountRows | undefined> {
   const list = await readCopy<OldList<OldRow>>(`recent:${accountId}`);
   if (!list) return undefined;
-  const photos = await userEntry<Attachment[]>('keptPhotos')
+  const photos = await userEntry<Pick<Attachment, 'id' | 'transactionId' | 'kind' | 'createdAt'>[]>(
+    'keptPhotos',
+  )
     .read()
     .catch(() => undefined);
   const rows = list.items.map((row, index): Transaction => ({
     ...row,
     seq: -index,
-    attachments: photos?.filter(({ transactionId }) => transactionId === row.id) ?? [],
+    isOpening: row.description === 'Opening balance' && !row.isManual,
+    attachments: (photos ?? [])
+      .filter(({ transactionId }) => transactionId === row.id)
+      .map((photo) => ({ ...photo, pageCount: null, filedBy: null })),
   }));
   const last = list.trimmed || rows.length >= OLD_ROW_LIMIT ? rows.at(-1) : undefined;
   return { rows, firstLeftOut: last && { postedAt: last.postedAt, seq: last.seq - 1 } };

@@ -19,6 +19,7 @@ export interface AccountRows {
 
 const HEAD = 'store';
 const ROWS = 'rows:';
+const WORTH_SAVING = ['rows', 'versions', 'updatedAt'] as const;
 
 const disk = perSignIn((signIn) => ({ signIn, inTurn: oneAtATime(), holds: NO_HOLDINGS }));
 
@@ -67,6 +68,7 @@ export function saveStore(): Promise<void> {
   const save = async () => {
     if (saved.signIn.ended) return;
     const held = store.getState();
+    if (WORTH_SAVING.every((part) => held[part] === saved.holds[part])) return;
     for (const id of accountsThatDiffer(saved.holds, held)) await saveCopy(ROWS + id, recentRowsOf(held, id));
     const { cursor, updatedAt, versions, lastSeq, accounts, tags } = held;
     await saveCopy(HEAD, { cursor, updatedAt, versions, lastSeq, accounts, tags } satisfies Head);
