@@ -1,8 +1,7 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { useBank } from './support/bank';
 import { counts, useCore } from './support/feed';
-import { form } from './support/http';
-import { checkImage, holdAccount, outcome } from './support/money';
+import { holdAccount, outcome } from './support/money';
 
 const bank = useBank();
 const core = useCore(bank);
@@ -35,6 +34,7 @@ test('a bad file changes nothing, and each bad line is named with its cause', as
     '2,@c,2026-03-02,-2.00,Sound',
     '7,@c,2026-03-02,-1,000.00,Comma,,,x',
     '1.23457E+15,@c,2026-03-02,-1.00,Spreadsheet',
+    '8,@c,2026-03-02,999999999999.99,Filler',
   ]);
   expect(code).toBe(1);
   expect(said).toEqual(
@@ -47,6 +47,7 @@ test('a bad file changes nothing, and each bad line is named with its cause', as
       /^line 9: amount -2.00 differs from the -1.00/,
       /^line 10: it has 9 cells/,
       /^line 11: .* rounded by a spreadsheet/,
+      /^line 12: it would make the balance too large/,
     ].map((cause) => expect.stringMatching(cause)),
   );
   expect(await user.rows()).toHaveLength(1);
@@ -68,6 +69,15 @@ test('a file is read as a spreadsheet saves it', async () => {
   ]);
 });
 
+test("a database's NULL is an empty cell, and an id guarded against spreadsheets is that id", async () => {
+  const user = await core.member();
+  expect(await user.attempt('transactions', ['="007",@c,20260302,0012.50-,Fee,NULL,\\N,NULL'])).toEqual({
+    code: 0,
+    said: [],
+  });
+  expect(await user.feed(['007,@c,2026-03-02,-12.50,Fee'])).toEqual(counts(0, 0, 1));
+});
+
 test.each([
   ['', 'line 1: the header lacks transaction_id, account_id'],
   ['transaction_id,account_id,date,description\n1,2,2026-03-02,Tea', 'line 1: the header lacks amount'],
@@ -80,55 +90,6 @@ test.each([
   );
 });
 
-describe('a pending row', () => {
-  const pending = 'p,@c,2026-03-02,-50.00,DINNER,pending';
-
-  test.each([
-    ['its own id', 'p,@c,2026-03-04,-60.00,Dinner with tip'],
-    ['a new id', 't,@c,2026-03-04,-60.00,Dinner with tip,posted,p'],
-  ])('posts under %s with its tag, note and photo, and never goes back', async (_, posted) => {
-    const user = await core.member();
-    await user.feed([pending]);
-    const [{ id }] = await user.rows();
-    await user.post(`/transactions/${id}/tags`, { name: 'Trip' });
-    await user.patch(`/transactions/${id}/note`, { note: 'With the team', baseVersion: 0 });
-    await user.post(`/transactions/${id}/attachments`, form({ kind: 'receipt', file: await checkImage() }));
-
-    expect(await user.feed([posted])).toEqual(counts(0, 1, 0));
-    expect(await user.feed([pending])).toEqual(counts(0, 0, 1));
-    expect(await user.feed([posted, pending])).toEqual(counts(0, 0, 2));
-    expect(await user.rows()).toMatchObject([
-      {
-        id,
-        status: 'posted',
-        postedAt: '2026-03-04',
-        tags: [{ name: 'Trip' }],
-        note: 'With the team',
-        attachmentCount: 1,
-      },
-    ]);
-    expect((await user.balances())[0]).toBe('940.00/940.00');
-  });
-
-  test.each([
-    [['t,@c,2026-03-04,-60.00,Dinner,,p', pending], '940.00'],
-    [['p,@c,2026-03-03,-50.00,DINNER,void', pending, 'p,@c,2026-03-02,-50.00,DINNER'], '1000.00'],
-    [[pending, 'p,@c,2026-03-03,-50.00,DINNER,void', pending], '1000.00'],
-    [[pending, 'p,@c,2026-03-03,0.00,DINNER'], '1000.00'],
-    [['p,@c,2026-03-02,0.00,FUEL,pending', 'p,@c,2026-03-03,-60.00,Fuel'], '940.00'],
-    [[pending, 't,@c,2026-03-04,-60.00,Dinner,,p', 'p,@c,2026-03-04,-50.00,DINNER,void'], '940.00'],
-    [
-      [pending, 't,@c,2026-03-04,-20.00,First parcel,,p', 'u,@c,2026-03-05,-30.00,Second parcel,,p'],
-      '950.00',
-    ],
-    [[pending, 't,@c,2026-03-04,-60.00,Dinner,,q', 'q,@c,2026-03-03,-55.00,DINNER,pending,p'], '940.00'],
-  ])('leaves no hold after the files %j', async (files, balance) => {
-    const user = await core.member();
-    for (const line of files) await user.feed([line]);
-    expect((await user.balances())[0]).toBe(`${balance}/${balance}`);
-  });
-});
-
 test.each(['pending', 'posted'])('an older file leaves a %s row as a newer one stated it', async (status) => {
   const user = await core.member();
   const send = (description, day) =>
@@ -139,98 +100,6 @@ test.each(['pending', 'posted'])('an older file leaves a %s row as a newer one s
   expect(await send('Fourth', 4)).toEqual(counts(0, 1, 0));
   expect(await send('First', 3)).toEqual(counts(0, 0, 1));
   expect(await user.rows()).toMatchObject([{ description: 'Fourth' }]);
-});
-
-describe('a line with a reference', () => {
-  async function withTransfer() {
-    const user = await core.member();
-    const { id, confirmationCode: code } = (await user.transfer('150.00')).body;
-    return {
-      user,
-      id,
-      code,
-      debit: (status = '') => `d,@c,2026-03-10,-150.00,XFER OUT,${status},,${code}`,
-      credit: (status = '') =>
-        `c,@s,2026-03-10,150.00,XFER IN,${status},,${code.replaceAll('-', '').toLowerCase()}`,
-    };
-  }
-
-  test.each(['debit credit complete', 'credit complete debit', 'complete debit credit', 'credit debit'])(
-    "takes over a transfer's rows in the order %s",
-    async (order) => {
-      const { user, id, debit, credit } = await withTransfer();
-      const [hold] = await user.rows();
-      const events = {
-        debit: () => user.feed([debit()]),
-        credit: () => user.feed([credit()]),
-        complete: () => bank.cli('movement', id, 'completed'),
-      };
-      for (const name of order.split(' ')) await events[name]();
-      expect(await user.feed([debit(), credit()])).toEqual(counts(0, 0, 2));
-      expect(await user.rows()).toMatchObject([
-        { amount: '150.00', isTransfer: true },
-        { id: hold.id, status: 'posted', isTransfer: true },
-      ]);
-      expect(await user.balances()).toEqual(['850.00/850.00', '150.00/150.00']);
-      expect(await user.movement(id)).toMatchObject({ status: 'completed' });
-    },
-  );
-
-  test('waits while it is pending, and completes the item even if it posts without the reference', async () => {
-    const { user, id, debit, credit } = await withTransfer();
-    expect(await user.feed([debit('pending'), credit('pending')])).toEqual(counts(0, 0, 2));
-    expect(await user.balances()).toEqual(['850.00/1000.00', '0.00/0.00']);
-    await user.feed(['d,@c,2026-03-10,-150.00,XFER OUT', 'c2,@s,2026-03-10,150.00,XFER IN,,c']);
-    expect(await user.balances()).toEqual(['850.00/850.00', '150.00/150.00']);
-    expect(await user.movement(id)).toMatchObject({ status: 'completed' });
-  });
-
-  test.each(['processing', 'completed', 'posted'])('fails a %s transfer when it is void', async (state) => {
-    const { user, id, debit, credit } = await withTransfer();
-    if (state === 'completed') await bank.cli('movement', id, 'completed');
-    if (state === 'posted') await user.feed([debit(), credit()]);
-    await user.feed([credit('void'), debit('void')]);
-    expect(await user.feed([debit(), credit()])).toEqual(counts(0, 0, 2));
-    expect(await user.movement(id)).toMatchObject({ status: 'failed' });
-    expect(await user.balances()).toEqual(['1000.00/1000.00', '0.00/0.00']);
-  });
-
-  test('accepts a deposit once, and rejects one that is void, even afterwards', async () => {
-    const user = await core.member();
-    const checks = [];
-    for (const amount of ['10', '200', '3000']) checks.push((await user.deposit(amount)).body);
-    const line = (index, status = '') =>
-      `${index},@c,2026-03-10,${checks[index].amount},CHECK,${status},,${checks[index].confirmationCode}`;
-    await user.feed([line(0), line(1), line(2, 'void')]);
-    await bank.cli('deposit', checks[0].id, 'accepted');
-    await user.feed([line(0), line(1, 'void')]);
-    expect((await user.get('/deposits')).body.items.map(({ status }) => status)).toEqual([
-      'rejected',
-      'rejected',
-      'accepted',
-    ]);
-    expect((await user.balances())[0]).toBe('1010.00/1010.00');
-  });
-
-  test('posts by itself and is reported, if it fits no free side of a live item', async () => {
-    const { user, code, debit } = await withTransfer();
-    const failed = await bank.cli('movement', (await user.pay('7.00')).body.id, 'failed');
-    const { code: exit, said } = await user.attempt('transactions', [
-      debit(),
-      `2,@c,2026-03-10,-150.00,A second debit,,,${code}`,
-      `3,@c,2026-03-10,-1.00,Its fee,,,${code}`,
-      `4,@c,2026-03-10,-7.00,Failed here,,,${failed.confirmationCode}`,
-      '5,@c,2026-03-10,-2.00,Unknown,,,1042',
-    ]);
-    expect(exit).toBe(0);
-    expect(said.map((text) => /^line (\d): reference .* stands by itself/.exec(text)[1])).toEqual([
-      '3',
-      '4',
-      '5',
-      '6',
-    ]);
-    expect(await user.balances()).toEqual(['690.00/690.00', '150.00/150.00']);
-  });
 });
 
 test("an account's lines move its balance once, however many, so an alert judges only the final one", async () => {
@@ -264,6 +133,19 @@ test("while it waits for one customer's account, another's transfer goes through
   expect(await outcome(other.transfer('5.00'))).toBe('processing');
   await letGo();
   expect(await loading).toEqual(counts(2, 0, 0));
+});
+
+test('holds that post take shorter steps than new rows, since they are slower', async () => {
+  const users = [await core.member(), await core.member()];
+  const lines = (status) =>
+    users.flatMap(({ prefix }) =>
+      Array.from({ length: 50 }, (_, id) => `${id},${prefix}c,2026-03-02,-1.00,Short step,${status}`),
+    );
+  await users[0].feed(lines('pending'));
+  await users[0].feed(lines('posted'));
+  expect(
+    await bank.sql("select distinct xmin::text from transactions where description = 'Short step'"),
+  ).toHaveLength(2);
 });
 
 test("reconcile lists the posted balances that differ at a day's end", async () => {

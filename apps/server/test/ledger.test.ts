@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { useBank } from './support/bank';
+import { moneyCustomer, outcome } from './support/money';
 
 const bank = useBank();
 
@@ -47,6 +48,25 @@ describe('balances follow the ledger', () => {
     const insert = "insert into transactions (account_id, amount, description) values ($1, -1.01, 'By SQL')";
     await Promise.all(Array.from({ length: 20 }, () => bank.sql(insert, account.id)));
     expect(await balances()).toEqual(['79.80', '79.80']);
+  });
+
+  test('an insert locks its account only after its other triggers, however slow they are', async () => {
+    const afterEachInsert = `select tgfoid::regproc::text as name from pg_trigger
+      where tgrelid = 'transactions'::regclass and pg_get_triggerdef(oid) ~ 'AFTER INSERT.* FOR EACH STATEMENT' order by tgname`;
+    expect((await bank.sql(afterEachInsert)).at(-1)).toEqual({ name: 'follow_ledger' });
+
+    const user = await moneyCustomer(bank, '100.00');
+    const holder = await bank.pool().connect();
+    await holder.query('begin');
+    await bank.sql(`create function stall() returns trigger language plpgsql
+        as $$ begin perform pg_advisory_xact_lock(1) from new_rows where description = 'Slow'; return null; end $$;
+      create trigger stall after insert on transactions referencing new table as new_rows execute function stall()`);
+    await holder.query('select pg_advisory_xact_lock(1)');
+    const inserting = bank.post(user.checking, '-1.00', 'Slow');
+    await bank.untilWaiting(1);
+    expect(await outcome(user.transfer('5.00'))).toBe('processing');
+    await holder.query('commit').then(() => holder.release());
+    await inserting;
   });
 
   test.each([

@@ -5,8 +5,8 @@ const DAY_MS = 86_400_000;
 
 export function isDay(text: string): boolean {
   if (!/^(19|2\d)\d\d-\d\d-\d\d$/.test(text)) return false;
-  const midnight = Date.parse(text);
-  return !Number.isNaN(midnight) && new Date(midnight).toISOString().startsWith(text);
+  // February 30 parses, as a day in March.
+  return new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function addDays(day: Day, count: number): Day {

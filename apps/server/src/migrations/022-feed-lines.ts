@@ -11,7 +11,7 @@ create table rowless_lines (
   account_id uuid references accounts,
   core_id text collate "C",
   reference text,
-  is_replaced boolean not null default false,
+  replaced_by text collate "C",
   is_void boolean not null default false,
   primary key (account_id, core_id)
 );
@@ -42,6 +42,25 @@ begin
   return 'changed';
 end $$;
 
+-- For a hold whose charge got another row, since it was released first or the files came out of order.
+create function hand_over(hold uuid, heir uuid) returns void language plpgsql strict as $$
+begin
+  update transactions taker set note = concat_ws(E'\n', taker.note, giver.note) from transactions giver
+  where taker.id = heir and giver.id = hold and strpos(coalesce(taker.note, ''), giver.note) = 0;
+  insert into transaction_tags as link (transaction_id, tag_id, part)
+  select heir, tag_id, coalesce(shrunk_from, part) from transaction_tags where transaction_id = hold
+  on conflict (transaction_id, tag_id) do update set part = excluded.part where link.part is null;
+  perform fit_parts(heir);
+  update attachments set transaction_id = heir where transaction_id = hold;
+end $$;
+
+-- The live row of a line, or of the lines that have replaced it.
+create function row_of_line(line feed_line) returns uuid language sql stable return (
+  with recursive ids (core_id) as (
+    select (line).core_id
+    union select replaced_by from rowless_lines join ids using (core_id) where account_id = (line).account_id)
+  select id from transactions join ids using (core_id) where account_id = (line).account_id and not is_reversed limit 1);
+
 create function revise_row(own transactions, line feed_line, stated timestamptz) returns text language plpgsql as $$
 begin
   if own.is_reversed or (own.status = 'posted' and line.status = 'pending') then return 'unchanged'; end if;
@@ -56,20 +75,25 @@ end $$;
 
 -- Applies a line to the side of the movement or deposit that it reports. Null if it reports none that is free.
 create function settle_item(line feed_line, as_of timestamptz) returns text language plpgsql as $$
-declare movement money_movements; deposit deposits; side uuid;
+declare movement money_movements; deposit deposits; side uuid; second_hold uuid;
 begin
   select * into movement from money_movements
-  where confirmation_code = line.reference and status in ('processing', 'completed')
+  where confirmation_code = line.reference and status in ('scheduled', 'processing', 'completed')
     and (line.account_id, line.amount) in ((from_account_id, -amount), (to_account_id, amount));
   select * into deposit from deposits
   where confirmation_code = line.reference and status <> 'rejected' and (account_id, amount) = (line.account_id, line.amount);
   if movement.id is null and deposit.id is null then return null; end if;
   if line.status = 'pending' then return remember_line(line); end if;
+  if movement.status = 'scheduled' and line.status = 'posted' then
+    update money_movements set status = 'processing' where id = movement.id returning * into movement;
+    if movement.status = 'failed' then return null; end if;
+  end if;
   side := case when line.amount < 0 then movement.debit_id else coalesce(movement.credit_id, deposit.credit_id) end;
   if exists (select from transactions where id = side and core_id is not null) then return null; end if;
 
   -- The same id came before, pending and without its reference, and made a second hold.
-  update transactions set core_id = null, is_reversed = true where account_id = line.account_id and core_id = line.core_id;
+  update transactions set core_id = null, is_reversed = true where account_id = line.account_id and core_id = line.core_id
+  returning id into second_hold;
   if line.status = 'posted' then
     update money_movements set status = 'completed' where id = movement.id returning * into movement;
     update deposits set status = 'under_review' where id = deposit.id and status = 'submitted';
@@ -81,22 +105,26 @@ begin
     perform remember_line(line);
     return 'changed';
   end if;
-  return take_over_row(coalesce(side, movement.credit_id, deposit.credit_id), line, as_of);
+  side := coalesce(side, movement.credit_id, deposit.credit_id);
+  perform take_over_row(side, line, as_of);
+  perform hand_over(second_hold, side);
+  return 'changed';
 end $$;
 
 -- Answers added, changed or unchanged.
 create function apply_feed_line(line feed_line, as_of timestamptz) returns text language plpgsql as $$
-declare own transactions; held transactions; known rowless_lines; outcome text;
+declare own transactions; held transactions; released uuid; known rowless_lines; outcome text;
 begin
   select * into own from transactions where account_id = line.account_id and core_id = line.core_id;
   select * into held from transactions where account_id = line.account_id and core_id = line.pending_id;
+  if held.is_reversed then released := held.id; end if;
   if held.status = 'posted' then held := null; end if;
   select * into known from rowless_lines where account_id = line.account_id and core_id = line.core_id;
   line.reference := coalesce(line.reference, known.reference,
     (select reference from rowless_lines where account_id = line.account_id and core_id = line.pending_id));
 
   if own.id is null and (known.is_void or (known.core_id is not null and line.status = 'pending')
-      or (known.is_replaced and line.status = 'void')) then
+      or (known.replaced_by is not null and line.status = 'void')) then
     outcome := remember_line(line);
   elsif line.reference is not null and (own.id is null or (own.status = 'pending' and line.status <> 'pending')) then
     outcome := settle_item(line, as_of);
@@ -115,11 +143,19 @@ begin
 
   -- The hold that the line names is released even where the line has another row.
   if exists (select from transactions where id = held.id and core_id = line.pending_id) then
+    perform hand_over(held.id, row_of_line(line));
     update transactions set is_reversed = true where id = held.id;
     return 'changed';
   end if;
+  if released is not null and own.id is null and outcome <> 'unchanged' then
+    perform hand_over(released, row_of_line(line));
+  end if;
   return outcome;
 end $$;
+
+-- A step brings each new row's owner along, which spares a look-up for each row.
+create or replace trigger admit before insert on transactions for each row
+  when (new.core_as_of is null or new.user_id is null) execute function admit_transaction();
 
 -- One step of a file: all the lines of some customers. Lines that only add a row go in together, and ahead of the
 -- locks, which are therefore short. Strays are the lines that were added by themselves in spite of a reference.
@@ -133,9 +169,9 @@ begin
   -- An item is locked ahead of its accounts everywhere.
   perform from money_movements where confirmation_code in (select reference from unnest(lines)) order by id for no key update;
   perform from deposits where confirmation_code in (select reference from unnest(lines)) order by id for no key update;
-  insert into rowless_lines as known (account_id, core_id, is_replaced)
-  select distinct account_id, pending_id, true from unnest(lines) where pending_id is not null
-  on conflict (account_id, core_id) do update set is_replaced = true where not known.is_replaced;
+  insert into rowless_lines as known (account_id, core_id, replaced_by)
+  select account_id, pending_id, min(core_id) from unnest(lines) where pending_id is not null group by 1, 2
+  on conflict (account_id, core_id) do update set replaced_by = excluded.replaced_by where known.replaced_by is null;
 
   with repeated as materialized (
     select account_id, core_id from (
@@ -163,7 +199,7 @@ begin
   ), inserted as (
     insert into transactions (account_id, user_id, core_id, core_as_of, posted_at, amount, description, status)
     select account_id, user_id, core_id, stated, day, amount, description, status from sorted where kind = 'new' and not dry_run
-    returning 1
+    order by account_id, line returning 1
   ), locked as materialized (
     -- What lock_money takes and in its order, ahead of the triggers, so that no transfer meets a deadlock.
     select from accounts

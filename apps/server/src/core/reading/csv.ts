@@ -32,8 +32,9 @@ function separatorOf(sample: string): string {
   return (best > 0 && SEPARATORS[scores.lastIndexOf(best)]) || ',';
 }
 
-/** The parser leaves the quotes on a cell that has spaces after them. */
-const trimmed = (cell: string) => (cell.startsWith('"') ? cell.replace(/^"([^"]*)"\s+$/, '$1') : cell).trim();
+/** The parser leaves the quotes on a cell that has spaces after them. `="007"` keeps its zeros in a spreadsheet. */
+const trimmed = (cell: string) =>
+  (cell.includes('"') ? cell.replace(/^"([^"]*)"\s+$|^="([^"]*)"\s*$/, '$1$2') : cell).trim();
 
 async function* resumed(start: string, rest: AsyncIterable<string>) {
   yield start;

@@ -26,6 +26,8 @@ interface Header {
 /** A report's title may stand above its header. */
 const LAST_HEADER_LINE = 20;
 const LONGEST_QUOTE = 40;
+/** The last two are how SQL Server's and MySQL's exports write it. */
+const NO_VALUE = ['', 'NULL', '\\N'];
 
 /** `Account ID` and `accountId` are both `account_id`. */
 const headerKey = (name: string) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
@@ -51,7 +53,8 @@ function accept({ line, names, columns, missing }: Header): string[] {
 }
 
 function readCell(cell: string, column: PlacedColumn, file: FeedFile): unknown {
-  if (cell === '') return column.isOptional ? null : bad('is empty');
+  if (column.isOptional && NO_VALUE.includes(cell)) return null;
+  if (cell === '') bad('is empty');
   if (isGarbled(cell) || cell.includes('\0')) bad('is not UTF-8 text. Save the file as UTF-8');
   return column.read(cell, file);
 }

@@ -65,7 +65,8 @@ export async function stage({ db, file, say, showProgress }: Desk, layout: Colum
     showProgress(`Read ${count} lines`);
   };
   try {
-    await pMap(readLines(file, layout, say), insert, { concurrency: 1 });
+    // One batch is read while the one before it is stored.
+    await pMap(readLines(file, layout, say), insert, { concurrency: 2 });
   } catch (error) {
     if (!(error instanceof BadLine)) throw error;
     await noteProblems(db, [{ line: error.line, cause: error.message }]);

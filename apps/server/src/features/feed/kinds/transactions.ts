@@ -5,6 +5,8 @@ import { unknownAccounts } from '../staging';
 
 /** A customer's lines stay together, so a step can be longer. */
 const LINES_PER_STEP = 1000;
+/** A line that does more than add a row takes this many times as long, and its step's accounts are locked meanwhile. */
+const CHANGE_WEIGHT = 20;
 
 /** A core may keep a confirmation code in lower case, or without its hyphens. */
 function readReference(cell: string): string {
@@ -45,17 +47,27 @@ export const transactions: FeedKind<typeof columns, { lines: string }> = {
         select *, first_value(amount) over (partition by account_id, transaction_id order by line) as first
         from (select line, account_id, transaction_id, amount from ${postedLines} s) s) repeated
       where amount <> first`,
+    sql`
+      select line, 'it would make the balance too large' from (
+        select line, current_balance + sum(s.amount) over (partition by a.id) as balance
+        from staged s join accounts a on a.core_id = s.account_id
+        where abs(s.amount) >= 1e6 and not exists (select from transactions where account_id = a.id and core_id = transaction_id)) large
+      where abs(balance) >= 1e12`,
   ],
   // The ledger holds no row of 0.00: such a hold is left out, and one that posts as 0.00 is void.
   rows: sql`
-    with owners as (
-      select user_id, ((sum(sum(lines)) over (order by user_id) - sum(lines))::bigint / ${sql.lit(LINES_PER_STEP)}) as step
-      from (select account_id, count(*) as lines from staged group by account_id) s join accounts a on a.core_id = s.account_id
-      group by user_id),
+    with weights as (
+      select a.user_id, sum(case when s.status <> 'posted' or coalesce(pending_id, reference) is not null
+        or (t.status, t.posted_at, t.description) <> ('posted', date, s.description)
+        then ${sql.lit(CHANGE_WEIGHT)} else 1 end) as weight
+      from staged s join accounts a on a.core_id = s.account_id
+      left join transactions t on t.account_id = a.id and t.core_id = s.transaction_id group by a.user_id),
+    owners as (
+      select user_id, (sum(weight) over (order by user_id) - weight)::bigint / ${sql.lit(LINES_PER_STEP)} as step from weights),
     fed as materialized (select step, core_id, id, user_id, fed_from from owners join accounts using (user_id))
     select array_agg((line, a.id, user_id, fed_from, transaction_id, date, amount, description,
       case when amount = 0 then 'void' else coalesce(status, 'posted') end,
-      nullif(pending_id, transaction_id), reference)::feed_line order by a.id, line)::text as lines
+      nullif(pending_id, transaction_id), reference)::feed_line)::text as lines
     from staged s join fed a on a.core_id = s.account_id
     where amount <> 0 or status is distinct from 'pending' group by step`,
   rowsPerStep: 1,
