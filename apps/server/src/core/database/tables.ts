@@ -367,9 +367,9 @@ export interface RefreshTokens {
 export interface RowlessLines {
   accountId: string;
   coreId: string;
-  isReplaced: Generated<boolean>;
   isVoid: Generated<boolean>;
   reference: string | null;
+  replacedBy: string | null;
 }
 
 export interface RunningBackup {
