@@ -7,7 +7,7 @@ export type Worth = z.output<typeof worth>;
 
 const monthWorth = worth.extend({
   month: z.string().describe('YYYY-MM'),
-  accountsMissing: z.number().describe('Outside accounts that have no data this early, and are left out'),
+  accountsMissing: z.number().describe('Accounts that have no data this early, and are left out'),
 });
 export type MonthWorth = z.output<typeof monthWorth>;
 

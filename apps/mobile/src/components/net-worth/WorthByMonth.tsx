@@ -1,5 +1,5 @@
 import { cents, formatMoney, toCents } from '@bank/contract/money';
-import type { MonthWorth } from '@bank/contract/wire/net-worth';
+import type { MonthWorth, Worth } from '@bank/contract/wire/net-worth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,13 +12,14 @@ import { Text } from '../kit/Text';
 
 const MONTHS_SHOWN = 12;
 
-export function WorthByMonth({ months }: { months: MonthWorth[] }) {
+export function WorthByMonth({ now, months }: { now: Worth; months: MonthWorth[] }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'netWorth' });
   const [chosen, setChosen] = useState<string>();
   const last = months.length - 1;
   const index = months.findIndex(({ month }, place) => month === chosen || place === last);
   const [before, shown] = [months[index - 1], months[index]];
-  if (!shown || last === 0) return null;
+  const net = toCents((index === last || !shown ? now : shown).net);
+  if (!shown || last === 0) return <Money variant="hero" centered amount={net} />;
 
   const end = months.length - Math.floor((last - index) / MONTHS_SHOWN) * MONTHS_SHOWN;
   const bars = months.slice(0, end).slice(-MONTHS_SHOWN);
@@ -29,7 +30,7 @@ export function WorthByMonth({ months }: { months: MonthWorth[] }) {
   // An account whose data starts this month is no gain or loss.
   const change =
     before?.accountsMissing === shown.accountsMissing &&
-    formatMoney(cents(toCents(shown.net) - toCents(before.net)), { signed: true });
+    formatMoney(cents(net - toCents(before.net)), { signed: true });
   return (
     <Card>
       <View style={styles.top}>
@@ -37,7 +38,7 @@ export function WorthByMonth({ months }: { months: MonthWorth[] }) {
           <Text variant="label" ink="second">
             {index === last ? t('now') : t('endOf', { month: formatMonth(shown.month) })}
           </Text>
-          <Money variant="heading" amount={toCents(shown.net)} />
+          <Money variant="figure" amount={net} />
         </View>
         <IconButton bare icon="chevron-back" label={t('earlier')} {...step(-1)} />
         <IconButton bare icon="chevron-forward" label={t('later')} {...step(1)} />

@@ -47,15 +47,8 @@ export function NetWorthScreen({ navigation }: ScreenProps<'NetWorth'>) {
   return (
     <Screen header={<Header title={t('title')} />} onRefresh={refreshEverything}>
       <OfflineBanner inset updatedAt={updatedAt} />
-      <View>
-        <Money variant="hero" centered amount={toCents(worth.net)} />
-        {largestFirst.some((account) => account.availableBalance !== account.currentBalance) && (
-          <Text variant="detail" ink="second" centered>
-            {t('pendingLeftOut')}
-          </Text>
-        )}
-      </View>
-      {months.items ? <WorthByMonth months={months.items} /> : <NotLoaded {...months} />}
+      <WorthByMonth now={worth} months={months.items ?? []} />
+      {!months.items && <NotLoaded {...months} />}
       {(['assets', 'debts'] as const).map((side) => {
         const listed = largestFirst.filter((account) => sideOf(account) === side);
         return (
@@ -69,6 +62,11 @@ export function NetWorthScreen({ navigation }: ScreenProps<'NetWorth'>) {
           )
         );
       })}
+      {largestFirst.some((account) => account.availableBalance !== account.currentBalance) && (
+        <Text variant="detail" ink="second">
+          {t('pendingLeftOut')}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import type { Database } from '../../core/database/connection';
 
 /** Months are `YYYY-MM`, and lists are oldest first. */
 export interface AccountHistory {
-  isExternal: boolean;
+  /** It already held or owed money when its data starts. */
+  predatesData: boolean;
   balance: string;
   /** The month from which the balance follows from the rows. */
   since: string;
@@ -15,7 +16,8 @@ export interface AccountHistory {
 
 export async function readHistories(db: Database, userId: string): Promise<AccountHistory[]> {
   const { rows } = await sql<AccountHistory>`
-    select is_external, current_balance as balance,
+    select current_balance as balance,
+      is_external or exists (select from transactions where account_id = accounts.id and is_opening) as predates_data,
       to_char(least(coalesce(balance_as_of, opened_on), bank_today()), 'YYYY-MM') as since,
       case when closed_on <= bank_today() then to_char(closed_on, 'YYYY-MM') end as closed_in,
       array(

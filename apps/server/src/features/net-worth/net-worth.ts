@@ -8,7 +8,7 @@ const MAX_MONTHS = 120;
 
 /** A month's closing balance is the latest known by then, or else the earliest, moved by the rows between the two. */
 function timelineOf(
-  { isExternal, balance, since, closedIn, moved, stated }: AccountHistory,
+  { predatesData, balance, since, closedIn, moved, stated }: AccountHistory,
   thisMonth: string,
 ) {
   const totals = moved.map(({ month, amount }) => ({ month, amount: toCents(amount) }));
@@ -21,7 +21,7 @@ function timelineOf(
   const [earliest = current] = known;
   const firstMoved = totals[0]?.month ?? since;
   return {
-    isExternal,
+    predatesData,
     hasDataBy: (month: string) => earliest.since <= month || firstMoved <= month,
     closingBalance(month: string): Cents {
       if (closedIn !== null && closedIn <= month) return cents(0);
@@ -42,7 +42,7 @@ export async function readNetWorth(db: Database, userId: string) {
   const byMonth = [];
   let month = thisMonth;
   while (byMonth.length < MAX_MONTHS && accounts.some(({ hasDataBy }) => hasDataBy(month))) {
-    const missing = accounts.filter(({ isExternal, hasDataBy }) => isExternal && !hasDataBy(month));
+    const missing = accounts.filter(({ predatesData, hasDataBy }) => predatesData && !hasDataBy(month));
     byMonth.unshift({ month, accountsMissing: missing.length, ...worthIn(month) });
     month = addDays(`${month}-01`, -1).slice(0, 7);
   }
