@@ -4,6 +4,7 @@ import { onPushTap, showArrivingPushes } from '../core/device/notifications';
 import { refreshEverything } from '../core/query/query-client';
 import { usePushRegistration } from '../features/alerts/application/usePushRegistration';
 import { useAppHidden } from '../features/lock/application/app-hidden';
+import { lock } from '../features/lock/application/lock';
 
 /** Mounted only past the sign-in. While the app is hidden it leaves a tap with the system. */
 export function PushListener() {
@@ -14,6 +15,8 @@ export function PushListener() {
   useEffect(() => {
     if (hidden) return;
     return onPushTap((accountId) => {
+      // The screen that asked for the passcode is being left, so giving it would confirm nothing.
+      void lock.leaveTask();
       void refreshEverything();
       if (accountId) navigation.navigate('Account', { accountId });
       else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });

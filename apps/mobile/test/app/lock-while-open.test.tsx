@@ -1,8 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { addFakePayee } from '../../src/core/api/fake/fake-rows';
+import { asyncStorage } from '../device/@react-native-async-storage+async-storage';
 import { appFiles } from '../device/expo-file-system';
 import { imagePicker } from '../device/expo-image-picker';
 import { SecurityLevel, sensor } from '../device/expo-local-authentication';
+import { tapPush } from '../device/expo-notifications';
 import {
   addFakeAccount,
   addFakeTransaction,
@@ -11,6 +13,7 @@ import {
   fill,
   launch,
   press,
+  restart,
   screen,
   sees,
   signIn,
@@ -20,6 +23,7 @@ import {
 } from '../support/app';
 import { finishFirstSignIn, unlock } from '../support/lock';
 import { MINUTE, movableClocks } from '../support/lock-phone';
+import { setOffline } from '../support/network';
 
 const pass = movableClocks();
 
@@ -38,7 +42,7 @@ async function untouchedFor(minutes) {
   return useLock.getState().phase;
 }
 
-test('biometrics confirm a first payment, and a lock in between calls it off', async () => {
+test('biometrics confirm a first payment, and a lock or a tapped push in between calls it off', async () => {
   sensor.level = SecurityLevel.BIOMETRIC_STRONG;
   const api = bankWithRow();
   addFakePayee(api.bank, { kind: 'person', name: 'Ada Moss', email: 'ada@example.com', paidBefore: false });
@@ -59,6 +63,10 @@ test('biometrics confirm a first payment, and a lock in between calls it off', a
   expect(await untouchedFor(5)).toBe('locked');
   await unlock();
   expect([api.bank.movements, sensor.prompts]).toEqual([[], ['Pay $25.00 to Ada Moss']]);
+  await tap('Confirm');
+  await act(async () => tapPush({ accountId: api.bank.accounts[0].id }));
+  await sees('Corner Bakery');
+  await tap('Back');
   sensor.recognises = async () => true;
   await tap('Confirm');
   await sees('Payment sent');
@@ -102,4 +110,25 @@ test('a picker holds the lock off, and Home says so when Android killed the app 
   await sees('No photo was added to Corner Bakery');
   await tap('Close');
   expect(screen.queryByText('No photo was added to Corner Bakery')).toBeNull();
+});
+
+test('an unsent note that cannot be read after unlocking is not written over, and returns', async () => {
+  const api = bankWithRow();
+  const openRow = () => tap('Everyday').then(() => tap('Corner Bakery'));
+  await signIn(api);
+  await openRow();
+  await setOffline(api, true);
+  await fill({ Note: 'Not sent yet' });
+  await tap('Back');
+  const [name, sealed] = [...asyncStorage.items].find(([key]) => key.startsWith('user:draft.'));
+
+  asyncStorage.items.set(name, 'unreadable');
+  await restart(api);
+  await openRow();
+  await sees('This phone could not read its unsent notes');
+  await fill({ Note: 'Written over' });
+  expect(asyncStorage.items.get(name)).toBe('unreadable');
+  asyncStorage.items.set(name, sealed);
+  await act(appModule('features/drafts/application/drafts').restoreDrafts);
+  await screen.findByDisplayValue('Not sent yet');
 });

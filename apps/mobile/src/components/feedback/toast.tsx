@@ -25,7 +25,8 @@ export function toast(message: Message): void {
     visibilityTime: message.action || message.failed || message.news ? 7000 : 2500,
   });
   // The lock hides the card, but an announcement would still be read aloud.
-  if (!isAppHidden()) AccessibilityInfo.announceForAccessibility(message.title);
+  if (isAppHidden()) return;
+  AccessibilityInfo.announceForAccessibility([message.title, message.detail].filter(Boolean).join('\n'));
 }
 
 export const toastError = (error: unknown) => toast({ title: errorMessage(error), failed: true });

@@ -1,7 +1,7 @@
 export const lock = {
   unlockTitle: 'Enter your passcode',
   unlockHint: '{{bankName}} is locked.',
-  confirmHint: '{{why}} Enter your passcode to confirm that it is you.',
+  confirmHint: '{{why}}\nEnter your passcode to confirm.',
   newPayee: {
     action: 'Pay {{amount}} to {{name}}',
     why: 'This payee is new or has changed.',
