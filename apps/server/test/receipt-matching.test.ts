@@ -63,6 +63,12 @@ test.each([
   expect(verdict(lines, [['-42.80', undefined, postedAt]])).toMatchObject({ sure, candidates: [0] });
 });
 
+test("while its own charge may be on the way, last week's equal one is not offered", () => {
+  const lastWeek = [['-42.80', undefined, '2026-02-25']];
+  const offered = (today) => verdict(slips.store(dinner), lastWeek, { today }).candidates;
+  expect([DAY, '2026-03-09', '2026-03-10'].map(offered)).toEqual([[], [], [0]]);
+});
+
 test('the charge settles the order of the date', () => {
   const lines = ['Seabright Inn', '03/04/26', 'Total 216.47'];
   expect(verdict(lines, []).date).toBe('2026-03-04');
@@ -133,6 +139,7 @@ test.each([
   ['Amount due\n$41', 4100],
   ['Total 41.20\nAmount paid 41.20\nBalance due 0.00', 4120],
   ['Total tax 1.20\nTotal with tax 41.20\nYou saved 50.00', 4120],
+  ['Gross amt 38.00\nNet amt 41.20', 4120],
   ['Cash 50.00\nChange 8.80', 4120],
 ])('the total of %j', (text, total) => {
   expect(factsOf(text).totals[0]).toBe(total);
@@ -145,6 +152,7 @@ test.each([
   ['WHOLE FOODS MARKET', 'Wholefds Mkt', true],
   ['Walmart', 'Wal-Mart', true],
   ['GREENLEAE PHARMACY', 'Greenleaf Pharmacy', true],
+  ['DAK & ANVIL HARDWARE', 'Oak & Anvil Hardware', true],
   ['CVS pharmacy', 'CVS/Pharmacy', true],
   ['Greenleaf Pharmacy', 'CVS/Pharmacy', false],
   ['Juniper Coffee Roasters', 'Blue Bottle Coffee', false],

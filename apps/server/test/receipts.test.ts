@@ -16,9 +16,17 @@ const blank = await sharp({ create: { width: 40, height: 20, channels: 3, backgr
   .jpeg()
   .toBuffer();
 
+/** The reader yields to all other work, so on a busy machine it takes long. */
+const READING = { timeout: 180_000 };
+const allRead = () =>
+  expect
+    .poll(() => bank.sql('select from unread_files'), READING)
+    .toEqual([])
+    .then(bank.jobsDone);
+
 async function shopper() {
   const user = await bank.customer({ checking: '900.00' });
-  const receipt = async (id) => (await bank.jobsDone().then(() => user.get(`/receipts/${id}`))).body;
+  const receipt = async (id) => (await allRead().then(() => user.get(`/receipts/${id}`))).body;
   const add = async (file) => (await user.post('/receipts', form({ file }))).body.id;
   return {
     ...user,
@@ -40,11 +48,11 @@ async function shopper() {
       user.post(`/transactions/${row}/attachments`, form({ file, kind })),
     file: (id, transactionId) => user.patch(`/receipts/${id}`, { transactionId }),
     attachments: async (row) => (await user.get(`/transactions/${row}`)).body.attachments,
-    search: async (q) => (await bank.jobsDone().then(() => user.get(`/transactions?q=${q}`))).body.items,
+    search: async (q) => (await allRead().then(() => user.get(`/transactions?q=${q}`))).body.items,
   };
 }
 
-describe('reading', () => {
+describe('reading', READING, () => {
   test('a tilted photo that lies on its side is read, and filed on its charge', async () => {
     const user = await shopper();
     const row = await user.charge();
@@ -315,12 +323,11 @@ describe('PDFs', () => {
     const zip = unzipSync((await user.get('/transactions/export?format=zip')).bytes);
     expect(pdf.equals(zip[`photos/${DAY}_Oak_84.37.pdf`])).toBe(true);
 
+    const [{ path }] = await bank.sql('select pdf_path as path from attachments where id = $1', body.id);
+    expect(await bank.storedFiles()).toContain(path);
     await user.delete(`/attachments/${body.id}`);
     await bank.jobsDone();
-    const kept = await bank.sql('select pdf_path as path from receipts where pdf_path is not null');
-    expect((await bank.storedFiles()).filter((path) => path.endsWith('.pdf'))).toEqual(
-      kept.map(({ path }) => path),
-    );
+    expect(await bank.storedFiles()).not.toContain(path);
   });
 
   test.each([

@@ -5,8 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { TOTP } from 'otpauth';
 import { expect, inject, onTestFinished, test } from 'vitest';
+import { drawReceipt } from '../src/sandbox/receipts/draw-receipt';
 import { startServer } from '../src/server';
-import { createDatabase, DATA_KEY, useBank } from './support/bank';
+import { createDatabase, DATA_KEY, filesUnder, useBank } from './support/bank';
 import { customerWithEverything, readAll } from './support/full-customer';
 import { httpClient } from './support/http';
 import { operator, PASSWORD } from './support/operator';
@@ -166,3 +167,16 @@ test.each([
 test.each(fs.readdirSync(RELEASES))('what release %s stored opens whole', (version) =>
   expectToOpenWhole(join(RELEASES, version)),
 );
+
+test('search reads a photo that release 1.1.0 stored', async () => {
+  const release = join(RELEASES, '1.1.0');
+  const env = await restore(release);
+  const photo = filesUnder(env.FILES_DIR).find((path) => path.startsWith('attachments'));
+  fs.writeFileSync(join(env.FILES_DIR, photo), await drawReceipt(['Cordless drill 79.00']));
+  const server = await startServer(env);
+  onTestFinished(server.stop);
+  const { username } = JSON.parse(fs.readFileSync(join(release, 'expected.json'), 'utf8'));
+  const user = await operator({ url: () => server.url }).signIn(username);
+  const found = async () => (await user.get('/transactions?q=drill')).body.items;
+  await expect.poll(found, { timeout: 50_000, interval: 500 }).toMatchObject([{ attachmentCount: 1 }]);
+});

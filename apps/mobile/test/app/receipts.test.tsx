@@ -35,6 +35,8 @@ async function add(control, source) {
 test('receipts added offline outlast a restart, and reach the bank once each, a long one still readable', async () => {
   const api = createFakeApi();
   const [receipts, files] = [[], []];
+  // As a part of the bank, a change to them shows in its feed.
+  Object.assign(api.bank, { receipts });
   api.scripted['GET /receipts'] = (_bank, { query }) => ({
     items: receipts.filter(({ state }) => query.state.includes(state)),
   });

@@ -19,17 +19,18 @@ const TRIES = 4;
 const TRY_EVERY_MS = 60_000;
 
 const saved = userEntry<Removal[]>('photoRemovals');
-const shown = perSignIn(() => createStore<{ removals: Removal[] }>(() => ({ removals: [] })));
+const shown = perSignIn(() => createStore<{ removals?: Removal[] }>(() => ({})));
 const inTurn = oneAtATime();
 
 function change(next: (removals: Removal[]) => Removal[]): Promise<Removal[]> {
   const signIn = currentSignIn();
   const store = shown();
   return inTurn(async () => {
-    const before = (await saved.read()) ?? [];
+    const before = store.getState().removals ?? (await saved.read()) ?? [];
     const removals = next(before);
-    if (signIn.ended || before.length + removals.length === 0) return [];
-    if (removals !== before) await saved.write(removals);
+    if (signIn.ended) return [];
+    // On a full disk, removing a photo must still work.
+    if (removals !== before) await saved.write(removals).catch(() => undefined);
     store.setState({ removals });
     return removals;
   });
@@ -56,7 +57,7 @@ async function finishRemovals(online: boolean): Promise<null> {
 
 export function useFinishRemovals(enabled: boolean): void {
   const online = useOnline();
-  const latest = useStore(shown(), ({ removals }) => removals.at(-1)?.id);
+  const latest = useStore(shown(), ({ removals }) => removals?.at(-1)?.id);
   useQuery({
     queryKey: ['photoRemovals', online, latest],
     queryFn: () => finishRemovals(online),
@@ -71,5 +72,5 @@ export function useFinishRemovals(enabled: boolean): void {
 /** Tells the bank's photos from those that the user has removed, and that are still to be deleted there. */
 export function useIsWanted(): (photo: { id: string }) => boolean {
   const { removals } = useStore(shown());
-  return (photo) => !removals.some(({ id }) => id === photo.id);
+  return (photo) => !removals?.some(({ id }) => id === photo.id);
 }

@@ -106,7 +106,11 @@ export function judge(facts: Facts, ledger: Ledger) {
   const matches = compare(facts, ledger);
   const [only, ...others] = fitting(facts, matches, ledger).filter(({ id }) => !ledger.declined.includes(id));
   const sure = others.length === 0 && !only?.isTaken ? only : undefined;
-  const offered = matches.filter(likelihood).sort((a, b) => likelihood(b) - likelihood(a));
+  // While its own charge may be on the way, last week's equal coffee is no offer.
+  const isFresh = facts.dates.flatMap(postingDays).includes(ledger.today);
+  const offered = matches
+    .filter((match) => likelihood(match) && (match.date || !isFresh))
+    .sort((a, b) => likelihood(b) - likelihood(a));
   return {
     sure: sure?.id,
     candidates: offered.slice(0, MAX_CANDIDATES).map(({ id }) => id),
