@@ -7,6 +7,7 @@ export const TOUR = [
   { taps: ['Home'], shows: 'Total cash' },
   { taps: ['Home', 'Everyday'], shows: /^[-+]\$\d/ },
   { taps: ['Home', 'Everyday', /-\$\d/], shows: 'Note' },
+  { taps: ['Home', 'Everyday', /-\$\d/, /split/i], shows: 'Save split' },
   { taps: ['Home', 'Search'], shows: /^[-+]\$\d/ },
   { taps: ['Home', 'Add outside account'], shows: 'Nickname' },
   { taps: ['Home', /Balance stated/, 'Past imports'], shows: 'Choose a file' },

@@ -33,7 +33,6 @@ export function AccountHero({ account }: { account: Account }) {
           )}
           <Pill label={t(`accounts.types.${account.type}`)} tone={ACCOUNT_LOOKS[account.type].tone} />
           <Pill label={maskedNumber(account)} />
-          <Pill label={account.institution.name} />
         </View>
       </View>
       {account.currentBalance !== account.availableBalance && (

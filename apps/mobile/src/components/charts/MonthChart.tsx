@@ -48,7 +48,7 @@ export function MonthChart({ label, months, tone, isSelected, onSelect }: Props)
             <View style={styles.plot}>
               <View style={[styles.bar, bar]} />
             </View>
-            <View aria-hidden>
+            <View aria-hidden style={styles.name}>
               <Text variant="tiny" centered maxFontSizeMultiplier={1.3} ink={selected ? 'main' : 'third'}>
                 {name[0]}
               </Text>
@@ -68,6 +68,7 @@ export function MonthChart({ label, months, tone, isSelected, onSelect }: Props)
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   month: { flex: 1, gap: 6 },
+  name: { marginHorizontal: -8, pointerEvents: 'none' },
   plot: { height: HEIGHT, justifyContent: 'flex-end', alignItems: 'center' },
   bar: { width: '68%', maxWidth: 32, borderRadius: 5 },
 });

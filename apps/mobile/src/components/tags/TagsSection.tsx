@@ -1,23 +1,20 @@
-import { checkTagName, tagNamed } from '@bank/contract/tags';
+import { tagNamed } from '@bank/contract/tags';
 import type { RowTag, Transaction } from '@bank/contract/wire/transactions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../core/api/connectivity';
 import { haptics } from '../../core/device/haptics';
-import { errorMessage, refusalMessage } from '../../core/i18n/messages';
+import { errorMessage } from '../../core/i18n/messages';
 import { addTag, removeTag, useShownTags } from '../../features/tags/application/row-tags';
-import { useTagOffers } from '../../features/tags/application/useTagOffers';
 import { space, TOUCH_TARGET } from '../../theme/tokens';
-import { ErrorText } from '../feedback/announcements';
 import { toast } from '../feedback/toast';
-import { TextBox } from '../inputs/TextBox';
 import { Button } from '../kit/Button';
-import { Icon } from '../kit/Icon';
 import { SectionCaption } from '../kit/RowGroup';
 import { Text } from '../kit/Text';
 import { DiscardGuard } from '../overlays/DiscardGuard';
 import { TagChip } from './TagChip';
+import { TagChips, TagField } from './TagField';
 import { useSingleTap } from './useSingleTap';
 
 /** The user's latest change. A removed tag's part of a split comes back with it. */
@@ -31,8 +28,6 @@ export function TagsSection({ row }: { row: Transaction }) {
   const [last, setLast] = useState<Change>();
   const singleTap = useSingleTap();
   const tags = useShownTags(row);
-  const { tags: offered, newName } = useTagOffers(row.id, typed, tags);
-  const refusal = newName === undefined ? undefined : checkTagName(newName);
 
   // A toast, since the user may have left this screen by the time the bank refuses.
   const report = (title: string, error: unknown) => {
@@ -40,7 +35,6 @@ export function TagsSection({ row }: { row: Transaction }) {
     toast({ title, detail: errorMessage(error), failed: true });
   };
   const add = (name: string, amount?: RowTag['amount']) => {
-    if (tagNamed(tags, name)) return;
     haptics.tap();
     setLast({ name, added: true });
     addTag(row, name, amount).catch((error: unknown) => {
@@ -52,13 +46,6 @@ export function TagsSection({ row }: { row: Transaction }) {
     haptics.tap();
     setLast({ ...tag, added: false });
     removeTag(row, tag).catch((error: unknown) => report(t('tags.notRemoved', { name: tag.name }), error));
-  };
-  const choose = (name: string) => {
-    setTyped('');
-    add(name);
-  };
-  const addTyped = () => {
-    if (online && !checkTagName(typed)) choose(typed.trim());
   };
   const lastOnRow = last && tagNamed(tags, last.name);
   const undo = ({ name, amount }: Change) => {
@@ -84,7 +71,7 @@ export function TagsSection({ row }: { row: Transaction }) {
         )}
       </View>
       {tags.length > 0 && (
-        <View style={styles.chips}>
+        <TagChips>
           {tags.map((tag) => (
             <TagChip
               key={tag.name}
@@ -95,47 +82,21 @@ export function TagsSection({ row }: { row: Transaction }) {
               onPress={singleTap(() => remove(tag))}
             />
           ))}
-        </View>
+        </TagChips>
       )}
-      <TextBox
+      <TagField
+        transactionId={row.id}
         label={t('tags.field')}
-        placeholder={t('tags.field')}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={addTyped}
-        invalid={Boolean(refusal)}
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        leading={<Icon name="pricetag-outline" size={18} ink="third" />}
+        applied={tags}
+        typed={typed}
+        onType={setTyped}
+        onChoose={({ name }) => add(name)}
+        singleTap={singleTap}
       />
-      {refusal && <ErrorText>{refusalMessage(refusal)}</ErrorText>}
       {!online && (
         <Text variant="detail" ink="second">
           {t('tags.offline')}
         </Text>
-      )}
-      {online && (offered.length > 0 || newName !== undefined) && (
-        <View role="group" aria-label={t('tags.suggestions')} style={styles.chips}>
-          {offered.map((tag) => (
-            <TagChip
-              key={tag.id}
-              hollow
-              tag={tag}
-              icon="add"
-              aria-label={t('tags.add', { name: tag.name })}
-              onPress={singleTap(() => choose(tag.name))}
-            />
-          ))}
-          {newName !== undefined && !refusal && (
-            <TagChip
-              hollow
-              tag={{ name: t('tags.create', { name: newName }), color: 'grey' }}
-              icon="add"
-              onPress={singleTap(addTyped)}
-            />
-          )}
-        </View>
       )}
       <DiscardGuard dirty={typed.trim() !== ''} screensToLeave={0} />
     </View>
@@ -153,5 +114,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  chips: { marginVertical: -space.xs, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
 });

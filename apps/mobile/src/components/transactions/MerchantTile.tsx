@@ -1,3 +1,4 @@
+import { merchantOf } from '@bank/contract/merchants';
 import { isDebit } from '@bank/contract/transactions';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +43,7 @@ export function MerchantTile({ row, size }: { row: Transaction; size?: number })
   if (row.isOpening) return <IconTile round name="flag-outline" tone="neutral" size={size} />;
   if (row.isTransfer) return <IconTile round name="swap-horizontal" tone="purple" size={size} />;
   const tone = tag ? tagTone(tag.color) : isDebit(row) ? 'neutral' : 'success';
-  return <InitialTile name={row.merchant ?? row.description} tone={tone} size={size} />;
+  return <InitialTile name={merchantOf(row)} tone={tone} size={size} />;
 }
 
 const styles = StyleSheet.create({

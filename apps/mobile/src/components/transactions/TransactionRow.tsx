@@ -1,3 +1,4 @@
+import { merchantOf } from '@bank/contract/merchants';
 import { searchWords } from '@bank/contract/search';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { memo } from 'react';
@@ -44,7 +45,7 @@ export const TransactionRow = memo(function TransactionRow({
   onLongPress,
 }: Props) {
   const { t } = useTranslation();
-  const name = row.merchant ?? row.description;
+  const name = merchantOf(row);
   const words = searchWords(filter.q ?? '');
   const elsewhere = words.filter((word) => !holdsAnyWord(name, [word]));
   const excerpt = noteExcerpt(row.note ?? '', words) ?? noteExcerpt(row.description, elsewhere);

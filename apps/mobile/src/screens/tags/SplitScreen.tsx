@@ -1,5 +1,7 @@
+import { merchantOf } from '@bank/contract/merchants';
 import { isSplit, MAX_PARTS } from '@bank/contract/parts';
 import type { Transaction } from '@bank/contract/wire/transactions';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -16,7 +18,8 @@ import { Screen } from '../../components/layout/Screen';
 import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuard';
 import { ShareField, UntaggedShare } from '../../components/splits/ShareField';
 import { SplitBar } from '../../components/splits/SplitBar';
-import { SplitTagPicker } from '../../components/splits/SplitTagPicker';
+import { TagField } from '../../components/tags/TagField';
+import { useSingleTap } from '../../components/tags/useSingleTap';
 import { useSplitForm } from '../../features/tags/application/useSplitForm';
 import { useTransaction } from '../../features/transactions/application/useTransaction';
 import type { ScreenProps } from '../../navigation/routes';
@@ -30,6 +33,8 @@ function SplitEditor({ row }: { row: Transaction }) {
   const form = useSplitForm(row, (saved) =>
     finish(t(isSplit(saved) ? 'transactions.splits.saved' : 'transactions.splits.removed')),
   );
+  const [typed, setTyped] = useState('');
+  const singleTap = useSingleTap();
   const { shares, whole } = form;
   const evenly = shares.length > 1 && (
     <Button compact variant="secondary" label={t('transactions.splits.evenly')} onPress={form.splitEvenly} />
@@ -39,7 +44,7 @@ function SplitEditor({ row }: { row: Transaction }) {
       <View style={styles.top}>
         <SideBySide beside={evenly}>
           <Text variant="label" ink="second" numberOfLines={2}>
-            {row.merchant ?? row.description}
+            {merchantOf(row)}
           </Text>
           <Money variant="figure" amount={whole} />
         </SideBySide>
@@ -71,7 +76,17 @@ function SplitEditor({ row }: { row: Transaction }) {
         </>
       )}
       <ErrorNotice message={form.problem} />
-      {shares.length < MAX_PARTS && <SplitTagPicker transactionId={row.id} form={form} />}
+      {shares.length < MAX_PARTS && (
+        <TagField
+          transactionId={row.id}
+          label={t('transactions.splits.addTag')}
+          applied={shares.map(({ tag }) => ({ id: tag.name, ...tag }))}
+          typed={typed}
+          onType={setTyped}
+          onChoose={form.add}
+          singleTap={singleTap}
+        />
+      )}
       <OfflineNotice />
       <Button
         label={t('transactions.splits.save')}
@@ -89,7 +104,7 @@ function SplitEditor({ row }: { row: Transaction }) {
           onPress={form.unsplit}
         />
       )}
-      <DiscardGuard dirty={form.dirty} screensToLeave={screensToLeave} />
+      <DiscardGuard dirty={form.dirty || typed.trim() !== ''} screensToLeave={screensToLeave} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import {
   workOutSplit,
   type Line,
   type Share,
-  type SplitTag,
+  type ChosenTag,
   type Unit,
 } from '../domain/split';
 
@@ -51,10 +51,10 @@ export function useSplitForm(row: Transaction, onSaved: (saved: Transaction) => 
     dirty: edited !== undefined,
     saving: isPending,
     problem: split.refusal ? refusalMessage(split.refusal) : lastingMessage(error),
-    type: ({ name }: SplitTag, text: string) =>
+    type: ({ name }: ChosenTag, text: string) =>
       setEdited(lines.map((line) => (line.tag.name === name ? { ...line, text, unit, open: false } : line))),
-    add: (tag: SplitTag) => setEdited([...lines, newLine(tag)]),
-    drop: ({ name }: SplitTag) => setEdited(lines.filter(({ tag }) => tag.name !== name)),
+    add: (tag: ChosenTag) => setEdited([...lines, newLine(tag)]),
+    drop: ({ name }: ChosenTag) => setEdited(lines.filter(({ tag }) => tag.name !== name)),
     splitEvenly: () => setEdited(evenLines(lines, whole)),
     save: () => {
       setSubmitted(true);

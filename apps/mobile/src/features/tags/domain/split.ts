@@ -17,10 +17,10 @@ export type Unit = 'amount' | 'percent';
 const WHOLE_PERCENT = 10_000;
 
 /** A tag that the bank has not created yet has no id. */
-export type SplitTag = Pick<TagLabel, 'name' | 'color'> & { id?: string };
+export type ChosenTag = Pick<TagLabel, 'name' | 'color'> & { id?: string };
 
 export interface Line {
-  tag: SplitTag;
+  tag: ChosenTag;
   /** Empty for the whole transaction. */
   text: string;
   unit: Unit;
@@ -29,7 +29,7 @@ export interface Line {
 }
 
 export interface Share {
-  tag: SplitTag;
+  tag: ChosenTag;
   /** What its field shows. */
   text: string;
   /** Undefined for the whole transaction. */
@@ -43,7 +43,7 @@ export const percentOf = (part: Cents, whole: Cents): number =>
 
 export const sizeOf = ({ amount }: Pick<Transaction, 'amount'>): Cents => magnitude(toCents(amount));
 
-export const newLine = (tag: SplitTag): Line => ({ tag, text: '', unit: 'amount', open: true });
+export const newLine = (tag: ChosenTag): Line => ({ tag, text: '', unit: 'amount', open: true });
 
 /** In an earlier split, a tag left whole and a rest left untagged were the user's choices. */
 export const linesOf = (row: Pick<Transaction, 'amount' | 'tags'>): Line[] =>
