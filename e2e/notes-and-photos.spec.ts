@@ -36,7 +36,7 @@ async function choose(page, app, ...buffers) {
 const showsPicture = (image) =>
   expect.poll(() => image.evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
 
-/** Two fingers, side by side at the screen's centre, that go from one distance apart to another. */
+/** Two fingers, side by side at the screen's center, that go from one distance apart to another. */
 async function pinch(page, from, to) {
   const browser = await page.context().newCDPSession(page);
   const touch = (type, apart) =>

@@ -44,7 +44,7 @@ describe('bulk tagging', () => {
     expect(await other.tagsOn(theirs)).toEqual(['Private']);
   });
 
-  test('a misspelt filter is refused, not read as "everything"', async () => {
+  test('a misspelled filter is refused, not read as "everything"', async () => {
     const me = await customer();
     const row = await me.spend('Rent');
     const { status, body } = await me.bulk({ filter: { query: 'coffee' }, add: ['Coffee'] });

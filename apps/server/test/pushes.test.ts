@@ -135,7 +135,7 @@ describe.each(['ios', 'android'])('%s', (platform) => {
   });
 });
 
-test('Retry-After is honoured, and a push is given up after a day', async () => {
+test('Retry-After is honored, and a push is given up after a day', async () => {
   const { token, post, requests, pushes } = await watching('android');
   const tooMany = fcmError(429, 'RESOURCE_EXHAUSTED', 'QUOTA_EXCEEDED');
   gateways.script(token, { ...tooMany, headers: { 'retry-after': '900' } });

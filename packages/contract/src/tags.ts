@@ -53,7 +53,7 @@ export function byTagName(a: { name: string }, b: { name: string }): number {
   return first === second ? 0 : first < second ? -1 : 1;
 }
 
-/** Follows from the name, so the phone can colour a new tag before the bank has answered. */
+/** Follows from the name, so the phone can color a new tag before the bank has answered. */
 export function defaultTagColor(name: string): TagColor {
   const sum = Array.from(tagKey(name)).reduce((total, letter) => total + (letter.codePointAt(0) ?? 0), 0);
   const bright = TAG_COLORS.filter((color) => color !== 'grey');

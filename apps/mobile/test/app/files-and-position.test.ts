@@ -52,7 +52,7 @@ test('a sweep removes every plain copy, and the wipe leaves nothing', async () =
   expect([...appFiles(), ...imageCache.onDisk]).toEqual([]);
 });
 
-test('saving replaces nothing, and leaves nothing when it is cancelled or fails', async () => {
+test('saving replaces nothing, and leaves nothing when it is canceled or fails', async () => {
   for (const text of ['first', 'second']) expect(await saveDocument(report(text))).toBe('saved');
   fillDisk();
   await expect(saveDocument(report('third'))).rejects.toThrow('No space');

@@ -109,7 +109,7 @@ test('refuses the wrong accounts and dates', async () => {
   for (const [send, expected] of steps) expect(await outcome(send())).toBe(expected);
 });
 
-test("only a scheduled item can be cancelled, which frees its day's limit", async () => {
+test("only a scheduled item can be canceled, which frees its day's limit", async () => {
   const { api, pay } = await payer();
   const cancel = ({ id }) => outcome(api.call('POST /movements/:id/cancel', { params: { id } }));
   const later = await pay('2500', nextWeek);

@@ -43,7 +43,7 @@ test('taking a tag off twice is harmless, and keeps the tag', async () => {
   expect(await counts()).toEqual(['Gift 0', 'Home 1']);
 });
 
-test('a rename and a colour reach the rows and search; a name in use is refused with its tag', async () => {
+test('a rename and a color reach the rows and search; a name in use is refused with its tag', async () => {
   const { api, purchase, tagsOn } = await tagger();
   const row = await purchase('Shop', 'food', 'Home');
   const [food, home] = row.tags;

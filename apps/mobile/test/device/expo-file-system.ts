@@ -133,7 +133,7 @@ export class Directory extends Entry {
   static async pickDirectoryAsync() {
     if (fileSystem.folderPicker === 'cancels') {
       const code = onAndroid() ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED';
-      throw Object.assign(new Error('The picker was cancelled'), { code });
+      throw Object.assign(new Error('The picker was canceled'), { code });
     }
     fileSystem.folders.add(pickedFolder());
     return new Directory(pickedFolder());

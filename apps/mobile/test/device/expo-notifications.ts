@@ -80,8 +80,8 @@ const notificationWith = (data) => ({ request: { content: { data } } });
 
 /** A push that comes while the app is open, which shows only if the app's handler says so. */
 export async function receivePush(data) {
-  const behaviour = await notifications.handler?.handleNotification(notificationWith(data));
-  if (behaviour?.shouldShowBanner && behaviour.shouldShowList) notifications.shown.push(data);
+  const behavior = await notifications.handler?.handleNotification(notificationWith(data));
+  if (behavior?.shouldShowBanner && behavior.shouldShowList) notifications.shown.push(data);
 }
 
 export function tapPush(data) {

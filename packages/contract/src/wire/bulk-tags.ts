@@ -8,7 +8,7 @@ const rowIds = z.array(id).max(MAX_PICKED_ROWS);
 
 const bulkTagRequest = z.object({
   transactionIds: rowIds.optional(),
-  // Strict, because a misspelt key that was ignored would change the whole history.
+  // Strict, because a misspelled key that was ignored would change the whole history.
   filter: z.strictObject(transactionFilter.shape).optional(),
   exceptIds: rowIds.optional().describe('Transactions to leave alone'),
   maxSeq: z.int().optional().describe('Leaves alone the transactions with a higher `seq`, which came later'),

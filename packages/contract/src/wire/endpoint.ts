@@ -13,7 +13,7 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Media types of a file answer. */
   download?: readonly string[];
-  /** Answers 201 and honours `Idempotency-Key`. A `permanent` key never expires. */
+  /** Answers 201 and honors `Idempotency-Key`. A `permanent` key never expires. */
   creates?: { key: 'optional' | 'required'; permanent?: true };
 }
 

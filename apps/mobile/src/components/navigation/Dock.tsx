@@ -33,7 +33,7 @@ function useKeyboardShown(): boolean {
   return shown;
 }
 
-/** The floating tab bar, with Deposit raised in its centre. */
+/** The floating tab bar, with Deposit raised in its center. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { page, accent } = useColors();

@@ -18,7 +18,7 @@ interface HttpClientOptions {
   newId: () => string;
 }
 
-const isUnauthorised = (error: unknown): error is ApiError =>
+const isUnauthorized = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status === 401;
 
 export function createHttpClient({ baseUrl, app, tokens, newId }: HttpClientOptions): ApiClient {
@@ -47,7 +47,7 @@ export function createHttpClient({ baseUrl, app, tokens, newId }: HttpClientOpti
       const fresh = await send('POST /auth/refresh', { body: { refreshToken: stale.refreshToken } });
       if (tokens.current() === stale) await tokens.replace(fresh as Tokens);
     } catch (error) {
-      if (isUnauthorised(error)) error.endsSignIn = tokens.current() === stale;
+      if (isUnauthorized(error)) error.endsSignIn = tokens.current() === stale;
       throw error;
     }
   }
@@ -65,7 +65,7 @@ export function createHttpClient({ baseUrl, app, tokens, newId }: HttpClientOpti
     try {
       return await send(name, input, used.accessToken);
     } catch (error) {
-      if (!isUnauthorised(error)) throw error;
+      if (!isUnauthorized(error)) throw error;
     }
     if (tokens.current() === used && !refreshes.has(used)) {
       refreshes.set(

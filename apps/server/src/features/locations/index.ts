@@ -19,7 +19,7 @@ async function originOf({ lat, lng, zip, city }: LocationQuery): Promise<FoundPl
 }
 
 async function nearestLocations(db: Database, origin: Point) {
-  // Rounded to a tenth of a metre, since the database calls a vanishingly small product an error.
+  // Rounded to a tenth of a meter, since the database calls a vanishingly small product an error.
   const [lat, lng] = [origin.lat.toFixed(6), origin.lng.toFixed(6)];
   // The cosine of the angle between two points on the globe, which is greatest for the nearest.
   const nearness = sql`sind(lat) * sind(${lat}) + cosd(lat) * cosd(${lat}) * cosd(lng - ${lng})`;

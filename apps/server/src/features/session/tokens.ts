@@ -4,9 +4,9 @@ import { errorCode, HttpError } from '../../core/errors';
 
 const ACCESS_TOKEN_LIFE = '15m';
 
-const unauthorised = (code: string, message: string) => new HttpError(401, { code, message });
-export const notSignedIn = () => unauthorised('not_signed_in', 'Sign in to continue');
-export const sessionExpired = () => unauthorised('session_expired', 'Your sign-in has expired');
+const unauthorized = (code: string, message: string) => new HttpError(401, { code, message });
+export const notSignedIn = () => unauthorized('not_signed_in', 'Sign in to continue');
+export const sessionExpired = () => unauthorized('session_expired', 'Your sign-in has expired');
 export const sessionRevoked = (details?: { reason: 'credentials_changed' }) =>
   new HttpError(401, { code: 'session_revoked', message: 'This sign-in was ended' }, details);
 

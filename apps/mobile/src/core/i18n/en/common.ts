@@ -30,7 +30,7 @@ export const common = {
 export const refusals = {
   network: 'The bank could not be reached. Check your connection and try again.',
   unavailable: 'The bank could not be reached. Try again shortly.',
-  cancelled: 'That was cancelled.',
+  cancelled: 'That was canceled.',
   incorrect_credentials: 'Incorrect credentials',
   not_enrolled: 'Not enrolled in internet banking',
   account_locked: 'Account locked, contact the bank',

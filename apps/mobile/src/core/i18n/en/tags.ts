@@ -30,7 +30,7 @@ export const tags = {
   preview: 'Your tag',
   name: 'Name',
   renameHint: "To merge two tags, enter the other tag's name.",
-  color: 'Colour',
+  color: 'Color',
   colors: {
     orange: 'Orange',
     green: 'Green',
@@ -39,7 +39,7 @@ export const tags = {
     pink: 'Pink',
     teal: 'Teal',
     amber: 'Amber',
-    grey: 'Grey',
+    grey: 'Gray',
   },
   saved: 'Tag saved',
   delete: 'Delete tag',

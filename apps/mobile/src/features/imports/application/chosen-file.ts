@@ -20,7 +20,7 @@ interface Choice {
 /** Outside the screen, since a file is picked before that screen opens. */
 const choice = perSignIn(() => createStore<Choice>(() => ({})));
 
-/** Cancelling keeps what was chosen before. */
+/** Canceling keeps what was chosen before. */
 export async function chooseFile(): Promise<void> {
   const store = choice();
   const settle = (outcome: Choice) => store.setState(outcome, true);

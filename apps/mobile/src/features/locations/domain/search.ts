@@ -6,7 +6,7 @@ export const placeQuery = (typed: string): LocationQuery =>
 
 const coarse = (degrees: number) => Number(degrees.toFixed(2));
 
-/** The bank learns the position only to about a kilometre. The exact one sorts the list on the phone. */
+/** The bank learns the position only to about a kilometer. The exact one sorts the list on the phone. */
 export const positionQuery = ({ lat, lng }: Point): LocationQuery => ({ lat: coarse(lat), lng: coarse(lng) });
 
 export const formatMiles = (miles: number): string =>
