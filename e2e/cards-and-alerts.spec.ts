@@ -73,7 +73,7 @@ test('acceptance 10: Alert firing', async ({ app, bank }) => {
     expect(await bank.cli('pushes', user.username)).toMatchObject([{ accountId: user.checking.id }]);
   }
   await app.tap('Refresh');
-  await app.sees(/Last sent at/);
+  await app.sees(/but no phone could be notified/);
   await app.sees('Notifications off');
   await app.inspect('alerts');
 });

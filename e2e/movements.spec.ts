@@ -31,15 +31,16 @@ test('acceptance 6: Same-day transfer', async ({ app, bank, page }) => {
   await app.tap('Done');
   await app.sees('$50.00 available');
 
-  await bank.cli('movement', items[0].id, 'failed', '--reason', 'The savings account is frozen');
   await app.tab('Home');
+  await app.sees('$150.00 on its way to Savings');
+  await bank.cli('movement', items[0].id, 'failed', '--reason', 'The savings account is frozen');
   await app.tap('Refresh');
   await app.sees('The savings account is frozen');
   await app.inspect('failed-notice');
-  await app.tap('View');
+  await app.tap(/failed/);
   await app.sees('Transfer failed');
   await app.tap('Back');
-  await expect(app.button('View')).toBeHidden();
+  await expect(app.button(/failed/)).toBeHidden();
 
   // This request is held up on its way, and arrives after the user has called it off.
   await app.tab('Move money');

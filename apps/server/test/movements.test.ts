@@ -251,7 +251,9 @@ describe('parallel requests cannot', () => {
     const id = (index) => (index % 2 ? user.checking : user.savings).id;
     const payees = [];
     for (let count = 0; count < 4; count++)
-      payees.push((await user.post('/payees', { kind: 'company', name: 'Shop', accountRef: '1' })).body.id);
+      payees.push(
+        (await user.post('/payees', { kind: 'company', name: 'Shop', accountRef: `${count}` })).body.id,
+      );
     expect(
       await inParallel(12, (index) =>
         user.pay('1000', { fromAccountId: id(index), payeeId: payees[index % 4] }),

@@ -42,6 +42,7 @@ test("a statement shows the month's posted rows between balances that agree with
     'Closing balance $1,245.75',
     'Feb 1, 2026 Café Zoë -$4.35 $995.65',
     'Feb 28, 2026 Refund <b>(a) \\ Łódź Кафе +$250.10 $1,245.75',
+    'Still pending, and left for the first statement after posting: 1 transaction, -$70.00.',
   ]);
 });
 
@@ -59,7 +60,12 @@ test('repeating changes nothing, and a row backdated or settled later goes on th
 
   const february = await publish(account, '2026-02');
   expect(balances(february)).toEqual(['100.00', '75.00']);
-  expect(await pdfLines(await fileOf(user, february))).toContain('Jan 20, 2026 Backdated -$5.00 $95.00');
+  expect(await pdfLines(await fileOf(user, february))).toEqual(
+    expect.arrayContaining([
+      'Jan 20, 2026 Backdated -$5.00 $95.00',
+      'Dated before this period, and posted too late for that statement: 2 transactions, -$25.00.',
+    ]),
+  );
   const march = await publish(account, '2026-03');
   expect(balances(march)).toEqual(['75.00', '75.00']);
   expect(await pdfLines(await fileOf(user, march))).toContain('No transactions were posted in this period.');

@@ -1,7 +1,7 @@
 export const CARD_STATUSES = ['active', 'off', 'reorder_pending', 'closed'] as const;
 export type CardStatus = (typeof CARD_STATUSES)[number];
 
-export const REORDER_REASONS = ['lost', 'damaged', 'stolen'] as const;
+export const REORDER_REASONS = ['lost', 'damaged', 'stolen', 'expired'] as const;
 export type ReorderReason = (typeof REORDER_REASONS)[number];
 
 /** Any other card can be neither switched nor reordered. */

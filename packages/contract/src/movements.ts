@@ -1,7 +1,8 @@
 import { isDay, type Day } from './days';
-import { sum, toCents, type Cents } from './money';
+import { formatMoney, negate, sum, toCents, type Cents } from './money';
 import { checkDailyLimit, checkItemLimit, checkPositive, type MoneyLimits } from './money-rules';
 import { refusal, type Refusal } from './refusal';
+import { checkLine, tidy } from './text';
 import type { Movement } from './wire/movements';
 
 export const MOVEMENT_KINDS = ['transfer', 'payment'] as const;
@@ -10,7 +11,13 @@ export type MovementKind = (typeof MOVEMENT_KINDS)[number];
 export const MOVEMENT_STATUSES = ['scheduled', 'processing', 'completed', 'failed', 'cancelled'] as const;
 export type MovementStatus = (typeof MOVEMENT_STATUSES)[number];
 
-export const NOT_CANCELLABLE = refusal('not_cancellable', 'Only a scheduled item can be cancelled');
+export const MAX_MEMO_LENGTH = 80;
+
+/** A memo as it is stored. */
+export const tidyMemo = (typed: string | null | undefined): string | null => tidy(typed ?? '') || null;
+
+export const checkMemo = (typed: string | null | undefined): Refusal | undefined =>
+  typed?.trim() ? checkLine(typed, { field: 'memo', label: 'Memo', limit: MAX_MEMO_LENGTH }) : undefined;
 
 /** Failed and cancelled items moved nothing. */
 export const isLive = ({ status }: Pick<Movement, 'status'>): boolean =>
@@ -84,3 +91,19 @@ export const checkFunds = (amount: Cents, availableBalance: string): Refusal | u
   amount > toCents(availableBalance)
     ? refusal('insufficient_funds', 'Exceeds available balance', 'amount')
     : undefined;
+
+/** Nothing can be sent back from a loan, so it takes no more than is owed, less what is `promised` to it. */
+export function checkPayoff(
+  amount: Cents,
+  loan: { availableBalance: string },
+  promised: Cents,
+): Refusal | undefined {
+  const left = Math.max(0, negate(sum([toCents(loan.availableBalance), promised]))) as Cents;
+  if (amount <= left) return undefined;
+  const counting = promised > 0 ? `, after the ${formatMoney(promised)} that is scheduled or on its way` : '';
+  return refusal(
+    'exceeds_amount_owed',
+    `Exceeds the ${formatMoney(left)} left to pay on this loan${counting}`,
+    'amount',
+  );
+}

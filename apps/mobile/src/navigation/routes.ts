@@ -1,8 +1,12 @@
+import type { MovementKind } from '@bank/contract/movements';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { MovementStart } from '../features/movements/domain/draft';
 
-export type TabRoutes = Record<'Home' | 'MoveMoney' | 'Deposit' | 'Cards' | 'More', undefined>;
+export type TabRoutes = Record<'Home' | 'Deposit' | 'Cards' | 'More', undefined> & {
+  MoveMoney: { kind?: MovementKind; start?: MovementStart } | undefined;
+};
 
 /** The stack's screens and their parameters. Each area adds its own, in its `routes.ts`. */
 export interface Routes {

@@ -98,6 +98,9 @@ test("a reorder shows the address and the bank's phone, and a lost answer still 
   await press('radio', 'Stolen');
   api.loseNextAnswer('POST /cards/:id/reorder');
   await tap('Confirm and order');
+  await setOffline(api, false);
+  await sees(/^Its replacement has already been ordered/);
+  await tap('Close');
   await sees('Replacement ordered');
   await sees('Closed');
   expect(screen.queryByText('Confirm and order')).toBeNull();

@@ -210,8 +210,8 @@ describe('moving money', () => {
     api.scripted['POST /movements/:id/cancel'] = () => Object.assign(scheduled, { status: 'cancelled' });
     await signIn(api);
     await sees('Payment of $5.00 to <b>{{amount}}</b> failed');
-    await tap('View');
-    await sees('Account closed');
+    await press('button', /^Payment of/);
+    await sees('Payment failed');
     await tap('Back');
     await waitFor(() => expect(screen.queryByText(/^Payment of/)).toBeNull());
 

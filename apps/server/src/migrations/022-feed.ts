@@ -152,6 +152,9 @@ create or replace function advance_movement() returns trigger language plpgsql a
 declare changeable text[] := '{status, failure_reason, failure_seen, payee_id}';
 begin
   if tg_op = 'DELETE' then perform refuse(409, 'movement_fixed', 'A movement is never deleted'); end if;
+  if (old.status, new.status) = ('scheduled', 'scheduled') then
+    changeable := changeable || '{amount, scheduled_for, memo}';
+  end if;
   if to_jsonb(new) - changeable <> to_jsonb(old) - changeable
       or (new.payee_id is not null and new.payee_id is distinct from old.payee_id) then
     perform refuse(409, 'movement_fixed', 'Only the status of a movement can change');
@@ -165,10 +168,11 @@ begin
       if new.scheduled_for > bank_today() and coalesce(current_setting('bank.as_of', true), '') = '' then
         perform refuse(409, 'not_due', 'This movement is not due until ' || new.scheduled_for);
       end if;
-      new.debit_id := hold_funds(new);
+      new.failure_reason := reason_not_to_start(new);
+      if new.failure_reason is null then new.debit_id := hold_funds(new); end if;
       if new.debit_id is null then
         new.status := 'failed';
-        new.failure_reason := 'The available balance was too low on the scheduled date';
+        new.failure_reason := coalesce(new.failure_reason, 'The available balance was too low on the scheduled date');
       end if;
     when 'processing to completed' then
       perform lock_money(new.user_id);
@@ -197,7 +201,7 @@ begin
 end $$;
 
 create or replace function advance_deposit() returns trigger language plpgsql as $$
-declare changeable text[] := '{status, reject_reason}';
+declare changeable text[] := '{status, reject_reason, rejection_seen}';
 begin
   if tg_op = 'DELETE' then perform refuse(409, 'deposit_fixed', 'A deposit is never deleted'); end if;
   if to_jsonb(new) - changeable <> to_jsonb(old) - changeable then

@@ -35,7 +35,17 @@ export function operator({ url, env, pool }) {
     /** A new signed-in user with bank accounts, as in `customer({ checking: '200.00' })`. */
     async customer(balances = {}) {
       const username = `user-${randomUUID().slice(0, 8)}`;
-      await cli('user', 'add', username, '--password', PASSWORD, '--name', 'Test Customer');
+      await cli(
+        'user',
+        'add',
+        username,
+        '--password',
+        PASSWORD,
+        '--name',
+        'Test Customer',
+        '--address',
+        '1 Elm St',
+      );
       const accounts = {};
       for (const [type, balance] of Object.entries(balances)) {
         accounts[type] = await cli('account', 'add', username, '--type', type, `--balance=${balance}`);

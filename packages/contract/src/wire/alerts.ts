@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PUSH_PLATFORMS } from '../alerts';
+import { PUSH_OUTCOMES, PUSH_PLATFORMS } from '../alerts';
 import { id, instant, listOf, money } from './common';
 import type { EndpointTable } from './endpoint';
 
@@ -10,6 +10,11 @@ const alert = z.object({
   threshold: money,
   enabled: z.boolean(),
   lastFiredAt: instant.nullable(),
+  lastPush: z
+    .enum(PUSH_OUTCOMES)
+    .nullable()
+    .describe('`sent` if it went to any phone, `unsent` if none could take it'),
+  offForNewType: z.boolean().describe('Turned off because its account changed between cash and debt'),
 });
 export type BalanceAlert = z.output<typeof alert>;
 
@@ -31,7 +36,7 @@ export type PushDevice = z.output<typeof device>;
 export const alertEndpoints = {
   'GET /alerts': { summary: 'Low-balance alerts, oldest first', response: listOf(alert) },
   'POST /alerts': {
-    summary: 'Add a low-balance alert',
+    summary: 'Add a low-balance alert. If the same one exists, that is the answer',
     body: alertFields,
     response: alert,
     creates: { key: 'optional' },

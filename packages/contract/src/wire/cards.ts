@@ -11,7 +11,7 @@ const card = z.object({
   accountId: id,
   last4: z.string(),
   status: z.enum(CARD_STATUSES),
-  expiresOn: day,
+  expiresOn: day.describe('Its last day. After that it is declined, whatever its status'),
   orderStatus: orderStatus.nullable().describe("Of the order for this card's replacement"),
 });
 export type DebitCard = z.output<typeof card>;

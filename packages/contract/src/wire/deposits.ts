@@ -11,6 +11,7 @@ const deposit = z.object({
   amount: money,
   status: z.enum(DEPOSIT_STATUSES),
   rejectReason: z.string().nullable(),
+  rejectionSeen: z.boolean(),
   confirmationCode: z.string(),
   submittedAt: instant,
   submittedOn: day.describe("The bank's day, whose limit it counts against"),
@@ -34,4 +35,8 @@ export const depositEndpoints = {
     creates: { key: 'optional', permanent: true },
   },
   'POST /deposits/void-key': voidingKeyOf(deposit),
+  'POST /deposits/:id/seen': {
+    summary: 'Record that the user has seen why a check was rejected',
+    response: deposit,
+  },
 } as const satisfies EndpointTable;

@@ -34,7 +34,7 @@ export type PayeeFields = z.output<typeof payeeFields>;
 export const payeeEndpoints = {
   'GET /payees': { summary: 'Saved payees, by name', response: listOf(payee) },
   'POST /payees': {
-    summary: 'Save a payee',
+    summary: 'Save a payee. If the same one exists, that is the answer',
     body: payeeFields,
     response: payee,
     creates: { key: 'optional' },

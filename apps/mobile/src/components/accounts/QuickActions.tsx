@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ActionSquares } from '../kit/ActionSquares';
 import { useAddReceipt } from '../receipts/useAddReceipt';
 
@@ -11,11 +12,15 @@ export const SERVICES = [
 
 const ACTIONS = [{ route: 'Search', icon: 'search-outline' }, ...SERVICES] as const;
 
+const ROOM_FOR_FIVE = 370;
+
 export function QuickActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { action: addReceipt, sheet } = useAddReceipt();
-  const actions = ACTIONS.map(({ route, icon }) => ({
+  // The last one is in More too.
+  const shown = useWindowDimensions().width < ROOM_FOR_FIVE ? ACTIONS.slice(0, -1) : ACTIONS;
+  const actions = shown.map(({ route, icon }) => ({
     icon,
     label: t(`accounts.actions.${route}`),
     onPress: () => navigation.navigate(route),

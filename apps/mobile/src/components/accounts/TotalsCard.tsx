@@ -9,6 +9,7 @@ import { IconTile } from '../kit/IconTile';
 import { Money } from '../kit/Money';
 import { Text } from '../kit/Text';
 import { NetWorthLink } from '../net-worth/NetWorthLink';
+import { OnItsWay } from '../outlook/OnItsWay';
 import { ACCOUNT_LOOKS } from './account-looks';
 
 function Debt({
@@ -44,6 +45,7 @@ export function TotalsCard({ totals, updatedAt }: { totals: Totals; updatedAt: n
           {t('accounts.totalCash')}
         </Text>
         <Money variant="hero" amount={totals.cash} ink={totals.cash < 0 ? 'error' : 'main'} />
+        <OnItsWay />
         {updatedAt !== undefined && (
           <Text variant="caption" ink="third">
             {t('accounts.lastRefreshed', { time: formatInstant(updatedAt) })}

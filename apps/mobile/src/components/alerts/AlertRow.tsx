@@ -33,7 +33,9 @@ export function AlertRow({ alert, account, onEdit }: Props) {
   const details = [
     accountTitle(account),
     isAlreadyPast(account, threshold) && t(`alerts.past.${kind}`),
-    alert.lastFiredAt && t('alerts.lastSent', { time: formatInstant(alert.lastFiredAt) }),
+    alert.lastFiredAt &&
+      t(`alerts.lastPush.${alert.lastPush ?? 'sent'}`, { time: formatInstant(alert.lastFiredAt) }),
+    alert.offForNewType && t('alerts.offForNewType'),
   ];
   return (
     <View style={styles.row}>

@@ -14,10 +14,7 @@ export function AddressOnFile({ address }: { address: string | undefined }) {
   return (
     <>
       <RowGroup caption={t('cards.mailTo')}>
-        <Row
-          icon="mail-outline"
-          title={address === '' ? t('cards.noAddress') : (address ?? t('common.loading'))}
-        />
+        <Row icon="mail-outline" title={address ?? t('common.loading')} />
         <Row
           icon="call-outline"
           tone="neutral"

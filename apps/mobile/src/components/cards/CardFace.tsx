@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { appInfo } from '../../core/config/app-info';
 import { useAccount } from '../../features/accounts/application/accounts';
+import { useCardState } from '../../features/cards/application/cards';
 import { useProfile } from '../../features/session/application/useProfile';
 import { cardFace } from '../../theme/card-face';
 import { radius, shadow, space } from '../../theme/tokens';
@@ -27,11 +28,10 @@ export function CardFace({ card }: { card: DebitCard }) {
   const { t } = useTranslation();
   const holder = useProfile()?.displayName;
   const account = useAccount(card.accountId);
-  const { expiresOn, status } = card;
+  const { expiresOn } = card;
+  const state = useCardState(card);
   return (
-    <View
-      style={[styles.face, { backgroundColor: status === 'active' ? cardFace.active : cardFace.stopped }]}
-    >
+    <View style={[styles.face, { backgroundColor: state === 'active' ? cardFace.active : cardFace.stopped }]}>
       <View style={styles.line}>
         <View style={styles.figure}>
           <Text variant="strong" style={styles.ink}>
@@ -41,14 +41,22 @@ export function CardFace({ card }: { card: DebitCard }) {
             {[t('cards.debit'), account?.nickname].filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <View style={styles.chip}>
-          <View style={styles.contact} />
-        </View>
+        {state === 'active' ? (
+          <View style={styles.chip}>
+            <View style={styles.contact} />
+          </View>
+        ) : (
+          <View style={styles.stamp}>
+            <Text variant="label" style={[styles.ink, styles.caption]}>
+              {t(`cards.stamps.${state}`)}
+            </Text>
+          </View>
+        )}
       </View>
       <Text variant="heading" centered style={[styles.ink, styles.number]}>
         {`•••• •••• ${maskedNumber(card)}`}
       </Text>
-      <View style={[styles.line, styles.wrapping]}>
+      <View style={styles.line}>
         {holder ? <Figure caption={t('cards.holder')} value={holder} /> : null}
         <Figure caption={t('cards.expires')} value={`${expiresOn.slice(5, 7)}/${expiresOn.slice(2, 4)}`} />
       </View>
@@ -65,13 +73,21 @@ const styles = StyleSheet.create({
     gap: space.gutter,
     ...shadow.hero,
   },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.gutter },
-  wrapping: { flexWrap: 'wrap' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.gutter },
   figure: { flexShrink: 1, gap: 2 },
   ink: { color: cardFace.ink },
   soft: { color: cardFace.softInk },
   caption: { textTransform: 'uppercase', letterSpacing: 0.8 },
   number: { letterSpacing: 2.5, fontWeight: '600' },
   chip: { width: 32, height: 26, padding: 6, borderRadius: 6, backgroundColor: cardFace.chip },
+  stamp: {
+    alignSelf: 'flex-start',
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: cardFace.ink,
+  },
   contact: { flex: 1, borderRadius: 3, borderWidth: 1, borderColor: cardFace.chipLine },
 });

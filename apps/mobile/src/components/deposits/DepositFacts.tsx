@@ -19,6 +19,9 @@ export function DepositFacts({ deposit }: { deposit: DepositRequest | Deposit })
           <Pill {...statusPill(deposit.status)} />
         </FactRow>
       )}
+      {'confirmationCode' in deposit && (
+        <FactRow label={t('movements.code')}>{deposit.confirmationCode}</FactRow>
+      )}
     </RowGroup>
   );
 }

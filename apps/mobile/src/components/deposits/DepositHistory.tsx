@@ -1,4 +1,5 @@
 import type { Deposit } from '@bank/contract/wire/deposits';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeposits } from '../../features/deposits/application/deposits';
 import { EmptyState } from '../feedback/EmptyState';
@@ -8,6 +9,7 @@ import { StatusList, StatusRow } from '../submissions/StatusList';
 import { statusPill } from './deposit-looks';
 
 function DepositRow({ item }: { item: Deposit }) {
+  const navigation = useNavigation();
   const titleOf = useAccountTitle();
   return (
     <StatusRow
@@ -18,6 +20,7 @@ function DepositRow({ item }: { item: Deposit }) {
       day={item.submittedOn}
       status={statusPill(item.status)}
       reason={item.rejectReason}
+      onPress={() => navigation.navigate('DepositReceipt', { deposit: item })}
     />
   );
 }
@@ -27,7 +30,13 @@ export function DepositHistory() {
   const deposits = useDeposits();
   if (!deposits.items) return <NotLoaded {...deposits} />;
   if (deposits.items.length > 0)
-    return <StatusList caption={t('deposits.history')} items={deposits.items} Item={DepositRow} />;
+    return (
+      <StatusList
+        caption={t('deposits.history')}
+        items={deposits.items}
+        row={(item) => <DepositRow item={item} />}
+      />
+    );
   return (
     <EmptyState
       icon="time-outline"

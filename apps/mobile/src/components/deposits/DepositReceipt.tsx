@@ -6,16 +6,16 @@ import { DepositFacts } from './DepositFacts';
 
 export function DepositReceipt({ deposit }: { deposit: Deposit }) {
   const { t } = useTranslation();
-  const { amount, rejectReason } = deposit;
+  const { amount, status, rejectReason } = deposit;
   return (
     <>
       {rejectReason === null ? (
         <Headline
           icon="checkmark"
           tone="success"
-          title={t('deposits.submitted')}
+          title={t(status === 'accepted' ? 'deposits.accepted' : 'deposits.submitted')}
           amount={amount}
-          body={t('deposits.keepCheck')}
+          body={status === 'accepted' ? undefined : t('deposits.keepCheck')}
         />
       ) : (
         <Headline

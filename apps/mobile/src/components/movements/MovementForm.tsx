@@ -6,19 +6,27 @@ import { useTranslation } from 'react-i18next';
 import { formatDay, phoneToday } from '../../core/i18n/dates';
 import { movementSubmission } from '../../features/movements/application/movements';
 import { useMovementForm } from '../../features/movements/application/useMovementForm';
+import type { MovementStart } from '../../features/movements/domain/draft';
 import { EmptyState } from '../feedback/EmptyState';
 import { DayField } from '../inputs/DayField';
-import { AmountField } from '../inputs/TextField';
+import { AmountField, TextField } from '../inputs/TextField';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { AccountField } from './AccountField';
 import { PayeeField } from './PayeeField';
+import { RepeatFields } from './RepeatFields';
 
-export function MovementForm({ kind, accounts }: { kind: MovementKind; accounts: Account[] }) {
+interface Props {
+  kind: MovementKind;
+  accounts: Account[];
+  start: MovementStart | undefined;
+}
+
+export function MovementForm({ kind, accounts, start }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { phase } = movementSubmission.useSubmissionState();
-  const { control, review, today, sources, limits } = useMovementForm(kind, accounts, (draft) =>
+  const { control, review, today, sources, limits } = useMovementForm({ kind, accounts, start }, (draft) =>
     navigation.navigate('SendMovement', { draft }),
   );
   if (kind === 'transfer' && accounts.length < 2) {
@@ -54,6 +62,13 @@ export function MovementForm({ kind, accounts }: { kind: MovementKind; accounts:
           hint={today === phoneToday() ? undefined : t('movements.otherDay', { day: formatDay(today) })}
           earliest={today}
           latest={lastSchedulableDay(today)}
+        />
+        <RepeatFields control={control} />
+        <TextField
+          control={control}
+          name="memo"
+          label={t('movements.memo')}
+          placeholder={t('movements.optional')}
         />
       </Card>
       <Button label={t('movements.review')} needsConnection disabled={phase !== 'idle'} onPress={review} />

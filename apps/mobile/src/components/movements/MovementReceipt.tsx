@@ -2,11 +2,11 @@ import type { Movement } from '@bank/contract/wire/movements';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { markFailureSeen, useMovement } from '../../features/movements/application/movements';
-import { Notice, OfflineNotice } from '../feedback/Notice';
+import { Notice } from '../feedback/Notice';
 import { Headline } from '../submissions/Headline';
-import { CancelMovementButton } from './CancelMovementButton';
 import { STATUS_LOOKS } from './movement-looks';
 import { MovementFacts } from './MovementFacts';
+import { ReceiptActions } from './ReceiptActions';
 
 export function MovementReceipt({ opened }: { opened: Movement }) {
   const { t } = useTranslation();
@@ -15,23 +15,15 @@ export function MovementReceipt({ opened }: { opened: Movement }) {
   useEffect(() => {
     if (status === 'failed' && !failureSeen) void markFailureSeen(id);
   }, [id, status, failureSeen]);
+  const headline = t(`movements.headlines.${status}`, { kind: t(`movements.kinds.${kind}`) });
   return (
     <>
-      <Headline
-        {...STATUS_LOOKS[status]}
-        title={t(`movements.headlines.${status}`, { kind: t(`movements.kinds.${kind}`) })}
-        amount={movement.amount}
-      />
+      <Headline {...STATUS_LOOKS[status]} title={headline} amount={movement.amount} />
       {failureReason !== null && (
         <Notice tone="error" title={failureReason} detail={t('movements.moneyStays')} />
       )}
       <MovementFacts movement={movement} />
-      {status === 'scheduled' && (
-        <>
-          <OfflineNotice />
-          <CancelMovementButton movement={movement} />
-        </>
-      )}
+      <ReceiptActions movement={movement} headline={headline} />
     </>
   );
 }

@@ -1,6 +1,8 @@
+import { toCents } from '@bank/contract/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../core/i18n/dates';
+import { useAccounts } from '../../features/accounts/application/accounts';
 import { movementSubmission } from '../../features/movements/application/movements';
 import { useMovementReview } from '../../features/movements/application/useMovementReview';
 import type { MovementDraft } from '../../features/movements/domain/draft';
@@ -16,6 +18,8 @@ export function MovementReview({ entered }: { entered: MovementDraft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, today, dayChanged, repeat, busy, confirm } = useMovementReview(entered);
+  const to = useAccounts().items?.find(({ id }) => id === draft.toAccountId);
+  const overpaysCard = to?.type === 'credit' && toCents(draft.amount) + toCents(to.availableBalance) > 0;
   if (movementSubmission.useSubmissionState().phase !== 'idle') return null;
   return (
     <>
@@ -40,6 +44,9 @@ export function MovementReview({ entered }: { entered: MovementDraft }) {
           title={t('movements.scheduledFor', { day: formatDay(draft.scheduledFor) })}
           detail={t('movements.cancellable')}
         />
+      )}
+      {overpaysCard && (
+        <Notice tone="warning" title={t('movements.overpaysCard')} detail={t('movements.overpaysCardBody')} />
       )}
       <RepeatWarning kind={draft.kind} {...repeat} />
       <OfflineNotice />

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useMovements } from '../../features/movements/application/movements';
 import type { MovementValues } from '../../features/movements/application/useMovementForm';
+import { recentPayeesFirst } from '../../features/movements/domain/outlook';
 import { usePayees } from '../../features/payees/application/payees';
 import { NotLoaded } from '../feedback/NotLoaded';
 import { FieldFrame } from '../inputs/FieldFrame';
@@ -14,6 +16,7 @@ export function PayeeField({ control }: { control: Control<MovementValues> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const payees = usePayees();
+  const movements = useMovements().items ?? [];
   const { error } = useController({ control, name: 'payeeId' }).fieldState;
   if (!payees.items) return <NotLoaded {...payees} />;
 
@@ -35,7 +38,7 @@ export function PayeeField({ control }: { control: Control<MovementValues> }) {
       </FieldFrame>
     );
   }
-  const options = payees.items.map((payee) => ({
+  const options = recentPayeesFirst(payees.items, movements).map((payee) => ({
     value: payee.id,
     title: payee.name,
     detail: payeeAddress(payee),

@@ -1,5 +1,8 @@
 import type { MovementKind, MovementStatus } from '@bank/contract/movements';
-import type { PayeeDetails, PayeeKind } from '@bank/contract/payees';
+import { maskedAccountRef, type PayeeDetails, type PayeeKind } from '@bank/contract/payees';
+import type { Repeat } from '@bank/contract/wire/movements';
+import { formatDay } from '../../core/i18n/dates';
+import { i18n } from '../../core/i18n/i18n';
 import type { Tone } from '../../theme/colors';
 import type { IconName } from '../kit/Icon';
 
@@ -31,4 +34,11 @@ export const PAYEE_LOOKS: Record<PayeeKind, Look> = {
 };
 
 export const payeeAddress = ({ accountRef, phone, email }: PayeeDetails): string =>
-  [accountRef, phone, email].filter(Boolean).join(' · ');
+  [accountRef && maskedAccountRef(accountRef), phone, email].filter(Boolean).join(' · ');
+
+export function repeatInWords({ every, count, until, occurrence }: Repeat & { occurrence?: number }): string {
+  const period = i18n.t(`movements.series.periods.${every}`);
+  if (count && occurrence) return i18n.t('movements.series.place', { period, occurrence, total: count });
+  if (count) return i18n.t('movements.series.times', { period, count });
+  return until ? i18n.t('movements.series.through', { period, day: formatDay(until) }) : period;
+}

@@ -1,6 +1,6 @@
 import type { Day } from '@bank/contract/days';
 import { toCents } from '@bank/contract/money';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../core/i18n/dates';
@@ -20,25 +20,41 @@ const ROWS_AT_A_TIME = 20;
 
 interface RowProps extends Look {
   title: string;
+  detail?: string;
   amount: string;
   day: Day;
   status: { label: string; tone: Tone };
   /** Why it failed. */
   reason: string | null;
-  onPress?: () => void;
+  onPress: () => void;
   action?: ReactNode;
 }
 
-export function StatusRow({ icon, tone, title, amount, day, status, reason, onPress, action }: RowProps) {
-  const Frame = onPress ? Tappable : View;
+export function StatusRow({
+  icon,
+  tone,
+  title,
+  detail,
+  amount,
+  day,
+  status,
+  reason,
+  onPress,
+  action,
+}: RowProps) {
   return (
     <>
-      <Frame onPress={onPress} style={styles.row}>
+      <Tappable onPress={onPress} style={styles.row}>
         <IconTile name={icon} tone={tone} />
         <View style={styles.words}>
           <SideBySide beside={<Money amount={toCents(amount)} />}>
             <Text variant="row">{title}</Text>
           </SideBySide>
+          {detail !== undefined && (
+            <Text variant="detail" ink="second">
+              {detail}
+            </Text>
+          )}
           <View style={styles.line}>
             <Text variant="detail" ink="second">
               {formatDay(day)}
@@ -51,7 +67,7 @@ export function StatusRow({ icon, tone, title, amount, day, status, reason, onPr
             </Text>
           )}
         </View>
-      </Frame>
+      </Tappable>
       {action ? <View style={styles.action}>{action}</View> : null}
     </>
   );
@@ -60,11 +76,11 @@ export function StatusRow({ icon, tone, title, amount, day, status, reason, onPr
 interface Props<Row> {
   caption: string;
   items: Row[];
-  Item: ComponentType<{ item: Row }>;
+  row: (item: Row) => ReactNode;
 }
 
 /** A list under a form, which shows a few rows at a time. */
-export function StatusList<Row extends { id: string }>({ caption, items, Item }: Props<Row>) {
+export function StatusList<Row extends { id: string }>({ caption, items, row }: Props<Row>) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   if (items.length === 0) return null;
@@ -72,7 +88,7 @@ export function StatusList<Row extends { id: string }>({ caption, items, Item }:
     <>
       <RowGroup caption={caption}>
         {items.slice(0, shown).map((item) => (
-          <Item key={item.id} item={item} />
+          <Fragment key={item.id}>{row(item)}</Fragment>
         ))}
       </RowGroup>
       {items.length > shown && (
@@ -96,5 +112,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.s,
   },
-  action: { paddingHorizontal: 14, paddingBottom: space.m, alignItems: 'flex-end' },
+  action: {
+    paddingHorizontal: 14,
+    paddingBottom: space.m,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.s,
+  },
 });

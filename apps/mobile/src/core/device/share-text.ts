@@ -1,5 +1,6 @@
 import { Share } from 'react-native';
+import { whileInUse } from '../in-use';
 
 /** Undefined where there is no share sheet. */
 export const shareText: ((message: string) => Promise<unknown>) | undefined = (message) =>
-  Share.share({ message });
+  whileInUse(Share.share({ message }));

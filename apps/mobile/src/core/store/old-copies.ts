@@ -30,9 +30,9 @@ type GrownList = 'alerts' | 'deposits' | 'movements' | 'payees' | 'statements' |
 
 /** The fields that each list's items have gained since. */
 const GAINED: { [Name in GrownList]: Partial<Answer<`GET /${Name}`>['items'][number]> } = {
-  alerts: {},
-  deposits: { confirmationCode: '' },
-  movements: {},
+  alerts: { lastPush: null, offForNewType: false },
+  deposits: { confirmationCode: '', rejectionSeen: true },
+  movements: { memo: null, seriesId: null, repeat: null },
   payees: { linkedAccountId: null, paidBefore: false },
   statements: { isImported: false },
   'tag-rules': { byMerchant: false },

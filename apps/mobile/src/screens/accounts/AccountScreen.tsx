@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AccountHero } from '../../components/accounts/AccountHero';
+import { BankAccountActions } from '../../components/accounts/BankAccountActions';
 import { OutsideActions } from '../../components/accounts/OutsideActions';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { RefreshButton } from '../../components/feedback/refreshing';
@@ -33,6 +34,7 @@ function AccountPage({ route, navigation }: ScreenProps<'Account'>) {
           onPress={() => navigation.navigate('OutsideAccount', { accountId })}
         />
       )}
+      {account?.isExternal === false && <BankAccountActions account={account} />}
       <RefreshButton onRefresh={history.refresh} />
     </>
   );

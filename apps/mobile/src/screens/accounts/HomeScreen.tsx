@@ -13,6 +13,7 @@ import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/layout/Screen';
 import { MovementNotices } from '../../components/movements/MovementNotices';
+import { OutlookCard } from '../../components/outlook/OutlookCard';
 import { SuggestionsLink } from '../../components/own-transfers/SuggestionsLink';
 import { LostPickNotice } from '../../components/photos/LostPickNotice';
 import { ReceiptNotices } from '../../components/receipts/ReceiptNotices';
@@ -40,6 +41,7 @@ export function HomeScreen() {
         <EmptyState icon="wallet-outline" title={t('accounts.emptyTitle')} body={t('accounts.emptyBody')} />
       )}
       {items && items.length > 0 && <TotalsCard totals={totalsOf(items)} updatedAt={updatedAt} />}
+      <OutlookCard accounts={items ?? []} />
       <QuickActions />
       <ReceiptNotices />
       {byInstitution(items ?? []).map((group) => (

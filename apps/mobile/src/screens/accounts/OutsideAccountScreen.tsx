@@ -1,6 +1,8 @@
 import { toCents } from '@bank/contract/money';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountFields, BalanceFields } from '../../components/accounts/AccountFields';
+import { TypeChangeNotice } from '../../components/alerts/TypeChangeNotice';
 import { SubmitButton } from '../../components/inputs/SubmitButton';
 import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
@@ -19,6 +21,7 @@ export function OutsideAccountScreen({ route, navigation }: ScreenProps<'Outside
   const { finish, screensToLeave } = useFormExit();
   const { form, submit, keepsBalance } = useOutsideAccountForm(account, () => finish(t('accounts.saved')));
   const { control, formState } = form;
+  const type = useWatch({ control, name: 'type' });
   // A deleted account's own screen, under this one, goes too.
   const remove = (id: string) => deleteOutsideAccount(id).then(() => finish(t('accounts.deleted'), 2));
   return (
@@ -38,6 +41,7 @@ export function OutsideAccountScreen({ route, navigation }: ScreenProps<'Outside
         form={form}
         held={account && { amount: toCents(account.currentBalance), isKept: keepsBalance }}
       />
+      {account && <TypeChangeNotice account={account} type={type} />}
       <SubmitButton control={control} label={t('common.save')} onPress={submit} />
       {account && (
         <DeleteButton

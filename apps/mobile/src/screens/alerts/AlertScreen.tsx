@@ -24,8 +24,8 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>) {
   // Kept from the opening, so that the form stays an edit if the alert goes meanwhile.
   const [alert] = useState(useAlerts().items?.find(({ id }) => id === route.params.alertId));
   const { finish, screensToLeave } = useFormExit();
-  const { form, submit, account, alreadyPast } = useAlertForm(accounts, alert, () =>
-    finish(t('alerts.saved')),
+  const { form, submit, account, alreadyPast } = useAlertForm(accounts, alert, (outcome) =>
+    finish(t(`alerts.${outcome}`)),
   );
   const { control, formState } = form;
   const kind = !account || isCashType(account.type) ? 'below' : 'owing';

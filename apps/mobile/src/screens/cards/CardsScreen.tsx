@@ -1,7 +1,9 @@
 import type { DebitCard } from '@bank/contract/wire/cards';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardPanel } from '../../components/cards/CardPanel';
 import { CardStatusRow } from '../../components/cards/CardStatusRow';
+import { ReorderSheet } from '../../components/cards/ReorderSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OfflineNotice } from '../../components/feedback/Notice';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
@@ -21,6 +23,8 @@ export function CardsScreen() {
   const cards = useCards();
   const current = cards.items?.filter((card) => !isHistory(card)) ?? [];
   const history = cards.items?.filter(isHistory) ?? [];
+  const [reorderingId, reorder] = useState<string>();
+  const reordering = cards.items?.find(({ id }) => id === reorderingId);
   const actions = <RefreshButton onRefresh={refreshEverything} />;
   return (
     <Screen
@@ -33,7 +37,7 @@ export function CardsScreen() {
         <EmptyState icon="card-outline" title={t('cards.emptyTitle')} body={t('cards.emptyBody')} />
       )}
       {current.map((card) => (
-        <CardPanel key={card.id} card={card} />
+        <CardPanel key={card.id} card={card} onReorder={() => reorder(card.id)} />
       ))}
       {current.length > 0 && <OfflineNotice />}
       {history.length > 0 && (
@@ -43,6 +47,7 @@ export function CardsScreen() {
           ))}
         </RowGroup>
       )}
+      {reordering && <ReorderSheet card={reordering} onClose={() => reorder(undefined)} />}
     </Screen>
   );
 }

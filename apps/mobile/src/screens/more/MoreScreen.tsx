@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SERVICES } from '../../components/accounts/QuickActions';
 import { NotificationsRow } from '../../components/alerts/NotificationsRow';
 import { toastError } from '../../components/feedback/toast';
+import { ContactTheBank } from '../../components/help/ContactTheBank';
 import { Segmented } from '../../components/inputs/Segmented';
 import { Row } from '../../components/kit/Row';
 import { RowGroup, SectionCaption } from '../../components/kit/RowGroup';
@@ -53,6 +54,7 @@ export function MoreScreen() {
         ))}
         <NotificationsRow />
       </RowGroup>
+      <ContactTheBank />
       <SecuritySection />
       <SectionCaption>{t('more.appearance')}</SectionCaption>
       <Segmented

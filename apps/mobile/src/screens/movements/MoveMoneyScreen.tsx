@@ -1,5 +1,6 @@
-import { MOVEMENT_KINDS, type MovementKind } from '@bank/contract/movements';
-import { useState } from 'react';
+import { MOVEMENT_KINDS } from '@bank/contract/movements';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segmented } from '../../components/inputs/Segmented';
 import { KIND_LOOKS } from '../../components/movements/movement-looks';
@@ -9,10 +10,13 @@ import { NeedsCashAccount } from '../../components/movements/NeedsCashAccount';
 import { FormTab } from '../../components/submissions/FormTab';
 import { UnsettledNotice } from '../../components/submissions/UnsettledNotice';
 import { movementSubmission } from '../../features/movements/application/movements';
+import type { TabRoutes } from '../../navigation/routes';
 
-export function MoveMoneyScreen() {
+export function MoveMoneyScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'MoveMoney'>) {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<MovementKind>('transfer');
+  const { kind = 'transfer', start } = route.params ?? {};
+  // The form has taken it by now, and must not take it again after sending.
+  useEffect(() => start && navigation.setParams({ start: undefined }), [navigation, start]);
   const madeCount = movementSubmission.useMadeCount();
   const choices = MOVEMENT_KINDS.map((value) => ({
     value,
@@ -22,9 +26,14 @@ export function MoveMoneyScreen() {
   return (
     <FormTab title={t('common.tabs.MoveMoney')}>
       <UnsettledNotice submission={movementSubmission} />
-      <Segmented label={t('movements.kindChoice')} choices={choices} value={kind} onChange={setKind} />
+      <Segmented
+        label={t('movements.kindChoice')}
+        choices={choices}
+        value={kind}
+        onChange={(kind) => navigation.setParams({ kind })}
+      />
       <NeedsCashAccount>
-        {(accounts) => <MovementForm key={madeCount} kind={kind} accounts={accounts} />}
+        {(accounts) => <MovementForm key={madeCount} kind={kind} accounts={accounts} start={start} />}
       </NeedsCashAccount>
       <MovementList />
     </FormTab>

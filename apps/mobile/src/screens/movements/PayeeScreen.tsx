@@ -25,7 +25,9 @@ export function PayeeScreen({ route }: ScreenProps<'Payee'>) {
   const { t } = useTranslation(undefined, { keyPrefix: 'movements.payees' });
   const { payee } = route.params;
   const { finish, screensToLeave } = useFormExit();
-  const { form, submit, contactsProblem, fillFromContacts } = usePayeeForm(payee, () => finish(t('saved')));
+  const { form, submit, contactsProblem, fillFromContacts } = usePayeeForm(payee, (outcome) =>
+    finish(t(outcome)),
+  );
   const { control, formState } = form;
   const kind = useWatch({ control, name: 'kind' });
   return (

@@ -2,6 +2,7 @@ import type { Movement } from '@bank/contract/wire/movements';
 import type { Payee } from '@bank/contract/wire/payees';
 import type { MovementDraft } from '../../features/movements/domain/draft';
 import type { Screens } from '../../navigation/routes';
+import { EditMovementScreen } from './EditMovementScreen';
 import { MovementScreen } from './MovementScreen';
 import { PayeeScreen } from './PayeeScreen';
 import { SendMovementScreen } from './SendMovementScreen';
@@ -11,6 +12,7 @@ declare module '../../navigation/routes' {
     /** Without a draft, it shows the request that is under way. */
     SendMovement: { draft?: MovementDraft };
     Movement: { movement: Movement };
+    EditMovement: { movement: Movement };
     Payee: { payee?: Payee };
   }
 }
@@ -18,5 +20,6 @@ declare module '../../navigation/routes' {
 export const movementsScreens: Screens = {
   SendMovement: () => SendMovementScreen,
   Movement: () => MovementScreen,
+  EditMovement: () => EditMovementScreen,
   Payee: () => PayeeScreen,
 };

@@ -40,8 +40,12 @@ export function ReceiptsScreen() {
         </>
       )}
       {!loaded && <NotLoaded {...list} />}
-      <StatusList caption={t('receipts.waiting')} items={unfiled} Item={ReceiptItem} />
-      <StatusList caption={t('receipts.filed')} items={filed} Item={ReceiptItem} />
+      <StatusList
+        caption={t('receipts.waiting')}
+        items={unfiled}
+        row={(item) => <ReceiptItem item={item} />}
+      />
+      <StatusList caption={t('receipts.filed')} items={filed} row={(item) => <ReceiptItem item={item} />} />
     </Screen>
   );
 }

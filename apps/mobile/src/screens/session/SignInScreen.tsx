@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
 import { ErrorNotice } from '../../components/feedback/Notice';
+import { ContactTheBank } from '../../components/help/ContactTheBank';
+import { SignInHelp } from '../../components/help/SignInHelp';
 import { TextField } from '../../components/inputs/TextField';
 import { BrandMark } from '../../components/kit/BrandMark';
 import { Button } from '../../components/kit/Button';
@@ -16,7 +18,6 @@ import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { CodeStep } from '../../components/session/CodeStep';
 import { EndingNotice } from '../../components/session/EndingNotice';
-import { BankContactRows } from '../../components/update-gate/BankContactRows';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { appInfo } from '../../core/config/app-info';
 import { submitter } from '../../core/forms';
@@ -96,7 +97,11 @@ export function SignInScreen({ ending }: { ending: Ending }) {
           <Button label={t('session.signIn')} busy={formState.isSubmitting} onPress={submit} />
         </Card>
       )}
-      {wasEndedElsewhere && <BankContactRows caption={t('session.unexpectedEnd')} />}
+      {wasEndedElsewhere ? (
+        <ContactTheBank caption={t('session.unexpectedEnd')} />
+      ) : (
+        <SignInHelp failure={formState.errors.root?.message} />
+      )}
       {demoUsers.length > 0 && !challengeId && (
         <RowGroup caption={t('session.demoUsers')}>
           {demoUsers.map(({ purpose, ...credentials }) => (

@@ -22,11 +22,11 @@ import { byYear } from '../../features/statements/domain/by-year';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/tokens';
 
-export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
+export function StatementsScreen({ route, navigation }: ScreenProps<'Statements'>) {
   const { t } = useTranslation();
   const accounts = useAccounts();
   const statements = useStatements();
-  const [chosenId, choose] = useState<string>();
+  const [chosenId, choose] = useState(route.params?.accountId);
   const choices = accounts.items?.filter(({ isExternal }) => !isExternal) ?? [];
   const account = choices.find(({ id }) => id === chosenId) ?? choices.find(isOpen) ?? choices[0];
   const years = account ? byYear(statements.items ?? [], account.id) : [];

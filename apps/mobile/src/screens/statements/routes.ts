@@ -5,7 +5,7 @@ import { StatementsScreen } from './StatementsScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    Statements: undefined;
+    Statements: { accountId: string } | undefined;
     Statement: { statementId: string; periodMonth: Day; last4: string };
   }
 }

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { toast } from '../../components/feedback/toast';
+import { UnrecognizedButton } from '../../components/help/UnrecognizedButton';
 import { IconButton } from '../../components/kit/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -54,6 +55,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
           <RuleOffer row={row} />
           <NoteSection row={row} />
           <UnsentNotice transactionId={row.id} />
+          <UnrecognizedButton row={row} />
           <OtherPurchases row={row} />
           {isCounted(row) && <TransferSection row={row} />}
         </>

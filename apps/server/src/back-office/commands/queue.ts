@@ -48,7 +48,8 @@ async function waitingItems(db: Database) {
     ...movements.map((row) => {
       const { name, accountRef, phone, email } = row.payee ?? { name: `account ${row.toAccountId}` };
       const recipient = [name, accountRef, phone, email].filter(Boolean).join(', ');
-      return { type: 'movement', ...row, detail: `${row.kind} of ${row.amount} to ${recipient}` };
+      const memo = row.memo ? `, memo: ${row.memo}` : '';
+      return { type: 'movement', ...row, detail: `${row.kind} of ${row.amount} to ${recipient}${memo}` };
     }),
     ...deposits.map((row) => ({
       type: 'deposit',

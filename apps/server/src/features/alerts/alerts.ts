@@ -1,15 +1,27 @@
-import { checkThreshold } from '@bank/contract/alerts';
+import { checkThreshold, MAX_ALERTS } from '@bank/contract/alerts';
 import { toCents } from '@bank/contract/money';
+import { refusal } from '@bank/contract/refusal';
 import type { AlertFields, BalanceAlert } from '@bank/contract/wire/alerts';
+import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
 import { deleteOwn } from '../../core/database/own-rows';
-import { enforce, notFound } from '../../core/errors';
+import { lockUserList } from '../../core/database/user-lock';
+import { conflict, enforce, notFound } from '../../core/errors';
 import { readAccount } from '../accounts/queries';
+
+const TOO_MANY = refusal('too_many_alerts', `You can have up to ${MAX_ALERTS} alerts. Delete one first`);
+
+const lastPush = sql<BalanceAlert['lastPush']>`case when last_fired_at is not null then (
+  select case when bool_or(state = 'sent') then 'sent' when bool_or(state = 'pending') then 'pending'
+    when bool_or(state in ('failed', 'dropped')) then 'failed' else 'unsent' end
+  from push_deliveries
+  where push_id = (select id from pushes where alert_id = balance_alerts.id order by seq desc limit 1)) end`;
 
 export const selectAlerts = (db: Database, userId: string) =>
   db
     .selectFrom('balanceAlerts')
-    .select(['id', 'userId', 'accountId', 'threshold', 'enabled', 'lastFiredAt'])
+    .select(['id', 'userId', 'accountId', 'threshold', 'enabled', 'lastFiredAt', 'offForNewType'])
+    .select(lastPush.as('lastPush'))
     .where('userId', '=', userId)
     .orderBy('seq');
 
@@ -18,19 +30,35 @@ export const readAlert = (db: Database, userId: string, id: string): Promise<Bal
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('Alert'));
 
+/** Checks an account and threshold, and gives the user's alerts with the first that already has them. */
+async function checkAmongAlerts(db: Database, userId: string, { accountId, threshold }: AlertFields) {
+  await lockUserList(db, 'alerts', userId);
+  // The account is locked before the alert, in the order that a balance change takes them.
+  const { type } = await readAccount(db, userId, accountId, { lock: true });
+  enforce(checkThreshold(toCents(threshold), type));
+  const alerts = await selectAlerts(db, userId).execute();
+  return {
+    alerts,
+    twin: alerts.find((alert) => alert.accountId === accountId && alert.threshold === threshold),
+  };
+}
+
+/** `db` must be a transaction. */
 export async function addAlert(db: Database, userId: string, fields: AlertFields): Promise<string> {
-  const { type } = await readAccount(db, userId, fields.accountId);
-  enforce(checkThreshold(toCents(fields.threshold), type));
+  const { alerts, twin } = await checkAmongAlerts(db, userId, fields);
+  if (twin) return (await editAlert(db, userId, twin.id, { enabled: fields.enabled ?? true })).id;
+  if (alerts.length >= MAX_ALERTS) enforce(TOO_MANY);
   return (await db.insertInto('balanceAlerts').values(fields).returning('id').executeTakeFirstOrThrow()).id;
 }
 
 export const editAlert = (db: Database, userId: string, id: string, changes: Partial<AlertFields>) =>
   inTransaction(db, async (db) => {
     const alert = await readAlert(db, userId, id);
+    const { accountId = alert.accountId, threshold = alert.threshold } = changes;
     if (changes.accountId !== undefined || changes.threshold !== undefined) {
-      // The account is locked before the alert, in the order that a balance change takes them.
-      const { type } = await readAccount(db, userId, changes.accountId ?? alert.accountId, { lock: true });
-      enforce(checkThreshold(toCents(changes.threshold ?? alert.threshold), type));
+      const { twin } = await checkAmongAlerts(db, userId, { accountId, threshold });
+      if (twin && twin.id !== id)
+        throw conflict('alert_exists', 'You already have this alert', { existingId: twin.id });
     }
     if (Object.keys(changes).length > 0)
       await db.updateTable('balanceAlerts').set(changes).where('id', '=', id).execute();

@@ -20,6 +20,7 @@ export const depositColumns = [
   'amount',
   'status',
   'rejectReason',
+  'rejectionSeen',
   'confirmationCode',
   'submittedAt',
   'submittedOn',
@@ -42,6 +43,15 @@ export const listDeposits = (db: Database, userId: string, query: SubmissionQuer
       .limit(count)
       .execute(),
   );
+
+export async function markRejectionSeen(db: Database, userId: string, id: string): Promise<Deposit> {
+  await db
+    .updateTable('deposits')
+    .set({ rejectionSeen: true })
+    .where((eb) => eb.and({ id, userId, status: 'rejected' }))
+    .execute();
+  return readDeposit(db, userId, id);
+}
 
 export async function stageCheckImages(images: Record<CheckSide, Buffer>, stage: StageFile) {
   const [front, back] = [await toStoredJpeg(images.front, 'front'), await toStoredJpeg(images.back, 'back')];

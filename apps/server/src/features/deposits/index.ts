@@ -2,7 +2,7 @@ import { depositEndpoints } from '@bank/contract/wire/deposits';
 import type { Feature } from '../../core/feature';
 import { voidKey } from '../../core/http/idempotency';
 import { routes } from '../../core/http/routes';
-import { addDeposit, listDeposits, readDeposit, stageCheckImages } from './deposits';
+import { addDeposit, listDeposits, markRejectionSeen, readDeposit, stageCheckImages } from './deposits';
 
 export const deposits: Feature = {
   routes: routes(depositEndpoints, {
@@ -17,5 +17,6 @@ export const deposits: Feature = {
       const id = await voidKey(db, userId, 'POST /deposits', body.idempotencyKey);
       return { made: id === null ? null : await readDeposit(db, userId, id) };
     },
+    'POST /deposits/:id/seen': ({ db, userId, params }) => markRejectionSeen(db, userId, params.id),
   }),
 };

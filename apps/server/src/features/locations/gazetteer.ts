@@ -31,6 +31,12 @@ const SHORT_FORMS = new Map(
   }),
 );
 
+/** By county, the boroughs of New York that no postal address names. */
+const BOROUGHS = new Map([
+  ['New York', 'Manhattan'],
+  ['Queens', 'Queens'],
+]);
+
 /** Without case, accents or punctuation, and with `D.C.` as one word. */
 export const placeWords = (text: string): string[] =>
   text
@@ -54,9 +60,7 @@ export const centreOf = ({ points }: City): Point => ({
 
 async function load(): Promise<Gazetteer> {
   const { zips, cities, states }: Gazetteer = { zips: new Map(), cities: new Map(), states: new Map() };
-  for await (const { zip, city: cityName, stateCode, stateName, lat, lng } of postalCodes()) {
-    // Two ZIP codes in Hawaii are listed again as military.
-    if (zips.has(zip)) continue;
+  const cityNamed = (cityName: string, stateCode: string): City => {
     const key = placeKey(placeWords(cityName));
     const namesakes = cities.get(key) ?? [];
     let city = namesakes.find((namesake) => namesake.stateCode === stateCode);
@@ -64,14 +68,23 @@ async function load(): Promise<Gazetteer> {
       city = { name: stateCode ? `${cityName}, ${stateCode}` : cityName, stateCode, points: [] };
       if (stateCode) cities.set(key, namesakes.concat(city));
     }
+    return city;
+  };
+  for await (const { zip, city: cityName, stateCode, stateName, county = '', lat, lng } of postalCodes()) {
+    // Two ZIP codes in Hawaii are listed again as military.
+    if (zips.has(zip)) continue;
+    const city = cityNamed(cityName, stateCode);
     const place = { lat, lng, city };
+    const borough = stateCode === 'NY' && BOROUGHS.get(county);
+    if (borough) cityNamed(borough, stateCode).points.push(place);
     // Unlike `push`, this leaves no spare room in tens of thousands of short lists.
     city.points = city.points.concat(place);
     zips.set(zip, place);
     if (stateCode && !states.has(placeKey([stateCode.toLowerCase()])))
       for (const spelling of [stateCode, stateName]) states.set(placeKey(placeWords(spelling)), stateCode);
   }
-  // The postal name has no "City".
+  // The postal names have no "City" and no "The".
+  cities.set('thebronx', cities.get('bronx') ?? []);
   cities.set('newyorkcity', cities.get('newyork') ?? []);
   for (const spelling of ['usvi', 'usvirginislands']) states.set(spelling, 'VI');
   return { zips, cities, states };

@@ -3,8 +3,9 @@ import type { Feature } from '../../core/feature';
 import { voidKey } from '../../core/http/idempotency';
 import { routes } from '../../core/http/routes';
 import { startDueMovements } from './due';
-import { addMovement, cancelMovement, markFailureSeen } from './movements';
+import { addMovement, markFailureSeen } from './movements';
 import { listMovements, readMovement } from './queries';
+import { cancelMovement, editMovement } from './scheduled';
 
 export const movements: Feature = {
   routes: routes(movementEndpoints, {
@@ -18,7 +19,9 @@ export const movements: Feature = {
       const id = await voidKey(db, userId, 'POST /movements', body.idempotencyKey);
       return { made: id === null ? null : await readMovement(db, userId, id) };
     },
-    'POST /movements/:id/cancel': ({ db, userId, params }) => cancelMovement(db, userId, params.id),
+    'PATCH /movements/:id': ({ db, userId, params, body }) => editMovement(db, userId, params.id, body),
+    'POST /movements/:id/cancel': ({ db, userId, params, body }) =>
+      cancelMovement(db, userId, params.id, body?.endSeries),
     'POST /movements/:id/seen': ({ db, userId, params }) => markFailureSeen(db, userId, params.id),
   }),
   jobs: { start_due_movements: { schedule: '* * * * *', run: startDueMovements } },

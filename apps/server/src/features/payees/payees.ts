@@ -1,10 +1,11 @@
-import { checkPayee, tidyPayee } from '@bank/contract/payees';
+import { checkPayee, MAX_PAYEES, samePayee, tidyPayee } from '@bank/contract/payees';
 import { refusal } from '@bank/contract/refusal';
 import type { Payee, PayeeFields } from '@bank/contract/wire/payees';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
 import { deleteOwn } from '../../core/database/own-rows';
-import { enforce, notFound } from '../../core/errors';
+import { lockUserList } from '../../core/database/user-lock';
+import { conflict, enforce, notFound } from '../../core/errors';
 import { readAccount } from '../accounts/queries';
 
 const selectPayees = (db: Database, userId: string) =>
@@ -15,6 +16,8 @@ const LINK_NOT_OUTSIDE = refusal(
   'Link an outside account. To pay an account at this bank, make a transfer',
   'linkedAccountId',
 );
+
+const TOO_MANY = refusal('too_many_payees', `You can save up to ${MAX_PAYEES} payees. Delete one first`);
 
 async function validPayee(db: Database, userId: string, { linkedAccountId, ...fields }: PayeeFields) {
   const payee = tidyPayee(fields);
@@ -37,20 +40,30 @@ export const readPayee = (db: Database, userId: string, id: string, { lock = fal
     .$if(lock, (query) => query.forNoKeyUpdate())
     .executeTakeFirstOrThrow(() => notFound('Payee'));
 
+/** `db` must be a transaction. A payee that is saved already is the answer. */
 export async function addPayee(db: Database, userId: string, fields: PayeeFields): Promise<string> {
-  const added = db.insertInto('payees').values({ userId, ...(await validPayee(db, userId, fields)) });
+  const payee = await validPayee(db, userId, fields);
+  await lockUserList(db, 'payees', userId);
+  const saved = await listPayees(db, userId);
+  const twin = samePayee(saved, payee);
+  if (twin && payee.linkedAccountId)
+    await editPayee(db, userId, twin.id, { linkedAccountId: payee.linkedAccountId });
+  if (twin) return twin.id;
+  if (saved.length >= MAX_PAYEES) enforce(TOO_MANY);
+  const added = db.insertInto('payees').values({ userId, ...payee });
   return (await added.returning('id').executeTakeFirstOrThrow()).id;
 }
 
 export const editPayee = (db: Database, userId: string, id: string, changes: Partial<PayeeFields>) =>
   inTransaction(db, async (db): Promise<Payee> => {
-    const payee = await readPayee(db, userId, id, { lock: true });
-    return db
-      .updateTable('payees')
-      .set(await validPayee(db, userId, { ...payee, ...changes }))
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    await lockUserList(db, 'payees', userId);
+    const before = await readPayee(db, userId, id, { lock: true });
+    const payee = await validPayee(db, userId, { ...before, ...changes });
+    // Twins that an earlier release saved can still be linked.
+    const twin = !samePayee([before], payee) && samePayee(await listPayees(db, userId), payee);
+    if (twin)
+      throw conflict('payee_exists', `You already have this payee: ${twin.name}`, { existingId: twin.id });
+    return db.updateTable('payees').set(payee).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
   });
 
 export const deletePayee = (db: Database, userId: string, id: string): Promise<void> =>

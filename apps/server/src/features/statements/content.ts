@@ -1,5 +1,6 @@
 import type { Day } from '@bank/contract/days';
 import { sum, toCents } from '@bank/contract/money';
+import { monthAfter } from '@bank/contract/statements';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 
@@ -27,10 +28,18 @@ export async function closeMonth(db: Database, accountId: string, periodMonth: D
     .orderBy('postedAt')
     .orderBy('seq')
     .execute();
+  const pending = await db
+    .selectFrom('transactions')
+    .select('amount')
+    .where((eb) => eb.and({ accountId, status: 'pending' }))
+    .where('postedAt', '>=', periodMonth)
+    .where('postedAt', '<', monthAfter(periodMonth))
+    .execute();
+  const stillPending = pending.map(({ amount }) => toCents(amount));
   const rows = posted.map((row) => ({ ...row, amount: toCents(row.amount) }));
   const openingBalance = toCents(opening ?? '0');
   const closingBalance = sum([openingBalance, ...rows.map(({ amount }) => amount)]);
-  return { ...account, periodMonth, openingBalance, closingBalance, rows };
+  return { ...account, periodMonth, openingBalance, closingBalance, rows, stillPending };
 }
 
 export type StatementContent = Awaited<ReturnType<typeof closeMonth>>;

@@ -117,11 +117,33 @@ function addRows(sheets: Sheets, { openingBalance, rows }: StatementContent): vo
   }
 }
 
+/** Says why the month's figures differ from the same month's in the app. */
+function addCarryOvers(sheets: Sheets, { periodMonth, rows, stillPending }: StatementContent): void {
+  const tally = (amounts: Cents[]) =>
+    `${amounts.length} ${amounts.length === 1 ? 'transaction' : 'transactions'}, ${formatMoney(sum(amounts), { signed: true })}.`;
+  const late = rows.filter(({ postedAt }) => postedAt < periodMonth).map(({ amount }) => amount);
+  sheets.y += 8;
+  if (late.length > 0)
+    write(
+      sheets,
+      `Dated before this period, and posted too late for that statement: ${tally(late)}`,
+      SMALL,
+      2,
+    );
+  if (stillPending.length > 0)
+    write(
+      sheets,
+      `Still pending, and left for the first statement after posting: ${tally(stillPending)}`,
+      SMALL,
+    );
+}
+
 export function drawStatement(content: StatementContent): Promise<Buffer> {
   const about = `statement, ${formatMonth(content.periodMonth)}, account ending in ${content.last4}`;
   const sheets = new Sheets({ Title: `${content.bankName} ${about}`, Author: content.bankName });
   addHeading(sheets, content);
   addSummary(sheets, content);
   addRows(sheets, content);
+  addCarryOvers(sheets, content);
   return sheets.finish(`${isolated(content.bankName)} ${about}`, SMALL);
 }

@@ -8,7 +8,16 @@ export const alerts = {
   edit: 'Edit alert',
   summary: { below: 'Below {{amount}}', owing: 'Owing more than {{amount}}' },
   enable: 'Enabled: {{account}}, {{summary}}',
-  lastSent: 'Last sent at {{time}}',
+  lastPush: {
+    sent: 'Last sent at {{time}}',
+    pending: 'Triggered at {{time}}. Still trying to notify you',
+    failed: 'Triggered at {{time}}, but the notification could not be delivered',
+    unsent: 'Triggered at {{time}}, but no phone could be notified',
+  },
+  offForNewType: "Turned off because the account's type changed. Check the amount, then turn it on",
+  typeChangeTitle: "This turns off the account's alerts",
+  typeChangeBody: 'Their amounts mean something else for this type. Check them in Alerts afterward.',
+  alreadySaved: 'You already have this alert, and it is on',
   past: { below: 'The balance is already below this', owing: 'You already owe more than this' },
   pastDetail: {
     below: 'You will be told once it has risen to this amount and falls below it again.',

@@ -25,6 +25,7 @@ export const deposits = {
   discardTitle: 'Discard these photos?',
   checkDeposit: 'Check deposit',
   submit: 'Submit',
+  accepted: 'Deposit accepted',
   rejected: 'Deposit rejected',
   keepCheck: 'Keep the paper check until the deposit is accepted.',
   submitted: 'Deposit submitted',

@@ -1,6 +1,6 @@
 export const help = {
   contact: 'Contact the bank',
-  noContact: 'Call the number on the back of your card or on a statement.',
+  noContact: 'Its number is on the back of your card',
   signIn: {
     ask: 'Forgot your password?',
     forgotten: 'The bank resets your password',
@@ -18,7 +18,7 @@ export const help = {
     cards: 'Stop new charges',
   },
   numbers: {
-    title: 'Account numbers',
+    title: 'Account and routing numbers',
     action: 'Show account numbers',
     why: 'They can be used to move money.',
     hint: 'Give these to an employer for direct deposit, or to someone who sends you money.',

@@ -13,6 +13,5 @@ export const outlook = {
   overLimit: 'Payments on {{day}} pass the daily limit',
   overLimitDetail: 'Move one to another day, or it will fail',
   due: '{{kind}} on {{day}}',
-  more: '{{count}} more scheduled',
-  actions: { transfer: 'Transfer', pay: 'Pay', statements: 'Statements', numbers: 'Numbers' },
+  actions: { open: 'Transfer, pay and more', transfer: 'Transfer', pay: 'Pay', statements: 'Statements' },
 } as const;

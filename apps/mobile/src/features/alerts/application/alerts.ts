@@ -1,4 +1,4 @@
-import type { AlertFields } from '@bank/contract/wire/alerts';
+import type { AlertFields, BalanceAlert } from '@bank/contract/wire/alerts';
 import { api } from '../../../core/api/api';
 import { unlessAlreadyGone } from '../../../core/api/api-error';
 import { updateCachedList, useCachedList, withRow, wholeCachedList } from '../../../core/query/cached-list';
@@ -7,9 +7,10 @@ const alerts = wholeCachedList('alerts');
 
 export const useAlerts = () => useCachedList(alerts);
 
-export async function addAlert(body: AlertFields, idempotencyKey: string): Promise<void> {
+export async function addAlert(body: AlertFields, idempotencyKey: string): Promise<BalanceAlert> {
   const added = await api.call('POST /alerts', { body, idempotencyKey });
   updateCachedList(alerts, (list) => withRow(list, added));
+  return added;
 }
 
 export async function editAlert(id: string, body: Partial<AlertFields>): Promise<void> {

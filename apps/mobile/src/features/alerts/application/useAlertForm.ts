@@ -3,6 +3,7 @@ import { magnitude, parseTypedAmount, toCents, toDecimal } from '@bank/contract/
 import type { Account } from '@bank/contract/wire/accounts';
 import type { BalanceAlert } from '@bank/contract/wire/alerts';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { object, string, type InferType } from 'yup';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
@@ -18,7 +19,11 @@ const schema = object({
   threshold: typedAmount((amount) => checkThreshold(amount, 'checking')),
 });
 
-export function useAlertForm(accounts: Account[], alert: BalanceAlert | undefined, onSaved: () => void) {
+export function useAlertForm(
+  accounts: Account[],
+  alert: BalanceAlert | undefined,
+  onSaved: (outcome: 'saved' | 'alreadySaved') => void,
+) {
   const form = useForm<InferType<typeof schema>>({
     resolver: yupResolver(schema),
     defaultValues: alert
@@ -28,16 +33,16 @@ export function useAlertForm(accounts: Account[], alert: BalanceAlert | undefine
   const [accountId, typed] = useWatch({ control: form.control, name: ['accountId', 'threshold'] });
   const account = accounts.find(({ id }) => id === accountId);
   const { amount } = parseTypedAmount(typed);
-  const isFirst = !useAlerts().items?.length;
+  const [known = []] = useState(useAlerts().items);
   const withKey = useIdempotencyKey();
 
   const submit = submitter(form, async (values) => {
     if (!account) return form.setError('accountId', { message: i18n.t('alerts.accountMissing') });
     const body = { accountId, threshold: toDecimal(thresholdFor(account, validAmount(values.threshold))) };
-    await (alert ? editAlert(alert.id, body) : withKey((key) => addAlert(body, key)));
-    onSaved();
+    const added = await (alert ? editAlert(alert.id, body) : withKey((key) => addAlert(body, key)));
+    onSaved(known.some(({ id }) => id === added?.id) ? 'alreadySaved' : 'saved');
     // The alert is saved whatever comes of this, and the list's banner offers it again.
-    if (isFirst) askForNotifications().catch(() => undefined);
+    if (known.length === 0) askForNotifications().catch(() => undefined);
   });
   const alreadyPast =
     account && amount !== undefined && isAlreadyPast(account, thresholdFor(account, amount));

@@ -13,8 +13,11 @@ const schema = object({
     .required(() => i18n.t('cards.reasonMissing')),
 });
 
-export function useReorderForm(cardId: string, onOrdered: () => void) {
-  const form = useForm<InferType<typeof schema>>({ resolver: yupResolver(schema) });
+export function useReorderForm(cardId: string, isExpired: boolean, onOrdered: () => void) {
+  const form = useForm<InferType<typeof schema>>({
+    resolver: yupResolver(schema),
+    defaultValues: isExpired ? { reason: 'expired' } : {},
+  });
   const withKey = useIdempotencyKey();
   const submit = submitter(form, async ({ reason }) => {
     await withKey((key) => reorderCard(cardId, reason, key));

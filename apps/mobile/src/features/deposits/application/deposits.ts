@@ -3,7 +3,7 @@ import { allPages } from '../../../core/api/all-pages';
 import { api } from '../../../core/api/api';
 import { answerError } from '../../../core/api/api-error';
 import { i18n } from '../../../core/i18n/i18n';
-import { updateCachedList, useCachedList, type CachedList } from '../../../core/query/cached-list';
+import { updateCachedList, useCachedList, withRow, type CachedList } from '../../../core/query/cached-list';
 import { withPlainCopy } from '../../../core/storage/plain-copies';
 import { createSubmission } from '../../submissions/application/submission';
 import { useRepeatCheck } from '../../submissions/application/useRepeatCheck';
@@ -21,6 +21,12 @@ const deposits: CachedList<Deposit> = {
 };
 
 export const useDeposits = () => useCachedList(deposits);
+
+/** If the bank does not hear of it, the notice simply stays. */
+export async function markRejectionSeen(id: string): Promise<void> {
+  const seen = await api.call('POST /deposits/:id/seen', { params: { id } }).catch(() => undefined);
+  if (seen) updateCachedList(deposits, (list) => withRow(list, seen));
+}
 
 export const useDepositRepeatCheck = ({ accountId, amount }: DepositRequest) =>
   useRepeatCheck(

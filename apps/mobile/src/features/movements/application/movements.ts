@@ -1,25 +1,28 @@
+import { addDays } from '@bank/contract/days';
 import { MAX_PAGE_SIZE } from '@bank/contract/limits';
-import type { Movement } from '@bank/contract/wire/movements';
+import type { Movement, MovementEdits } from '@bank/contract/wire/movements';
 import { useQuery } from '@tanstack/react-query';
 import { allPages } from '../../../core/api/all-pages';
 import { api } from '../../../core/api/api';
 import { hasCode } from '../../../core/api/api-error';
+import { bankToday } from '../../../core/bank-day';
 import { updateCachedList, useCachedList, withRow, type CachedList } from '../../../core/query/cached-list';
 import { queryClient } from '../../../core/query/query-client';
 import { createSubmission } from '../../submissions/application/submission';
 import type { MovementDraft } from '../domain/draft';
 
-/** The latest ones, and every scheduled one however long ago it was made. */
+/** The latest ones, and however long ago they were made, the unfinished ones and last month's. */
 const movements: CachedList<Movement> = {
   name: 'movements',
   changesWith: ['movements'],
   fetch: async (signal) => {
     const latest = await api.call('GET /movements', { query: { limit: MAX_PAGE_SIZE }, signal });
     if (latest.nextCursor === null) return latest.items;
-    const scheduled = await allPages((page) =>
-      api.call('GET /movements', { query: { ...page, status: 'scheduled' }, signal }),
+    const unfinishedOrSince = addDays(bankToday(), -31);
+    const current = await allPages((page) =>
+      api.call('GET /movements', { query: { ...page, unfinishedOrSince }, signal }),
     );
-    return scheduled.reduce(withRow, latest.items);
+    return current.reduce(withRow, latest.items);
   },
 };
 
@@ -48,7 +51,7 @@ export const useMovement = (opened: Movement): Movement =>
     gcTime: 0,
   }).data ?? opened;
 
-function show(movement: Movement): void {
+function show(movement: Movement): Movement {
   const queryKey = movementKey(movement.id);
   // A read under way may have been answered before this change.
   void queryClient.cancelQueries({ queryKey }, { revert: false });
@@ -56,17 +59,22 @@ function show(movement: Movement): void {
   updateCachedList(movements, (list) =>
     list.some(({ id }) => id === movement.id) ? withRow(list, movement) : [movement, ...list],
   );
+  return movement;
 }
 
-export async function cancelMovement(id: string): Promise<void> {
+export const editMovement = async (id: string, body: MovementEdits): Promise<Movement> =>
+  show(await api.call('PATCH /movements/:id', { params: { id }, body }));
+
+/** With `endSeries` it succeeds even if this item has been sent, which the result then shows. */
+export async function cancelMovement(id: string, endSeries: boolean): Promise<Movement> {
   try {
-    show(await api.call('POST /movements/:id/cancel', { params: { id } }));
+    return show(await api.call('POST /movements/:id/cancel', { params: { id }, body: { endSeries } }));
   } catch (error) {
     if (!hasCode(error, 'not_cancellable')) throw error;
     // Either it has started meanwhile, or an earlier cancel worked and its answer was lost.
-    const movement = await api.call('GET /movements/:id', { params: { id } });
-    show(movement);
-    if (movement.status !== 'cancelled') throw error;
+    const movement = show(await api.call('GET /movements/:id', { params: { id } }));
+    if (movement.status !== 'cancelled' && !endSeries) throw error;
+    return movement;
   }
 }
 

@@ -1,132 +1,122 @@
-import { isDay, type Day } from '@bank/contract/days';
 import { toDecimal } from '@bank/contract/money';
-import { isBankCashAccount, type MoneyLimits } from '@bank/contract/money-rules';
-import {
-  checkDestination,
-  checkFunds,
-  checkMovementAmount,
-  checkMovementDay,
-  paymentsOn,
-  type MovementKind,
-} from '@bank/contract/movements';
-import { tidyPayee } from '@bank/contract/payees';
+import { isBankCashAccount } from '@bank/contract/money-rules';
+import { checkDestination, lastSchedulableDay, tidyMemo, type MovementKind } from '@bank/contract/movements';
+import { checkRepeatCount, checkRepeatUntil, type RepeatPeriod } from '@bank/contract/repeats';
 import type { Account } from '@bank/contract/wire/accounts';
-import type { Movement } from '@bank/contract/wire/movements';
+import type { Repeat } from '@bank/contract/wire/movements';
 import type { Payee } from '@bank/contract/wire/payees';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
-import { lazy, object } from 'yup';
-import { ruledText, submitter, typedAmount, validAmount } from '../../../core/forms';
-import { i18n } from '../../../core/i18n/i18n';
+import { lazy, object, string } from 'yup';
+import { ruledText, submitter, validAmount } from '../../../core/forms';
 import { onPayeeAdded, usePayees } from '../../payees/application/payees';
-import { useBankToday } from '../../../core/bank-day';
-import { usePolicy } from '../../update-gate/application/policy';
-import type { MovementDraft } from '../domain/draft';
-import { useMovements } from './movements';
+import type { MovementDraft, MovementStart } from '../domain/draft';
+import { ruledDay, sharedRules, unchosen, useKnown, useRecheck, type Known } from './form-rules';
+
+export const ENDINGS = ['never', 'count', 'until'] as const;
 
 export type MovementValues = Record<
-  'fromAccountId' | 'toAccountId' | 'payeeId' | 'amount' | 'scheduledFor',
+  'fromAccountId' | 'toAccountId' | 'payeeId' | 'amount' | 'scheduledFor' | 'memo' | 'count' | 'until',
   string
->;
+> & { every: RepeatPeriod | 'once'; ending: (typeof ENDINGS)[number] };
 
-/** What the phone knows. The bank checks again, with what it knows. */
-interface Known {
-  kind: MovementKind;
-  today: Day;
-  accounts: Account[];
-  payees: Payee[];
-  movements: Movement[];
-  limits: MoneyLimits;
+type Choices = Known & { kind: MovementKind; payees: Payee[] };
+
+function repeatOf({ every, ending, count, until }: MovementValues): Repeat | undefined {
+  if (every === 'once') return undefined;
+  if (ending === 'count') return { every, count: Number(count) };
+  return ending === 'until' ? { every, until } : { every };
 }
 
-const unchosen = (key: 'movements.chooseAccount' | 'movements.choosePayee' | 'common.dayMissing') => ({
-  code: 'unchosen',
-  message: i18n.t(key),
-});
-
-const schemaFor = ({ kind, today, accounts, payees, movements, limits }: Known) =>
-  lazy(({ fromAccountId, toAccountId, scheduledFor }: MovementValues) => {
-    const from = accounts.find(({ id }) => id === fromAccountId);
-    const to = accounts.find(({ id }) => id === toAccountId);
-    const paidThatDay = paymentsOn(scheduledFor, movements);
+const schemaFor = (known: Choices) =>
+  lazy((values: MovementValues) => {
+    const { kind, accounts, payees } = known;
+    const checkChosen = (id: string) =>
+      accounts.some((account) => account.id === id) ? undefined : unchosen('movements.chooseAccount');
+    const { count, until } = repeatOf(values) ?? {};
     return object({
-      fromAccountId: ruledText(() => (from ? undefined : unchosen('movements.chooseAccount'))),
-      toAccountId: ruledText(() => {
-        if (kind !== 'transfer') return undefined;
-        return to ? checkDestination(to.id, fromAccountId) : unchosen('movements.chooseAccount');
-      }),
+      fromAccountId: ruledText(checkChosen),
+      toAccountId: ruledText((id) =>
+        kind === 'transfer' ? (checkChosen(id) ?? checkDestination(id, values.fromAccountId)) : undefined,
+      ),
       payeeId: ruledText((payeeId) =>
         kind !== 'payment' || payees.some(({ id }) => id === payeeId)
           ? undefined
           : unchosen('movements.choosePayee'),
       ),
-      amount: typedAmount(
-        (amount) =>
-          checkMovementAmount({ kind, amount, paidThatDay, limits }) ??
-          (from && scheduledFor === today ? checkFunds(amount, from.availableBalance) : undefined),
-      ),
-      scheduledFor: ruledText((day) =>
-        isDay(day) ? checkMovementDay(day, today) : unchosen('common.dayMissing'),
-      ),
+      ...sharedRules({ ...values, kind }, known),
+      every: string<MovementValues['every']>().defined(),
+      ending: string().oneOf(ENDINGS).defined(),
+      count: ruledText(() => (typeof count === 'number' ? checkRepeatCount(count) : undefined)),
+      until:
+        until === undefined
+          ? string().defined()
+          : ruledDay((day) => checkRepeatUntil(day, values.scheduledFor)),
     });
   });
 
-function draftOf(values: MovementValues, { kind, payees }: Known): MovementDraft {
+/** Exactly as saved, since the bank compares them. */
+const detailsOf = ({ kind, name, accountRef, phone, email }: Payee) => ({
+  kind,
+  name,
+  accountRef,
+  phone,
+  email,
+});
+
+function draftOf(values: MovementValues, { kind, payees }: Choices): MovementDraft {
   const payee = kind === 'payment' ? payees.find(({ id }) => id === values.payeeId) : undefined;
   return {
     kind,
     fromAccountId: values.fromAccountId,
     toAccountId: kind === 'transfer' ? values.toAccountId : null,
     payeeId: payee?.id ?? null,
-    payee: payee ? tidyPayee(payee) : null,
+    payee: payee ? detailsOf(payee) : null,
     amount: toDecimal(validAmount(values.amount)),
     scheduledFor: values.scheduledFor,
+    memo: tidyMemo(values.memo),
+    repeat: repeatOf(values),
   };
 }
 
-/** `accounts` are those at the bank. */
+/** `accounts` are those at the bank. Each new `start` replaces what the form holds. */
 export function useMovementForm(
-  kind: MovementKind,
-  accounts: Account[],
+  { kind, accounts, start }: { kind: MovementKind; accounts: Account[]; start: MovementStart | undefined },
   onReview: (draft: MovementDraft) => void,
 ) {
-  const today = useBankToday();
-  const known = {
-    kind,
-    today,
-    accounts,
-    payees: usePayees().items ?? [],
-    movements: useMovements().items ?? [],
-    limits: usePolicy().limits,
-  };
+  const [known, payees] = [useKnown(), usePayees().items];
+  const choices = useMemo(() => ({ ...known, kind, payees: payees ?? [] }), [known, kind, payees]);
+  const { today, limits } = known;
   const sources = accounts.filter(isBankCashAccount);
-  const form = useForm<MovementValues>({
-    resolver: yupResolver(schemaFor(known)),
-    defaultValues: {
-      fromAccountId: sources[0]?.id ?? '',
-      toAccountId: accounts.find((account) => account !== sources[0])?.id ?? '',
-      payeeId: '',
-      amount: '',
+  const valuesFor = (given: MovementStart): MovementValues => {
+    const fromAccountId = given.fromAccountId ?? sources[0]?.id ?? '';
+    return {
+      fromAccountId,
+      toAccountId: given.toAccountId ?? accounts.find(({ id }) => id !== fromAccountId)?.id ?? '',
+      payeeId: given.payeeId ?? '',
+      amount: given.amount ?? '',
+      memo: given.memo ?? '',
       scheduledFor: today,
-    },
+      every: 'once',
+      ending: 'never',
+      count: '',
+      until: lastSchedulableDay(today),
+    };
+  };
+  const form = useForm<MovementValues>({
+    resolver: yupResolver(schemaFor(choices)),
+    defaultValues: valuesFor({}),
   });
 
+  const restart = useEffectEvent((given: MovementStart) => form.reset(valuesFor(given)));
+  useEffect(() => start && restart(start), [start]);
   useEffect(() => {
     if (!form.getFieldState('scheduledFor').isDirty) form.resetField('scheduledFor', { defaultValue: today });
   }, [form, today]);
   useEffect(() => onPayeeAdded(({ id }) => form.setValue('payeeId', id)), [form]);
+  useRecheck(form, choices);
 
-  // One field's error can be mended in another: a later date lifts the balance rule.
-  const [fromAccountId, payeeId, scheduledFor] = form.watch(['fromAccountId', 'payeeId', 'scheduledFor']);
-  const payeeCount = known.payees.length;
-  useEffect(() => {
-    const flagged = (['toAccountId', 'payeeId', 'amount'] as const).filter(
-      (name) => form.getFieldState(name).invalid,
-    );
-    if (flagged.length > 0) void form.trigger(flagged);
-  }, [form, kind, fromAccountId, payeeId, payeeCount, scheduledFor]);
-
-  const review = submitter(form, (values) => Promise.resolve(onReview(draftOf(values, known))));
-  return { control: form.control, review, today, sources, limits: known.limits };
+  const review = submitter(form, (values) => Promise.resolve(onReview(draftOf(values, choices))));
+  return { control: form.control, review, today, sources, limits };
 }

@@ -14,7 +14,7 @@ export function useMovementReview(entered: MovementDraft) {
     return { today, dayChanged: entered.scheduledFor < today };
   });
   const draft = draftOn(entered, reviewed.today);
-  const approvePayee = usePayeeApproval(draft);
+  const approvePayee = usePayeeApproval();
   const repeat = useRepeatCheck(
     'movement',
     (query) => api.call('GET /movements', { query }),
@@ -34,7 +34,7 @@ export function useMovementReview(entered: MovementDraft) {
   async function confirm(isStillShown: () => boolean): Promise<void> {
     if (started.current) return;
     setBusy((started.current = true));
-    if ((await approvePayee()) && !(await hasDayChanged()) && isStillShown()) {
+    if ((await approvePayee(draft)) && !(await hasDayChanged()) && isStillShown()) {
       await movementSubmission.submit(draft);
       const result = movementSubmission.current();
       const missedMidnight = result.phase === 'refused' && result.code === 'date_past';

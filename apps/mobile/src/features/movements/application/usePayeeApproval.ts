@@ -6,9 +6,10 @@ import { usePayees } from '../../payees/application/payees';
 import type { MovementDraft } from '../domain/draft';
 
 /** Whoever snatched the unlocked phone must not pay a stranger, so a first payment asks who is holding it. */
-export function usePayeeApproval({ payeeId, payee, amount }: MovementDraft): () => Promise<boolean> {
-  const saved = usePayees().items?.find(({ id }) => id === payeeId);
-  return async () => {
+export function usePayeeApproval(): (draft: MovementDraft) => Promise<boolean> {
+  const payees = usePayees().items;
+  return async ({ payeeId, payee, amount }) => {
+    const saved = payees?.find(({ id }) => id === payeeId);
     if (!payee || (saved?.paidBefore && !checkPayeeUnchanged(saved, payee))) return true;
     return lock.confirm({
       action: i18n.t('lock.newPayee.action', { amount: formatMoney(toCents(amount)), name: payee.name }),

@@ -1,11 +1,17 @@
 import type { Day } from '@bank/contract/days';
 import { isLive } from '@bank/contract/movements';
-import type { Movement } from '@bank/contract/wire/movements';
+import type { Movement, MovementRequest } from '@bank/contract/wire/movements';
 
 /** What Review shows and Confirm sends. */
 export type MovementDraft = Pick<
   Movement,
   'kind' | 'fromAccountId' | 'toAccountId' | 'payeeId' | 'payee' | 'amount' | 'scheduledFor'
+> &
+  Pick<MovementRequest, 'memo' | 'repeat'>;
+
+/** What another screen fills the form with. */
+export type MovementStart = Partial<
+  Pick<Movement, 'fromAccountId' | 'toAccountId' | 'payeeId' | 'amount' | 'memo'>
 >;
 
 /** Once its date has passed at the bank, a draft is for today. */

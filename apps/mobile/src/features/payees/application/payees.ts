@@ -17,10 +17,11 @@ export function onPayeeAdded(listener: (payee: Payee) => void): () => void {
 
 const show = (payee: Payee) => updateCachedList(payees, (list) => withRow(list, payee));
 
-export async function addPayee(body: PayeeFields, idempotencyKey: string): Promise<void> {
+export async function addPayee(body: PayeeFields, idempotencyKey: string): Promise<Payee> {
   const payee = await api.call('POST /payees', { body, idempotencyKey });
   show(payee);
   for (const listener of addedListeners) listener(payee);
+  return payee;
 }
 
 export async function editPayee(id: string, body: Partial<PayeeFields>): Promise<void> {

@@ -16,7 +16,7 @@ import { useEdits } from '../../../core/api/useEdits';
 import { useIdempotencyKey } from '../../../core/api/useIdempotencyKey';
 import { pickContact } from '../../../core/device/contacts';
 import { ruledText, submitter } from '../../../core/forms';
-import { addPayee, editPayee } from './payees';
+import { addPayee, editPayee, usePayees } from './payees';
 
 type Values = { kind: PayeeKind } & Record<
   'name' | 'accountRef' | 'phone' | 'email' | 'linkedAccountId',
@@ -47,14 +47,17 @@ const valuesOf = (payee: Payee | undefined): Values => ({
   linkedAccountId: payee?.linkedAccountId ?? '',
 });
 
-export function usePayeeForm(payee: Payee | undefined, onSaved: () => void) {
+export function usePayeeForm(payee: Payee | undefined, onSaved: (outcome: 'saved' | 'alreadySaved') => void) {
   const form = useForm<Values>({ resolver: yupResolver(schema), defaultValues: valuesOf(payee) });
+  const [known = []] = useState(usePayees().items);
   const withKey = useIdempotencyKey();
   const editsOf = useEdits<PayeeFields>(payee);
   const submit = submitter(form, async (values) => {
     const details = { ...detailsOf(values), linkedAccountId: values.linkedAccountId || null };
-    await (payee ? editPayee(payee.id, editsOf(details)) : withKey((key) => addPayee(details, key)));
-    onSaved();
+    const added = await (payee
+      ? editPayee(payee.id, editsOf(details))
+      : withKey((key) => addPayee(details, key)));
+    onSaved(known.some(({ id }) => id === added?.id) ? 'alreadySaved' : 'saved');
   });
 
   const [contactsProblem, setContactsProblem] = useState<'denied' | 'failed'>();

@@ -8,7 +8,7 @@ export const SEND_TIMEOUT_MS = 10_000;
 export interface Push {
   /** Also the collapse key, so a push repeated after a lost answer replaces itself on the phone. */
   id: string;
-  /** Null when it tells of a new sign-in. */
+  /** Null unless it is a balance alert. */
   accountId: string | null;
   title: string;
   body: string;
