@@ -35,11 +35,13 @@ export function useEditForm(movement: Movement, onSaved: (saved: Movement) => vo
       memo: tidyMemo(values.memo),
     };
     if (!(await approvePayee({ ...movement, ...fields }))) return;
-    // The later ones take all that the form shows, which an earlier edit may have given to this one alone.
+    // The later ones take the amount and memo shown, which an earlier edit may have given to this one alone.
     onSaved(
       await editMovement(
         movement.id,
-        values.scope === 'later' ? { ...fields, andLater: true } : editsOf(fields),
+        values.scope === 'later'
+          ? { ...editsOf(fields), amount: fields.amount, memo: fields.memo, andLater: true }
+          : editsOf(fields),
       ),
     );
   });
