@@ -148,7 +148,7 @@ end $$;
 CREATE FUNCTION advance_deposit() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
-declare changeable text[] := '{status, reject_reason}';
+declare changeable text[] := '{status, reject_reason, rejection_seen}';
 begin
   if tg_op = 'DELETE' then perform refuse(409, 'deposit_fixed', 'A deposit is never deleted'); end if;
   if to_jsonb(new) - changeable <> to_jsonb(old) - changeable then
@@ -176,6 +176,9 @@ CREATE FUNCTION advance_movement() RETURNS trigger
 declare changeable text[] := '{status, failure_reason, failure_seen, payee_id}';
 begin
   if tg_op = 'DELETE' then perform refuse(409, 'movement_fixed', 'A movement is never deleted'); end if;
+  if (old.status, new.status) = ('scheduled', 'scheduled') then
+    changeable := changeable || '{amount, scheduled_for, memo}';
+  end if;
   if to_jsonb(new) - changeable <> to_jsonb(old) - changeable
       or (new.payee_id is not null and new.payee_id is distinct from old.payee_id) then
     perform refuse(409, 'movement_fixed', 'Only the status of a movement can change');
@@ -189,10 +192,11 @@ begin
       if new.scheduled_for > bank_today() and coalesce(current_setting('bank.as_of', true), '') = '' then
         perform refuse(409, 'not_due', 'This movement is not due until ' || new.scheduled_for);
       end if;
-      new.debit_id := hold_funds(new);
+      new.failure_reason := reason_not_to_start(new);
+      if new.failure_reason is null then new.debit_id := hold_funds(new); end if;
       if new.debit_id is null then
         new.status := 'failed';
-        new.failure_reason := 'The available balance was too low on the scheduled date';
+        new.failure_reason := coalesce(new.failure_reason, 'The available balance was too low on the scheduled date');
       end if;
     when 'processing to completed' then
       perform lock_money(new.user_id);
@@ -522,13 +526,19 @@ CREATE TABLE money_movements (
     debit_id uuid,
     credit_id uuid,
     created_at timestamp with time zone DEFAULT bank_now() NOT NULL,
+    memo text,
+    series_id uuid,
+    occurrence integer,
     CONSTRAINT money_movements_amount_check CHECK (((amount > (0)::numeric) AND (amount <> 'NaN'::numeric))),
     CONSTRAINT money_movements_check CHECK ((to_account_id <> from_account_id)),
     CONSTRAINT money_movements_check1 CHECK (((kind = 'transfer'::text) = (to_account_id IS NOT NULL))),
     CONSTRAINT money_movements_check2 CHECK (((kind = 'payment'::text) = (payee IS NOT NULL))),
     CONSTRAINT money_movements_check3 CHECK (((status = 'failed'::text) = (failure_reason IS NOT NULL))),
+    CONSTRAINT money_movements_check4 CHECK (((series_id IS NULL) = (occurrence IS NULL))),
     CONSTRAINT money_movements_failure_reason_check CHECK ((failure_reason <> ''::text)),
     CONSTRAINT money_movements_kind_check CHECK ((kind = ANY (ARRAY['transfer'::text, 'payment'::text]))),
+    CONSTRAINT money_movements_memo_check CHECK ((memo <> ''::text)),
+    CONSTRAINT money_movements_occurrence_check CHECK ((occurrence > 0)),
     CONSTRAINT money_movements_scheduled_for_check CHECK (((scheduled_for >= '1900-01-01'::date) AND (scheduled_for <= '2999-12-31'::date))),
     CONSTRAINT money_movements_status_check CHECK ((status = ANY (ARRAY['scheduled'::text, 'processing'::text, 'completed'::text, 'failed'::text, 'cancelled'::text])))
 );
@@ -600,6 +610,7 @@ CREATE TABLE balance_alerts (
     enabled boolean DEFAULT true NOT NULL,
     armed boolean NOT NULL,
     last_fired_at timestamp with time zone,
+    off_for_new_type boolean DEFAULT false NOT NULL,
     CONSTRAINT balance_alerts_threshold_check CHECK ((threshold <> 'NaN'::numeric))
 );
 
@@ -608,6 +619,11 @@ CREATE FUNCTION fire_alert(alert balance_alerts, account accounts) RETURNS void
     AS $$
 declare push uuid;
 begin
+  -- Earlier releases let the same alert be saved twice.
+  if exists (select from balance_alerts
+      where account_id = account.id and threshold = alert.threshold and enabled and seq < alert.seq) then
+    return;
+  end if;
   update balance_alerts set last_fired_at = bank_now() where id = alert.id;
   -- No amount: the text crosses Apple or Google, and shows on the lock screen.
   insert into pushes (user_id, alert_id, account_id, title, body)
@@ -616,9 +632,7 @@ begin
       case when account.type in ('credit', 'loan') and alert.threshold <= 0 then 'now owes more than'
         else 'has fallen below' end))
   returning id into push;
-  insert into push_deliveries (push_id, session_id, platform)
-    select push, s.id, t.platform from sessions s join push_tokens t on t.session_id = s.id
-    where s.user_id = alert.user_id and session_is_active(s);
+  perform send_to_phones(push, alert.user_id);
 end $$;
 
 CREATE FUNCTION fit_parts(row_id uuid) RETURNS void
@@ -929,11 +943,11 @@ CREATE FUNCTION hold_funds(item money_movements) RETURNS uuid
 declare hold uuid;
 begin
   perform lock_money(item.user_id);
-  insert into transactions (account_id, amount, description, status, is_transfer)
+  insert into transactions (account_id, amount, description, note, status, is_transfer)
   select id, -item.amount,
     coalesce('Payment to ' || (item.payee ->> 'name'),
       'Transfer to ' || (select nickname from accounts where id = item.to_account_id)),
-    'pending', item.kind = 'transfer'
+    item.memo, 'pending', item.kind = 'transfer'
   from accounts where id = item.from_account_id and available_balance >= item.amount
   returning id into hold;
   return hold;
@@ -1203,6 +1217,13 @@ begin
   return new;
 end $$;
 
+CREATE FUNCTION names_closed_account(item money_movements, day date) RETURNS boolean
+    LANGUAGE plpgsql STABLE
+    AS $$
+begin
+  return is_closed(item.from_account_id, day) or is_closed(item.to_account_id, day);
+end $$;
+
 CREATE FUNCTION note_declined_tags() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1247,6 +1268,30 @@ begin
   on conflict (row_id, field) do update set as_of = excluded.as_of;
   return null;
 end $$;
+
+CREATE TABLE movement_series (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    every text NOT NULL,
+    anchor_day date NOT NULL,
+    anchor_occurrence integer DEFAULT 1 NOT NULL,
+    count integer,
+    until date,
+    amount numeric(14,2) NOT NULL,
+    memo text,
+    is_stopped boolean DEFAULT false NOT NULL,
+    CONSTRAINT movement_series_amount_check CHECK (((amount > (0)::numeric) AND (amount <> 'NaN'::numeric))),
+    CONSTRAINT movement_series_count_check CHECK ((count > 0)),
+    CONSTRAINT movement_series_every_check CHECK ((every = ANY (ARRAY['week'::text, 'twoWeeks'::text, 'month'::text]))),
+    CONSTRAINT movement_series_memo_check CHECK ((memo <> ''::text))
+);
+
+CREATE FUNCTION occurrence_day(series movement_series, occurrence integer) RETURNS date
+    LANGUAGE sql IMMUTABLE
+    RETURN (SELECT day.day FROM CAST((((occurrence_day.series).anchor_day + (((occurrence_day.occurrence - (occurrence_day.series).anchor_occurrence))::double precision * CASE (occurrence_day.series).every WHEN 'week'::text THEN '7 days'::interval WHEN 'twoWeeks'::text THEN '14 days'::interval ELSE '1 mon'::interval END)))::date AS date) day(day) WHERE ((NOT (occurrence_day.series).is_stopped) AND (((occurrence_day.occurrence > (occurrence_day.series).count) OR (day.day > (occurrence_day.series).until)) IS NOT TRUE)));
+
+CREATE FUNCTION on_its_way_to(account uuid) RETURNS numeric
+    LANGUAGE sql STABLE
+    RETURN (SELECT COALESCE(sum(sent.amount), 0.00) AS "coalesce" FROM (SELECT money_movements.amount FROM money_movements WHERE ((money_movements.to_account_id = on_its_way_to.account) AND (money_movements.status = 'processing'::text)) UNION ALL SELECT transactions.amount FROM transactions WHERE ((transactions.account_id = on_its_way_to.account) AND (transactions.status = 'pending'::text) AND (transactions.amount > (0)::numeric))) sent);
 
 CREATE FUNCTION pair_as_transfer(debit_id uuid, credit_id uuid) RETURNS void
     LANGUAGE plpgsql
@@ -1351,6 +1396,31 @@ begin
   return null;
 end $$;
 
+CREATE FUNCTION reason_not_to_start(item money_movements) RETURNS text
+    LANGUAGE plpgsql
+    AS $$
+declare limits money_limits;
+begin
+  perform lock_money(item.user_id);
+  if names_closed_account(item, bank_today()) then return 'The account is closed'; end if;
+  if item.amount > (select -available_balance - on_its_way_to(id) from accounts
+      where id = item.to_account_id and type = 'loan') then
+    return 'It was more than was left to pay on the loan';
+  end if;
+  if item.series_id is null then return null; end if;
+  select * into limits from money_limits;
+  if item.amount > (case item.kind when 'payment' then limits.payment else limits.transfer end) then
+    return format('It was over the bank''s limit per %s', item.kind);
+  end if;
+  if item.kind = 'payment' and item.amount + (select coalesce(sum(amount), 0) from money_movements
+      where user_id = item.user_id and scheduled_for = item.scheduled_for and kind = 'payment'
+        and (status in ('processing', 'completed') or (status = 'scheduled' and series_id is null)))
+      > limits.daily_payment then
+    return 'It was over the daily payment limit';
+  end if;
+  return null;
+end $$;
+
 CREATE FUNCTION record_config_change() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -1360,6 +1430,15 @@ begin
   from jsonb_each_text(to_jsonb(old)) was join jsonb_each_text(to_jsonb(new)) becomes using (key)
   where was.value is distinct from becomes.value order by key;
   return null;
+end $$;
+
+CREATE FUNCTION refresh_edited_alert() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if new.account_id <> old.account_id then new.last_fired_at := null; end if;
+  new.off_for_new_type := false;
+  return new;
 end $$;
 
 CREATE FUNCTION refuse(status integer, code text, message text) RETURNS void
@@ -1401,6 +1480,16 @@ begin
   on conflict (account_id, core_id) do update
     set reference = coalesce(excluded.reference, known.reference), is_void = known.is_void or excluded.is_void;
   return 'unchanged';
+end $$;
+
+CREATE FUNCTION report_failed_item() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  if tg_table_name = 'deposits' then perform tell_user(new.user_id, 'A check was not accepted');
+  else perform tell_of_failure(new);
+  end if;
+  return null;
 end $$;
 
 CREATE FUNCTION require_card_in_use(status text) RETURNS void
@@ -1458,6 +1547,49 @@ CREATE TABLE tag_rules (
 CREATE FUNCTION rule_matches(rule tag_rules, folded_description text, merchant_key text) RETURNS boolean
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN (((rule).merchant_key = merchant_key) OR ((NOT (rule).by_merchant) AND (strpos(folded_description, (rule).phrase) > 0)));
+
+CREATE FUNCTION schedule_next_occurrence() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare
+  series movement_series := (select s from movement_series s where id = new.series_id);
+  nth int := new.occurrence;
+  today date := bank_today();
+  day date;
+  reason text;
+begin
+  loop
+    nth := nth + 1;
+    day := occurrence_day(series, nth);
+    exit when day is null;
+    reason := null;
+    if names_closed_account(new, greatest(day, today)) then
+      update movement_series set is_stopped = true where id = series.id returning * into series;
+      exit when names_closed_account(new, greatest(new.scheduled_for, today));
+      reason := 'The account is closed by then, so this no longer repeats';
+    elsif day < today or (day = today and new.status = 'processing') then
+      reason := 'The bank was running late, and did not send several at once. Send it yourself if it is still due';
+    end if;
+    insert into money_movements (user_id, kind, from_account_id, to_account_id, payee_id, payee, amount, memo,
+      scheduled_for, series_id, occurrence, status, failure_reason)
+    values (new.user_id, new.kind, new.from_account_id, new.to_account_id,
+      -- Whoever is deleting the payee is waiting for this transaction.
+      (select id from payees where id = new.payee_id for key share skip locked), new.payee, series.amount, series.memo,
+      day, series.id, nth, case when reason is null then 'scheduled' else 'failed' end, reason);
+    exit when reason is null;
+    if nth = new.occurrence + 1 and new.status <> 'failed' then perform tell_of_failure(new); end if;
+  end loop;
+  return null;
+end $$;
+
+CREATE FUNCTION send_to_phones(push uuid, owner uuid) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  insert into push_deliveries (push_id, session_id, platform)
+    select push, s.id, t.platform from sessions s join push_tokens t on t.session_id = s.id
+    where s.user_id = owner and session_is_active(s);
+end $$;
 
 CREATE TABLE sessions (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -1521,6 +1653,16 @@ CREATE FUNCTION state_first_balance() RETURNS trigger
 begin
   insert into stated_balances (account_id, day, amount, in_force)
   values (new.id, new.balance_as_of, new.current_balance, true);
+  return null;
+end $$;
+
+CREATE FUNCTION suspend_alerts() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  update balance_alerts set enabled = false, off_for_new_type = enabled or off_for_new_type, last_fired_at = null,
+    threshold = case when new.type in ('credit', 'loan') then -abs(threshold) else abs(threshold) end
+  where account_id = new.id;
   return null;
 end $$;
 
@@ -1600,6 +1742,22 @@ CREATE TABLE stated_balances (
 CREATE FUNCTION takes_in(balance stated_balances, entry transactions) RETURNS boolean
     LANGUAGE sql IMMUTABLE
     RETURN (((entry).posted_at < (balance).day) OR (((entry).posted_at = (balance).day) AND (((entry).sightings IS NOT NULL) OR ((entry).seq < (balance).seq))));
+
+CREATE FUNCTION tell_of_failure(item money_movements) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+begin
+  perform tell_user(item.user_id, format('A %s did not go through', item.kind));
+end $$;
+
+CREATE FUNCTION tell_user(owner uuid, news text) RETURNS void
+    LANGUAGE plpgsql
+    AS $$
+declare push uuid;
+begin
+  insert into pushes (user_id, title, body) values (owner, news, 'Open the app to see why.') returning id into push;
+  perform send_to_phones(push, owner);
+end $$;
 
 CREATE FUNCTION text_to_search(content text) RETURNS text
     LANGUAGE sql IMMUTABLE
@@ -1849,7 +2007,7 @@ CREATE TABLE card_orders (
     mailing_address text NOT NULL,
     replacement_id uuid,
     created_at timestamp with time zone DEFAULT bank_now() NOT NULL,
-    CONSTRAINT card_orders_reason_check CHECK ((reason = ANY (ARRAY['lost'::text, 'damaged'::text, 'stolen'::text]))),
+    CONSTRAINT card_orders_reason_check CHECK ((reason = ANY (ARRAY['lost'::text, 'damaged'::text, 'stolen'::text, 'expired'::text]))),
     CONSTRAINT card_orders_status_check CHECK ((status = ANY (ARRAY['requested'::text, 'mailed'::text])))
 );
 
@@ -1924,6 +2082,7 @@ CREATE TABLE deposits (
     submitted_at timestamp with time zone DEFAULT bank_now() NOT NULL,
     submitted_on date DEFAULT bank_today() NOT NULL,
     confirmation_code text DEFAULT upper(((substr((gen_random_uuid())::text, 5, 9) || '-'::text) || "right"((gen_random_uuid())::text, 4))) NOT NULL,
+    rejection_seen boolean DEFAULT false NOT NULL,
     CONSTRAINT deposits_amount_check CHECK (((amount > (0)::numeric) AND (amount <> 'NaN'::numeric))),
     CONSTRAINT deposits_check CHECK (((status = 'rejected'::text) = (reject_reason IS NOT NULL))),
     CONSTRAINT deposits_status_check CHECK ((status = ANY (ARRAY['submitted'::text, 'under_review'::text, 'accepted'::text, 'rejected'::text])))
@@ -2409,6 +2568,9 @@ ALTER TABLE ONLY money_movements
 ALTER TABLE ONLY money_movements
     ADD CONSTRAINT money_movements_user_id_idempotency_key_key UNIQUE (user_id, idempotency_key);
 
+ALTER TABLE ONLY movement_series
+    ADD CONSTRAINT movement_series_pkey PRIMARY KEY (id);
+
 ALTER TABLE ONLY new_charges
     ADD CONSTRAINT new_charges_pkey PRIMARY KEY (id);
 
@@ -2555,6 +2717,8 @@ CREATE INDEX deposits_user_id_submitted_on_idx ON deposits USING btree (user_id,
 
 CREATE INDEX deposits_waiting ON deposits USING btree (seq) WHERE (status = ANY (ARRAY['submitted'::text, 'under_review'::text]));
 
+CREATE UNIQUE INDEX each_occurrence_once ON money_movements USING btree (series_id, occurrence) WHERE (series_id IS NOT NULL);
+
 CREATE INDEX idempotency_keys_expires_at_idx ON idempotency_keys USING btree (expires_at) WHERE (expires_at IS NOT NULL);
 
 CREATE INDEX imports_account_id_seq_idx ON imports USING btree (account_id, seq);
@@ -2583,6 +2747,8 @@ CREATE UNIQUE INDEX one_home_bank ON institutions USING btree (is_home_bank) WHE
 
 CREATE UNIQUE INDEX one_opening_balance ON transactions USING btree (account_id) WHERE is_opening;
 
+CREATE UNIQUE INDEX one_scheduled_occurrence ON money_movements USING btree (series_id) WHERE ((series_id IS NOT NULL) AND (status = 'scheduled'::text));
+
 CREATE INDEX otp_challenges_user_id_idx ON otp_challenges USING btree (user_id);
 
 CREATE INDEX payees_linked_account_id_idx ON payees USING btree (linked_account_id) WHERE (linked_account_id IS NOT NULL);
@@ -2592,6 +2758,8 @@ CREATE INDEX payees_user_id_idx ON payees USING btree (user_id);
 CREATE INDEX push_deliveries_due_at_idx ON push_deliveries USING btree (due_at) WHERE (state = 'pending'::text);
 
 CREATE INDEX push_deliveries_failed ON push_deliveries USING btree (due_at) WHERE (state = 'failed'::text);
+
+CREATE INDEX pushes_alert_id_seq_idx ON pushes USING btree (alert_id, seq) WHERE (alert_id IS NOT NULL);
 
 CREATE INDEX pushes_user_id_idx ON pushes USING btree (user_id);
 
@@ -2647,13 +2815,13 @@ CREATE TRIGGER account_is_open BEFORE INSERT ON cards FOR EACH ROW WHEN ((new.st
 
 CREATE TRIGGER account_is_open BEFORE INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION refuse_closed_account('account_id');
 
-CREATE TRIGGER account_is_open BEFORE INSERT ON money_movements FOR EACH ROW EXECUTE FUNCTION refuse_closed_account('from_account_id', 'to_account_id');
+CREATE TRIGGER account_is_open BEFORE INSERT OR UPDATE OF scheduled_for ON money_movements FOR EACH ROW WHEN (((new.series_id IS NULL) OR (pg_trigger_depth() = 0))) EXECUTE FUNCTION refuse_closed_account('from_account_id', 'to_account_id');
 
 CREATE TRIGGER admit BEFORE INSERT ON cards FOR EACH ROW EXECUTE FUNCTION admit_card();
 
 CREATE TRIGGER admit BEFORE INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION admit_deposit();
 
-CREATE TRIGGER admit BEFORE INSERT ON money_movements FOR EACH ROW EXECUTE FUNCTION admit_movement();
+CREATE TRIGGER admit BEFORE INSERT ON money_movements FOR EACH ROW WHEN (((new.series_id IS NULL) OR (pg_trigger_depth() = 0))) EXECUTE FUNCTION admit_movement();
 
 CREATE TRIGGER admit BEFORE INSERT ON transactions FOR EACH ROW WHEN (((new.core_as_of IS NULL) OR (new.user_id IS NULL))) EXECUTE FUNCTION admit_transaction();
 
@@ -2833,6 +3001,8 @@ CREATE TRIGGER record_change AFTER UPDATE ON app_config FOR EACH ROW EXECUTE FUN
 
 CREATE TRIGGER record_change AFTER UPDATE ON app_platforms FOR EACH ROW EXECUTE FUNCTION record_config_change();
 
+CREATE TRIGGER refresh BEFORE UPDATE OF account_id, threshold, enabled ON balance_alerts FOR EACH ROW WHEN ((pg_trigger_depth() = 0)) EXECUTE FUNCTION refresh_edited_alert();
+
 CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_config FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
 
 CREATE TRIGGER refuse_removal BEFORE DELETE OR TRUNCATE ON app_platforms FOR EACH STATEMENT EXECUTE FUNCTION refuse_config_removal();
@@ -2845,7 +3015,17 @@ CREATE TRIGGER release_pdf AFTER DELETE ON attachments FOR EACH ROW WHEN (((old.
 
 CREATE TRIGGER release_pdf AFTER DELETE ON receipts FOR EACH ROW WHEN ((old.pdf_path IS NOT NULL)) EXECUTE FUNCTION track_files('pdf_path');
 
+CREATE TRIGGER report_failure AFTER UPDATE OF status ON deposits FOR EACH ROW WHEN (((new.status = 'rejected'::text) AND (old.status <> 'rejected'::text))) EXECUTE FUNCTION report_failed_item();
+
+CREATE TRIGGER report_failure AFTER UPDATE OF status ON money_movements FOR EACH ROW WHEN (((new.status = 'failed'::text) AND (old.status <> 'failed'::text))) EXECUTE FUNCTION report_failed_item();
+
+CREATE TRIGGER schedule_next AFTER UPDATE OF status ON money_movements FOR EACH ROW WHEN (((new.series_id IS NOT NULL) AND (old.status = 'scheduled'::text) AND (new.status <> 'scheduled'::text))) EXECUTE FUNCTION schedule_next_occurrence();
+
+CREATE TRIGGER schedule_second AFTER INSERT ON money_movements FOR EACH ROW WHEN (((new.occurrence = 1) AND (new.status = 'processing'::text))) EXECUTE FUNCTION schedule_next_occurrence();
+
 CREATE TRIGGER state_first_balance AFTER INSERT ON accounts FOR EACH ROW WHEN (new.is_external) EXECUTE FUNCTION state_first_balance();
+
+CREATE TRIGGER suspend_alerts AFTER UPDATE OF type ON accounts FOR EACH ROW WHEN (((new.type = ANY (ARRAY['credit'::text, 'loan'::text])) <> (old.type = ANY (ARRAY['credit'::text, 'loan'::text])))) EXECUTE FUNCTION suspend_alerts();
 
 CREATE TRIGGER track_files AFTER INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION track_files('front_path', 'back_path');
 
@@ -2936,6 +3116,9 @@ ALTER TABLE ONLY money_movements
 
 ALTER TABLE ONLY money_movements
     ADD CONSTRAINT money_movements_payee_id_fkey FOREIGN KEY (payee_id) REFERENCES payees(id) ON DELETE SET NULL;
+
+ALTER TABLE ONLY money_movements
+    ADD CONSTRAINT money_movements_series_id_fkey FOREIGN KEY (series_id) REFERENCES movement_series(id);
 
 ALTER TABLE ONLY money_movements
     ADD CONSTRAINT money_movements_to_account_id_fkey FOREIGN KEY (to_account_id) REFERENCES accounts(id);

@@ -104,6 +104,7 @@ export interface BalanceAlerts {
   enabled: Generated<boolean>;
   id: Generated<string>;
   lastFiredAt: string | null;
+  offForNewType: Generated<boolean>;
   seq: Generated<number>;
   threshold: string;
   userId: Generated<string>;
@@ -114,7 +115,7 @@ export interface CardOrders {
   createdAt: Generated<string>;
   id: Generated<string>;
   mailingAddress: Generated<string>;
-  reason: 'lost' | 'damaged' | 'stolen';
+  reason: 'lost' | 'damaged' | 'stolen' | 'expired';
   replacementId: string | null;
   status: Generated<'requested' | 'mailed'>;
 }
@@ -171,6 +172,7 @@ export interface Deposits {
   frontPath: string;
   id: Generated<string>;
   idempotencyKey: string | null;
+  rejectionSeen: Generated<boolean>;
   rejectReason: string | null;
   seq: Generated<number>;
   status: Generated<'submitted' | 'under_review' | 'accepted' | 'rejected'>;
@@ -268,13 +270,28 @@ export interface MoneyMovements {
   id: Generated<string>;
   idempotencyKey: string | null;
   kind: 'transfer' | 'payment';
+  memo: string | null;
+  occurrence: number | null;
   payee: PayeeDetails | null;
   payeeId: string | null;
   scheduledFor: Generated<string>;
   seq: Generated<number>;
+  seriesId: string | null;
   status: Generated<'scheduled' | 'processing' | 'completed' | 'failed' | 'cancelled'>;
   toAccountId: string | null;
   userId: string;
+}
+
+export interface MovementSeries {
+  amount: string;
+  anchorDay: string;
+  anchorOccurrence: Generated<number>;
+  count: number | null;
+  every: 'week' | 'twoWeeks' | 'month';
+  id: Generated<string>;
+  isStopped: Generated<boolean>;
+  memo: string | null;
+  until: string | null;
 }
 
 export interface NewCharges {
@@ -583,6 +600,7 @@ export interface DB {
   looseFiles: LooseFiles;
   moneyLimits: MoneyLimits;
   moneyMovements: MoneyMovements;
+  movementSeries: MovementSeries;
   newCharges: NewCharges;
   otpChallenges: OtpChallenges;
   payees: Payees;
