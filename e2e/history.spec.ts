@@ -122,7 +122,7 @@ test('the demo user reads spending by tag, and manages rules', async ({ app }) =
   await app.tab('More');
   await app.tap('Manage tags');
   await app.tap(/^Tag rules/);
-  await app.sees('“Northway Fuel”');
+  await app.sees('Northway Fuel');
   await app.inspect('rules');
   await app.tap('Add rule');
   await app.fill({ 'Description contains': 'cafe emile' });

@@ -17,7 +17,7 @@ test('tags are added, found again and managed', async ({ app, bank, page }) => {
   );
   await app.signIn(user);
   await rowOf(page, user.checking.nickname).click();
-  await rowOf(page, '#900').click();
+  await rowOf(page, '42.10').click();
   await expect(app.button(/^Add tag/).first()).toHaveAccessibleName('Add tag Groceries');
   await app.tap('Add tag Groceries');
   await app.fill({ 'Add a tag': 'Office party, claim from work' });
