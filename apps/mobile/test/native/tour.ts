@@ -19,6 +19,7 @@ export const TOUR = [
   { taps: ['Deposit'], shows: 'Amount' },
   { taps: ['Cards'], shows: 'Reorder' },
   { taps: ['More', 'Manage tags'], shows: /^\d+ transactions/ },
+  { taps: ['More', 'Manage tags', 'Tag by merchant'], shows: /^\d+ purchases/ },
   { taps: ['More', 'Spending by tag'], shows: 'This month' },
   { taps: ['More', 'Receipts'], shows: 'Waiting' },
   { taps: ['More', 'Receipts', 'Choose a'], shows: /^[-+]\$\d/ },

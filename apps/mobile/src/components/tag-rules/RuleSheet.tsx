@@ -82,8 +82,10 @@ function RuleForm({ draft, onClose }: Props) {
         hint={t(`history.rules.kinds.${kind}.hint`)}
         autoCorrect={false}
       />
-      <TagField control={control} />
+      {/* A tag that is chosen already goes last, where many tags cannot push the matches out of sight. */}
+      {!draft.tagId && <TagField control={control} />}
       {form.preview.canCount && <RuleMatches {...form} />}
+      {draft.tagId !== '' && <TagField control={control} />}
       {id !== undefined && (
         <DeleteButton
           label={t('history.rules.delete')}

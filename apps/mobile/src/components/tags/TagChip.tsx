@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   large: { borderRadius: 10, paddingHorizontal: 11, paddingVertical: 8 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0, userSelect: 'none' },
 });
