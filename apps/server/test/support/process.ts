@@ -54,6 +54,7 @@ export async function startSandbox(settings = {}, command?) {
     ...operator({ url: () => running.url, env: () => env, pool: () => pool }),
     url: running.url,
     dataDir,
+    pool: () => pool,
     process: () => running,
     restart: (signal?) => stop(signal).then(start),
     async discard() {
