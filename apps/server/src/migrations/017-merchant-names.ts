@@ -26,6 +26,7 @@ const CHAINS = {
   Lyft: 'LYFT*',
   "McDonald's": 'MCDONALDS MCDONALDS*',
   PayPal: 'PAYPAL',
+  Safeway: 'SAFEWAYSTORE',
   Shell: 'SHELLOIL SHELLSERVICE',
   'Southwest Airlines': 'SOUTHWES SOUTHWESTAIR',
   Spotify: 'SPOTIFY* SPOTIFYUSA',
@@ -106,9 +107,10 @@ end $$;
 
 -- Ends a name where a store number, a reference, a web address, the next field or a town starts.
 create function without_trailer(whole text) returns text language plpgsql immutable parallel safe as $$
-declare name text collate "C" := regexp_replace(whole,
-  '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|\S*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
+declare name text collate "C" := regexp_replace(whole, '(?i)([a-wyz]{3})(\d{4})', '\1 \2');
 begin
+  name := regexp_replace(name,
+    '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|[^\ *\#]*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
   if name like '%:%' then
     name := regexp_replace(name, '(?i) (?:(?:des|id|indn|type):|(?:ppd|ccd|web|tel|co|orig) (?:id|entry)\M|: ).*', '');
   end if;
@@ -119,7 +121,7 @@ begin
   if right(name, 1) between '0' and '9' then name := regexp_replace(name, '(?i)\d{4,}$|(?<= store) \d+$', ''); end if;
   name := rtrim(replace(name, '  ', ' '), ' -,:/(');
   if upper(split_part(name, ' ', -1)) = any('{REF,CONF,CONFIRMATION,TRANSACTION,ON}') or name ilike '% __ card' then
-    name := regexp_replace(name, ' \S+$', '');
+    name := regexp_replace(name, '(?i)(?: authorized)? \S+$', '');
   end if;
   if name like '% % __' then name := without_town(name, substr(whole, length(name) + 1) ~ '^ +[SP]?\d{15}'); end if;
   name := rtrim(name, ' -,&');
@@ -131,7 +133,8 @@ end $$;
 
 create function chain_named(name text) returns text language plpgsql immutable parallel safe as $$
 declare
-  chains constant jsonb := $json$${chainBySpelling}$json$;
+  -- Without the cast, every call would parse it.
+  chains constant jsonb := $json$${chainBySpelling}$json$::jsonb;
   words constant text collate "C" := translate(case when name ilike 'the %' then substr(name, 5) else name end, '/-''&.', ' ');
 begin
   return coalesce(chains ->> upper(split_part(words, ' ', 1) || split_part(words, ' ', 2)),
@@ -166,6 +169,7 @@ begin
   if name like 'VENMO *%' or name like 'CASH APP*%' then name := regexp_replace(name, ' ?\*', ' '); end if;
   if name ilike 'check %' and name ~* '^check [# ]*\d+$' then return in_ordinary_case(name); end if;
   if name like 'UBER%EATS%' then return 'Uber Eats'; end if;
+  if name like 'GRUBHUB%' then return 'Grubhub'; end if;
   -- In what a person typed, such as "Rent for March 2026", only a last number that is no year is a store's.
   name := case when line <> upper(line) and name = line and line !~ '[*#]|\d{5}|\d[-/a-z]+\d|\w\.\w|[A-Z]{2}|   '
     then regexp_replace(name, '[ -]+(?!(?:19|20)\d\d$)\d{3,}$', '') else without_trailer(name) end;
