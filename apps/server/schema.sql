@@ -394,7 +394,8 @@ CREATE FUNCTION chain_named(name text) RETURNS text
     LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
     AS $_$
 declare
-  chains constant jsonb := $json${"7ELEVEN":"7-Eleven","7ELEVEN*":"7-Eleven","AIRBNB*":"Airbnb","AMZN*":"Amazon","AMAZONMKTPL":"Amazon","AMAZONMKTPLACE":"Amazon","AMAZONMKTP":"Amazon","AMAZONMARK":"Amazon","AMAZONMARKETPLACE":"Amazon","AMAZONRETA":"Amazon","AMAZONRETAIL":"Amazon","AMAZONCOM":"Amazon","AMAZONPRIME":"Amazon Prime","AMAZONPRIME*":"Amazon Prime","AMAZONPRIMEMEMBERSHIP":"Amazon Prime","AMZNPRIME":"Amazon Prime","APL":"Apple","APLITUNES":"Apple","APPLESTORE":"Apple","ATT":"AT&T","ATTBILL":"AT&T","ATTPAYMENT":"AT&T","BARNESNOB*":"Barnes & Noble","BARNESNOBLE":"Barnes & Noble","BARNESNOBLE*":"Barnes & Noble","BESTBUY":"Best Buy","BESTBUYCOM":"Best Buy","CHEVRON*":"Chevron","CHICKFILA*":"Chick-fil-A","CHICKFIL":"Chick-fil-A","CHIPOTLE*":"Chipotle","COSTCOWHSE":"Costco","COSTCOWHOLESALE":"Costco","CVS*":"CVS","DOORDASH*":"DoorDash","DDDOORDASH":"DoorDash","DUNKIN*":"Dunkin'","EBAY*":"eBay","EBAYO":"eBay","EXXON*":"ExxonMobil","EXXONMOBIL*":"ExxonMobil","HOMEDEPOT":"Home Depot","LOWES":"Lowe's","LYFT*":"Lyft","MCDONALDS":"McDonald's","MCDONALDS*":"McDonald's","PAYPAL":"PayPal","SHELLOIL":"Shell","SHELLSERVICE":"Shell","SOUTHWES":"Southwest Airlines","SOUTHWESTAIR":"Southwest Airlines","SPOTIFY*":"Spotify","SPOTIFYUSA":"Spotify","STARBUCKS*":"Starbucks","STARBUCKSSTORE":"Starbucks","TARGETT":"Target","TRADERJOE":"Trader Joe's","TRADERJOES":"Trader Joe's","UBERTRIP":"Uber","UBERTECHNOLOGIES":"Uber","UBR":"Uber","UBEREATS":"Uber Eats","WALGREENS*":"Walgreens","WALMART":"Walmart","WALMART*":"Walmart","WMSUPERCENTER":"Walmart","WMSUPERC":"Walmart","WALWALMART":"Walmart","WHOLEFDS*":"Whole Foods","WHOLEFOODS":"Whole Foods"}$json$;
+  -- Without the cast, every call would parse it.
+  chains constant jsonb := $json${"7ELEVEN":"7-Eleven","7ELEVEN*":"7-Eleven","AIRBNB*":"Airbnb","AMZN*":"Amazon","AMAZONMKTPL":"Amazon","AMAZONMKTPLACE":"Amazon","AMAZONMKTP":"Amazon","AMAZONMARK":"Amazon","AMAZONMARKETPLACE":"Amazon","AMAZONRETA":"Amazon","AMAZONRETAIL":"Amazon","AMAZONCOM":"Amazon","AMAZONPRIME":"Amazon Prime","AMAZONPRIME*":"Amazon Prime","AMAZONPRIMEMEMBERSHIP":"Amazon Prime","AMZNPRIME":"Amazon Prime","APL":"Apple","APLITUNES":"Apple","APPLESTORE":"Apple","ATT":"AT&T","ATTBILL":"AT&T","ATTPAYMENT":"AT&T","BARNESNOB*":"Barnes & Noble","BARNESNOBLE":"Barnes & Noble","BARNESNOBLE*":"Barnes & Noble","BESTBUY":"Best Buy","BESTBUYCOM":"Best Buy","CHEVRON*":"Chevron","CHICKFILA*":"Chick-fil-A","CHICKFIL":"Chick-fil-A","CHIPOTLE*":"Chipotle","COSTCOWHSE":"Costco","COSTCOWHOLESALE":"Costco","CVS*":"CVS","DOORDASH*":"DoorDash","DDDOORDASH":"DoorDash","DUNKIN*":"Dunkin'","EBAY*":"eBay","EBAYO":"eBay","EXXON*":"ExxonMobil","EXXONMOBIL*":"ExxonMobil","HOMEDEPOT":"Home Depot","LOWES":"Lowe's","LYFT*":"Lyft","MCDONALDS":"McDonald's","MCDONALDS*":"McDonald's","PAYPAL":"PayPal","SAFEWAYSTORE":"Safeway","SHELLOIL":"Shell","SHELLSERVICE":"Shell","SOUTHWES":"Southwest Airlines","SOUTHWESTAIR":"Southwest Airlines","SPOTIFY*":"Spotify","SPOTIFYUSA":"Spotify","STARBUCKS*":"Starbucks","STARBUCKSSTORE":"Starbucks","TARGETT":"Target","TRADERJOE":"Trader Joe's","TRADERJOES":"Trader Joe's","UBERTRIP":"Uber","UBERTECHNOLOGIES":"Uber","UBR":"Uber","UBEREATS":"Uber Eats","WALGREENS*":"Walgreens","WALMART":"Walmart","WALMART*":"Walmart","WMSUPERCENTER":"Walmart","WMSUPERC":"Walmart","WALWALMART":"Walmart","WHOLEFDS*":"Whole Foods","WHOLEFOODS":"Whole Foods"}$json$::jsonb;
   words constant text collate "C" := translate(case when name ilike 'the %' then substr(name, 5) else name end, '/-''&.', ' ');
 begin
   return coalesce(chains ->> upper(split_part(words, ' ', 1) || split_part(words, ' ', 2)),
@@ -1152,6 +1153,7 @@ begin
   if name like 'VENMO *%' or name like 'CASH APP*%' then name := regexp_replace(name, ' ?\*', ' '); end if;
   if name ilike 'check %' and name ~* '^check [# ]*\d+$' then return in_ordinary_case(name); end if;
   if name like 'UBER%EATS%' then return 'Uber Eats'; end if;
+  if name like 'GRUBHUB%' then return 'Grubhub'; end if;
   -- In what a person typed, such as "Rent for March 2026", only a last number that is no year is a store's.
   name := case when line <> upper(line) and name = line and line !~ '[*#]|\d{5}|\d[-/a-z]+\d|\w\.\w|[A-Z]{2}|   '
     then regexp_replace(name, '[ -]+(?!(?:19|20)\d\d$)\d{3,}$', '') else without_trailer(name) end;
@@ -1902,9 +1904,10 @@ end $_$;
 CREATE FUNCTION without_trailer(whole text) RETURNS text
     LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
     AS $_$
-declare name text collate "C" := regexp_replace(whole,
-  '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|\S*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
+declare name text collate "C" := regexp_replace(whole, '(?i)([a-wyz]{3})(\d{4})', '\1 \2');
 begin
+  name := regexp_replace(name,
+    '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|[^\ *\#]*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
   if name like '%:%' then
     name := regexp_replace(name, '(?i) (?:(?:des|id|indn|type):|(?:ppd|ccd|web|tel|co|orig) (?:id|entry)\M|: ).*', '');
   end if;
@@ -1915,7 +1918,7 @@ begin
   if right(name, 1) between '0' and '9' then name := regexp_replace(name, '(?i)\d{4,}$|(?<= store) \d+$', ''); end if;
   name := rtrim(replace(name, '  ', ' '), ' -,:/(');
   if upper(split_part(name, ' ', -1)) = any('{REF,CONF,CONFIRMATION,TRANSACTION,ON}') or name ilike '% __ card' then
-    name := regexp_replace(name, ' \S+$', '');
+    name := regexp_replace(name, '(?i)(?: authorized)? \S+$', '');
   end if;
   if name like '% % __' then name := without_town(name, substr(whole, length(name) + 1) ~ '^ +[SP]?\d{15}'); end if;
   name := rtrim(name, ' -,&');
