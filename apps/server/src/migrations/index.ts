@@ -24,6 +24,7 @@ import tagParts from './023-tag-parts';
 import receipts from './024-receipts';
 import everydayBanking from './025-everyday-banking';
 import changes from './026-changes';
+import countLimits from './027-count-limits';
 
 /** In order. A released step is never edited: a change is a new step. */
 export const migrations: Record<string, string> = {
@@ -53,4 +54,5 @@ export const migrations: Record<string, string> = {
   '024-receipts': receipts,
   '025-everyday-banking': everydayBanking,
   '026-changes': changes,
+  '027-count-limits': countLimits,
 };

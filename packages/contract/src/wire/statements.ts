@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { day, id, listOf, money } from './common';
+import { STATEMENTS_PAGE_SIZE } from '../limits';
+import { day, id, listOf, money, pageQuery } from './common';
 import type { EndpointTable } from './endpoint';
 
 const statement = z.object({
@@ -15,8 +16,8 @@ export type Statement = z.output<typeof statement>;
 
 export const statementEndpoints = {
   'GET /statements': {
-    summary: 'Statements, newest first',
-    query: z.object({ accountId: id.optional() }),
+    summary: `Statements, newest first, by default ${STATEMENTS_PAGE_SIZE} to a page`,
+    query: pageQuery.extend({ accountId: id.optional() }),
     response: listOf(statement),
   },
   'GET /statements/:id/file': { summary: "A statement's PDF", download: ['application/pdf'] },

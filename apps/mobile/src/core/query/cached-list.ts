@@ -24,7 +24,7 @@ interface Copy<Item> {
 }
 
 /** The lists that the bank gives whole, in one answer. */
-type WholeListName = 'alerts' | 'cards' | 'payees' | 'statements' | 'tag-rules';
+type WholeListName = 'alerts' | 'cards' | 'payees' | 'tag-rules';
 
 export const wholeCachedList = <Name extends WholeListName>(
   name: Name,

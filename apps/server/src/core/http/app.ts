@@ -5,11 +5,13 @@ import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
+import { z } from 'zod';
 import type { Config } from '../config';
 import { notFound } from '../errors';
-import { answerError } from './error-answers';
+import { answerError, answerUnreadable } from './error-answers';
 import { serveOpenApi } from './openapi';
 import { isNearestProxy } from './origin';
+import { problemWords } from './problem-words';
 
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
@@ -30,7 +32,9 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
     genReqId: ({ headers: { 'x-request-id': given } }) =>
       typeof given === 'string' && /^[\w-]{1,64}$/.test(given) ? given : randomUUID(),
     frameworkErrors: answerError,
+    clientErrorHandler: answerUnreadable,
   });
+  z.config({ customError: problemWords });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { MAX_JSON_BYTES } from '@bank/contract/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
@@ -12,7 +15,6 @@ const databaseDown = () =>
 
 export function describeIssue(field: string, problem: string): HttpError {
   if (field === '') return malformed('The request body must be a JSON object with the documented fields');
-  if (problem.endsWith('received undefined')) return malformed(`${field} is required`, field);
   return malformed(`${field}${/^[a-z]/.test(problem) ? '' : ':'} ${problem}`, field);
 }
 
@@ -78,4 +80,24 @@ export function answerError(error: unknown, request: FastifyRequest, reply: Fast
   if (status === 429) reply.header('retry-after', 60 - new Date().getSeconds());
   reply.code(status).header('cache-control', 'no-store').type('application/json');
   reply.send(JSON.stringify({ ...details, ...refusal, requestId: request.id }));
+}
+
+const UNREADABLE: Record<string, HttpError> = {
+  HPE_HEADER_OVERFLOW: new HttpError(431, {
+    code: 'too_large',
+    message: 'The address and headers of a request can be at most 16 kB',
+  }),
+  ERR_HTTP_REQUEST_TIMEOUT: new HttpError(408, {
+    code: 'too_slow',
+    message: 'The request took too long to arrive',
+  }),
+};
+
+/** For what Node.js refuses before there is a request to reply to. */
+export function answerUnreadable(error: Error, socket: Socket): void {
+  const { status, refusal } = UNREADABLE[errorCode(error) ?? ''] ?? malformed('The request is malformed');
+  const body = JSON.stringify({ ...refusal, requestId: randomUUID() });
+  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nContent-Type: application/json\r\nConnection: close`;
+  if (socket.writable) socket.write(`${head}\r\nContent-Length: ${body.length}\r\n\r\n${body}`);
+  socket.destroy();
 }

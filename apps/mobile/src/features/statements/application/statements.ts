@@ -1,8 +1,18 @@
+import type { Statement } from '@bank/contract/wire/statements';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../../core/api/api';
-import { useCachedList, wholeCachedList } from '../../../core/query/cached-list';
+import { useCachedList, type CachedList } from '../../../core/query/cached-list';
 
-const statements = wholeCachedList('statements');
+async function fetchFrom(signal: AbortSignal, cursor?: string): Promise<Statement[]> {
+  const { items, nextCursor } = await api.call('GET /statements', { query: { cursor }, signal });
+  return nextCursor ? items.concat(await fetchFrom(signal, nextCursor)) : items;
+}
+
+const statements: CachedList<Statement> = {
+  name: 'statements',
+  changesWith: ['statements'],
+  fetch: fetchFrom,
+};
 
 export const useStatements = () => useCachedList(statements);
 
