@@ -1066,6 +1066,19 @@ begin
   return new;
 end $$;
 
+CREATE FUNCTION limit_count() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $_$
+declare what constant text := tg_argv[0]; most constant int := tg_argv[1]; held int;
+begin
+  execute format('select count(*) from %I where user_id = $1 and %s', tg_table_name, tg_argv[2]) into held using new.user_id;
+  if held > most then
+    perform refuse(422, 'too_many_' || replace(what, ' ', '_'),
+      format('You can have up to %s %s. Delete one first', to_char(most, 'FM9,999'), what));
+  end if;
+  return null;
+end $_$;
+
 CREATE FUNCTION lock_money(owner uuid) RETURNS void
     LANGUAGE plpgsql
     AS $$
@@ -2903,6 +2916,14 @@ CREATE CONSTRAINT TRIGGER judge_alerts AFTER UPDATE ON accounts DEFERRABLE INITI
 CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_config FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
 
 CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_platforms FOR EACH ROW WHEN ((old.scheduled_from <= bank_now())) EXECUTE FUNCTION keep_due_minimum();
+
+CREATE TRIGGER limit_count AFTER INSERT ON accounts FOR EACH ROW WHEN (new.is_external) EXECUTE FUNCTION limit_count('outside accounts', '250', 'is_external');
+
+CREATE TRIGGER limit_count AFTER INSERT ON balance_alerts FOR EACH ROW WHEN (true) EXECUTE FUNCTION limit_count('alerts', '500', 'true');
+
+CREATE TRIGGER limit_count AFTER INSERT ON tag_rules FOR EACH ROW WHEN (true) EXECUTE FUNCTION limit_count('rules', '2000', 'true');
+
+CREATE TRIGGER limit_count AFTER INSERT ON tags FOR EACH ROW WHEN (true) EXECUTE FUNCTION limit_count('tags', '2000', 'true');
 
 CREATE TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON accounts FOR EACH ROW EXECUTE FUNCTION log_change('accounts');
 
