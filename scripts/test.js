@@ -1,5 +1,6 @@
 // Every check, from a fresh clone. Name layers to run only those: npm test -- lint server
 import { installChromium } from './lib/chromium.js';
+import { testOldApp } from './lib/old-app.js';
 import { FOR_COMPILERS, main, mobileDir, run } from './lib/shell.js';
 import { buildEverything, buildServer, installDependencies } from './lib/targets.js';
 
@@ -34,6 +35,7 @@ const releaseLayers = {
     buildServer().then(() => run('vitest', ['run', '--project=server'], { env: { SEVERAL_SERVERS: '1' } })),
   faults: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'faults'])),
   feed: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'release/feed'])),
+  'old-app': () => buildServer().then(testOldApp),
   package: () => run('vitest', ['run', '--project=release', 'package']),
 };
 

@@ -9,7 +9,7 @@ import { runningSandboxSettings } from '../../src/sandbox/data-dir';
 import { freePort } from '../../src/sandbox/postgres/cluster';
 import { operator } from './operator';
 
-export const BUILT_COMMAND = join(root, 'dist/server/cli.js');
+export const BUILT_COMMAND = process.env.BUILT_COMMAND ?? join(root, 'dist/server/cli.js');
 
 /** Runs `sandbox` or `serve` from a build, and resolves once it says that it is ready. */
 export async function startCommand(
