@@ -69,7 +69,7 @@ function expectedCents(row, { tagId = [], untagged }) {
   const whole = inCents(row.amount);
   const partOf = ({ amount }) => (amount === null ? whole : Math.sign(whole) * inCents(amount) + 0);
   if (untagged) return whole - total(row.tags.map(partOf));
-  return tagId.length === 1 ? partOf(row.tags.find(({ id }) => id === tagId[0])) : whole;
+  return new Set(tagId).size === 1 ? partOf(row.tags.find(({ id }) => id === tagId[0])) : whole;
 }
 
 /** Holds a filter's totals, list and files to one another and to the phone's, and answers the totals. */

@@ -2,7 +2,7 @@ import { cents, toCents, type Cents } from '@bank/contract/money';
 import type { MonthTotal } from '@bank/contract/wire/totals';
 import { useMemo } from 'react';
 import { useBankToday } from '../../../core/bank-day';
-import { rangeOf, type DayRange, type Period } from '../domain/period';
+import { rangeOf, wholeMonth, type DayRange, type Period } from '../domain/period';
 import { chartMonths, rangeBefore } from '../domain/period-steps';
 import { useSummary } from './totals';
 
@@ -19,9 +19,11 @@ export function useSpending(period: Period, tagId?: string) {
   const today = useBankToday();
   const range = rangeOf(period, today);
   const before = rangeBefore(period, today);
-  const charted = chartMonths(period, today);
   const totals = useSpendingIn(range, tagId);
   const earlier = useSpendingIn(before ?? range, tagId);
+  // A trip's tag may have ended long ago.
+  const latest = period === 'all' ? totals.summary?.byMonth.at(-1)?.month : undefined;
+  const charted = chartMonths(latest ? wholeMonth(latest) : period, today);
   const byMonth = useSpendingIn(charted, tagId).summary?.byMonth;
 
   // Among all spending a tagged credit may be income, so only a tag's own figure is net of refunds.
