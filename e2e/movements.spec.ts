@@ -13,7 +13,7 @@ test('acceptance 6: Same-day transfer', async ({ app, bank, page }) => {
   await app.inspect('transfer');
   await app.fill({ Amount: '150.00' });
   await app.tap('Review');
-  await app.sees('Sent now, cannot be cancelled');
+  await app.sees('Sent now, cannot be canceled');
   await app.inspect('transfer-review');
 
   // The bank takes the request, and its answer is lost.
@@ -100,7 +100,7 @@ test.describe('at 23:00 in Los Angeles', () => {
     await app.inspect('scheduled');
     await cancel.click();
     await app.tap('Cancel payment');
-    await app.sees('Cancelled');
+    await app.sees('Canceled');
     expect((await user.get('/movements')).body.items).toMatchObject([
       { status: 'cancelled', scheduledFor: '2031-07-09' },
     ]);
@@ -125,7 +125,7 @@ for (const timezoneId of ['Pacific/Honolulu', 'Australia/Sydney']) {
       await bank.setNow('2031-03-09T00:01-05:00');
       await app.tap('Confirm');
       await app.sees("The bank's day has changed");
-      await app.sees('Sent now, cannot be cancelled');
+      await app.sees('Sent now, cannot be canceled');
       expect((await user.get('/movements')).body.items).toEqual([]);
       await app.tap('Confirm');
       await app.sees('Transfer sent');

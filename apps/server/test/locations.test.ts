@@ -56,7 +56,7 @@ test.each([
   expect((await search({ [field]: typed })).body).toMatchObject({ placeName });
 });
 
-test('a city is placed at its centre', async () => {
+test('a city is placed at its center', async () => {
   const { origin } = (await search({ city: 'St. Paul, MN' })).body;
   expect(milesBetween(origin, { lat: 44.9537, lng: -93.09 })).toBeLessThan(3);
 });

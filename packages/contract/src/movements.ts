@@ -19,7 +19,7 @@ export const tidyMemo = (typed: string | null | undefined): string | null => tid
 export const checkMemo = (typed: string | null | undefined): Refusal | undefined =>
   typed?.trim() ? checkLine(typed, { field: 'memo', label: 'Memo', limit: MAX_MEMO_LENGTH }) : undefined;
 
-/** Failed and cancelled items moved nothing. */
+/** Failed and canceled items moved nothing. */
 export const isLive = ({ status }: Pick<Movement, 'status'>): boolean =>
   status !== 'failed' && status !== 'cancelled';
 

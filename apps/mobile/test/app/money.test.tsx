@@ -109,7 +109,7 @@ describe('moving money', () => {
     }
 
     await reviewTransfer('4.35');
-    await sees('Sent now, cannot be cancelled');
+    await sees('Sent now, cannot be canceled');
     api.loseNextAnswer('POST /movements');
     const confirm = await enabledButton('Confirm');
     await act(async () => [confirm, confirm].forEach((control) => fireEvent.press(control)));
@@ -221,7 +221,7 @@ describe('moving money', () => {
     await tap('Cancel payment');
     await sees(/could not be reached/);
     await setOffline(api, false);
-    await sees('Cancelled');
+    await sees('Canceled');
     expect(callsTo(api, 'POST /movements/:id/cancel')).toMatchObject([{ params: { id: scheduled.id } }]);
 
     await setOffline(api, true);

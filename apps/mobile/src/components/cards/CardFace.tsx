@@ -23,7 +23,7 @@ function Figure({ caption, value }: { caption: string; value: string }) {
   );
 }
 
-/** The card as it looks in the hand, greyed unless it can be charged. */
+/** The card as it looks in the hand, grayed unless it can be charged. */
 export function CardFace({ card }: { card: DebitCard }) {
   const { t } = useTranslation();
   const holder = useProfile()?.displayName;

@@ -26,7 +26,7 @@ export function MoreScreen() {
   const navigation = useNavigation();
   return (
     <Screen header={<Header title={t('common.tabs.More')} onBack={null} />}>
-      <RowGroup caption={t('more.organise')}>
+      <RowGroup caption={t('more.organize')}>
         <Row
           icon="pricetags-outline"
           title={t('more.manageTags')}

@@ -1,5 +1,5 @@
 export const more = {
-  organise: 'Organize',
+  organize: 'Organize',
   manageTags: 'Manage tags',
   spending: 'Spending by tag',
   services: 'Services',
