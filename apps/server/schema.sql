@@ -1195,11 +1195,14 @@ CREATE FUNCTION merge_tags(from_id uuid, into_id uuid) RETURNS void
     LANGUAGE plpgsql
     AS $$
 begin
-  -- The lock keeps new links off both tags until the merge commits.
+  -- The locks keep new links off both tags, and their parts as they are, until the merge commits.
   if not (select count(*) = 2 and count(distinct user_id) = 1
       from (select user_id from tags where id in (from_id, into_id) order by id for update) pair) then
     perform refuse(404, 'not_found', 'Tag not found');
   end if;
+  perform from transactions
+  where id = any(array(select transaction_id from transaction_tags where tag_id in (from_id, into_id) and part is not null))
+  order by id for no key update;
   -- "is true" and "offset 0" make these one primary-key probe per link, however stale the planner's idea of either
   -- tag's size. On a row with both tags the parts add up, and if either covers the whole row, so does the sum.
   update transaction_tags kept set (part, shrunk_from) = (
