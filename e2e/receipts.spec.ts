@@ -54,6 +54,11 @@ test('a photo added on Home files itself, search reads it, and after Undo it is 
   await app.tap(/^Northway Fuel/);
   await app.sees('Filed by you');
   expect(await fuel.atBank()).toMatchObject({ attachmentCount: 1 });
+
+  await app.button('Undo').first().click();
+  await app.tap('Delete');
+  await app.button('Delete').last().click();
+  await app.sees('No receipts are waiting');
 });
 
 test('a PDF bill is offered its tipped charge, and opens and saves whole; an encrypted one is refused', async ({
@@ -76,11 +81,11 @@ test('a PDF bill is offered its tipped charge, and opens and saves whole; an enc
 
   await app.tap('Add receipt');
   await pick(page, app, 'bill.pdf', pdf);
-  const offers = app.button(/^File here/);
+  const offers = app.button(/File here$/);
   await expect(offers).toHaveText([/Nonna's Kitchen.*51\.36/, /Northway Fuel/], READING);
   await app.inspect('receipts');
   await offers.first().dblclick({ delay: 80 });
-  await app.tap(/^View: Nonna's Kitchen/);
+  await app.tap(/^Nonna's Kitchen.*View$/);
   expect(await atBank()).toMatchObject({ attachments: [{ pageCount: 2 }] });
 
   await app.tap('Receipt PDF 1');

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     borderRadius: radius.block,
     paddingVertical: space.gutter,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.s,
     alignItems: 'center',
     gap: 6,
   },

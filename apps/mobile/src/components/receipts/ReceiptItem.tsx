@@ -1,4 +1,4 @@
-import { formatMoney, toCents } from '@bank/contract/money';
+import { toCents } from '@bank/contract/money';
 import type { Receipt, ReceiptCharge } from '@bank/contract/wire/receipts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { Money } from '../kit/Money';
 import { SideBySide } from '../kit/SideBySide';
 import { Tappable, type TappableProps } from '../kit/Tappable';
 import { Text } from '../kit/Text';
+import { DeleteReceiptButton } from './DeleteReceiptButton';
 import { ReceiptSummary } from './ReceiptSummary';
 import { UndoButton } from './UndoButton';
 import { useFiling } from './useFiling';
@@ -29,11 +30,7 @@ function ChargeButton({ charge, action, ...control }: ChargeProps) {
   const account = useAccounts().items?.find(({ id }) => id === accountId);
   const detail = [formatDay(postedAt), account?.nickname].filter(Boolean).join(' · ');
   return (
-    <Tappable
-      {...control}
-      aria-label={`${action}: ${merchant}, ${formatMoney(toCents(amount))}, ${detail}`}
-      style={[styles.charge, { borderColor: useColors().outline }]}
-    >
+    <Tappable {...control} style={[styles.charge, { borderColor: useColors().outline }]}>
       <SideBySide align="baseline" beside={<Money signed amount={toCents(amount)} />}>
         <Text>{merchant}</Text>
       </SideBySide>
@@ -76,14 +73,18 @@ export function ReceiptItem({ item: receipt }: { item: Receipt }) {
       {isFiled ? (
         <UndoButton id={receipt.id} />
       ) : (
-        <Button
-          compact
-          needsConnection
-          variant="secondary"
-          label={t(receipt.charges.length > 0 ? 'receipts.chooseOther' : 'receipts.choose')}
-          disabled={busy}
-          onPress={() => navigation.navigate('FileReceipt', { receipt })}
-        />
+        <View style={styles.buttons}>
+          <Button
+            compact
+            needsConnection
+            variant="secondary"
+            label={t(receipt.charges.length > 0 ? 'receipts.chooseOther' : 'receipts.choose')}
+            disabled={busy}
+            onPress={() => navigation.navigate('FileReceipt', { receipt })}
+            style={styles.choose}
+          />
+          <DeleteReceiptButton id={receipt.id} disabled={busy} />
+        </View>
       )}
     </View>
   );
@@ -91,6 +92,8 @@ export function ReceiptItem({ item: receipt }: { item: Receipt }) {
 
 const styles = StyleSheet.create({
   item: { padding: space.m, gap: space.s },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  choose: { flexGrow: 1, maxWidth: '100%' },
   charge: {
     borderWidth: 1,
     borderRadius: radius.field,

@@ -9,7 +9,7 @@ export function useAddReceipt() {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   return {
-    action: { icon: 'camera-outline', label: t('receipts.add'), onPress: () => setChoosing(true) } as const,
+    action: { icon: 'receipt-outline', label: t('receipts.add'), onPress: () => setChoosing(true) } as const,
     sheet: choosing && <PhotoSourceSheet room={MOST_AT_ONCE} onClose={() => setChoosing(false)} />,
   };
 }

@@ -3,7 +3,7 @@ export const receipts = {
   add: 'Add receipt',
   sourceTitle: 'Add a receipt',
   sourceHint:
-    'Your bank reads it and files it on its charge, now or when the charge arrives. Nobody else sees it.',
+    'Your bank reads it and files it on its charge, now or when the charge arrives. It goes nowhere else.',
   emptyTitle: 'No receipts are waiting',
   emptyBody: 'Add a photo or a PDF of one. Your bank finds its charge, and search finds what you bought.',
   waiting: 'Waiting',
@@ -41,6 +41,7 @@ export const receipts = {
   view: 'View',
   undo: 'Undo',
   takenBack: 'The receipt is back in Receipts',
+  deleteTitle: 'Delete this receipt?',
   discardBody: 'The unsent receipts are removed from this phone for good.',
   matchLead: 'Receipt: ',
 } as const;
