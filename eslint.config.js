@@ -46,7 +46,7 @@ const VIEWS = ['screens', 'components', 'navigation'];
 /** A feature may import only those before it here. One that no other imports need not be listed. */
 const FEATURE_ORDER = [
   ...['update-gate', 'session', 'lock'],
-  ...['drafts', 'accounts', 'transactions', 'tags', 'notes', 'photos'],
+  ...['drafts', 'accounts', 'transactions', 'tags', 'tag-rules', 'notes', 'photos'],
   ...['submissions', 'payees'],
 ];
 const oneWay = (feature) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { onPushTap, showArrivingPushes } from '../core/device/notifications';
-import { refreshEverything } from '../core/query/query-client';
+import { catchUp } from '../core/store/catch-up';
 import { usePushRegistration } from '../features/alerts/application/usePushRegistration';
 import { useAppHidden } from '../features/lock/application/app-hidden';
 import { lock } from '../features/lock/application/lock';
@@ -11,13 +11,13 @@ export function PushListener() {
   const navigation = useNavigation();
   const hidden = useAppHidden();
   usePushRegistration();
-  useEffect(() => showArrivingPushes(() => void refreshEverything()), []);
+  useEffect(() => showArrivingPushes(() => void catchUp()), []);
   useEffect(() => {
     if (hidden) return;
     return onPushTap((accountId) => {
       // The screen that asked for the passcode is being left, so giving it would confirm nothing.
       void lock.leaveTask();
-      void refreshEverything();
+      void catchUp();
       if (accountId) navigation.navigate('Account', { accountId });
       else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     });

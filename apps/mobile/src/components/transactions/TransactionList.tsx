@@ -40,6 +40,9 @@ const typeOf = ({ row }: ListItem) => (row ? 'row' : 'heading');
 // Otherwise the list holds on to the old first row, and new rows arrive out of sight above it.
 const NEW_ROWS_SHOW = { disabled: true };
 
+// By default the first screenful is drawn and measured two items at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 /** The list is one card, of which each item draws its own slice. */
 function CardSlice({
   first,
@@ -110,6 +113,7 @@ export function TransactionList({
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NEW_ROWS_SHOW}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={{

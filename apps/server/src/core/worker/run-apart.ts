@@ -11,6 +11,7 @@ const WORKER = fileURLToPath(import.meta.url).replace(
 const MAX_MEMORY_KB = 1024 * 1024;
 const CPU_SECONDS: Record<keyof Tasks, number> = {
   encodeJpeg: 20,
+  listPostalCodes: 20,
   previewPdf: 10,
   readPhoto: 60,
   readPdf: 60,
@@ -19,7 +20,7 @@ const CPU_SECONDS: Record<keyof Tasks, number> = {
 const STRETCH = 10;
 
 /**
- * Runs a task on a customer's file in a process of its own, which has none of the server's settings. The system holds
+ * Runs a heavy or untrusted task in a process of its own, which has none of the server's settings. The system holds
  * it to its limits, even if the server dies first, and gets all its memory back afterwards. The answer is undefined if
  * the task threw or passed a limit.
  */

@@ -1,5 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Point } from '@bank/contract/locations';
-import { postalCodes } from './postal-codes';
+import { runApart } from '../../core/worker/run-apart';
 
 export interface City {
   /** With its state, as in `Boston, MA`. */
@@ -70,9 +71,11 @@ async function load(): Promise<Gazetteer> {
     }
     return city;
   };
-  for await (const { zip, city: cityName, stateCode, stateName, county = '', lat, lng } of postalCodes()) {
-    // Two ZIP codes in Hawaii are listed again as military.
-    if (zips.has(zip)) continue;
+  // Loading the packages here would stall every request, and hold their megabytes for good.
+  const postalCodes = await runApart('listPostalCodes', []);
+  if (!postalCodes) throw new Error('The postal codes did not load');
+  for (const { zip, city: cityName, stateCode, stateName, county = '', lat, lng } of postalCodes) {
+    if (zips.size % 1000 === 0) await nextTurn();
     const city = cityNamed(cityName, stateCode);
     const place = { lat, lng, city };
     const borough = stateCode === 'NY' && BOROUGHS.get(county);
