@@ -35,6 +35,20 @@ describe('nothing is doubled or dropped', () => {
     expect(await account.balance()).toBe('1358.80');
   });
 
+  test('overlapping files of both formats at the same moment, and then all undone at once', async () => {
+    const account = await open();
+    const history = [SHOP, fare('05'), fare('05'), PAY, fare('20')];
+    const files = [history.slice(0, 3), history.slice(1, 4), history.slice(3)].flatMap((rows) => [
+      csvOf(rows),
+      ofxOf(rows),
+    ]);
+    const done = await Promise.all(files.map((file) => account.import(file)));
+    expect(await account.lines()).toEqual(history.map((row) => row.join(' ')));
+    expect(await account.balance()).toBe('1350.55');
+    await Promise.all(done.map(undo));
+    expect([await account.lines(), await account.balance()]).toEqual([[], '500.00']);
+  });
+
   test('equal rows are counted, and a late posting inside the overlap is added', async () => {
     const account = await open();
     expect(await counts(account.import(csvOf([fare('05'), fare('05'), PAY])))).toEqual([3, 0]);
@@ -200,6 +214,13 @@ describe("a file's balance", () => {
     expect(await account.balance()).toBe('680.00');
   });
 
+  test("leaves out Monday's rows on Saturday, until their day", async () => {
+    const account = await open();
+    await account.import('Date,Name,Amount,Balance\n2026-11-19,A,-1.00,90.00\n2026-11-23,B,-30.00,60.00');
+    expect(await account.read()).toMatchObject({ currentBalance: '90.00', balanceAsOf: TODAY });
+    expect((await account.rows()).map((row) => row.isUpcoming)).toEqual([true, false]);
+  });
+
   test("from the morning does not replace the evening's", async () => {
     const account = await open();
     await account.import(ofxOf([fare('05'), fare('05')], { balance: ['2026-10-05', '94.50'] }));
@@ -284,6 +305,8 @@ test("a file that looks like another account's gets a warning", async () => {
   await card.import(hotel);
   const warningFor = async (file) => (await account.preview(file)).warning;
   expect(await warningFor(hotel)).toContain('Travel Card');
+  const forNewAccount = await user.post('/imports/preview', statementForm(hotel));
+  expect(forNewAccount.body.likelyAccountId).toBe(card.id);
   expect(await warningFor(ofxOf([], { id: '40007001' }))).toContain('Travel Card');
   expect(await warningFor(ofxOf([], { id: '40009999' }))).toContain('9999');
   expect(await warningFor(ofxOf([]))).toBeNull();

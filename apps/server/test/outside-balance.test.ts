@@ -84,3 +84,15 @@ test('a balance cannot be for a day that is still to come', async () => {
     body: { code: 'balance_in_future', field: 'balanceAsOf' },
   });
 });
+
+test('future rows that a balance cannot hold stay upcoming, and hold up no other account', async () => {
+  const accounts = [await outsideAccount(user), await outsideAccount(user), await outsideAccount(user)];
+  for (const account of accounts) await account.type('2026-11-21', '600000000000.00');
+  await accounts[1].type('2026-11-21', '600000000000.00');
+  await bank.setNow('2026-11-21T17:00:00Z');
+  await bank.runJob('count_due_rows');
+  const waiting = await bank.sql(
+    'select distinct account_id from transactions where is_upcoming and posted_at <= bank_today()',
+  );
+  expect(waiting).toEqual([{ account_id: accounts[1].id }]);
+});

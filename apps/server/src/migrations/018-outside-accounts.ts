@@ -9,6 +9,8 @@ create index transactions_upcoming on transactions (posted_at) where is_upcoming
 create function mark_upcoming() returns trigger language plpgsql as $$
 begin
   new.is_upcoming := new.posted_at > bank_today();
+  -- What the balance could not hold on its day is refused now.
+  perform (current_balance + new.amount)::numeric(14,2) from accounts where id = new.account_id and tg_op = 'INSERT';
   return new;
 end $$;
 create trigger mark_new_upcoming before insert on transactions for each row

@@ -11,6 +11,7 @@ import { Card } from '../kit/Card';
 import { Money } from '../kit/Money';
 import { Pill } from '../kit/Pill';
 import { Text } from '../kit/Text';
+import { BalanceMark } from './BalanceMark';
 import { MerchantTile } from './MerchantTile';
 import { STATUS_TONES, statusOf } from './transaction-looks';
 
@@ -33,6 +34,7 @@ export function TransactionFacts({ row }: { row: Transaction }) {
       </View>
       <View style={styles.facts}>
         <Pill label={t(`transactions.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        <BalanceMark row={row} />
         <Text variant="detail" ink="second">
           {formatDay(row.postedAt)}
         </Text>

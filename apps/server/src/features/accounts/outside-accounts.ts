@@ -23,6 +23,14 @@ export function asOutsideAccount({ balanceAsOf, ...account }: Account): OutsideA
 export const lockOutsideAccount = async (db: Database, userId: string, id: string) =>
   asOutsideAccount(await readAccount(db, userId, id, { lock: true }));
 
+/** For a change that may touch every row of the account, or wait for one that does, and so outlast the usual limits. */
+export async function lockWholeAccount(db: Database, userId: string, id: string) {
+  await sql`select set_config('statement_timeout', '60s', true), set_config('lock_timeout', '60s', true)`.execute(
+    db,
+  );
+  return lockOutsideAccount(db, userId, id);
+}
+
 /** An existing institution keeps its spelling, unless it is `respelled`. */
 async function institutionNamed(
   db: Database,
@@ -103,7 +111,7 @@ export function editOutsideAccount(
   fields: Partial<OutsideAccountFields>,
 ) {
   return inTransaction(db, async (db) => {
-    const before = await lockOutsideAccount(db, userId, id);
+    const before = await lockWholeAccount(db, userId, id);
     enforce(checkOutsideAccount(fields));
     const { institutionName, nickname, type, last4, currentBalance, balanceAsOf } = fields;
     if (currentBalance !== undefined || (balanceAsOf ?? before.balanceAsOf) !== before.balanceAsOf) {
@@ -126,7 +134,7 @@ export function editOutsideAccount(
 
 export function deleteOutsideAccount(db: Database, userId: string, id: string): Promise<void> {
   return inTransaction(db, async (db) => {
-    const { institutionId } = await lockOutsideAccount(db, userId, id);
+    const { institutionId } = await lockWholeAccount(db, userId, id);
     await db.deleteFrom('accounts').where('id', '=', id).execute();
     await dropInstitutionIfUnused(db, institutionId);
   });

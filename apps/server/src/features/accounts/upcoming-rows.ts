@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
+import { errorCode } from '../../core/errors';
+
+const NUMBER_TOO_LARGE = '22003';
 
 const isDue = sql<boolean>`is_upcoming and posted_at <= bank_today()`;
 
@@ -16,6 +19,9 @@ export async function countDueRows({ db }: { db: Database }): Promise<void> {
         .where('accountId', '=', accountId)
         .where(isDue)
         .execute();
+    }).catch((error: unknown) => {
+      // Such rows stay upcoming until their owner mends them, and hold up no other account.
+      if (errorCode(error) !== NUMBER_TOO_LARGE) throw error;
     });
   }
 }

@@ -4,7 +4,7 @@ import type { ImportChoices } from '@bank/contract/wire/imports';
 import { sql } from 'kysely';
 import { bankToday, type Database } from '../../core/database/connection';
 import { HttpError } from '../../core/errors';
-import { balanceInForce, lockOutsideAccount, type OutsideAccount } from '../accounts/outside-accounts';
+import { balanceInForce, lockWholeAccount, type OutsideAccount } from '../accounts/outside-accounts';
 import { balanceOf, daysCovered, planImport } from './plan';
 import { cleanText } from './reading/descriptions';
 import { readStatement } from './reading/read-statement';
@@ -81,7 +81,7 @@ export async function addImport(
   statement: Statement,
   fileName = '',
 ) {
-  const account = await lockOutsideAccount(db, userId, accountId);
+  const account = await lockWholeAccount(db, userId, accountId);
   const today = await bankToday(db);
   const plan = await planImport(db, account, statement, today);
   const replaced = plan.replaced.map(({ after }) => after);

@@ -1,12 +1,12 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-const TURN_MS = 8;
-const CHUNK_LENGTH = 64 * 1024;
+const TURN_MS = 1;
+const CHUNK_LENGTH = 8 * 1024;
 
 /** Shared, so that loops inside or after one another keep to one turn between them. */
 let turnEndsAt = 0;
 
-/** A loop that lets other requests run every few milliseconds. */
+/** A loop that lets other requests run every millisecond. */
 export async function inTurns<Item>(items: Iterable<Item>, work: (item: Item) => unknown): Promise<void> {
   for (const item of items) {
     const result = work(item);

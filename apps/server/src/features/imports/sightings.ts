@@ -15,6 +15,7 @@ export const TYPED = 'typed';
 
 /** Enough rows to share a statement's cost, and few enough to stay far inside its time limit. */
 const BATCH_ROWS = 5000;
+const ROWS_PER_READ = 1000;
 /** A row moves by up to 3 days each time that another layout takes its place. */
 const DRIFT_DAYS = 15;
 
@@ -56,14 +57,18 @@ export const selectHeldRows = (db: Database, accountId: string) =>
     .where('accountId', '=', accountId);
 
 /** The rows that a file of these days could hold, wherever the user has moved them. */
-export const heldRowsAround = (db: Database, accountId: string, from: Day, to: Day): Promise<HeldRow[]> =>
-  selectHeldRows(db, accountId)
+export async function heldRowsAround(db: Database, accountId: string, from: Day, to: Day) {
+  const query = selectHeldRows(db, accountId)
     .where(
       sql<boolean>`coalesce((sightings -> 0 ->> 'day')::date, posted_at)
         between ${addDays(from, -DRIFT_DAYS)} and ${addDays(to, DRIFT_DAYS)}`,
     )
-    .orderBy('seq')
-    .execute();
+    .orderBy('seq');
+  const rows: HeldRow[] = [];
+  // In pieces, so that other requests run between them.
+  for await (const row of query.stream(ROWS_PER_READ)) rows.push(row);
+  return rows;
+}
 
 /** The row with other sightings. It shows the last of them, except where the user has edited it. */
 export function resighted(row: HeldRow, sightings: Sighting[], balanceAsOf: Day): HeldRow {

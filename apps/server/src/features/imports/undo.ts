@@ -1,7 +1,7 @@
 import type { UndoEffect } from '@bank/contract/wire/imports';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
-import { lockOutsideAccount } from '../accounts/outside-accounts';
+import { lockWholeAccount } from '../accounts/outside-accounts';
 import { readImport } from './queries';
 import { inBatches, resighted, saveResighted, selectHeldRows } from './sightings';
 
@@ -32,7 +32,7 @@ export const undoEffect = (db: Database, importId: string): Promise<UndoEffect> 
 export function undoImport(db: Database, userId: string, id: string): Promise<void> {
   return inTransaction(db, async (db) => {
     const { accountId, layout } = await readImport(db, userId, id);
-    const { balanceAsOf } = await lockOutsideAccount(db, userId, accountId);
+    const { balanceAsOf } = await lockWholeAccount(db, userId, accountId);
     const released = await releasedBy(id).execute(db);
     for (const batch of inBatches(released.rows)) {
       const inBatch = sql<boolean>`id = any(${batch.map((row) => row.id)})`;

@@ -26,12 +26,11 @@ function typeShownIn(table: Table, account: string): AccountType | undefined {
 }
 
 /** A row without an amount is a remark only if the balance stands still. */
-function requireAmounts(rows: WrittenRow[]): void {
+function requireAmounts(all: WrittenRow[]): void {
+  const rows = all.filter(({ balance }) => balance !== undefined);
   const lost = rows.find(({ amount, balance }, at) => {
     const neighbors = [rows[at - 1]?.balance, rows[at + 1]?.balance];
-    return (
-      amount === 0 && balance !== undefined && neighbors[0] !== undefined && !neighbors.includes(balance)
-    );
+    return amount === 0 && at > 0 && !neighbors.includes(balance);
   });
   if (lost) throw new BadLine(lost.line, `${quoted(lost.description)} changes the balance but has no amount`);
 }

@@ -2,13 +2,17 @@ import { tidy } from '@bank/contract/text';
 import { MAX_DESCRIPTION_LENGTH } from '@bank/contract/transactions';
 import { BadLine, isGarbled } from '../../../core/reading/text';
 
+const LONGEST_TEXT = 500;
+
 const BANKING_WORDS =
   /\b(ach|atm|card|check|credit|debit|deposit|draft|electronic|external|of|payment|point|pos|purchase|sale|share|transaction|visa|withdrawal)\b/gi;
 
 /** False for such as `Withdrawal POS #4411`, which names nobody. */
 const namesSomeone = (text: string) => /\p{L}/u.test(text.replace(BANKING_WORDS, ''));
 
-export const cleanText = (text: string): string => tidy(text.replace(/[\p{Cc}\p{Cs}]/gu, ' ')).normalize();
+/** Cut short first, since the time to normalize accents grows with the square of their number. */
+export const cleanText = (text: string): string =>
+  tidy(text.slice(0, LONGEST_TEXT).replace(/[\p{Cc}\p{Cs}]/gu, ' ')).normalize();
 
 const ESCAPES: Partial<Record<string, string>> = {
   '&amp;': '&',
