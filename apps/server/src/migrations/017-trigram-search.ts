@@ -41,7 +41,10 @@ begin
   new.merchant := merchant_of(new.description);
   return new;
 end $$;
-create trigger name_merchant before insert or update of description, merchant on transactions
+-- An import gives the merchant itself, worked out once for each description.
+create trigger name_new_merchant before insert on transactions
+  for each row when (new.merchant is null) execute function name_merchant();
+create trigger name_merchant before update of description, merchant on transactions
   for each row execute function name_merchant();
 
 -- Every search reads the whole pending list, so it is kept short.

@@ -4,7 +4,7 @@ import { toCents } from '@bank/contract/money';
 import type { ImportPreview } from '@bank/contract/wire/imports';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../../core/i18n/dates';
+import { formatDay, formatRange } from '../../core/i18n/dates';
 import { i18n } from '../../core/i18n/i18n';
 import { balanceInWords } from '../accounts/balance-words';
 import { Notice } from '../feedback/Notice';
@@ -17,12 +17,12 @@ import { Text } from '../kit/Text';
 
 const LEFT_OUT = ['pending', 'zero', 'totals', 'titles', 'blank'] as const;
 
-export function periodInWords({ from, to }: Pick<ImportPreview, 'from' | 'to'>): string | undefined {
-  if (!from || !to) return undefined;
-  return from === to
-    ? formatDay(from)
-    : i18n.t('imports.period', { from: formatDay(from), to: formatDay(to) });
-}
+/** Banks join a name's words with underscores, where a line cannot break. */
+export const fileNameInWords = (name: string): string =>
+  name.replaceAll('_', ' ') || i18n.t('imports.unnamed');
+
+export const periodInWords = ({ from, to }: Pick<ImportPreview, 'from' | 'to'>): string | undefined =>
+  from && to ? formatRange({ from, to }) : undefined;
 
 function balanceSource({ balance, takesBalance }: ImportPreview, statedOn: Day | null | undefined) {
   if (balance && takesBalance) return i18n.t('imports.fileBalance', { day: formatDay(balance.asOf) });

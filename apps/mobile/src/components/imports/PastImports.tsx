@@ -11,7 +11,7 @@ import { Button } from '../kit/Button';
 import { Row } from '../kit/Row';
 import { RowGroup } from '../kit/RowGroup';
 import { Dialog } from '../overlays/Dialog';
-import { periodInWords } from './ImportSummary';
+import { fileNameInWords, periodInWords } from './ImportSummary';
 
 function UndoDialog({
   id,
@@ -51,7 +51,7 @@ export function PastImports({ accountId }: { accountId: string }) {
       {items.length > 0 && (
         <RowGroup caption={t('imports.past')}>
           {items.map((item) => {
-            const name = item.fileName || t('imports.unnamed');
+            const name = fileNameInWords(item.fileName);
             const added = t('imports.pastDetail', { count: item.added, time: formatInstant(item.createdAt) });
             return (
               <Row

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice';
 import { toast } from '../../components/feedback/toast';
 import { ImportSteps } from '../../components/imports/ImportSteps';
+import { fileNameInWords } from '../../components/imports/ImportSummary';
 import { PastImports } from '../../components/imports/PastImports';
 import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Row';
@@ -62,7 +63,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>) {
       <>
         <RowGroup>
           <Row
-            title={file.name}
+            title={fileNameInWords(file.name)}
             detail={name && t('imports.into', { name })}
             trailing={
               <Button

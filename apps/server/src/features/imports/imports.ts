@@ -44,10 +44,16 @@ async function insertRows(
   for (const batch of inBatches(rows)) {
     const sightings = JSON.stringify(batch.map((row) => sightingOf(row, layout)));
     const added = await sql<{ id: string }>`
-      insert into transactions (account_id, posted_at, amount, description, already_counted, sightings)
-      select ${accountId}, day, (seen -> 'amount')::numeric * 0.01, seen ->> 'description', day <= ${balanceAsOf},
-        jsonb_build_array(seen)
-      from jsonb_array_elements(${sightings}) seen, cast(seen ->> 'day' as date) as day
+      with given as materialized (
+        select seen, place, (seen ->> 'day')::date as day, seen ->> 'description' as description
+        from jsonb_array_elements(${sightings}) with ordinality as sighting(seen, place)),
+      merchants as materialized (
+        select jsonb_object_agg(description, merchant_of(description)) as named
+        from (select distinct description from given) descriptions)
+      insert into transactions (account_id, posted_at, amount, description, merchant, already_counted, sightings)
+      select ${accountId}, day, (seen -> 'amount')::numeric * 0.01, description, (select named from merchants) ->> description,
+        day <= ${balanceAsOf}, jsonb_build_array(seen)
+      from given order by place
       returning id`.execute(db);
     ids.push(...added.rows.map(({ id }) => id));
   }

@@ -26,7 +26,6 @@ export const imports = {
   added_zero: 'No new transactions',
   added_one: '1 new transaction',
   added_other: '{{count, number}} new transactions',
-  period: '{{from}} to {{to}}',
   duplicates: 'Already here',
   replaced_one: '1 takes the place of a transaction that you typed, and keeps its tags, note and photos.',
   replaced_other:
