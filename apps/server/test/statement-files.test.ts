@@ -114,6 +114,31 @@ describe('questions', () => {
     expect(linesOf(await read(card, 'credit', moneyOut))).toEqual(EXPECTED);
   });
 
+  test.each([
+    [
+      'Trans. Date,Post Date,Description,Amount,Category',
+      '10/01/2026,10/02/2026,"CORNER SHOP",41.20,"Supermarkets"',
+      '10/19/2026,10/19/2026,"THANK YOU",-1041.20,"Payments and Credits"',
+    ],
+    [
+      'Posted Date,Reference Number,Payee,Address,Amount',
+      '10/19/2026,29183204320101900012345,"THANK YOU","",1041.20',
+      '10/02/2026,24692166275100012345678,"CORNER SHOP","SALEM   OR ",-41.20',
+    ],
+    [
+      'Date,Description,Amount,Extended Details,Address,City/State,Zip Code,Reference',
+      "10/19/2026,THANK YOU,-1041.20,THANK YOU,,,,'3202629'",
+      `10/02/2026,CORNER SHOP,41.20,"GROCERY\nCORNER",1 MAIN ST,"SALEM\nOR",46301,'3202627'`,
+    ],
+    ['"10/19/2026","1041.20","*","","THANK YOU"', '"10/02/2026","-41.20","*","","CORNER SHOP"', ''],
+  ])('one answer settles %s', async (...file) => {
+    const { questions } = await read(file, 'credit');
+    const isPurchase = questions[0].message.includes('CORNER SHOP');
+    const purchasesArePositive = questions[0].options[isPurchase ? 0 : 1].value;
+    const statement = await read(file, 'credit', { purchasesArePositive });
+    expect([linesOf(statement), asked(statement)]).toEqual([EXPECTED, []]);
+  });
+
   test('so is a new account whose rows show a card, as it will be once it is added', async () => {
     const file = csvOf([
       ['2026-10-02', '-5', 'A'],
