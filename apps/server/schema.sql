@@ -1148,6 +1148,8 @@ CREATE FUNCTION mark_upcoming() RETURNS trigger
     AS $$
 begin
   new.is_upcoming := new.posted_at > bank_today();
+  -- What the balance could not hold on its day is refused now.
+  perform (current_balance + new.amount)::numeric(14,2) from accounts where id = new.account_id and tg_op = 'INSERT';
   return new;
 end $$;
 
@@ -2996,7 +2998,9 @@ COMMENT ON TRIGGER mark_payee_paid ON money_movements IS 'Only a payment that th
 
 CREATE TRIGGER move_place AFTER UPDATE ON transactions FOR EACH ROW WHEN ((new.posted_at <> old.posted_at)) EXECUTE FUNCTION move_place();
 
-CREATE TRIGGER name_merchant BEFORE INSERT OR UPDATE OF description, merchant ON transactions FOR EACH ROW EXECUTE FUNCTION name_merchant();
+CREATE TRIGGER name_merchant BEFORE UPDATE OF description, merchant ON transactions FOR EACH ROW EXECUTE FUNCTION name_merchant();
+
+CREATE TRIGGER name_new_merchant BEFORE INSERT ON transactions FOR EACH ROW WHEN ((new.merchant IS NULL)) EXECUTE FUNCTION name_merchant();
 
 CREATE TRIGGER note_changed_charge AFTER UPDATE OF amount, posted_at, description ON transactions FOR EACH ROW WHEN (((new.amount <> old.amount) OR (new.posted_at <> old.posted_at) OR (new.description <> old.description))) EXECUTE FUNCTION note_new_charges();
 
