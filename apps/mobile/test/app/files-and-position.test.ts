@@ -21,6 +21,8 @@ const fillDisk = () =>
     if (call === 'write') throw new Error('No space left on device');
   });
 
+afterEach(() => jest.useRealTimers());
+
 test("a user's file is stored encrypted under any name, and survives a write that fails", async () => {
   await createVault();
   const file = userFile('photo:../é 100%');
@@ -37,6 +39,7 @@ test("a user's file is stored encrypted under any name, and survives a write tha
 });
 
 test('a sweep removes every plain copy, and the wipe leaves nothing', async () => {
+  jest.useFakeTimers();
   await createVault();
   await userFile('draft').write(bytesOf('draft'));
   const kept = appFiles();
@@ -102,7 +105,6 @@ test('a shared copy goes at once on iOS, and on Android once the other app has h
   await shareDocument(report('shared'));
   expect(appFiles()).toHaveLength(Platform.OS === 'android' ? 2 : 0);
   await jest.advanceTimersByTimeAsync(120_000);
-  jest.useRealTimers();
   expect(appFiles()).toEqual([]);
 });
 

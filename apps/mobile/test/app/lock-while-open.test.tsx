@@ -57,6 +57,7 @@ test('biometrics confirm a first payment, and a lock or a tapped push in between
   await press('radio', /^Ada Moss/);
   await fill({ Amount: '25' });
   await tap('Review');
+  await screen.findByRole('button', { name: 'Confirm', busy: false });
   await tap('Confirm');
   await sees('Pay $25.00 to Ada Moss');
 
