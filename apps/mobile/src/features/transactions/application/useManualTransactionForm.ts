@@ -105,7 +105,7 @@ export function useManualTransactionForm(account: Account, row: Transaction | un
     form,
     submitThen: (onSaved: () => void) => submitter(form, (values) => save(values).then(onSaved)),
     /** The day and the direction stay, since a statement is typed in order. */
-    startAnother() {
+    startAnother: () => {
       setBalanceWhenSent(undefined);
       form.setFocus('amount');
       form.reset({ ...valuesOf(account, undefined), direction, postedAt: day }, { keepFieldsRef: true });
