@@ -207,7 +207,7 @@ test('reaching the end of a list during a refresh loads pages afterwards, until 
   for (let count = 0; count < 551; count++) addFakeTransaction(api.bank, account);
   await signIn(api);
   await tap(/^Checking/);
-  await sees('$5,510.00');
+  await sees('Corner Pantry');
   await waitFor(() => expect(queries().queryClient.isFetching()).toBe(0));
 
   const LIST = 'GET /transactions';

@@ -3,10 +3,6 @@ import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
 import { inRange, IS_COUNTED, untaggedRests } from '../transactions/matching';
 
-/** A part with its row's sign, or the whole amount where there is none. */
-export const signedPart = (part: RawBuilder<unknown>) =>
-  sql<string>`coalesce(${part} * sign(amount), amount)`;
-
 /** The part of a row of `transactions` that a filter asks for, or null. Undefined if it asks for whole rows. */
 export function partUnder(userId: string, filter: TransactionFilter): RawBuilder<string | null> | undefined {
   const tagId = onlyTagOf(filter);
@@ -24,5 +20,6 @@ export function partUnder(userId: string, filter: TransactionFilter): RawBuilder
  */
 export function countsFor(userId: string, filter: TransactionFilter): RawBuilder<string> {
   const part = partUnder(userId, filter);
-  return sql`(case when ${IS_COUNTED} then ${part ? signedPart(part) : sql`amount`} else 0.00 end)`;
+  const amount = part ? sql`coalesce(${part} * sign(amount), amount)` : sql`amount`;
+  return sql`(case when ${IS_COUNTED} then ${amount} else 0.00 end)`;
 }
