@@ -69,6 +69,11 @@ test("while its own charge may be on the way, last week's equal one is not offer
   expect([DAY, '2026-03-09', '2026-03-10'].map(offered)).toEqual([[], [], [0]]);
 });
 
+test('small print that is one letter from a short name does not name it', () => {
+  const lines = [...slips.cash(dinner), 'Thanks for your kind support'];
+  expect(verdict(lines, [['-42.80', "King's"]]).sure).toBeUndefined();
+});
+
 test('the charge settles the order of the date', () => {
   const lines = ['Seabright Inn', '03/04/26', 'Total 216.47'];
   expect(verdict(lines, []).date).toBe('2026-03-04');
@@ -140,6 +145,7 @@ test.each([
   ['Total 41.20\nAmount paid 41.20\nBalance due 0.00', 4120],
   ['Total tax 1.20\nTotal with tax 41.20\nYou saved 50.00', 4120],
   ['Gross amt 38.00\nNet amt 41.20', 4120],
+  ['Cash 5.00\nChange .20', 480],
   ['Cash 50.00\nChange 8.80', 4120],
 ])('the total of %j', (text, total) => {
   expect(factsOf(text).totals[0]).toBe(total);
@@ -153,6 +159,7 @@ test.each([
   ['Walmart', 'Wal-Mart', true],
   ['GREENLEAE PHARMACY', 'Greenleaf Pharmacy', true],
   ['DAK & ANVIL HARDWARE', 'Oak & Anvil Hardware', true],
+  ['G00D F00DS', 'Good Foods', true],
   ['CVS pharmacy', 'CVS/Pharmacy', true],
   ['Greenleaf Pharmacy', 'CVS/Pharmacy', false],
   ['Juniper Coffee Roasters', 'Blue Bottle Coffee', false],

@@ -10,8 +10,11 @@ export const ATTEMPT_PREFIX = 'unsettled:';
 export const DRAFT_FILE_PREFIX = 'draft-';
 export const CHECK_FILE_PREFIX = 'check-';
 
+/** The photos that the user has removed, and that are still to be deleted at the bank. */
+export const PHOTO_REMOVALS = 'photoRemovals';
+
 export const isUnsentWork = (name: string): boolean =>
-  [DRAFT_PREFIX, ATTEMPT_PREFIX, DRAFT_FILE_PREFIX, CHECK_FILE_PREFIX].some((prefix) =>
+  [DRAFT_PREFIX, ATTEMPT_PREFIX, DRAFT_FILE_PREFIX, CHECK_FILE_PREFIX, PHOTO_REMOVALS].some((prefix) =>
     name.startsWith(prefix),
   );
 

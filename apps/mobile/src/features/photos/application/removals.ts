@@ -3,6 +3,7 @@ import { createStore, useStore } from 'zustand';
 import { useOnline } from '../../../core/api/connectivity';
 import { oneAtATime } from '../../../core/one-at-a-time';
 import { currentSignIn, perSignIn } from '../../../core/sign-in';
+import { PHOTO_REMOVALS } from '../../../core/storage/entry-names';
 import { userEntry } from '../../../core/storage/user-storage';
 import { dropDraft } from '../../drafts/application/drafts';
 import type { Draft } from '../../drafts/domain/draft';
@@ -18,7 +19,7 @@ interface Removal extends PhotoRef {
 const TRIES = 4;
 const TRY_EVERY_MS = 60_000;
 
-const saved = userEntry<Removal[]>('photoRemovals');
+const saved = userEntry<Removal[]>(PHOTO_REMOVALS);
 const shown = perSignIn(() => createStore<{ removals?: Removal[] }>(() => ({})));
 const inTurn = oneAtATime();
 

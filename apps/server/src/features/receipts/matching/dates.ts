@@ -28,7 +28,10 @@ const ABOUT_ANOTHER_DAY =
 
 /** Every day that the purchase may have been on. `03/04/27` gives two. Lines are in lower case. */
 export function datesIn(lines: string[]): Day[] {
-  const text = lines.filter((line) => !ABOUT_ANOTHER_DAY.test(line)).join('\n');
+  const text = lines
+    .filter((line) => !ABOUT_ANOTHER_DAY.test(line))
+    .join('\n')
+    .replaceAll('0ct', 'oct');
   const days = SPELLINGS.flatMap((spelling) => [...text.matchAll(spelling)]).map(
     ({ groups: { year = '', month = '', day = '' } = {} }) => {
       const monthNumber = String(MONTHS.indexOf(month) + 1 || month);

@@ -1,10 +1,9 @@
 import type { Day } from '@bank/contract/days';
 import { datesIn } from './dates';
-import { headingOf, nameFinder } from './names';
+import { HEAD_LINES, headingOf, nameFinder } from './names';
 import { totalsIn, type Totals } from './totals';
 
 const LONGEST_LINE = 160;
-const HEAD_LINES = 8;
 /** A merchant names itself within this many lines of the top or the bottom. */
 const EDGE_LINES = 30;
 const MAX_READINGS = 12;

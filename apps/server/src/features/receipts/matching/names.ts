@@ -2,13 +2,17 @@ const plain = (text: string) =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’.]/g, '');
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .replace(/(?<=[a-z]0?)0(?=0?[a-z])/g, 'o');
 const wordsOf = (text: string) => plain(text).match(/\p{L}+/gu) ?? [];
 
+export const HEAD_LINES = 8;
 const SAYS_NOTHING = new Set(['the', 'and', 'of', 'inc', 'llc', 'ltd', 'co', 'corp', 'com', 'www']);
 /** A bank's description goes on with the town and the branch, which say little. */
 const NAME_WORDS = 3;
 const SHORTEST_MISREAD_WORD = 5;
+/** A shorter word is one letter from something on any receipt, so its near misses count only at the head. */
+const SHORTEST_RARE_WORD = 7;
 /** A name this long is still itself with one letter wrong, even in a short word. */
 const SHORTEST_MISREAD_NAME = 10;
 const MISREAD_NAME_SHARE = 0.9;
@@ -30,9 +34,12 @@ export function nameFinder(lines: string[]): (merchant: string) => number {
   const words = new Set(printed);
   // Reading often loses the spaces.
   const letters = printed.join('');
+  const head = lines.slice(0, HEAD_LINES).flatMap(wordsOf).join('');
   const isPrinted = (word: string, index: number, name: string[]) => {
-    if (word.length >= SHORTEST_MISREAD_WORD)
-      return misread(word).test(letters) || spelledOut(word).test(letters);
+    if (word.length >= SHORTEST_MISREAD_WORD) {
+      const place = word.length >= SHORTEST_RARE_WORD ? letters : head;
+      return letters.includes(word) || misread(word).test(place) || spelledOut(word).test(place);
+    }
     if (
       word.length === SHORTEST_MISREAD_WORD - 1 &&
       printed.some((one) => one.search(spelledOut(word)) === 0)

@@ -1,13 +1,12 @@
 const CASH = /cash(?!.?er| ?back)/;
-const CARD =
-  /visa|master ?c|amex|american ?exp|discover|debit|credit|card|charged|(apple|google) ?pay|paypal/;
+const CARD = /visa|master|amex|american ?exp|discover|debit|credit|card|charged|(apple|google) ?pay|paypal/;
 
 /** What a line's label says of its figure. The first that fits counts. Labels have lost all but their letters. */
 const ROLES = [
   ['subtotal', /sub.?t.t|ubtota|excl|before|pretax/],
   ['change', /(?<!ex)chang/],
   ['aside', /sav(ed|ing)|(?<!after)discount|qty|quantity|items|points|gift|remaining|previous|cashback/],
-  ['total', /^(?=.*(inc|ncl|with|after|plus)).*(t.tal|tot.l)|payable|rounded/],
+  ['total', /^(?=.*(inc|ncl|with|after|plus)).*(t.tal|tot)|payable|rounded/],
   ['tax', /tax|vat|gst/],
   ['tip', /^(\w{0,6}(ed|al))?tip|gratuity/],
   ['tendered', CASH],
@@ -31,7 +30,7 @@ const AMOUNT =
 const ROUNDING = 10;
 
 function amountsIn(line: string): number[] {
-  const digits = line.replace(/(?<=[\d.])o|o(?=\.\d)/g, '0');
+  const digits = line.replace(/(?<=[\d.])o|o(?=\.\d)/g, '0').replace(/(?<=\$|\D )(?=\.\d)/g, '0');
   return [...digits.matchAll(AMOUNT)].map(([, whole, cents = '00', dollars]) =>
     Number(`${whole ?? dollars}${cents}`.replace(/\D/g, '')),
   );
