@@ -23,6 +23,8 @@ test('rent repeats monthly, and is changed, skipped and stopped', async ({ app, 
   await app.control('radio', 'Monthly').click();
   await app.control('radio', 'After a number').click();
   await app.fill({ Amount: '900', Date: '2031-01-31', 'Number of times': '12', Memo: 'Apt 4' });
+  await app.tab('Home');
+  await app.tab('Move money');
   await app.inspect('repeat-form');
   await app.tap('Review');
   await app.sees('Jan 31, 2031 Feb 28, 2031 Mar 31, 2031');
@@ -114,6 +116,7 @@ test('the bank can be reached from Sign-in, a charge and More, offline too', asy
 
   await app.signIn({ username: 'demo' });
   await app.sees('Harbor Self Storage');
+  await app.sees('Deposit');
   await app.inspect('home-demo');
   await app.tap(/Everyday.*Available/);
   await app.tap('Transfer, pay and more');

@@ -11,7 +11,7 @@ import { lastingMessage, refusalMessage } from './i18n/messages';
 export const ruledText = (check: (typed: string) => Refusal | undefined) =>
   string()
     .defined()
-    .test((typed, { createError }) => {
+    .test('rule', (typed, { createError }) => {
       const refusal = check(typed);
       // A function, so that yup does not read the sentence as a template.
       return !refusal || createError({ message: () => refusalMessage(refusal) });

@@ -15,7 +15,7 @@ export const TOUR = [
   { taps: ['Home', /possible transfer/], shows: 'Not a transfer' },
   { taps: ['Move money'], shows: 'Amount' },
   { taps: ['Home', 'Harbor Self Storage', 'Edit'], shows: 'Only this one' },
-  { taps: ['Deposit', /Accepted/], shows: 'Confirmation code' },
+  { taps: ['Deposit', /Rejected/], shows: 'Confirmation code' },
   { taps: ['Deposit'], shows: 'Amount' },
   { taps: ['Cards'], shows: 'Reorder' },
   { taps: ['More', 'Manage tags'], shows: /^\d+ transactions/ },

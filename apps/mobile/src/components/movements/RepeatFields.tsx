@@ -13,7 +13,9 @@ export function RepeatFields({ control }: { control: Control<MovementValues> }) 
   const [every, ending] = useWatch({ control, name: ['every', 'ending'] });
   const periods = (['once', ...REPEAT_PERIODS] as const).map((value) => ({
     value,
-    label: t(`periods.${value}`),
+    // Short enough for the four to share a line.
+    label: t(value === 'twoWeeks' ? 'twoWeeks' : `periods.${value}`),
+    'aria-label': t(`periods.${value}`),
   }));
   const endings = ENDINGS.map((value) => ({ value, label: t(`endings.${value}`) }));
   return (

@@ -55,7 +55,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={label}
               aria-selected={active}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, route.params)}
               style={[styles.tab, width >= ROOM_FOR_EQUAL_TABS && styles.equal]}
             >
               {name === 'Deposit' ? (
@@ -65,7 +65,14 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps) {
               ) : (
                 <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={22} ink={ink} />
               )}
-              <Text variant="tiny" ink={ink} centered numberOfLines={1} maxFontSizeMultiplier={1}>
+              <Text
+                variant="tiny"
+                ink={ink}
+                centered
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Tappable>
@@ -96,6 +103,8 @@ const styles = StyleSheet.create({
     paddingBottom: 13,
     gap: 4,
   },
+  // The raised circle overflows its tab, and would squeeze this to nothing in a browser.
+  label: { flexShrink: 0 },
   equal: { flexBasis: 0 },
   raised: {
     width: 60,

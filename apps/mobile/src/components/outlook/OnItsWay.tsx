@@ -26,7 +26,7 @@ export function OnItsWay() {
   return lines.map(
     (line) =>
       line && (
-        <Text key={line} variant="detail" ink="info">
+        <Text key={line} variant="detail">
           {line}
         </Text>
       ),

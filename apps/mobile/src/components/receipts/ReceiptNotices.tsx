@@ -47,29 +47,35 @@ function FiledNotice({ filed }: { filed: Receipt[] }) {
   );
 }
 
-/** What has become of the user's receipts, for Home. With nothing to tell, it draws nothing. */
-export function ReceiptNotices() {
+/** Home shows it above the accounts `whileReading`, and under them for as long as a receipt waits. */
+export function ReceiptsLink({ whileReading = false }: { whileReading?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { unsent, unfiled, filed } = useReceipts();
+  const { unsent, unfiled } = useReceipts();
   const sending = useDrafts(({ activities }) => unsent.filter(({ id }) => activities[id]).length);
   const reading = sending + unfiled.filter(isBeingRead).length;
   const toChoose = unfiled.filter(({ charges, total }) => charges.length > 0 || total === null).length;
   const stage = reading > 0 ? 'reading' : toChoose > 0 ? 'toChoose' : 'waiting';
   const count = reading || toChoose || unfiled.length;
+  if (count === 0 || whileReading !== (stage === 'reading')) return null;
+  return (
+    <RowGroup>
+      <Row
+        icon="receipt-outline"
+        title={t(`receipts.home.${stage}`, { count })}
+        onPress={() => navigation.navigate('Receipts')}
+      />
+    </RowGroup>
+  );
+}
+
+/** What has just become of the user's receipts, for Home. With nothing to tell, it draws nothing. */
+export function ReceiptNotices() {
   return (
     <>
       <LeftOutNotice />
-      <FiledNotice filed={filed} />
-      {count > 0 && (
-        <RowGroup>
-          <Row
-            icon="receipt-outline"
-            title={t(`receipts.home.${stage}`, { count })}
-            onPress={() => navigation.navigate('Receipts')}
-          />
-        </RowGroup>
-      )}
+      <FiledNotice filed={useReceipts().filed} />
+      <ReceiptsLink whileReading />
     </>
   );
 }

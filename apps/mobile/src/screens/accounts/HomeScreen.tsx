@@ -16,7 +16,7 @@ import { MovementNotices } from '../../components/movements/MovementNotices';
 import { OutlookCard } from '../../components/outlook/OutlookCard';
 import { SuggestionsLink } from '../../components/own-transfers/SuggestionsLink';
 import { LostPickNotice } from '../../components/photos/LostPickNotice';
-import { ReceiptNotices } from '../../components/receipts/ReceiptNotices';
+import { ReceiptNotices, ReceiptsLink } from '../../components/receipts/ReceiptNotices';
 import { NewSignInNotice } from '../../components/session/NewSignInNotice';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { refreshEverything } from '../../core/query/query-client';
@@ -47,6 +47,7 @@ export function HomeScreen() {
       {byInstitution(items ?? []).map((group) => (
         <InstitutionCard key={group.institution.id} {...group} />
       ))}
+      <ReceiptsLink />
       <SuggestionsLink />
       <ClosedAccounts accounts={items ?? []} />
       <OfflineNotice />

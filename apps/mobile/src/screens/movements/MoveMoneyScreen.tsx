@@ -1,6 +1,6 @@
 import { MOVEMENT_KINDS } from '@bank/contract/movements';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segmented } from '../../components/inputs/Segmented';
 import { KIND_LOOKS } from '../../components/movements/movement-looks';
@@ -15,16 +15,17 @@ import type { TabRoutes } from '../../navigation/routes';
 export function MoveMoneyScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'MoveMoney'>) {
   const { t } = useTranslation();
   const { kind = 'transfer', start } = route.params ?? {};
-  // The form has taken it by now, and must not take it again after sending.
-  useEffect(() => start && navigation.setParams({ start: undefined }), [navigation, start]);
   const madeCount = movementSubmission.useMadeCount();
+  // Each new start opens a fresh page, at its top, and fills the form until something is sent.
+  const [opening, setOpening] = useState({ start, madeCount, count: 0 });
+  if (start !== opening.start) setOpening({ start, madeCount, count: opening.count + 1 });
   const choices = MOVEMENT_KINDS.map((value) => ({
     value,
     label: t(`movements.tabs.${value}`),
     icon: KIND_LOOKS[value].icon,
   }));
   return (
-    <FormTab title={t('common.tabs.MoveMoney')}>
+    <FormTab key={opening.count} title={t('common.tabs.MoveMoney')}>
       <UnsettledNotice submission={movementSubmission} />
       <Segmented
         label={t('movements.kindChoice')}
@@ -33,7 +34,14 @@ export function MoveMoneyScreen({ route, navigation }: BottomTabScreenProps<TabR
         onChange={(kind) => navigation.setParams({ kind })}
       />
       <NeedsCashAccount>
-        {(accounts) => <MovementForm key={madeCount} kind={kind} accounts={accounts} start={start} />}
+        {(accounts) => (
+          <MovementForm
+            key={madeCount}
+            kind={kind}
+            accounts={accounts}
+            start={madeCount === opening.madeCount ? start : undefined}
+          />
+        )}
       </NeedsCashAccount>
       <MovementList />
     </FormTab>

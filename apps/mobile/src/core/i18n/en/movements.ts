@@ -79,6 +79,7 @@ export const movements = {
   series: {
     repeat: 'Repeat',
     periods: { once: 'Once', week: 'Weekly', twoWeeks: 'Every 2 weeks', month: 'Monthly' },
+    twoWeeks: '2 weeks',
     ends: 'Ends',
     endings: { never: 'Never', count: 'After a number', until: 'On a date' },
     count: 'Number of times',

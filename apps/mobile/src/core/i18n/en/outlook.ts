@@ -9,7 +9,7 @@ export const outlook = {
   problemsTitle: 'Did not go through',
   dismissAll: 'Dismiss all',
   short: '{{name}} is {{amount}} short',
-  shortDetail: 'For what is scheduled through {{day}}',
+  shortDetail: 'For what is due by {{day}}',
   overLimit: 'Payments on {{day}} pass the daily limit',
   overLimitDetail: 'Move one to another day, or it will fail',
   due: '{{kind}} on {{day}}',

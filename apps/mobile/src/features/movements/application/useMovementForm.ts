@@ -6,7 +6,7 @@ import type { Account } from '@bank/contract/wire/accounts';
 import type { Repeat } from '@bank/contract/wire/movements';
 import type { Payee } from '@bank/contract/wire/payees';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { lazy, object, string } from 'yup';
 import { ruledText, submitter, validAmount } from '../../../core/forms';
@@ -80,7 +80,7 @@ function draftOf(values: MovementValues, { kind, payees }: Choices): MovementDra
   };
 }
 
-/** `accounts` are those at the bank. Each new `start` replaces what the form holds. */
+/** `accounts` are those at the bank. */
 export function useMovementForm(
   { kind, accounts, start }: { kind: MovementKind; accounts: Account[]; start: MovementStart | undefined },
   onReview: (draft: MovementDraft) => void,
@@ -89,28 +89,23 @@ export function useMovementForm(
   const choices = useMemo(() => ({ ...known, kind, payees: payees ?? [] }), [known, kind, payees]);
   const { today, limits } = known;
   const sources = accounts.filter(isBankCashAccount);
-  const valuesFor = (given: MovementStart): MovementValues => {
-    const fromAccountId = given.fromAccountId ?? sources[0]?.id ?? '';
-    return {
+  const fromAccountId = start?.fromAccountId ?? sources[0]?.id ?? '';
+  const form = useForm<MovementValues>({
+    resolver: yupResolver(schemaFor(choices)),
+    defaultValues: {
       fromAccountId,
-      toAccountId: given.toAccountId ?? accounts.find(({ id }) => id !== fromAccountId)?.id ?? '',
-      payeeId: given.payeeId ?? '',
-      amount: given.amount ?? '',
-      memo: given.memo ?? '',
+      toAccountId: start?.toAccountId ?? accounts.find(({ id }) => id !== fromAccountId)?.id ?? '',
+      payeeId: start?.payeeId ?? '',
+      amount: start?.amount ?? '',
+      memo: start?.memo ?? '',
       scheduledFor: today,
       every: 'once',
       ending: 'never',
       count: '',
       until: lastSchedulableDay(today),
-    };
-  };
-  const form = useForm<MovementValues>({
-    resolver: yupResolver(schemaFor(choices)),
-    defaultValues: valuesFor({}),
+    },
   });
 
-  const restart = useEffectEvent((given: MovementStart) => form.reset(valuesFor(given)));
-  useEffect(() => start && restart(start), [start]);
   useEffect(() => {
     if (!form.getFieldState('scheduledFor').isDirty) form.resetField('scheduledFor', { defaultValue: today });
   }, [form, today]);
