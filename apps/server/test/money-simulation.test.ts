@@ -232,8 +232,6 @@ test(
       ]);
       await checkBooks(today);
     }
-    await letSeriesRun(seededRandom(SEED));
-    await checkSeries();
 
     const rows = await bank.sql(`select idempotency_key as key, id, status from money_movements
     where idempotency_key is not null union all select idempotency_key, id, status from deposits`);
@@ -246,5 +244,8 @@ test(
     expect([...new Set(answers.values())]).toEqual(
       expect.arrayContaining(['insufficient_funds', 'daily_payment_limit']),
     );
+
+    await letSeriesRun(seededRandom(SEED));
+    await checkSeries();
   },
 );
