@@ -1,9 +1,9 @@
 import { formatMoney, toCents } from '@bank/contract/money';
 import type { Movement } from '@bank/contract/wire/movements';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../core/i18n/dates';
-import { cancelMovement } from '../../features/movements/application/movements';
+import { cancelMovement, useMovements } from '../../features/movements/application/movements';
 import { toast } from '../feedback/toast';
 import { RadioRow } from '../inputs/RadioRow';
 import { RowGroup } from '../kit/RowGroup';
@@ -21,6 +21,12 @@ export function CancelDialog({ movement, onClose }: { movement: Movement; onClos
     name: useRecipientName(movement),
     day: formatDay(scheduledFor),
   };
+  // It can be done without an answer here: by another phone, or by a try whose answer was lost.
+  const now = useMovements().items?.find((item) => item.id === id);
+  const isDone = now?.status === 'cancelled' && (choice === 'skip' || !now.repeat?.nextOn);
+  useEffect(() => {
+    if (isDone) onClose();
+  }, [isDone, onClose]);
   const cancel = async () => {
     const { status } = await cancelMovement(id, choice === 'stop');
     if (status === 'processing' || status === 'completed')
