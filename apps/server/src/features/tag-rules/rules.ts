@@ -40,12 +40,13 @@ export const readRule = (db: Database, userId: string, id: string): Promise<Save
     .where('tagRules.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('Rule'));
 
-/** The twin of `rule_matches`, in a form that the indexes answer. */
+/** The twin of `rule_matches`, in a form that the indexes answer. Most descriptions hold the phrase without folding. */
 const pastMatches = (userId: string, { contains, byMerchant = false }: PreviewQuery) => sql<boolean>`
   user_id = ${userId} and reversal_of is null and (
     merchant_key(merchant) = merchant_key(${contains})
     or (${!byMerchant} and search_letters like '%' || letters_of(search_fold(${contains})) || '%'
-      and strpos(rule_fold(description), rule_fold(${contains})) > 0))`;
+      and (strpos(lower(description collate "C"), rule_fold(${contains})) > 0
+        or strpos(rule_fold(description), rule_fold(${contains})) > 0)))`;
 
 const wouldGet = (tagId: string | null) => sql<boolean>`
   not ${amongLinks(sql`true`)(sql`tag_id = ${tagId}`)}

@@ -1,4 +1,3 @@
-import { searchWords } from '@bank/contract/search';
 import { day, type List, type PageQuery } from '@bank/contract/wire/common';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
@@ -9,7 +8,6 @@ import type { Transactions } from '../../core/database/tables';
 import { readAccount } from '../accounts/queries';
 import {
   allOf,
-  amongLinks,
   byLookUp,
   inAmountRange,
   inOwnAccount,
@@ -17,17 +15,30 @@ import {
   inScope,
   passing,
   rowHolds,
-  tagsHoldingAny,
+  soughtWords,
   withOwnTag,
+  withTagOf,
   type Condition,
-  type HasLink,
+  type SoughtWord,
 } from './matching';
 import { rowColumns } from './rows';
 
 type Rows = RawBuilder<unknown>;
+type Limit = number | RawBuilder<number> | null;
 
-/** A filter that one row in this many passes fills its page from the latest rows, before an index would. */
-const ROWS_READ_PER_MATCH = 25;
+interface Search {
+  userId: string;
+  filter: TransactionFilter;
+  words: SoughtWord[];
+  pastCursor: Condition;
+}
+
+/**
+ * In pages' worth of rows. A filter that a few rows of the sample pass is likely to fill its page from the latest rows,
+ * before an index would.
+ */
+const LATEST = { sample: 5, read: 80 };
+const FEW_MATCHES = 3;
 const TRIGRAM_LENGTH = 3;
 
 const newestFirst = {
@@ -41,50 +52,48 @@ const inOrder = sql`order by posted_at desc, seq desc`;
  * A limit that the planner cannot read; null is none. It then expects an early stop and walks an index in order,
  * where an account that its statistics take for a small one would have all of its rows sorted.
  */
-const upTo = (count: number | null) => sql`limit (select ${count}::int)`;
+const upTo = (count: Limit) => sql`limit (select (${count})::int)`;
 
 /** The `(posted_at, seq)` of the rows that may pass a filter, from indexes. Undefined when none narrows it. */
-function candidates(userId: string, filter: TransactionFilter, pastCursor: Condition): Rows | undefined {
-  const { q = '', tagId = [], untagged, hasPhoto, noPhoto, minAmount, maxAmount } = filter;
+function candidates({ userId, filter, words, pastCursor }: Search): Rows | undefined {
+  const { tagId = [], untagged, hasPhoto, noPhoto, minAmount, maxAmount } = filter;
   const placesIn = (table: string, ...conditions: Condition[]) =>
     sql`select posted_at, seq from ${sql.table(table)} where ${allOf([...conditions, pastCursor, inRange(filter)])}`;
-  const words = searchWords(q).filter(({ text }) => text.length >= TRIGRAM_LENGTH);
-  const byOwnFields = placesIn(
-    'transactions',
-    sql`user_id = ${userId}`,
-    inAmountRange(filter),
-    ...words.map(rowHolds),
-  );
+  const holding = (held: SoughtWord[]) =>
+    placesIn('transactions', sql`user_id = ${userId}`, inAmountRange(filter), ...held.map(rowHolds));
+  const indexed = words.filter(({ text }) => text.length >= TRIGRAM_LENGTH);
+  const inNoTag = indexed.filter(({ tagIds }) => tagIds.length === 0);
 
   const sets = tagId.map((id) => placesIn('transaction_tags', sql`tag_id = ${id}`));
-  if (words.length > 0) {
-    const byTagName = placesIn(
-      'transaction_tags',
-      sql`tag_id = any(array(${tagsHoldingAny(userId, words)}))`,
-    );
-    sets.push(sql`(${byOwnFields} union all ${byTagName})`);
-  } else if (minAmount ?? maxAmount) sets.push(byOwnFields);
+  for (const word of indexed.filter(({ tagIds }) => tagIds.length > 0)) {
+    sets.push(sql`(${holding([word])} union all ${placesIn('transaction_tags', withTagOf(word))})`);
+  }
+  if (inNoTag.length > 0 || (minAmount ?? maxAmount)) sets.push(holding(inNoTag));
   if (hasPhoto === true || noPhoto === false) sets.push(placesIn('attachments', inOwnAccount(userId)));
   if (untagged === false && sets.length === 0) sets.push(placesIn('transaction_tags', withOwnTag(userId)));
   return sets.length > 0 ? sql.join(sets, sql` intersect `) : undefined;
 }
 
 /** Reads the latest rows when that fills the page, and otherwise only the rows that the indexes name. */
-function firstRows(userId: string, filter: TransactionFilter, pastCursor: Condition, count: number): Rows {
+function firstRows(search: Search, count: number): Rows {
+  const { userId, filter, words, pastCursor } = search;
   const inView = sql`select * from transactions where ${inScope(userId, filter)}`;
-  const latest = (limit: number | null) => sql`(${inView} and ${pastCursor} ${inOrder} ${upTo(limit)})`;
-  const firstPassing = (rows: Rows, hasLink: HasLink, order = inOrder) =>
-    sql`(select transactions.* from ${rows} transactions where ${passing(userId, filter, hasLink)} ${order} limit ${count})`;
+  const latest = (limit: Limit) => sql`(${inView} and ${pastCursor} ${inOrder} ${upTo(limit)})`;
+  const passes = passing(userId, filter, words, byLookUp);
+  const firstPassing = (rows: Rows, order = inOrder) =>
+    sql`(select transactions.* from ${rows} transactions where ${passes} ${order} limit ${count})`;
 
-  const places = candidates(userId, filter, pastCursor);
-  if (!places) return firstPassing(latest(null), byLookUp);
+  const places = candidates(search);
+  if (!places) return firstPassing(latest(null));
   const named = firstPassing(
     sql`(select distinct * from (${places}) places ${inOrder} ${upTo(null)}) place,
       lateral (${inView} and posted_at = place.posted_at and seq = place.seq limit 1)`,
-    byLookUp,
     sql`order by place.posted_at desc, place.seq desc`,
   );
-  return sql`(with recent as ${firstPassing(latest(count * ROWS_READ_PER_MATCH), byLookUp)}
+  const worthReading = sql<number>`case when exists (
+    select from ${latest(count * LATEST.sample)} transactions where ${passes} offset ${FEW_MATCHES - 1}
+  ) then ${count * LATEST.read}::int else 0 end`;
+  return sql`(with recent as ${firstPassing(latest(worthReading))}
     select * from recent where (select count(*) from recent) = ${count}
     union all select * from ${named} named where (select count(*) from recent) < ${count})`;
 }
@@ -94,10 +103,12 @@ export async function listTransactions(
   userId: string,
   query: TransactionFilter & PageQuery,
 ): Promise<List<Transaction>> {
+  const words = await soughtWords(db, userId, query.q);
   const page = await keysetPage(query, newestFirst, (after, count) => {
     const pastCursor = after ? sql<boolean>`(posted_at, seq) < (${after[0]}, ${after[1]})` : sql.lit(true);
+    const rows = firstRows({ userId, filter: query, words, pastCursor }, count);
     return db
-      .selectFrom(firstRows(userId, query, pastCursor, count).$castTo<Transactions>().as('transactions'))
+      .selectFrom(rows.$castTo<Transactions>().as('transactions'))
       .select(rowColumns)
       .orderBy('postedAt', 'desc')
       .orderBy('seq', 'desc')

@@ -3,6 +3,7 @@ import { asksForRests } from '@bank/contract/parts';
 import { isShortNumber, searchWords, type SearchWord } from '@bank/contract/search';
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../core/database/connection';
 
 export type Condition = RawBuilder<boolean>;
 
@@ -80,24 +81,41 @@ export function rowHolds({ text, pattern, amounts }: SearchWord): Condition {
     or ${amounts ? inAmountRange({ minAmount, maxAmount }) : false})`;
 }
 
-export const tagsHoldingAny = (userId: string, words: SearchWord[]) =>
-  sql`select id from tags where user_id = ${userId} and (${sql.join(
-    words.map(({ pattern }) => sql`regexp_like(tags.search_text, ${pattern.source})`),
-    sql` or `,
-  )})`;
+/** A word of a search, with the user's tags whose names hold it. */
+export type SoughtWord = SearchWord & { tagIds: string[] };
+
+/** The tags are read first, because most words name none, and the query is then far quicker to plan and to run. */
+export async function soughtWords(db: Database, userId: string, query = ''): Promise<SoughtWord[]> {
+  const words = searchWords(query);
+  if (words.length === 0) return [];
+  const tags = await db
+    .selectFrom('tags')
+    .select(['id', 'searchText'])
+    .where('userId', '=', userId)
+    .execute();
+  return words.map((word) => ({
+    ...word,
+    tagIds: tags.filter(({ searchText }) => word.pattern.test(searchText)).map(({ id }) => id),
+  }));
+}
+
+export const withTagOf = ({ tagIds }: SoughtWord): Condition => sql`tag_id = any(${tagIds}::uuid[])`;
 
 /** The rest of a filter. The caller knows how many rows it reads, and so how best to look for their tags. */
-export function passing(userId: string, filter: TransactionFilter, hasLink: HasLink): Condition {
-  const { tagId = [], untagged, hasNote, hasPhoto, noPhoto, spending, q = '' } = filter;
+export function passing(
+  userId: string,
+  filter: TransactionFilter,
+  words: SoughtWord[],
+  hasLink: HasLink,
+): Condition {
+  const { tagId = [], untagged, hasNote, hasPhoto, noPhoto, spending } = filter;
   const isTagged = hasLink(withOwnTag(userId));
   const hasRest =
     asksForRests(filter) && seqAmong(sql`select seq from (${untaggedRests(userId, filter)}) rests`);
   const withPhoto = seqAmong(sql`select seq from attachments where ${inOwnAccount(userId)}`);
 
-  const matchesWord = (word: SearchWord): Condition => {
-    const tags = tagsHoldingAny(userId, [word]);
-    return sql`(${rowHolds(word)} or (exists (${tags}) and ${hasLink(sql`tag_id = any(array(${tags}))`)}))`;
-  };
+  const matchesWord = (word: SoughtWord) =>
+    word.tagIds.length > 0 ? sql`(${rowHolds(word)} or ${hasLink(withTagOf(word))})` : rowHolds(word);
 
   return allOf([
     inAmountRange(filter),
@@ -110,7 +128,7 @@ export function passing(userId: string, filter: TransactionFilter, hasLink: HasL
     hasNote === false ? sql`transactions.note is null` : undefined,
     holdsIf(hasPhoto, withPhoto),
     holdsIf(noPhoto, sql`not ${withPhoto}`),
-    ...searchWords(q).map(matchesWord),
+    ...words.map(matchesWord),
   ]);
 }
 
