@@ -91,7 +91,7 @@ test('a merchant is the description without what banks and processors add, in or
     me.checking.id,
     Object.keys(expected),
   );
-  const { items } = (await me.get('/transactions')).body;
+  const { items } = (await me.get('/transactions?limit=200')).body;
   expect(Object.fromEntries(items.map((row) => [row.description, row.merchant]))).toEqual(expected);
 });
 

@@ -1,3 +1,4 @@
+import { recentRowsPerAccount } from '@bank/contract/changes';
 import { tagExists } from '@bank/contract/tags';
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { fakeAnswers } from '../../src/core/api/fake/fake-answers';
@@ -139,6 +140,20 @@ test('offline, search runs over the saved rows and shows why each matched, and t
   expect(await button('Remove tag Travel')).toBeDisabled();
   await enterTag('Later');
   expect(screen.getByLabelText('Add a tag')).toHaveDisplayValue('Later');
+});
+
+test('offline, a search that finds nothing says that older rows were not searched', async () => {
+  const api = createFakeApi();
+  const account = addFakeAccount(api.bank, '100.00');
+  addFakeTransaction(api.bank, account, { description: 'Seabright Inn', postedAt: '2020-01-01' });
+  for (let row = 0; row < recentRowsPerAccount(1); row++)
+    addFakeTransaction(api.bank, account, { description: 'Fare' });
+  await signIn(api);
+  await tap('Search');
+  await screen.findAllByText('Fare');
+  await setOffline(api, true);
+  await fill({ 'Search transactions': 'seabright' });
+  await sees(/^Only saved transactions were searched/);
 });
 
 test('Manage tags creates, offers a merge on a rename, and says what a delete takes', async () => {
