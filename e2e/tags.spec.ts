@@ -26,6 +26,7 @@ test('tags are added, found again and managed', async ({ app, bank, page }) => {
   await app.fill({ 'Add a tag': 'Tr' });
   await app.inspect('tags-on-transaction');
   await app.tap('Back');
+  await app.tap('Discard');
   await app.fill({ 'Search transactions': 'party' });
   await app.sees('…the office party on Friday');
   await app.inspect('search-reasons');
