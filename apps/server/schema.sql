@@ -1924,11 +1924,11 @@ CREATE FUNCTION without_trailer(whole text) RETURNS text
     AS $_$
 declare name text collate "C" := regexp_replace(whole, '(?i)([a-wyz]{3})(\d{4})', '\1 \2');
 begin
-  name := regexp_replace(name,
-    '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|[^\ *\#]*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
-  if name like '%:%' then
+  if name like '%:%' or name like '% ID %' then
     name := regexp_replace(name, '(?i) (?:(?:des|id|indn|type):|(?:ppd|ccd|web|tel|co|orig) (?:id|entry)\M|: ).*', '');
   end if;
+  name := regexp_replace(name,
+    '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|[^\ *\#]*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
   if name like '%.%' then
     name := regexp_replace(name,
       '(?i)(?: (?:www\.|http|help\.)| \S+\.(?:com|net|org|co|io)(?:/| ?[a-z]{2}$)|\.(?:com|net|org)\M).*', '');
