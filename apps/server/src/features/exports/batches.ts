@@ -1,19 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql } from 'kysely';
-import { selectValue, type Database } from '../../core/database/connection';
+import { poolOf, selectValue, type Database } from '../../core/database/connection';
 import { HttpError } from '../../core/errors';
 import { fairTurns } from '../../core/http/turns';
+import type { Services } from '../../core/services';
 import { countsFor } from '../totals/counted';
 import { allMatches } from '../transactions/all-matches';
 
 const BATCH_ROWS = 250;
 /** How many rows are written, by all exports together, before other requests get a turn. */
 const SLICE_ROWS = 10;
+const PAUSE_FOR_OTHERS_MS = 6;
 
 const oneAtATime = () => fairTurns({ eachCaller: 1, inAll: 1, patienceMs: Infinity });
 const turns = { toOpen: oneAtATime(), toRead: oneAtATime(), toWrite: oneAtATime() };
+
+/** Exports run at full speed only while no other request is being answered. */
+function giveWay(requestDb: Database): Promise<void> {
+  const pool = poolOf(requestDb);
+  return pool && pool.totalCount > pool.idleCount ? setTimeout(PAUSE_FOR_OTHERS_MS) : setImmediate();
+}
 
 export interface ExportedRow {
   id: string;
@@ -66,7 +74,11 @@ async function listRows(db: Database, exportId: string, userId: string, filter: 
 }
 
 /** Fixes which rows an export holds, so that none is lost or repeated if it changes meanwhile. */
-export async function openBatches(db: Database, userId: string, filter: TransactionFilter) {
+export async function openBatches(
+  { db: requestDb, patientDb: db }: Pick<Services, 'db' | 'patientDb'>,
+  userId: string,
+  filter: TransactionFilter,
+) {
   const exportId = randomUUID();
   const count = await turns.toOpen(userId, () => listRows(db, exportId, userId, filter));
   return {
@@ -75,7 +87,7 @@ export async function openBatches(db: Database, userId: string, filter: Transact
       for (let number = 0; number * BATCH_ROWS < count; number++) {
         const rows = await turns.toRead(userId, () => readBatch(db, exportId, number));
         for (let first = 0; first < rows.length; first += SLICE_ROWS) {
-          await turns.toWrite(userId, () => setImmediate());
+          await turns.toWrite(userId, () => giveWay(requestDb));
           yield rows.slice(first, first + SLICE_ROWS);
         }
       }

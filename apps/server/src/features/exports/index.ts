@@ -13,9 +13,9 @@ const STALL_MS = 2 * 60_000;
 
 export const exportFiles: Feature = {
   routes: routes(exportEndpoints, {
-    'GET /transactions/export': async ({ patientDb: db, files, userId, query: { format, ...filter } }) => {
+    'GET /transactions/export': async ({ db, patientDb, files, userId, query: { format, ...filter } }) => {
       const fileName = exportFileName(format, await bankToday(db));
-      const batches = await openBatches(db, userId, filter);
+      const batches = await openBatches({ db, patientDb }, userId, filter);
       const file = {
         xlsx: () => xlsxStream(batches.read(), batches.count),
         csv: () => csvStream(batches.read()),
