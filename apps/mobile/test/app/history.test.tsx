@@ -234,7 +234,7 @@ test('scrolling through 5,000 rows keeps a few dozen mounted', async () => {
   await sees('Row 1');
   await waitFor(() => expect(appModule('core/store/store').bankStore().getState().rows.size).toBe(5000));
   const [list] = screen.UNSAFE_root.findAll(
-    ({ type, props }) => type === 'RCTScrollView' && props.onScroll,
+    ({ type, props }) => type === 'RCTScrollView' && props.onScroll && !props.horizontal,
   ).slice(-1);
   const layoutMeasurement = { width: 390, height: 844 };
   const scrollTo = (y) =>

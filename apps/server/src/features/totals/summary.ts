@@ -3,14 +3,7 @@ import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { allMatches } from '../transactions/all-matches';
-import {
-  allOf,
-  inRange,
-  IS_COUNTED,
-  untaggedRests,
-  withOwnTag,
-  type Condition,
-} from '../transactions/matching';
+import { allOf, inRange, IS_COUNTED, untaggedRests, withOwnTag } from '../transactions/matching';
 import { countsFor } from './counted';
 
 type MonthRow = MonthTotal & { spentBeforeRefunds: string };
