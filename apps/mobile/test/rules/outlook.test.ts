@@ -16,6 +16,10 @@ const item = (day, amount, more = {}) => ({
 });
 const topUp = (day, more = {}) =>
   item(day, '50.00', { fromAccountId: 'savings', toAccountId: 'checking', ...more });
+const weekly = (amount, more = {}) =>
+  item('01-05', amount, {
+    repeat: { every: 'week', occurrence: 2, nextOn: '2031-01-12', nextAmount: '30.00', ...more },
+  });
 
 test.each([
   ['what fits exactly', [item('01-05', '100.00')], undefined],
@@ -23,6 +27,10 @@ test.each([
   ['a transfer on its way', [item('01-05', '150.00'), topUp('01-01', { status: 'processing' })], undefined],
   ['a transfer the day before', [item('01-05', '150.00'), topUp('01-04')], undefined],
   ['a transfer on the same day', [item('01-05', '150.00'), topUp('01-05')], 5000],
+  ['four weeks of a series', [weekly('30.00')], 2000],
+  ['a series with three left', [weekly('30.00', { count: 4 })], undefined],
+  ['a series that ends on a day', [weekly('30.00', { until: '2031-01-25' })], undefined],
+  ['a series whose next one alone was raised', [weekly('90.00')], 8000],
   ['a payment months away', [item('04-01', '999.00')], undefined],
 ])('the shortfall under %s', (_, movements, cents) => {
   expect(firstShortfall(accounts, movements, '2031-01-01')?.amount).toBe(cents);

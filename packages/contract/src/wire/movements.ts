@@ -31,6 +31,7 @@ const movement = z.object({
     .extend({
       occurrence: z.int().describe('Which one this is, from 1'),
       nextOn: day.nullable().describe('The date of the one after it, unless the series has ended by then'),
+      nextAmount: money.describe('What the later ones pay, since this one can be changed alone'),
     })
     .nullable(),
   status: z.enum(MOVEMENT_STATUSES),

@@ -74,7 +74,7 @@ function useWarningRow(accounts: Account[], movements: Movement[]): ReactNode {
   const overLimit = firstOverDailyLimit(movements, toCents(usePolicy().limits.dailyPayment));
   const movement = short?.movement ?? overLimit;
   if (!movement) return undefined;
-  const day = formatDay(movement.scheduledFor);
+  const day = formatDay(short?.day ?? movement.scheduledFor);
   const words = short
     ? {
         title: t('short', { name: short.account.nickname, amount: formatMoney(short.amount) }),

@@ -8,7 +8,7 @@ import { bySeq, submissionFilter } from './submissions';
 
 const repeat = sql<Movement['repeat']>`(
   select json_build_object('every', every, 'count', count, 'until', until, 'occurrence', occurrence,
-    'nextOn', occurrence_day(series, occurrence + 1))
+    'nextOn', occurrence_day(series, occurrence + 1), 'nextAmount', series.amount::text)
   from movement_series series where series.id = series_id)`.as('repeat');
 
 export const movementColumns = [

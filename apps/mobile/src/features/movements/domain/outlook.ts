@@ -1,6 +1,7 @@
 import { addDays, type Day } from '@bank/contract/days';
 import { negate, sum, toCents, type Cents } from '@bank/contract/money';
 import { isLive, paymentsOn } from '@bank/contract/movements';
+import { repeatDays } from '@bank/contract/repeats';
 import type { Account } from '@bank/contract/wire/accounts';
 import type { Movement } from '@bank/contract/wire/movements';
 
@@ -32,12 +33,29 @@ export function recentPayeesFirst<Payee extends { id: string }>(
   return [...new Set([...paid, ...payees])];
 }
 
-export interface Shortfall {
-  account: Account;
-  amount: Cents;
-  /** The item that takes it lowest. */
+interface Sending {
   movement: Movement;
+  day: Day;
+  amount: Cents;
 }
+
+const sendingOf = (movement: Movement): Sending => ({
+  movement,
+  day: movement.scheduledFor,
+  amount: toCents(movement.amount),
+});
+
+/** The bank lists only the next item of a series, and a weekly one leaves several times in a month. */
+function withLaterOnes(movement: Movement): Sending[] {
+  const { repeat } = movement;
+  if (!repeat?.nextOn) return [sendingOf(movement)];
+  const left = { ...repeat, count: repeat.count && repeat.count - repeat.occurrence };
+  const days = repeatDays(repeat.nextOn, left, Math.ceil(WARNING_DAYS / 7));
+  return [sendingOf(movement), ...days.map((day) => ({ movement, day, amount: toCents(repeat.nextAmount) }))];
+}
+
+/** What is missing on the day of the item that takes the account lowest. */
+type Shortfall = Sending & { account: Account };
 
 /** The account that runs out first under what is scheduled, at its lowest. */
 export function firstShortfall(
@@ -54,20 +72,24 @@ export function firstShortfall(
     return balance;
   };
   const lastDay = addDays(today, WARNING_DAYS);
+  const coming = scheduledOf(movements)
+    .flatMap(withLaterOnes)
+    .filter(({ day }) => day <= lastDay)
+    .sort((a, b) => Date.parse(a.day) - Date.parse(b.day));
   // A transfer takes time to arrive, so it covers nothing that leaves on its own day.
-  let underWay = movements.filter(({ status }) => status === 'processing');
+  let underWay = movements.filter(({ status }) => status === 'processing').map(sendingOf);
   let shortfall: Shortfall | undefined;
-  for (const item of scheduledOf(movements).filter(({ scheduledFor }) => scheduledFor <= lastDay)) {
-    const day = item.scheduledFor;
-    if (underWay.some(({ scheduledFor }) => scheduledFor < day)) {
-      for (const sent of underWay) add(sent.toAccountId, toCents(sent.amount));
+  for (const item of coming) {
+    const { fromAccountId } = item.movement;
+    if (underWay.some(({ day }) => day < item.day)) {
+      for (const sent of underWay) add(sent.movement.toAccountId, sent.amount);
       underWay = [];
     }
     underWay.push(item);
-    const amount = negate(add(item.fromAccountId, negate(toCents(item.amount))));
-    const account = shortfall?.account ?? accounts.find(({ id }) => id === item.fromAccountId);
-    if (account?.id === item.fromAccountId && amount > (shortfall?.amount ?? 0))
-      shortfall = { account, amount, movement: item };
+    const amount = negate(add(fromAccountId, negate(item.amount)));
+    const account = shortfall?.account ?? accounts.find(({ id }) => id === fromAccountId);
+    if (account?.id === fromAccountId && amount > (shortfall?.amount ?? 0))
+      shortfall = { ...item, account, amount };
   }
   return shortfall;
 }
