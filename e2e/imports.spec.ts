@@ -139,7 +139,10 @@ test('a typed balance has a day, and a change of type asks what is owed', async 
   await page.getByLabel('Date', { exact: true }).fill(addDays(today, 30));
   await app.sees('$50.00 in credit');
   await app.tap('Save');
-  await expect(app.button(/Next month.*Upcoming/i)).toBeVisible();
+  await app.tap(/^Next month/i);
+  await app.sees('Upcoming');
+  await expect(app.text('Posted')).toHaveCount(0);
+  await app.tap('Back');
   await app.tap('Back');
   await app.sees('Loans in credit');
   expect([await fund.balance(), (await fund.rows()).length]).toEqual(['50.00', 3]);

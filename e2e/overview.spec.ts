@@ -70,7 +70,8 @@ test('net worth equals its lists, also offline, and an outdated account leads to
   await app.signIn(user);
   await expect(app.text(/^Not updated since/)).toHaveCount(1);
   await app.inspect('home-with-outdated-account');
-  await app.tap('Net worth $1,150.00');
+  await app.tap('Net worth');
+  await app.sees('$1,150.00');
   await app.sees('$1,500.00');
   await expect(app.text('$350.00')).toHaveCount(2);
   await app.inspect('net-worth');

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { chooseFile } from '../../features/imports/application/chosen-file';
 import { space } from '../../theme/tokens';
-import { OfflineNotice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
 import { IconButton } from '../kit/IconButton';
 
@@ -19,24 +18,21 @@ export function OutsideActions({ accountId }: { accountId: string }) {
     style: styles.button,
   } as const;
   return (
-    <>
-      <OfflineNotice />
-      <View style={styles.line}>
-        <Button
-          {...shared}
-          icon="add"
-          label={t('transactions.add')}
-          onPress={() => navigation.navigate('ManualTransaction', { accountId })}
-        />
-        <Button
-          {...shared}
-          icon="download-outline"
-          label={t('imports.action')}
-          onPress={() => void chooseFile().then(openImports)}
-        />
-        <IconButton icon="time-outline" label={t('imports.past')} onPress={openImports} />
-      </View>
-    </>
+    <View style={styles.line}>
+      <Button
+        {...shared}
+        icon="add"
+        label={t('transactions.add')}
+        onPress={() => navigation.navigate('ManualTransaction', { accountId })}
+      />
+      <Button
+        {...shared}
+        icon="download-outline"
+        label={t('imports.action')}
+        onPress={() => void chooseFile().then(openImports)}
+      />
+      <IconButton icon="time-outline" label={t('imports.past')} onPress={openImports} />
+    </View>
   );
 }
 

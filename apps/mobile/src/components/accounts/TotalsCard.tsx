@@ -1,7 +1,6 @@
 import { magnitude, type Cents } from '@bank/contract/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatInstant } from '../../core/i18n/dates';
 import type { Totals } from '../../features/accounts/domain/overview';
 import { space } from '../../theme/tokens';
 import { Card } from '../kit/Card';
@@ -36,21 +35,21 @@ function Debt({
   );
 }
 
-export function TotalsCard({ totals, updatedAt }: { totals: Totals; updatedAt: number | undefined }) {
+export function TotalsCard({ totals }: { totals: Totals }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <View accessible style={styles.total}>
-        <Text variant="label" ink="second">
-          {t('accounts.totalCash')}
-        </Text>
-        <Money variant="hero" amount={totals.cash} ink={totals.cash < 0 ? 'error' : 'main'} />
+      <View style={styles.total}>
+        <View style={styles.top}>
+          <View accessible style={styles.total}>
+            <Text variant="label" ink="second">
+              {t('accounts.totalCash')}
+            </Text>
+            <Money variant="hero" amount={totals.cash} ink={totals.cash < 0 ? 'error' : 'main'} />
+          </View>
+          <NetWorthLink />
+        </View>
         <OnItsWay />
-        {updatedAt !== undefined && (
-          <Text variant="caption" ink="third">
-            {t('accounts.lastRefreshed', { time: formatInstant(updatedAt) })}
-          </Text>
-        )}
       </View>
       {(totals.creditOwed ?? totals.loansOwed) !== undefined && (
         <View style={styles.debts}>
@@ -58,13 +57,13 @@ export function TotalsCard({ totals, updatedAt }: { totals: Totals; updatedAt: n
           <Debt type="loan" label={t('accounts.loansOwed')} amount={totals.loansOwed} />
         </View>
       )}
-      <NetWorthLink amount={totals.netWorth} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  total: { gap: 2 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'space-between' },
+  total: { maxWidth: '100%', gap: 2 },
   debts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   debt: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
 });

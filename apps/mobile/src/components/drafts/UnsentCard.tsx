@@ -1,3 +1,4 @@
+import { merchantOf } from '@bank/contract/merchants';
 import { toCents } from '@bank/contract/money';
 import { storedNote } from '@bank/contract/notes';
 import { useState } from 'react';
@@ -38,7 +39,7 @@ export function UnsentCard({ subject: remembered, drafts, onOpen }: Props) {
     <Card>
       {subject ? (
         <SideBySide beside={<Money signed amount={toCents(subject.amount)} />}>
-          <Text variant="row">{subject.description}</Text>
+          <Text variant="row">{merchantOf(subject)}</Text>
           <Text variant="detail" ink="second">
             {formatDay(subject.postedAt)}
           </Text>
@@ -71,7 +72,7 @@ export function UnsentCard({ subject: remembered, drafts, onOpen }: Props) {
           title={t('drafts.discardTitle')}
           body={
             subject
-              ? t('drafts.discardBody', { description: subject.description })
+              ? t('drafts.discardBody', { description: merchantOf(subject) })
               : t('receipts.discardBody')
           }
           confirmLabel={t('common.discard')}

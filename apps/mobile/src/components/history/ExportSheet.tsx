@@ -69,12 +69,7 @@ function ExportForm({ filter, subject, onClose }: Props) {
       <ErrorNotice message={failure} />
       <OfflineNotice />
       <ButtonPair>
-        <Button
-          variant="secondary"
-          icon="share-outline"
-          label={t('history.export.share')}
-          {...sends('share')}
-        />
+        <Button variant="secondary" icon="share-outline" label={t('common.share')} {...sends('share')} />
         <Button icon="download-outline" label={t('common.save')} {...sends('save')} />
       </ButtonPair>
     </>

@@ -8,7 +8,6 @@ import { NONE_SELECTED } from '../../features/history/domain/selection';
 import { space } from '../../theme/tokens';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { IconButton } from '../kit/IconButton';
-import { Text } from '../kit/Text';
 import { TransactionList } from '../transactions/TransactionList';
 import { ExportSheet } from './ExportSheet';
 import { NoRows } from './NoRows';
@@ -65,11 +64,6 @@ export function HistoryList({ history, totals, subject, empty, top, besideTools,
           />
         </View>
         {children}
-        {!list.online && (
-          <Text variant="detail" ink="second">
-            {t('history.offlineLimits')}
-          </Text>
-        )}
       </TransactionList>
       {selection ? <SelectionBar bulk={bulk} /> : last && <UndoBar bulk={bulk} last={last} />}
       {exporting && (

@@ -23,7 +23,7 @@ export function UndoBar({ bulk, last }: { bulk: BulkTagging; last: LastChange })
           <Button
             compact
             variant="link"
-            label={t(undone ? 'history.bulk.redo' : 'history.bulk.undo')}
+            label={t(undone ? 'history.bulk.redo' : 'common.undo')}
             busy={isPending}
             needsConnection
             onPress={() => mutate()}

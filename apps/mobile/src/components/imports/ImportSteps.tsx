@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../core/api/api-error';
-import { errorMessage } from '../../core/i18n/messages';
+import { errorMessage, lastingMessage } from '../../core/i18n/messages';
 import type { ChosenFile } from '../../features/imports/application/chosen-file';
 import { useImport, type ImportUnderWay } from '../../features/imports/application/imports';
 import { useNewAccountImport } from '../../features/imports/application/useNewAccountImport';
@@ -47,7 +47,7 @@ function IntoAccount({ account, preview, underWay, onDone }: Props & { account: 
   return (
     <>
       <ImportSummary preview={preview} account={account} />
-      <ErrorNotice message={error ? errorMessage(error) : undefined} />
+      <ErrorNotice message={lastingMessage(error)} />
       <OfflineNotice />
       <Button
         label={t(preview.warning ? 'imports.confirmAnyway' : 'imports.confirm')}

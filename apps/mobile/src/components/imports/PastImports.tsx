@@ -2,7 +2,7 @@ import type { UndoEffect } from '@bank/contract/wire/imports';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { formatInstant } from '../../core/i18n/dates';
-import { errorMessage } from '../../core/i18n/messages';
+import { lastingMessage } from '../../core/i18n/messages';
 import { readUndoEffect, undoImport, usePastImports } from '../../features/imports/application/imports';
 import { ErrorNotice } from '../feedback/Notice';
 import { NotLoaded } from '../feedback/NotLoaded';
@@ -47,7 +47,7 @@ export function PastImports({ accountId }: { accountId: string }) {
   if (!items) return <NotLoaded {...list} />;
   return (
     <>
-      <ErrorNotice message={asking.error ? errorMessage(asking.error) : undefined} />
+      <ErrorNotice message={lastingMessage(asking.error)} />
       {items.length > 0 && (
         <RowGroup caption={t('imports.past')}>
           {items.map((item) => {
@@ -62,7 +62,7 @@ export function PastImports({ accountId }: { accountId: string }) {
                   <Button
                     compact
                     variant="secondary"
-                    label={t('imports.undo')}
+                    label={t('common.undo')}
                     aria-label={t('imports.undoNamed', { name })}
                     busy={asking.isPending && asking.variables === item.id}
                     needsConnection

@@ -92,7 +92,7 @@ export function MerchantCard({ group, onOpen, onTag, onUndo }: Props) {
         {applied && (
           <Button
             {...link}
-            label={t('tags.undo')}
+            label={t('common.undo')}
             aria-label={t('merchants.undoFor', { merchant })}
             disabled={tagging.step !== 'tagged'}
             onPress={singleTap(onUndo)}

@@ -15,7 +15,7 @@ import { useMovementFacts } from './useMovementFacts';
 import { useOpenForm } from './useOpenForm';
 
 export function ReceiptActions({ movement, headline }: { movement: Movement; headline: string }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'movements' });
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const openForm = useOpenForm();
   const disabled = !useOnline();
@@ -25,30 +25,39 @@ export function ReceiptActions({ movement, headline }: { movement: Movement; hea
     appInfo.bankName,
     `${headline}: ${formatMoney(toCents(movement.amount))}`,
     ...useMovementFacts(movement).map(({ label, value }) => `${label}: ${value}`),
-    `${t('code')}: ${movement.confirmationCode}`,
+    `${t('movements.code')}: ${movement.confirmationCode}`,
   ].join('\n');
-  const share = () => (shareText ? void shareText(text).catch(toastError) : copyAndTell(t('receipt'), text));
+  const share = () =>
+    shareText ? void shareText(text).catch(toastError) : copyAndTell(t('movements.receipt'), text);
   const actions: SquareAction[] =
     status === 'scheduled'
       ? [
           {
             icon: 'create-outline',
-            label: t('edit.button'),
+            label: t('movements.edit.button'),
             disabled,
             onPress: () => navigation.navigate('EditMovement', { movement }),
           },
           {
             icon: 'close-circle-outline',
-            label: t(repeat?.nextOn ? 'series.skipOrStop' : `cancel.${kind}`),
+            label: t(repeat?.nextOn ? 'movements.series.skipOrStop' : `movements.cancel.${kind}`),
             disabled,
             onPress: () => setCanceling(movement),
           },
         ]
-      : [{ icon: 'repeat-outline', label: t(`again.${kind}`), onPress: () => openForm(kind, movement) }];
+      : [
+          {
+            icon: 'repeat-outline',
+            label: t(`movements.again.${kind}`),
+            onPress: () => openForm(kind, movement),
+          },
+        ];
   return (
     <>
       {status === 'scheduled' && <OfflineNotice />}
-      <ActionSquares actions={[...actions, { icon: 'share-outline', label: t('share'), onPress: share }]} />
+      <ActionSquares
+        actions={[...actions, { icon: 'share-outline', label: t('common.share'), onPress: share }]}
+      />
       {canceling && <CancelDialog movement={canceling} onClose={() => setCanceling(undefined)} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { merchantOf } from '@bank/contract/merchants';
 import { toCents } from '@bank/contract/money';
 import { isDebit } from '@bank/contract/transactions';
 import type { Transaction } from '@bank/contract/wire/transactions';
@@ -16,7 +17,7 @@ export function SideRow({ row }: { row: Transaction }) {
   return (
     <Row
       title={t(isDebit(row) ? 'from' : 'to', { account })}
-      detail={`${formatDay(row.postedAt)} · ${row.merchant}`}
+      detail={`${formatDay(row.postedAt)} · ${merchantOf(row)}`}
       trailing={<Money signed amount={toCents(row.amount)} />}
       onPress={() => navigation.dispatch(StackActions.push('Transaction', { transactionId: row.id }))}
     />

@@ -1,3 +1,4 @@
+import { merchantOf } from '@bank/contract/merchants';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { dismissLostPick, useLostPick } from '../../features/photos/application/picking';
@@ -18,7 +19,7 @@ export function LostPickNotice() {
   return (
     <Notice
       tone="warning"
-      title={t('photos.pickLost', { name: subject?.description ?? t('receipts.title') })}
+      title={t('photos.pickLost', { name: subject ? merchantOf(subject) : t('receipts.title') })}
       detail={t('photos.pickLostBody')}
     >
       <Button compact label={t('photos.pickAgain')} onPress={open} />

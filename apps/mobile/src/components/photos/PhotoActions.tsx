@@ -84,7 +84,7 @@ export function PhotoActions({ photo }: { photo: ShownPhoto }) {
             <Button
               {...exportButton}
               icon="share-outline"
-              label={t('photos.share')}
+              label={t('common.share')}
               onPress={() => void sharePhoto(photo).catch(toastError)}
             />
             <Button

@@ -7,28 +7,23 @@ import { useOnline } from '../../core/api/connectivity';
 import { subjectOf } from '../../features/drafts/domain/draft';
 import { usePhotos } from '../../features/photos/application/usePhotos';
 import { space } from '../../theme/tokens';
-import { useColors } from '../../theme/useColors';
-import { Icon } from '../kit/Icon';
 import { SectionCaption } from '../kit/RowGroup';
-import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { FiledLine } from '../receipts/FiledLine';
+import { AddPhotoLine, AddPhotoTile } from './AddPhoto';
 import { FailedUploads } from './FailedUploads';
 import { LeftOutNotice } from './LeftOutNotice';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PhotoStrip } from './PhotoStrip';
-import { tile } from './tile-style';
 
 export function PhotosSection({ row }: { row: Transaction }) {
   const { t } = useTranslation();
-  const { accent, tones } = useColors();
   const online = useOnline();
   const { photos, notOnPhone, taken, room } = usePhotos(row);
   const [choosing, setChoosing] = useState(false);
   const choose = () => setChoosing(true);
   const limit = MAX_ATTACHMENTS;
   const hints = [
-    taken === 0 && t('photos.addHint'),
     notOnPhone > 0 && !online && t('photos.elsewhere', { count: notOnPhone }),
     room === 0 && t('photos.full', { limit }),
   ].filter(Boolean);
@@ -40,20 +35,11 @@ export function PhotosSection({ row }: { row: Transaction }) {
           {t('photos.count', { taken, limit })}
         </Text>
       </View>
-      <PhotoStrip photos={photos}>
-        {room > 0 && (
-          <Tappable aria-label={t('photos.add')} onPress={choose} style={tile.column}>
-            <View
-              style={[tile.square, styles.add, { borderColor: accent, backgroundColor: tones.accent.tint }]}
-            >
-              <Icon name="camera-outline" size={26} ink="accent" />
-            </View>
-            <Text variant="tiny" ink="accent">
-              {t('photos.add')}
-            </Text>
-          </Tappable>
-        )}
-      </PhotoStrip>
+      {taken === 0 ? (
+        <AddPhotoLine onPress={choose} />
+      ) : (
+        <PhotoStrip photos={photos}>{room > 0 && <AddPhotoTile onPress={choose} />}</PhotoStrip>
+      )}
       {hints.length > 0 && (
         <Text variant="detail" ink="second">
           {hints.join(' ')}
@@ -75,5 +61,4 @@ export function PhotosSection({ row }: { row: Transaction }) {
 const styles = StyleSheet.create({
   section: { gap: space.s },
   heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
-  add: { borderStyle: 'dashed' },
 });

@@ -11,7 +11,7 @@ export function UndoButton({ id }: { id: string }) {
       compact
       needsConnection
       variant="secondary"
-      label={t('receipts.undo')}
+      label={t('common.undo')}
       disabled={busy}
       onPress={() => file(null)}
     />

@@ -19,7 +19,7 @@ export function useFiling(id: string, onDone?: () => void) {
     const undo = () => void fileAndTell(null).catch(toastError);
     toast({
       title: t('receipts.filedOn', { merchant: charge.merchant }),
-      action: { label: t('receipts.undo'), onPress: undo },
+      action: { label: t('common.undo'), onPress: undo },
     });
   }
   const { mutate } = useMutation({

@@ -17,14 +17,13 @@ import { TagDot } from '../tags/TagDot';
 
 const FIELD_POINTS = 124;
 
-const inPercent = (part: Cents, whole: Cents) =>
-  i18n.t('transactions.splits.percent', { value: percentOf(part, whole) });
+const inPercent = (part: Cents, whole: Cents) => i18n.t('splits.percent', { value: percentOf(part, whole) });
 
 /** The part in the unit that its field is not in. */
 function detailOf({ part, takesRest }: Share, { unit, whole }: SplitForm): string {
-  if (part === undefined) return i18n.t('transactions.splits.wholeDetail');
+  if (part === undefined) return i18n.t('splits.wholeDetail');
   const share = unit === 'amount' ? inPercent(part, whole) : formatMoney(part);
-  return takesRest ? i18n.t('transactions.splits.rest', { share }) : share;
+  return takesRest ? i18n.t('splits.rest', { share }) : share;
 }
 
 interface Props {
@@ -47,8 +46,8 @@ export function ShareField({ share, form, onDrop }: Props) {
   const field = (
     <View style={{ width }}>
       <TextBox
-        label={t(`transactions.splits.field.${form.unit}`, { name: tag.name })}
-        placeholder={t('transactions.splits.whole')}
+        label={t(`splits.field.${form.unit}`, { name: tag.name })}
+        placeholder={t('splits.whole')}
         inputMode="decimal"
         autoComplete="off"
         selectTextOnFocus
@@ -78,7 +77,7 @@ export function ShareField({ share, form, onDrop }: Props) {
               bare
               icon="close"
               ink="third"
-              label={t('transactions.splits.drop', { name: tag.name })}
+              label={t('splits.drop', { name: tag.name })}
               onPress={onDrop}
             />
           )}
@@ -97,9 +96,9 @@ export function UntaggedShare({ form: { untagged, whole } }: Pick<Props, 'form'>
         <View style={styles.name}>
           <TagDot />
           <View style={styles.words}>
-            <Text variant="row">{t('transactions.splits.untagged')}</Text>
+            <Text variant="row">{t('splits.untagged')}</Text>
             <Text variant="caption" ink="second">
-              {t('transactions.splits.rest', { share: inPercent(untagged, whole) })}
+              {t('splits.rest', { share: inPercent(untagged, whole) })}
             </Text>
           </View>
         </View>

@@ -25,7 +25,7 @@ function Part({ name, color, part, whole }: { name: string; color?: TagColor; pa
         <TagDot color={color} />
         <Text style={styles.shrinking}>{name}</Text>
         <Text variant="caption" ink="second">
-          {t('transactions.splits.percent', { value: Math.round(percentOf(part, whole)) })}
+          {t('splits.percent', { value: Math.round(percentOf(part, whole)) })}
         </Text>
       </View>
     </SideBySide>
@@ -45,7 +45,7 @@ export function SplitSection({ row: stored }: { row: Transaction }) {
       needsConnection
       variant="link"
       icon="pie-chart-outline"
-      label={t(isSplit(row) ? 'transactions.splits.edit' : 'transactions.splits.start')}
+      label={t(isSplit(row) ? 'splits.edit' : 'splits.start')}
       onPress={() => navigation.navigate('Split', { transactionId: row.id })}
       style={styles.opener}
     />
@@ -55,15 +55,15 @@ export function SplitSection({ row: stored }: { row: Transaction }) {
   const rest = untaggedRest(row);
   const shares = row.tags.map((tag) => ({ tag, part: partOf(tag) }));
   return (
-    <View role="group" aria-label={t('transactions.splits.title')} style={[styles.card, surface]}>
+    <View role="group" aria-label={t('splits.title')} style={[styles.card, surface]}>
       <SplitBar shares={shares} whole={whole} />
       {shares.map(({ tag, part = whole }) => (
         <Part key={tag.id} name={tag.name} color={tag.color} part={part} whole={whole} />
       ))}
-      {rest > 0 && <Part name={t('transactions.splits.untagged')} part={rest} whole={whole} />}
+      {rest > 0 && <Part name={t('splits.untagged')} part={rest} whole={whole} />}
       {row.partsShrunk && (
         <Text variant="detail" ink="warning">
-          {t('transactions.splits.shrunk')}
+          {t('splits.shrunk')}
         </Text>
       )}
       {opener}

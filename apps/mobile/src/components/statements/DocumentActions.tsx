@@ -37,7 +37,7 @@ export function DocumentActions({
         <Button
           variant="secondary"
           icon="share-outline"
-          label={t('statements.share')}
+          label={t('common.share')}
           busy={share.isPending}
           onPress={() => share.mutate()}
           style={styles.button}

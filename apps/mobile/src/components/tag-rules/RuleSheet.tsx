@@ -33,7 +33,7 @@ function tellSaved(change: SavedRule['change']): void {
   toast({
     title: i18n.t('history.rules.saved'),
     detail: change?.changed ? i18n.t('history.bulk.added', { count: change.changed }) : undefined,
-    action: change ? { label: i18n.t('tags.undo'), onPress: () => void undo(change.undoId) } : undefined,
+    action: change ? { label: i18n.t('common.undo'), onPress: () => void undo(change.undoId) } : undefined,
   });
 }
 

@@ -64,7 +64,7 @@ export function TagsSection({ row }: { row: Transaction }) {
             needsConnection
             variant="link"
             icon="arrow-undo-outline"
-            label={t('tags.undo')}
+            label={t('common.undo')}
             aria-label={t(last.added ? 'tags.undoAdd' : 'tags.undoRemove', { name: last.name })}
             onPress={() => undo(last)}
           />

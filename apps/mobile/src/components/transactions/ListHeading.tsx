@@ -10,7 +10,7 @@ export function ListHeading({ heading }: { heading: Heading }) {
   const { t } = useTranslation();
   const today = useBankToday();
   const words = () => {
-    if (heading.kind !== 'day') return t(`transactions.headings.${heading.kind}`);
+    if (heading.kind !== 'day') return t(`transactions.statuses.${heading.kind}`);
     if (heading.day === today) return t('transactions.headings.today');
     if (heading.day === addDays(today, -1)) return t('transactions.headings.yesterday');
     return formatWeekday(heading.day, today);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
-import { BalanceMark } from './BalanceMark';
 
 /** Says that a row has a note, how many photos, and if it leaves the balance alone. */
 export function RowMarks({ row }: { row: Transaction }) {
@@ -26,7 +25,11 @@ export function RowMarks({ row }: { row: Transaction }) {
           )}
         </View>
       )}
-      <BalanceMark row={row} />
+      {row.alreadyCounted && (
+        <Text variant="caption" ink="third">
+          {t('accounts.alreadyCounted')}
+        </Text>
+      )}
     </>
   );
 }

@@ -11,9 +11,17 @@ import { Card } from '../kit/Card';
 import { Money } from '../kit/Money';
 import { Pill } from '../kit/Pill';
 import { Text } from '../kit/Text';
-import { BalanceMark } from './BalanceMark';
 import { MerchantTile } from './MerchantTile';
-import { STATUS_TONES, statusOf } from './transaction-looks';
+
+const STATUS_TONES = {
+  pending: 'warning',
+  posted: 'success',
+  upcoming: 'info',
+  reversed: 'neutral',
+} as const;
+
+const statusOf = (row: Transaction) =>
+  row.isReversed ? 'reversed' : row.isUpcoming ? 'upcoming' : row.status;
 
 /** Kept short, so that tags, note and photos are within reach without scrolling. */
 export function TransactionFacts({ row }: { row: Transaction }) {
@@ -34,7 +42,8 @@ export function TransactionFacts({ row }: { row: Transaction }) {
       </View>
       <View style={styles.facts}>
         <Pill label={t(`transactions.statuses.${status}`)} tone={STATUS_TONES[status]} />
-        <BalanceMark row={row} />
+        {row.isTransfer && <Pill label={t('movements.kinds.transfer')} tone="purple" />}
+        {row.alreadyCounted && <Pill label={t('accounts.alreadyCounted')} />}
         <Text variant="detail" ink="second">
           {formatDay(row.postedAt)}
         </Text>

@@ -28,13 +28,14 @@ export function expectRows(): (answered: Transaction[]) => boolean {
   const store = bankStore();
   const before = store.getState().rows;
   return (answered) => {
-    const { accounts, named } = store.getState();
-    const rows = new Map(store.getState().rows);
+    const { accounts, named, rows: held } = store.getState();
+    const rows = new Map(held);
     const isGone = ({ id, accountId }: Transaction) =>
       !rows.has(id) && (named.has(id) || accounts?.every((account) => account.id !== accountId));
     const current = answered.filter((row) => rows.get(row.id) === before.get(row.id) && !isGone(row));
     for (const row of current) rows.set(row.id, replaceEqualDeep(rows.get(row.id), row));
-    store.setState({ rows });
+    // New rows make every open list and total be worked out again.
+    if (current.some(({ id }) => rows.get(id) !== held.get(id))) store.setState({ rows });
     return current.length === answered.length;
   };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ClosedAccounts } from '../../components/accounts/ClosedAccounts';
 import { HomeHeader } from '../../components/accounts/HomeHeader';
-import { InstitutionCard } from '../../components/accounts/InstitutionCard';
+import { Institutions } from '../../components/accounts/Institutions';
 import { QuickActions } from '../../components/accounts/QuickActions';
 import { TotalsCard } from '../../components/accounts/TotalsCard';
 import { UnsentNotice } from '../../components/drafts/UnsentNotice';
@@ -14,14 +14,14 @@ import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/layout/Screen';
 import { MovementNotices } from '../../components/movements/MovementNotices';
 import { OutlookCard } from '../../components/outlook/OutlookCard';
-import { SuggestionsLink } from '../../components/own-transfers/SuggestionsLink';
+import { ToReview } from '../../components/outlook/ToReview';
 import { LostPickNotice } from '../../components/photos/LostPickNotice';
-import { ReceiptNotices, ReceiptsLink } from '../../components/receipts/ReceiptNotices';
+import { ReceiptNotices } from '../../components/receipts/ReceiptNotices';
 import { NewSignInNotice } from '../../components/session/NewSignInNotice';
 import { UpdateNotice } from '../../components/update-gate/UpdateNotice';
 import { refreshEverything } from '../../core/query/query-client';
 import { useAccounts } from '../../features/accounts/application/accounts';
-import { byInstitution, totalsOf } from '../../features/accounts/domain/overview';
+import { totalsOf } from '../../features/accounts/domain/overview';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -29,8 +29,11 @@ export function HomeScreen() {
   const accounts = useAccounts();
   const { items, updatedAt } = accounts;
   return (
-    <Screen header={<HomeHeader onRefresh={refreshEverything} />} onRefresh={refreshEverything}>
-      <OfflineBanner inset updatedAt={updatedAt} />
+    <Screen
+      header={<HomeHeader updatedAt={updatedAt} onRefresh={refreshEverything} />}
+      onRefresh={refreshEverything}
+    >
+      <OfflineBanner inset />
       <NewSignInNotice />
       <UpdateNotice />
       <UnsentNotice />
@@ -40,15 +43,12 @@ export function HomeScreen() {
       {items?.length === 0 && (
         <EmptyState icon="wallet-outline" title={t('accounts.emptyTitle')} body={t('accounts.emptyBody')} />
       )}
-      {items && items.length > 0 && <TotalsCard totals={totalsOf(items)} updatedAt={updatedAt} />}
-      <OutlookCard accounts={items ?? []} />
+      {items && items.length > 0 && <TotalsCard totals={totalsOf(items)} />}
       <QuickActions />
       <ReceiptNotices />
-      {byInstitution(items ?? []).map((group) => (
-        <InstitutionCard key={group.institution.id} {...group} />
-      ))}
-      <ReceiptsLink />
-      <SuggestionsLink />
+      <OutlookCard accounts={items ?? []} />
+      {items && <Institutions accounts={items} />}
+      <ToReview />
       <ClosedAccounts accounts={items ?? []} />
       <OfflineNotice />
       <Button

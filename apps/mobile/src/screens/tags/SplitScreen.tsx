@@ -30,14 +30,12 @@ const UNITS = ['amount', 'percent'] as const;
 function SplitEditor({ row }: { row: Transaction }) {
   const { t } = useTranslation();
   const { finish, screensToLeave } = useFormExit();
-  const form = useSplitForm(row, (saved) =>
-    finish(t(isSplit(saved) ? 'transactions.splits.saved' : 'transactions.splits.removed')),
-  );
+  const form = useSplitForm(row, (saved) => finish(t(isSplit(saved) ? 'splits.saved' : 'splits.removed')));
   const [typed, setTyped] = useState('');
   const singleTap = useSingleTap();
   const { shares, whole } = form;
   const evenly = shares.length > 1 && (
-    <Button compact variant="secondary" label={t('transactions.splits.evenly')} onPress={form.splitEvenly} />
+    <Button compact variant="secondary" label={t('splits.evenly')} onPress={form.splitEvenly} />
   );
   return (
     <>
@@ -51,12 +49,12 @@ function SplitEditor({ row }: { row: Transaction }) {
         <SplitBar shares={shares} whole={whole} />
       </View>
       {shares.length === 0 ? (
-        <Text ink="second">{t('transactions.splits.firstTag')}</Text>
+        <Text ink="second">{t('splits.firstTag')}</Text>
       ) : (
         <>
           <Segmented
-            label={t('transactions.splits.unit')}
-            choices={UNITS.map((value) => ({ value, label: t(`transactions.splits.units.${value}`) }))}
+            label={t('splits.unit')}
+            choices={UNITS.map((value) => ({ value, label: t(`splits.units.${value}`) }))}
             value={form.unit}
             onChange={form.setUnit}
           />
@@ -79,7 +77,7 @@ function SplitEditor({ row }: { row: Transaction }) {
       {shares.length < MAX_PARTS && (
         <TagField
           transactionId={row.id}
-          label={t('transactions.splits.addTag')}
+          label={t('splits.addTag')}
           applied={shares.map(({ tag }) => ({ id: tag.name, ...tag }))}
           typed={typed}
           onType={setTyped}
@@ -89,7 +87,7 @@ function SplitEditor({ row }: { row: Transaction }) {
       )}
       <OfflineNotice />
       <Button
-        label={t('transactions.splits.save')}
+        label={t('splits.save')}
         needsConnection
         disabled={shares.length === 0}
         busy={form.saving}
@@ -98,7 +96,7 @@ function SplitEditor({ row }: { row: Transaction }) {
       {isSplit(row) && (
         <Button
           variant="link"
-          label={t('transactions.splits.remove')}
+          label={t('splits.remove')}
           needsConnection
           disabled={form.saving}
           onPress={form.unsplit}
@@ -113,7 +111,7 @@ export function SplitScreen({ route }: ScreenProps<'Split'>) {
   const { t } = useTranslation();
   const state = useTransaction(route.params.transactionId);
   return (
-    <Screen header={<Header title={t('transactions.splits.title')} />}>
+    <Screen header={<Header title={t('splits.title')} />}>
       {state.gone && <EmptyState icon="receipt-outline" tone="neutral" title={t('transactions.gone')} />}
       {state.row ? <SplitEditor row={state.row} /> : !state.gone && <NotLoaded {...state} />}
     </Screen>

@@ -1,21 +1,18 @@
-import { isCounted } from '@bank/contract/transactions';
 import { useTranslation } from 'react-i18next';
 import { UnsentNotice } from '../../components/drafts/UnsentNotice';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { toast } from '../../components/feedback/toast';
-import { UnrecognizedButton } from '../../components/help/UnrecognizedButton';
 import { IconButton } from '../../components/kit/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { OtherPurchases } from '../../components/merchants/OtherPurchases';
 import { NoteSection } from '../../components/notes/NoteSection';
-import { TransferSection } from '../../components/own-transfers/TransferSection';
 import { PhotosSection } from '../../components/photos/PhotosSection';
 import { SplitSection } from '../../components/splits/SplitSection';
 import { RuleOffer } from '../../components/tag-rules/RuleOffer';
 import { TagsSection } from '../../components/tags/TagsSection';
+import { TransactionActions } from '../../components/transactions/TransactionActions';
 import { TransactionFacts } from '../../components/transactions/TransactionFacts';
 import { useRowNews } from '../../features/history/application/useRowNews';
 import { useTransaction } from '../../features/transactions/application/useTransaction';
@@ -55,9 +52,7 @@ export function TransactionScreen({ route, navigation }: ScreenProps<'Transactio
           <RuleOffer row={row} />
           <NoteSection row={row} />
           <UnsentNotice transactionId={row.id} />
-          <UnrecognizedButton row={row} />
-          <OtherPurchases row={row} />
-          {isCounted(row) && <TransferSection row={row} />}
+          <TransactionActions row={row} />
         </>
       )}
     </Screen>

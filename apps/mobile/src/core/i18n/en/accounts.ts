@@ -27,7 +27,6 @@ export const accounts = {
   },
   enteredOn: 'Balance stated {{day}}',
   alreadyCounted: 'Already counted',
-  upcoming: 'Upcoming',
   countsFrom: 'This changes the balance on {{day}}.',
   charge: 'Charge',
   payment: 'Payment',

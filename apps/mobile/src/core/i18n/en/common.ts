@@ -5,6 +5,8 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   save: 'Save',
+  share: 'Share',
+  undo: 'Undo',
   retry: 'Retry',
   refresh: 'Refresh',
   loading: 'Loading',

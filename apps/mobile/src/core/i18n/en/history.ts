@@ -13,7 +13,6 @@ export const history = {
   },
   figuresFailed: 'The totals did not load.',
   fromSaved: 'Totals count only what is saved on this phone.',
-  offlineLimits: 'Totals count only saved transactions. Bulk tagging and export need a connection.',
   filters: {
     label: 'Filters',
     dates: 'Dates',
@@ -65,7 +64,6 @@ export const history = {
     undone_other: 'Undone on {{count, number}} transactions',
     unchanged: 'Nothing needed changing',
     unchangedSince: 'Nothing needed changing. Before that: {{done}}',
-    undo: 'Undo',
     redo: 'Redo',
     dismiss: 'Dismiss',
   },
@@ -80,7 +78,6 @@ export const history = {
         detail: 'A ZIP file, with photos named by date, merchant and amount',
       },
     },
-    share: 'Share',
     preparing: 'Preparing your file…',
     kilobytes: 'Downloading… {{size}} KB',
     megabytes: 'Downloading… {{size}} MB',

@@ -56,7 +56,6 @@ export const imports = {
   pastDetail_other: '{{count, number}} added at {{time}}',
   unnamed: 'Unnamed file',
   showOlder: 'Show older',
-  undo: 'Undo',
   undoNamed: 'Undo {{name}}',
   undoTitle: 'Undo this import?',
   undoRemoves_zero: 'No transaction is removed.',

@@ -20,6 +20,7 @@ import { photos } from './photos';
 import { receipts } from './receipts';
 import { search } from './search';
 import { session } from './session';
+import { splits } from './splits';
 import { statements } from './statements';
 import { tags } from './tags';
 import { transactions } from './transactions';
@@ -49,6 +50,7 @@ export const en = {
   receipts,
   search,
   session,
+  splits,
   statements,
   tags,
   transactions,

@@ -61,7 +61,6 @@ export const movements = {
   emptyTitle: 'No transfers or payments yet',
   emptyBody: 'What you send or schedule shows here.',
   showMore: 'Show more',
-  share: 'Share',
   again: { transfer: 'Transfer again', payment: 'Pay again' },
   overpaysCard: 'This is more than the card owes',
   overpaysCardBody: 'The rest stays on the card as a credit, and cannot be transferred back.',

@@ -13,5 +13,6 @@ export const outlook = {
   overLimit: 'Payments on {{day}} pass the daily limit',
   overLimitDetail: 'Move one to another day, or it will fail',
   due: '{{kind}} on {{day}}',
+  toReview: 'To review',
   actions: { open: 'Transfer, pay and more', transfer: 'Transfer', pay: 'Pay', statements: 'Statements' },
 } as const;

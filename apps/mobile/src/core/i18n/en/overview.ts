@@ -19,7 +19,7 @@ export const netWorth = {
 
 export const ownTransfers = {
   mark: 'Mark as transfer',
-  markDetail: 'Your own money moving is not spending',
+  markDetail: 'Not spending or income',
   isOtherSide: 'Is this the other side?',
   markOther: 'Mark it too',
   suggested_one: '1 possible transfer',

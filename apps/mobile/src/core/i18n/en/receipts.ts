@@ -39,7 +39,6 @@ export const receipts = {
   filedManyBody: 'View them to see their charges, or to undo one.',
   filedHere: { bank: 'Photo {{number}} was filed here for you.', user: 'You filed photo {{number}} here.' },
   view: 'View',
-  undo: 'Undo',
   takenBack: 'The receipt is back in Receipts',
   deleteTitle: 'Delete this receipt?',
   discardBody: 'The unsent receipts are removed from this phone for good.',

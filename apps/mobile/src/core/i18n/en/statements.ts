@@ -8,7 +8,6 @@ export const statements = {
   documentTitle: 'Statement for {{month}}',
   cannotShow: 'This phone cannot show the statement here',
   cannotShowBody: 'Save or share it to read it in another app.',
-  share: 'Share',
   shareFailed: 'The statement could not be shared',
   saved: 'Statement saved',
   saveFailed: 'The statement was not saved',

@@ -5,7 +5,6 @@ export const tags = {
   add: 'Add tag {{name}}',
   create: 'Create “{{name}}”',
   remove: 'Remove tag {{name}}',
-  undo: 'Undo',
   undoAdd: 'Undo adding {{name}}',
   undoRemove: 'Undo removing {{name}}',
   notAdded: '“{{name}}” was not added',

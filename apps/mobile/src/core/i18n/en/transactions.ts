@@ -1,5 +1,3 @@
-import { splits } from './splits';
-
 export const transactions = {
   title: 'Transaction',
   search: 'Search transactions',
@@ -7,18 +5,17 @@ export const transactions = {
   emptyTitle: 'No transactions yet',
   noMatchTitle: 'No matches',
   noMatchBody: 'Try fewer words, or another spelling.',
-  savedReach: 'Showing what is saved on this phone, back to {{day}}.',
+  savedReach: 'Showing what is saved on this phone, back to {{day}}. Totals count only that.',
   savedWhole: 'Showing what is saved on this phone.',
   date: 'Date',
   account: 'Account',
   description: 'Description',
   amount: 'Amount',
-  statuses: { pending: 'Pending', posted: 'Posted', reversed: 'Reversed' },
-  headings: { upcoming: 'Upcoming', pending: 'Pending', today: 'Today', yesterday: 'Yesterday' },
+  statuses: { pending: 'Pending', posted: 'Posted', upcoming: 'Upcoming', reversed: 'Reversed' },
+  headings: { today: 'Today', yesterday: 'Yesterday' },
   reversal: 'Reversal',
   partOf: 'of {{amount}}',
   partsShrunk: 'Split adjusted',
-  splits,
   hasNote: 'Has a note',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',

@@ -6,7 +6,6 @@ import type { Account } from '@bank/contract/wire/accounts';
 
 export interface Totals {
   cash: Cents;
-  netWorth: Cents;
   /** Undefined when the user has no account of that type. */
   creditOwed: Cents | undefined;
   loansOwed: Cents | undefined;
@@ -26,7 +25,6 @@ export function totalsOf(accounts: Account[]): Totals {
   };
   return {
     cash: sum(balances(isCashType)),
-    netWorth: toCents(worthOfAccounts(accounts).net),
     creditOwed: owedOn('credit'),
     loansOwed: owedOn('loan'),
   };

@@ -1,6 +1,7 @@
 import { tagNamed } from '@bank/contract/tags';
 import type { TagLabel, Transaction } from '@bank/contract/wire/transactions';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { i18n } from '../../../core/i18n/i18n';
 import { bankStore } from '../../../core/store/store';
 import { findDraft } from '../../drafts/application/drafts';
@@ -39,7 +40,7 @@ function newsOf(before: Transaction, after: Transaction): string[] {
 
 /** Tells how a transaction's tags and photos change under the user's eyes. `tell` must keep its identity. */
 export function useRowNews(id: string, tell: (news: string) => void): void {
-  useEffect(
+  const watch = useCallback(
     () =>
       bankStore().subscribe(({ rows }, earlier) => {
         const [before, after] = [earlier.rows.get(id), rows.get(id)];
@@ -48,4 +49,5 @@ export function useRowNews(id: string, tell: (news: string) => void): void {
       }),
     [id, tell],
   );
+  useFocusEffect(watch);
 }

@@ -1,4 +1,5 @@
 import type { TransferPair, TransferSuggestion } from '@bank/contract/wire/own-transfers';
+import type { Transaction } from '@bank/contract/wire/transactions';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../../core/api/api';
 import { updateCachedList, useCachedList, type CachedList } from '../../../core/query/cached-list';
@@ -23,7 +24,8 @@ export function markTransfer({ id, isTransfer }: { id: string; isTransfer: boole
   return writeRow(id, marked, (row) => row);
 }
 
-export function useTransferSides(id: string) {
+/** A transfer is taken to be fixed, as those made in the app are, until the bank says that it is not. */
+export function useTransferSides({ id, isTransfer }: Transaction) {
   const { data } = useQuery({
     queryKey: ['transfer-sides', id],
     queryFn: async ({ signal }) => {
@@ -37,5 +39,5 @@ export function useTransferSides(id: string) {
     },
     meta: { changesWith: ['amounts'] },
   });
-  return { isFixed: data?.isFixed ?? false, otherSide: useRow(data?.otherId ?? '') };
+  return { isFixed: data?.isFixed ?? isTransfer, otherSide: useRow(data?.otherId ?? '') };
 }

@@ -1,17 +1,13 @@
 import type { Statement } from '@bank/contract/wire/statements';
 import { useQuery } from '@tanstack/react-query';
+import { allPages } from '../../../core/api/all-pages';
 import { api } from '../../../core/api/api';
 import { useCachedList, type CachedList } from '../../../core/query/cached-list';
-
-async function fetchFrom(signal: AbortSignal, cursor?: string): Promise<Statement[]> {
-  const { items, nextCursor } = await api.call('GET /statements', { query: { cursor }, signal });
-  return nextCursor ? items.concat(await fetchFrom(signal, nextCursor)) : items;
-}
 
 const statements: CachedList<Statement> = {
   name: 'statements',
   changesWith: ['statements'],
-  fetch: fetchFrom,
+  fetch: (signal) => allPages(({ cursor }) => api.call('GET /statements', { query: { cursor }, signal })),
 };
 
 export const useStatements = () => useCachedList(statements);

@@ -12,6 +12,7 @@ import { copyAndTell } from '../feedback/copying';
 import { OfflineNotice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
 import { FactRow } from '../kit/FactRow';
+import { Row } from '../kit/Row';
 import { RowGroup } from '../kit/RowGroup';
 import { useAccountTitle } from '../movements/useAccountTitle';
 import { Sheet } from '../overlays/Sheet';
@@ -58,20 +59,12 @@ function NextSteps({ row }: { row: Transaction }) {
   );
 }
 
-/** Only for the bank's own rows: it can do nothing about another bank's. */
-export function UnrecognizedButton({ row }: { row: Transaction }) {
+export function UnrecognizedRow({ row }: { row: Transaction }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'help.unknown' });
   const [open, setOpen] = useState(false);
-  if (row.isManual) return null;
   return (
     <>
-      <Button
-        compact
-        variant="link"
-        icon="help-circle-outline"
-        label={t('ask')}
-        onPress={() => setOpen(true)}
-      />
+      <Row icon="help-circle-outline" tone="info" title={t('ask')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t('ask')} hint={t('hint')} onClose={() => setOpen(false)}>
           <NextSteps row={row} />

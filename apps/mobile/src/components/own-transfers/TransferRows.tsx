@@ -2,23 +2,21 @@ import type { Transaction } from '@bank/contract/wire/transactions';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../core/api/connectivity';
-import { markTransfer, useTransferSides } from '../../features/own-transfers/application/transfers';
+import { markTransfer } from '../../features/own-transfers/application/transfers';
 import { toastError } from '../feedback/toast';
 import { SwitchRow } from '../inputs/SwitchRow';
 import { Button } from '../kit/Button';
 import { FactRow } from '../kit/FactRow';
-import { RowGroup } from '../kit/RowGroup';
 import { SideRow } from './SideRow';
 
-export function TransferSection({ row }: { row: Transaction }) {
+/** The switch that makes a row a transfer, and then its other side. */
+export function TransferRows({ row, otherSide }: { row: Transaction; otherSide: Transaction | undefined }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'ownTransfers' });
   const online = useOnline();
-  const { isFixed, otherSide } = useTransferSides(row.id);
   const { mutate, isPending } = useMutation({ mutationFn: markTransfer, onError: toastError });
-  if (isFixed) return null;
   const other = row.isTransfer && otherSide;
   return (
-    <RowGroup>
+    <>
       <SwitchRow
         icon="swap-horizontal"
         tone="purple"
@@ -41,6 +39,6 @@ export function TransferSection({ row }: { row: Transaction }) {
           />
         </FactRow>
       )}
-    </RowGroup>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../core/i18n/dates';
-import { shownBalanceOf, type InstitutionGroup } from '../../features/accounts/domain/overview';
+import { byInstitution, shownBalanceOf } from '../../features/accounts/domain/overview';
 import { useOutdatedSince } from '../../features/net-worth/application/net-worth';
 import { Money } from '../kit/Money';
 import { Row } from '../kit/Row';
@@ -36,11 +36,12 @@ function AccountRow({ account }: { account: Account }) {
   );
 }
 
-export function InstitutionCard({ institution: { name }, accounts, isNamesake }: InstitutionGroup) {
-  const outdatedSince = useOutdatedSince(accounts);
+/** The open accounts, in a card for each institution. */
+export function Institutions({ accounts: all }: { accounts: Account[] }) {
   const { t } = useTranslation();
-  return (
-    <RowGroup caption={isNamesake ? t('accounts.namesake', { name }) : name}>
+  const outdatedSince = useOutdatedSince(all);
+  return byInstitution(all).map(({ institution: { id, name }, accounts, isNamesake }) => (
+    <RowGroup key={id} caption={isNamesake ? t('accounts.namesake', { name }) : name}>
       {accounts.map((account) => (
         <View key={account.id}>
           <AccountRow account={account} />
@@ -48,7 +49,7 @@ export function InstitutionCard({ institution: { name }, accounts, isNamesake }:
         </View>
       ))}
     </RowGroup>
-  );
+  ));
 }
 
 const styles = StyleSheet.create({ balance: { alignItems: 'flex-end', gap: 2 } });
