@@ -86,12 +86,12 @@ test('a long list shows saved matches before the bank answers, and Select all le
   expect(inns()[0]).toHaveTextContent(/New inn/);
 
   await fill({ 'Search transactions': '' });
-  await sees('602');
+  await sees(/^602 transactions/);
   await tap('Select');
   await tap('Select all');
   post('Latecomer');
   await comeBack();
-  await sees('603');
+  await sees(/^603 transactions/);
   await sees('602 selected');
   expect(await tagSelection(api)).toMatchObject({ filter: {}, maxSeq: rows.at(-1).seq });
 });
@@ -119,14 +119,14 @@ test("a tag's list and total agree after a row loses the tag, and the list stays
   await tab('More');
   await tap('Manage tags');
   await tap('2 transactions');
-  const caption = await sees('Transactions');
+  const control = await button('Select');
   await tap('Inn');
   await tap('Remove tag Trip');
   await tap('Back');
   await gone('Inn');
   expect(screen.queryByText('$20.00')).toBeNull();
   await sees(/1 transaction/);
-  expect(caption).toBeOnTheScreen();
+  expect(control).toBeOnTheScreen();
 });
 
 test('a transaction or account that another phone deletes goes everywhere, with a sentence', async () => {

@@ -101,6 +101,18 @@ test('a slow page does not bring back a row or an account that was deleted meanw
   expect(phone.bankStore().getState().rows.size).toBe(0);
 });
 
+test('a deleted row goes although its tag was renamed at the same time', async () => {
+  const user = await bank.customer();
+  const row = await (await outsideAccount(user)).type('2026-01-01', '-5');
+  const [tag] = (await user.post(`/transactions/${row.id}/tags`, { name: 'Trip' })).body.tags;
+  const phone = await startPhone(user);
+  await Promise.all([phone.catchUp(), deliverAll(phone)]);
+  await user.delete(`/transactions/${row.id}`);
+  await user.patch(`/tags/${tag.id}`, { name: 'Journey' });
+  await Promise.all([phone.catchUp(), deliverAll(phone)]);
+  expect(phone.bankStore().getState().rows.size).toBe(0);
+});
+
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 3) }, (_, index) => index + 1);
 
 test.each(SEEDS)('both phones end equal to the bank, in memory and on disk: seed %i', async (seed) => {

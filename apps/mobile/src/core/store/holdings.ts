@@ -69,8 +69,9 @@ function rowsAfter(held: Holdings, changes: Changes): Holdings['rows'] {
   }
   if (gone.length + renewed.length + changes.transactions.length === 0) return held.rows;
   const rows = new Map(held.rows);
+  for (const row of renewed) rows.set(row.id, row);
   for (const id of gone) rows.delete(id);
-  for (const row of [...renewed, ...changes.transactions]) rows.set(row.id, row);
+  for (const row of changes.transactions) rows.set(row.id, row);
   return rows;
 }
 
