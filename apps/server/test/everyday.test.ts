@@ -1,4 +1,3 @@
-import { MAX_PAYEES } from '@bank/contract/payees';
 import { expect, test } from 'vitest';
 import { useBank } from './support/bank';
 import { moneyCustomer, outcome } from './support/money';
@@ -22,7 +21,7 @@ test('the same payee twice is the first, however it is typed, and payees have a 
   await bank.sql(
     "insert into payees (user_id, kind, name, account_ref) select $1, 'company', 'Shop', generate_series(3, $2)",
     user.userId,
-    MAX_PAYEES,
+    500,
   );
   expect(await outcome(add('One more', '212 555 0144'))).toBe('too_many_payees');
 });

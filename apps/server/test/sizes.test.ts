@@ -26,9 +26,9 @@ test('a list that is sent whole stops at its limit, with a sentence', async () =
     ],
     [
       '/alerts',
-      '500 alerts',
+      '200 alerts',
       (n) => ({ accountId: user.checking.id, threshold: `${n}` }),
-      499,
+      199,
       'balance_alerts (user_id, account_id, threshold) select user_id, id, n',
     ],
     [

@@ -5,8 +5,6 @@ import { refusal, type Refusal } from './refusal';
 export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 
-export const MAX_ALERTS = 200;
-
 /** What became of an alert's latest push. It is `unsent` when no phone could take it. */
 export const PUSH_OUTCOMES = ['pending', 'sent', 'failed', 'unsent'] as const;
 

@@ -4,8 +4,6 @@ import { checkLine, nameKey, tidy } from './text';
 export const PAYEE_KINDS = ['company', 'person'] as const;
 export type PayeeKind = (typeof PAYEE_KINDS)[number];
 
-export const MAX_PAYEES = 500;
-
 /** What the bank needs in order to pay someone. */
 export interface PayeeDetails {
   kind: PayeeKind;

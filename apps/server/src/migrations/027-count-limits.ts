@@ -18,5 +18,6 @@ end $$;
 ${limit('accounts', 'outside accounts', 250, 'new.is_external')}
 ${limit('tags', 'tags', 2000)}
 ${limit('tag_rules', 'rules', 2000)}
-${limit('balance_alerts', 'alerts', 500)}
+${limit('balance_alerts', 'alerts', 200)}
+${limit('payees', 'payees', 500)}
 `;

@@ -1,6 +1,5 @@
-import { checkThreshold, MAX_ALERTS } from '@bank/contract/alerts';
+import { checkThreshold } from '@bank/contract/alerts';
 import { toCents } from '@bank/contract/money';
-import { refusal } from '@bank/contract/refusal';
 import type { AlertFields, BalanceAlert } from '@bank/contract/wire/alerts';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
@@ -8,8 +7,6 @@ import { deleteOwn } from '../../core/database/own-rows';
 import { lockUserList } from '../../core/database/user-lock';
 import { conflict, enforce, notFound } from '../../core/errors';
 import { readAccount } from '../accounts/queries';
-
-const TOO_MANY = refusal('too_many_alerts', `You can have up to ${MAX_ALERTS} alerts. Delete one first`);
 
 const lastPush = sql<BalanceAlert['lastPush']>`case when last_fired_at is not null then (
   select case when bool_or(state = 'sent') then 'sent' when bool_or(state = 'pending') then 'pending'
@@ -47,7 +44,6 @@ async function checkAmongAlerts(db: Database, userId: string, { accountId, thres
 export async function addAlert(db: Database, userId: string, fields: AlertFields): Promise<string> {
   const { alerts, twin } = await checkAmongAlerts(db, userId, fields);
   if (twin) return (await editAlert(db, userId, twin.id, { enabled: fields.enabled ?? true })).id;
-  if (alerts.length >= MAX_ALERTS) enforce(TOO_MANY);
   return (await db.insertInto('balanceAlerts').values(fields).returning('id').executeTakeFirstOrThrow()).id;
 }
 

@@ -1,4 +1,4 @@
-import { checkPayee, MAX_PAYEES, samePayee, tidyPayee } from '@bank/contract/payees';
+import { checkPayee, samePayee, tidyPayee } from '@bank/contract/payees';
 import { refusal } from '@bank/contract/refusal';
 import type { Payee, PayeeFields } from '@bank/contract/wire/payees';
 import { sql } from 'kysely';
@@ -16,8 +16,6 @@ const LINK_NOT_OUTSIDE = refusal(
   'Link an outside account. To pay an account at this bank, make a transfer',
   'linkedAccountId',
 );
-
-const TOO_MANY = refusal('too_many_payees', `You can save up to ${MAX_PAYEES} payees. Delete one first`);
 
 async function validPayee(db: Database, userId: string, { linkedAccountId, ...fields }: PayeeFields) {
   const payee = tidyPayee(fields);
@@ -49,7 +47,6 @@ export async function addPayee(db: Database, userId: string, fields: PayeeFields
   if (twin && payee.linkedAccountId)
     await editPayee(db, userId, twin.id, { linkedAccountId: payee.linkedAccountId });
   if (twin) return twin.id;
-  if (saved.length >= MAX_PAYEES) enforce(TOO_MANY);
   const added = db.insertInto('payees').values({ userId, ...payee });
   return (await added.returning('id').executeTakeFirstOrThrow()).id;
 }
