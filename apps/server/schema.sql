@@ -2924,7 +2924,9 @@ CREATE TRIGGER keep_due_minimum BEFORE UPDATE OF scheduled_min_version ON app_pl
 
 CREATE TRIGGER limit_count AFTER INSERT ON accounts FOR EACH ROW WHEN (new.is_external) EXECUTE FUNCTION limit_count('outside accounts', '250', 'is_external');
 
-CREATE TRIGGER limit_count AFTER INSERT ON balance_alerts FOR EACH ROW WHEN (true) EXECUTE FUNCTION limit_count('alerts', '500', 'true');
+CREATE TRIGGER limit_count AFTER INSERT ON balance_alerts FOR EACH ROW WHEN (true) EXECUTE FUNCTION limit_count('alerts', '200', 'true');
+
+CREATE TRIGGER limit_count AFTER INSERT ON payees FOR EACH ROW WHEN (true) EXECUTE FUNCTION limit_count('payees', '500', 'true');
 
 CREATE TRIGGER limit_count AFTER INSERT ON tag_rules FOR EACH ROW WHEN (true) EXECUTE FUNCTION limit_count('rules', '2000', 'true');
 
