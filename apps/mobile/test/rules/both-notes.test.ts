@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { bothNotes } from '../../src/features/notes/domain/both-notes';
+import { bothNotes } from '../../src/features/notes/application/both-notes';
 
 const LONG = 'Dinner with the client and her team. '.repeat(7).trim();
 

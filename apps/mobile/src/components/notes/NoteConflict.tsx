@@ -1,7 +1,7 @@
 import { checkNote, storedNote } from '@bank/contract/notes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { bothNotes } from '../../features/notes/domain/both-notes';
+import { bothNotes } from '../../features/notes/application/both-notes';
 import { radius, space } from '../../theme/tokens';
 import { Notice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
