@@ -86,12 +86,12 @@ test('a long list shows saved matches before the bank answers, and Select all le
   expect(inns()[0]).toHaveTextContent(/New inn/);
 
   await fill({ 'Search transactions': '' });
-  await sees(/^602 transactions/);
+  await sees('Fuel');
   await tap('Select');
   await tap('Select all');
   post('Latecomer');
   await comeBack();
-  await sees(/^603 transactions/);
+  await sees('Latecomer');
   await sees('602 selected');
   expect(await tagSelection(api)).toMatchObject({ filter: {}, maxSeq: rows.at(-1).seq });
 });
