@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { tagChange } from './bulk-tags';
-import { id, listOf, money, pageQuery, text } from './common';
+import { id, listOf, pageQuery, text } from './common';
 import type { EndpointTable } from './endpoint';
+import { total } from './totals';
 import { transactionFilter } from './transactions';
 
 const scope = transactionFilter.pick({ accountId: true, from: true, to: true });
@@ -11,7 +12,7 @@ export type UntaggedQuery = z.output<typeof untaggedQuery>;
 const untaggedMerchant = z.object({
   merchant: z.string(),
   count: z.number(),
-  spent: money,
+  spent: total,
   suggestedTag: z.string().nullable().describe('A tag name, which the user may not have yet'),
 });
 export type UntaggedMerchant = z.output<typeof untaggedMerchant>;

@@ -4,7 +4,7 @@ import type { EndpointTable } from './endpoint';
 import { attachment, tagLabel, transactionFilter } from './transactions';
 
 /** A sum can have more digits than one amount. */
-const total = z.string().regex(/^-?\d+\.\d\d$/);
+export const total = z.string().regex(/^-?\d+\.\d\d$/);
 const spent = total.describe('Money out less money in, without transfers');
 
 const figures = z.object({
