@@ -92,6 +92,7 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'GET /accounts/{id}/imports': at(ids.outside),
     'GET /imports/{id}': at(ids.import),
     'DELETE /imports/{id}': at(ids.import),
+    'GET /imports/samples': plain,
     'GET /net-worth': plain,
     'GET /transfer-suggestions': plain,
     'PATCH /transfer-suggestions': sending({ fromId: ids.moneyOut, toId: ids.moneyIn, isTransfer: true }),
