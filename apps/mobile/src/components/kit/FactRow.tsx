@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     flexWrap: 'wrap',
+    alignContent: 'center',
     columnGap: space.gutter,
   },
   value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
