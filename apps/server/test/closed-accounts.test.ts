@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { useBank } from './support/bank';
-import { moneyCustomer, outcome } from './support/money';
+import { holdAccount, moneyCustomer, outcome } from './support/money';
 
 const bank = useBank();
 beforeEach(() => bank.setNow('2026-05-10T15:00:00Z'));
@@ -44,6 +44,18 @@ test('closing fails the scheduled items from and to the account, with a reason',
     failed,
     { status: 'scheduled' },
   ]);
+});
+
+test('an edit that meets the closing of its account is told that it is too late', async () => {
+  const user = await moneyCustomer(bank);
+  const { id } = (await user.transfer('1', { scheduledFor: '2026-05-20' })).body;
+  const letGo = await holdAccount(bank, user.savings);
+  const closing = bank.run('account', 'close', user.savings.id);
+  await bank.untilWaiting(1);
+  const editing = user.patch(`/movements/${id}`, { amount: '2' });
+  await bank.untilWaiting(2);
+  await letGo();
+  expect([(await closing).code, await outcome(editing)]).toEqual([0, 'not_editable']);
 });
 
 test('an account that closes on a later day works until then', async () => {

@@ -137,6 +137,38 @@ describe('a line with a reference', () => {
     expect((await user.balances())[0]).toBe(balance);
   });
 
+  test('completes a scheduled payment that the core has made, whatever our own checks would say', async () => {
+    const user = await core.member();
+    const { id, confirmationCode } = (await user.pay('1200.00', { scheduledFor: '2026-03-11' })).body;
+    await user.feed([`1,@c,2026-03-10,-1200.00,BILL,,,${confirmationCode}`]);
+    expect(await user.movement(id)).toMatchObject({ status: 'completed' });
+    expect((await user.balances())[0]).toBe('-200.00/-200.00');
+  });
+
+  test.each(['pending', 'posted'])(
+    'counts once when its %s line comes again with the reference',
+    async (status) => {
+      const { user, id, debit } = await withTransfer();
+      const bare = (status) => `d,@c,2026-03-10,-150.00,XFER OUT,${status}`;
+      for (const line of [bare(status), debit(status), bare('posted')]) await user.feed([line]);
+      expect(await user.feed([debit(status), bare(status)])).toEqual(counts(0, 0, 2));
+      expect(await user.balances()).toEqual(['850.00/850.00', '150.00/150.00']);
+      expect(await user.movement(id)).toMatchObject({ status: 'completed' });
+    },
+  );
+
+  test.each([
+    ['only its pending line', (code) => [code, '']],
+    ['only its posted line', (code) => ['', code]],
+  ])('is reported for a failed item when %s has the reference', async (_, references) => {
+    const { user, id, code } = await withTransfer();
+    const [pending, posted] = references(code);
+    await user.feed([`d,@c,2026-03-10,-150.00,XFER OUT,pending,,${pending}`]);
+    await bank.cli('movement', id, 'failed');
+    const { said } = await user.attempt('transactions', [`d,@c,2026-03-10,-150.00,XFER OUT,,,${posted}`]);
+    expect(said).toEqual([expect.stringContaining(`line 2: reference "${code}"`)]);
+  });
+
   test.each(['processing', 'completed', 'posted'])('fails a %s transfer when it is void', async (state) => {
     const { user, id, debit, credit } = await withTransfer();
     if (state === 'completed') await bank.cli('movement', id, 'completed');

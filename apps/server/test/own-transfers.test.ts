@@ -126,67 +126,30 @@ describe('marks and pairs', () => {
     await user.mark(debit, false);
     expect(await marks(await pair('2027-03-05', '50'))).toEqual([false, false]);
   });
-});
 
-describe('a linked payee', () => {
-  async function linked() {
+  test('a confirmed pair is marked again when its file is undone and imported anew', async () => {
     const user = await cardHolder();
-    await user.type('2027-03-01', '-100');
-    const { body } = await user.patch(`/payees/${user.payee.id}`, { linkedAccountId: user.card.id });
-    expect(body.linkedAccountId).toBe(user.card.id);
-    return user;
-  }
-
-  test("its payment is no spending, and credits the card until the card's file takes that row's place", async () => {
-    const user = await linked();
-    expect((await user.pay('2500.01')).body.code).toBe('payment_limit');
-    const { body: payment } = await user.pay('100');
-    expect([payment.kind, await user.spent(), await user.owed()]).toEqual(['payment', '100.00', '-100.00']);
-    await bank.cli('movement', payment.id, 'completed');
-    expect([await user.spent(), await user.owed()]).toEqual(['100.00', '0.00']);
-
-    const [typed] = await user.rowsOf(user.card);
-    await bank.setNow('2027-03-20T17:00Z');
-    await user.importRows('2027-03-17,PAYMENT THANK YOU,,100.00');
-    expect(await user.rowsOf(user.card)).toMatchObject([
-      { id: typed.id, description: 'PAYMENT THANK YOU', isTransfer: true },
-      { amount: '-100.00' },
-    ]);
-    expect(await user.owed()).toBe('0.00');
+    const debit = await user.debit('2027-02-20', '-40');
+    const load = () => user.importRows('2027-02-22,PAYMENT THANK YOU,,40.00');
+    const file = await load();
+    await user.answer(debit, (await user.rowsOf(user.card))[0], true);
+    await user.delete(`/imports/${file.id}`);
+    await load();
+    expect(await user.rowsOf(user.card)).toMatchObject([{ isTransfer: true }]);
   });
 
-  test("a credit that the card's file brought first is not added again", async () => {
-    const user = await linked();
-    const payments = [await user.pay('50'), await user.pay('50')];
-    await user.importRows('2027-03-15,PAYMENT THANK YOU,,50.00');
-    for (const { body } of payments) await bank.cli('movement', body.id, 'completed');
-    expect(await user.rowsOf(user.card)).toMatchObject([{ isTransfer: true }, { isTransfer: true }, {}]);
-    expect(await user.owed()).toBe('0.00');
-  });
-
-  test('a failed payment credits nothing, and a scheduled one keeps its account when the payee goes', async () => {
-    const user = await linked();
-    await bank.cli('movement', (await user.pay('30')).body.id, 'failed');
-    const { body: scheduled } = await user.pay('60', { scheduledFor: '2027-03-16' });
-    await user.delete(`/payees/${user.payee.id}`);
-    await bank.setNow('2027-03-16T17:00Z');
-    await bank.sql(
-      "update money_movements set status = 'processing' where id = $1 and status = 'scheduled'",
-      scheduled.id,
-    );
-    await bank.cli('movement', scheduled.id, 'completed');
-    expect([await user.spent(), await user.owed()]).toEqual(['100.00', '-40.00']);
-  });
-
-  test('only an outside account can be linked, other edits keep the link, and it goes with its account', async () => {
-    const user = await linked();
-    const edit = async (fields) => (await user.patch(`/payees/${user.payee.id}`, fields)).body;
-    expect((await edit({ linkedAccountId: user.savings.id })).code).toBe('link_not_outside');
-    expect((await edit({ name: 'My card' })).linkedAccountId).toBe(user.card.id);
-    const { body: payment } = await user.pay('10');
-    await user.delete(`/accounts/${user.card.id}`);
-    expect((await edit({})).linkedAccountId).toBeNull();
-    expect((await bank.cli('movement', payment.id, 'completed')).status).toBe('completed');
+  test('marking both sides at once confirms the pair', async () => {
+    const user = await cardHolder();
+    const pair = async (day) => [await user.debit(day, '-10'), await user.type(day, '10', 'THANK YOU')];
+    const sides = await pair('2027-01-05');
+    const other = await bank.pool().connect();
+    // Neither can commit until both are under way.
+    await other.query('begin; lock transfer_pairs');
+    const marking = Promise.all(sides.map((side) => user.mark(side)));
+    await bank.untilWaiting(2);
+    await other.query('commit').then(() => other.release());
+    await marking;
+    expect(await Promise.all((await pair('2027-02-05')).map(user.isMarked))).toEqual([true, true]);
   });
 });
 

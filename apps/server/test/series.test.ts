@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { openDatabase } from '../src/core/database/connection';
 import { startDueMovements } from '../src/features/movements/due';
@@ -189,6 +190,15 @@ test('an edit meets the rules of a new item, without counting against itself', a
   ])
     expect(await outcome(user.patch(`/movements/${id}`, edits)), JSON.stringify(edits)).toBe(expected);
   expect((await user.balances())[0]).toBe('0.00/2000.00');
+});
+
+test("a run leaves its connection's settings as it found them", async () => {
+  const single = openDatabase(bank.env().DATABASE_URL, 1, { idle_in_transaction_session_timeout: 7000 });
+  const settings = async () => (await sql`select name, setting from pg_settings`.execute(single)).rows;
+  const before = await settings();
+  await startDueMovements({ db: single });
+  expect(await settings()).toEqual(expect.arrayContaining(before));
+  await single.destroy();
 });
 
 test('a series without a sound end is refused', async () => {

@@ -38,14 +38,17 @@ alter table accounts enable trigger user;
 
 create table feed_runs (kind text primary key, finished_at timestamptz not null);
 
+-- The age of the file that this transaction loads. Null outside the feed.
+create function feed_as_of() returns timestamptz language sql stable
+  return nullif(current_setting('bank.as_of', true), '')::timestamptz;
+
 -- When each value was last stated, by a file or by hand, so that an older file leaves it alone.
 create table value_times (row_id uuid, field text, as_of timestamptz not null, primary key (row_id, field));
 
 create function note_value_times() returns trigger language plpgsql as $$
 begin
   insert into value_times
-  select (to_jsonb(new) ->> tg_argv[0])::uuid, field,
-    coalesce(nullif(current_setting('bank.as_of', true), '')::timestamptz, now())
+  select (to_jsonb(new) ->> tg_argv[0])::uuid, field, coalesce(feed_as_of(), now())
   from unnest(tg_argv[1:]) field where to_jsonb(new) -> field <> to_jsonb(old) -> field
   on conflict (row_id, field) do update set as_of = excluded.as_of;
   return null;
@@ -164,11 +167,13 @@ begin
   case old.status || ' to ' || new.status
     when 'scheduled to cancelled', 'scheduled to failed' then null;
     when 'scheduled to processing' then
-      -- The feed may start one early: the core has then moved the money already.
-      if new.scheduled_for > bank_today() and coalesce(current_setting('bank.as_of', true), '') = '' then
-        perform refuse(409, 'not_due', 'This movement is not due until ' || new.scheduled_for);
+      -- When the feed starts one, the core has moved the money already, so nothing is left to check.
+      if feed_as_of() is null then
+        if new.scheduled_for > bank_today() then
+          perform refuse(409, 'not_due', 'This movement is not due until ' || new.scheduled_for);
+        end if;
+        new.failure_reason := reason_not_to_start(new);
       end if;
-      new.failure_reason := reason_not_to_start(new);
       if new.failure_reason is null then new.debit_id := hold_funds(new); end if;
       if new.debit_id is null then
         new.status := 'failed';

@@ -119,7 +119,7 @@ begin
     coalesce('Payment to ' || (item.payee ->> 'name'),
       'Transfer to ' || (select nickname from accounts where id = item.to_account_id)),
     item.memo, 'pending', item.kind = 'transfer'
-  from accounts where id = item.from_account_id and available_balance >= item.amount
+  from accounts where id = item.from_account_id and (available_balance >= item.amount or feed_as_of() is not null)
   returning id into hold;
   return hold;
 end $$;

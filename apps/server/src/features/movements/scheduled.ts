@@ -16,10 +16,19 @@ const WHAT_HAPPENED = {
   cancelled: 'has already been cancelled',
 };
 
-function requireScheduled({ kind, status }: Movement, code: 'not_cancellable' | 'not_editable'): void {
-  if (status === 'scheduled') return;
+type TooLate = 'not_cancellable' | 'not_editable';
+
+function requireScheduled(item: Movement, code: TooLate): Movement {
+  const { kind, status } = item;
+  if (status === 'scheduled') return item;
   const action = code === 'not_cancellable' ? 'cancel' : 'change';
   throw conflict(code, `Too late to ${action}: this ${kind} ${WHAT_HAPPENED[status]}`, { status });
+}
+
+/** A scheduled item is locked after its accounts and a sent one ahead of them, so this never waits for a sent one. */
+async function lockScheduled(db: Database, userId: string, id: string, code: TooLate): Promise<Movement> {
+  requireScheduled(await readMovement(db, userId, id), code);
+  return requireScheduled(await readMovement(db, userId, id, { lock: true }), code);
 }
 
 const updateItem = (db: Database, id: string) => db.updateTable('moneyMovements').where('id', '=', id);
@@ -45,7 +54,7 @@ export const cancelMovement = (db: Database, userId: string, id: string, endSeri
   inTransaction(db, async (db): Promise<Movement> => {
     const { seriesId } = await readMovement(db, userId, id);
     if (!endSeries || !seriesId || !(await stopSeries(db, userId, seriesId))) {
-      requireScheduled(await readMovement(db, userId, id, { lock: true }), 'not_cancellable');
+      await lockScheduled(db, userId, id, 'not_cancellable');
       await updateItem(db, id).set({ status: 'cancelled' }).execute();
     }
     return readMovement(db, userId, id);
@@ -64,14 +73,13 @@ async function startNow(
 
 export const editMovement = (db: Database, userId: string, id: string, edits: MovementEdits) =>
   inTransaction(db, async (db): Promise<Movement> => {
-    const before = await readMovement(db, userId, id, { lock: true });
-    requireScheduled(before, 'not_editable');
+    await lockMoney(db, userId);
+    const before = await lockScheduled(db, userId, id, 'not_editable');
     const { amount = before.amount, scheduledFor = before.scheduledFor, andLater = false } = edits;
     const memo = edits.memo === undefined ? undefined : tidyMemo(edits.memo);
     const after = { ...before, amount, scheduledFor };
     const isMoved = scheduledFor !== before.scheduledFor;
 
-    await lockMoney(db, userId);
     const today = await bankToday(db);
     enforce(checkMemo(memo));
     if (isMoved) enforce(checkMovementDay(scheduledFor, today));

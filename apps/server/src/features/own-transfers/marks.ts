@@ -4,6 +4,7 @@ import type { TransferPair } from '@bank/contract/wire/own-transfers';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import { sql } from 'kysely';
 import { inTransaction, selectValue, type Database } from '../../core/database/connection';
+import { lockUserList } from '../../core/database/user-lock';
 import { enforce } from '../../core/errors';
 import { readTransaction, rowColumns } from '../transactions/rows';
 
@@ -59,6 +60,7 @@ export async function describeTransfer(db: Database, userId: string, id: string)
 /** Marking the second side of a pair confirms it. */
 export const markTransfer = (db: Database, userId: string, id: string, isTransfer: boolean) =>
   inTransaction(db, async (db): Promise<Transaction> => {
+    await lockUserList(db, 'transfers', userId);
     const row = await readTransaction(db, userId, id);
     if (row.isTransfer === isTransfer) return row;
     await db.updateTable('transactions').set({ isTransfer }).where('id', '=', id).execute();
@@ -71,6 +73,7 @@ export const markTransfer = (db: Database, userId: string, id: string, isTransfe
 
 export const answerPair = (db: Database, userId: string, answer: TransferPair & { isTransfer: boolean }) =>
   inTransaction(db, async (db): Promise<void> => {
+    await lockUserList(db, 'transfers', userId);
     const from = await readTransaction(db, userId, answer.fromId);
     const to = await readTransaction(db, userId, answer.toId);
     const fits =
