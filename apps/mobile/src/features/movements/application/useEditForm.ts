@@ -1,6 +1,6 @@
 import { toDecimal } from '@bank/contract/money';
 import { tidyMemo } from '@bank/contract/movements';
-import type { Movement } from '@bank/contract/wire/movements';
+import type { Movement, MovementEdits } from '@bank/contract/wire/movements';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { lazy, object, string } from 'yup';
@@ -35,15 +35,12 @@ export function useEditForm(movement: Movement, onSaved: (saved: Movement) => vo
       memo: tidyMemo(values.memo),
     };
     if (!(await approvePayee({ ...movement, ...fields }))) return;
-    // The later ones take the amount and memo shown, which an earlier edit may have given to this one alone.
-    onSaved(
-      await editMovement(
-        movement.id,
-        values.scope === 'later'
-          ? { ...editsOf(fields), amount: fields.amount, memo: fields.memo, andLater: true }
-          : editsOf(fields),
-      ),
-    );
+    const edits: MovementEdits = editsOf(fields);
+    const andLater = values.scope === 'later';
+    // An untouched amount goes only if it is to leave now as shown, or an earlier edit gave it to this one alone.
+    if (fields.scheduledFor === known.today || (andLater && amount !== movement.repeat?.nextAmount))
+      edits.amount = fields.amount;
+    onSaved(await editMovement(movement.id, andLater ? { ...edits, memo: fields.memo, andLater } : edits));
   });
   return { form, submit, today: known.today };
 }
