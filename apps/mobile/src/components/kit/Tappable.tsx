@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { noteUse } from '../../core/in-use';
+import { noteTap } from './double-taps';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -15,6 +16,7 @@ export function Tappable({ style, role = 'button', disabled, onPress, ...rest }:
       onPress={(event) => {
         // A keyboard or a screen reader presses without a touch.
         noteUse();
+        noteTap(event);
         onPress?.(event);
       }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

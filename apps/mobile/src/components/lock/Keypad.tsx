@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { haptics } from '../../core/device/haptics';
 import { radius, shadow, space } from '../../theme/tokens';
 import { useSurface } from '../kit/Card';
+import { useFreshTap } from '../kit/double-taps';
 import { Icon, type IconName } from '../kit/Icon';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
@@ -25,10 +26,13 @@ export function Keypad({ onDigit, onErase, extraKey, compact }: Props) {
   const { t } = useTranslation();
   const surface = useSurface();
   const size = [styles.key, { height: compact ? 48 : 68 }];
-  const felt = (action: () => void) => () => {
-    haptics.tap();
-    action();
-  };
+  // A stray digit would cost one of the five tries.
+  const freshTap = useFreshTap();
+  const felt = (action: () => void) =>
+    freshTap(() => {
+      haptics.tap();
+      action();
+    });
   const digitKey = (digit: string) => (
     <Tappable
       key={digit}

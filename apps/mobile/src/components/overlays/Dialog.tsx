@@ -6,6 +6,7 @@ import { radius, space } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { ErrorNotice, OfflineNotice } from '../feedback/Notice';
 import { Button } from '../kit/Button';
+import { useFreshTap } from '../kit/double-taps';
 import type { IconName } from '../kit/Icon';
 import { IconTile } from '../kit/IconTile';
 import { Text } from '../kit/Text';
@@ -40,6 +41,7 @@ export function Dialog({
 }: Props) {
   const { t } = useTranslation();
   const [state, setState] = useState<{ busy?: boolean; failure?: string }>({});
+  const freshTap = useFreshTap();
   const confirm = async () => {
     setState({ busy: true });
     try {
@@ -85,7 +87,7 @@ export function Dialog({
                 label={labels.confirmLabel}
                 busy={state.busy}
                 needsConnection={needsConnection}
-                onPress={() => void confirm()}
+                onPress={freshTap(() => void confirm())}
                 style={styles.button}
               />
             </View>
