@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { Appearance as SystemAppearance } from 'react-native';
 import { create } from 'zustand';
 import { deviceEntry } from '../core/storage/device-storage';
 import { darkColors, lightColors, type Colors } from './colors';
@@ -20,10 +20,20 @@ export function chooseAppearance(appearance: Appearance): Promise<void> {
   return saved.write(appearance);
 }
 
-export function useIsDark(): boolean {
-  const appearance = useAppearance();
-  const system = useColorScheme();
+let system = SystemAppearance.getColorScheme();
+
+function isDark(): boolean {
+  const appearance = useAppearance.getState();
   return appearance === 'dark' || (appearance !== 'light' && system === 'dark');
 }
+
+/** One answer for all that is drawn, so that nothing is left in the old theme. */
+export const useIsDark = create(isDark);
+
+useAppearance.subscribe(() => useIsDark.setState(isDark(), true));
+SystemAppearance.addChangeListener(({ colorScheme }) => {
+  system = colorScheme;
+  useIsDark.setState(isDark(), true);
+});
 
 export const useColors = (): Colors => (useIsDark() ? darkColors : lightColors);
