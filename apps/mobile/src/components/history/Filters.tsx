@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounced } from '../../core/useDebounced';
 import type { History } from '../../features/history/application/useHistory';
-import { hasChips, NO_CHIPS, SWITCHES } from '../../features/history/domain/choices';
+import { SWITCHES } from '../../features/history/domain/choices';
 import { SearchField } from '../inputs/SearchField';
 import { Chip } from '../kit/Chip';
+import { ChipStrip, InView } from '../kit/ChipStrip';
 import { AmountChip } from './AmountChip';
-import { ChipStrip, InView } from './ChipStrip';
 import { PeriodChip } from './PeriodChip';
 import { TagsChip } from './TagsChip';
 
@@ -67,14 +67,6 @@ export function FilterChips({ choices, choose }: Props) {
           />
         </InView>
       ))}
-      {hasChips(choices) && (
-        <Chip
-          icon="close"
-          label={t('history.filters.clear')}
-          aria-label={t('history.filters.clearAll')}
-          onPress={() => choose(NO_CHIPS)}
-        />
-      )}
     </ChipStrip>
   );
 }

@@ -3,6 +3,7 @@ import { useSummary } from '../../features/history/application/totals';
 import type { History } from '../../features/history/application/useHistory';
 import { hasChips } from '../../features/history/domain/choices';
 import { useTags } from '../../features/tags/application/tags';
+import { ActiveFilters } from './ActiveFilters';
 import { FiguresBar } from './FiguresBar';
 import { FilterOffers } from './FilterOffers';
 import { FilterChips, SearchBox } from './Filters';
@@ -31,6 +32,7 @@ export function SearchableList({ history, accountName, children }: Props) {
     >
       <FilterChips {...history} />
       <FilterOffers {...history} />
+      {hasChips(choices) && <ActiveFilters {...history} />}
       {showsSums && <FiguresBar totals={totals} />}
     </HistoryList>
   );

@@ -48,32 +48,31 @@ export function PastImports({ accountId }: { accountId: string }) {
   return (
     <>
       <ErrorNotice message={lastingMessage(asking.error)} />
-      {items.length > 0 && (
-        <RowGroup caption={t('imports.past')}>
-          {items.map((item) => {
-            const name = fileNameInWords(item.fileName);
-            const added = t('imports.pastDetail', { count: item.added, time: formatInstant(item.createdAt) });
-            return (
-              <Row
-                key={item.id}
-                title={periodInWords(item) ?? name}
-                detail={item.from ? `${added}\n${name}` : added}
-                trailing={
-                  <Button
-                    compact
-                    variant="secondary"
-                    label={t('common.undo')}
-                    aria-label={t('imports.undoNamed', { name })}
-                    busy={asking.isPending && asking.variables === item.id}
-                    needsConnection
-                    onPress={() => asking.mutate(item.id)}
-                  />
-                }
-              />
-            );
-          })}
-        </RowGroup>
-      )}
+      <RowGroup caption={t('imports.past')}>
+        {items.map((item) => {
+          const name = fileNameInWords(item.fileName);
+          const added = t('imports.pastDetail', { count: item.added, time: formatInstant(item.createdAt) });
+          return (
+            <Row
+              key={item.id}
+              title={periodInWords(item) ?? name}
+              detail={item.from ? `${added}\n${name}` : added}
+              trailing={
+                <Button
+                  compact
+                  variant="secondary"
+                  label={t('common.undo')}
+                  aria-label={t('imports.undoNamed', { name })}
+                  busy={asking.isPending && asking.variables === item.id}
+                  needsConnection
+                  onPress={() => asking.mutate(item.id)}
+                />
+              }
+            />
+          );
+        })}
+        {items.length === 0 && <Row title={t('imports.noneYet')} />}
+      </RowGroup>
       {showOlder && <Button variant="link" label={t('imports.showOlder')} onPress={showOlder} />}
       {asking.data && <UndoDialog {...asking.data} onClose={asking.reset} />}
     </>

@@ -31,7 +31,7 @@ export function ActionSquares({ actions }: { actions: SquareAction[] }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.m },
-  action: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 6 },
+  action: { flexGrow: 1, minWidth: '19.5%', alignItems: 'center', gap: 6 },
   square: {
     width: 48,
     height: 48,

@@ -10,6 +10,7 @@ import { radius, shadow, space, TOUCH_TARGET } from '../../theme/tokens';
 import { LiveText } from '../feedback/announcements';
 import { Button } from '../kit/Button';
 import { useSurface } from '../kit/Card';
+import { useSingleTap } from '../kit/double-taps';
 import { IconTile } from '../kit/IconTile';
 import { Money } from '../kit/Money';
 import { SideBySide } from '../kit/SideBySide';
@@ -19,7 +20,6 @@ import { Sheet } from '../overlays/Sheet';
 import { tagTone } from '../tags/tag-looks';
 import { TagChip } from '../tags/TagChip';
 import { TagPicker } from '../tags/TagPicker';
-import { useSingleTap } from '../tags/useSingleTap';
 import { InitialTile } from '../transactions/MerchantTile';
 
 interface Props {
@@ -105,7 +105,7 @@ export function MerchantCard({ group, onOpen, onTag, onUndo }: Props) {
             label={action}
             aria-label={t('merchants.chooseFor', { action, merchant })}
             onPress={singleTap(() => setChoosing(true))}
-            style={styles.last}
+            style={tag ? styles.last : styles.first}
           />
         )}
       </View>
@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
   top: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: space.m },
   words: { flex: 1 },
   actions: { minHeight: TOUCH_TARGET, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  first: { marginLeft: -space.m },
   last: { marginLeft: 'auto', marginRight: -space.m },
 });

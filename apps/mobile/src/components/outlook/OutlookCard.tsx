@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBankToday } from '../../core/bank-day';
-import { formatDay } from '../../core/i18n/dates';
+import { formatNearDay } from '../../core/i18n/dates';
 import { useMovements } from '../../features/movements/application/movements';
 import { firstOverDailyLimit, firstShortfall, scheduledOf } from '../../features/movements/domain/outlook';
 import { usePolicy } from '../../features/update-gate/application/policy';
@@ -60,7 +60,10 @@ function DueRow({ movement }: { movement: Movement }) {
       icon={repeat ? 'repeat-outline' : 'calendar-outline'}
       tone="info"
       title={useRecipientName(movement)}
-      detail={t('outlook.due', { kind: t(`movements.kinds.${kind}`), day: formatDay(scheduledFor) })}
+      detail={t('outlook.due', {
+        kind: t(`movements.kinds.${kind}`),
+        day: formatNearDay(scheduledFor, useBankToday()),
+      })}
       trailing={<Money amount={toCents(amount)} />}
       onPress={() => navigation.navigate('Movement', { movement })}
     />
@@ -70,11 +73,12 @@ function DueRow({ movement }: { movement: Movement }) {
 function useWarningRow(accounts: Account[], movements: Movement[]): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'outlook' });
   const navigation = useNavigation();
-  const short = firstShortfall(accounts, movements, useBankToday());
+  const today = useBankToday();
+  const short = firstShortfall(accounts, movements, today);
   const overLimit = firstOverDailyLimit(movements, toCents(usePolicy().limits.dailyPayment));
   const movement = short?.movement ?? overLimit;
   if (!movement) return undefined;
-  const day = formatDay(short?.day ?? movement.scheduledFor);
+  const day = formatNearDay(short?.day ?? movement.scheduledFor, today);
   const words = short
     ? {
         title: t('short', { name: short.account.nickname, amount: formatMoney(short.amount) }),
@@ -94,6 +98,7 @@ function useWarningRow(accounts: Account[], movements: Movement[]): ReactNode {
 /** What went wrong, what is about to, and what leaves next. */
 export function OutlookCard({ accounts }: { accounts: Account[] }) {
   const movements = useMovements().items ?? [];
+  const { t } = useTranslation();
   const problems = useProblems();
   const urgent = [
     problems.length > 0 && <ProblemsRow key="problems" problems={problems} />,
@@ -102,7 +107,7 @@ export function OutlookCard({ accounts }: { accounts: Account[] }) {
   const due = scheduledOf(movements).slice(0, MAX_ROWS - urgent.length);
   if (urgent.length + due.length === 0) return null;
   return (
-    <RowGroup>
+    <RowGroup caption={t(urgent.length > 0 ? 'outlook.urgent' : 'outlook.coming')}>
       {urgent}
       {due.map((movement) => (
         <DueRow key={movement.id} movement={movement} />

@@ -83,7 +83,7 @@ export function ReceiptItem({ item: receipt }: { item: Receipt }) {
             onPress={() => navigation.navigate('FileReceipt', { receipt })}
             style={styles.choose}
           />
-          <DeleteReceiptButton id={receipt.id} disabled={busy} />
+          <DeleteReceiptButton id={receipt.id} disabled={busy || !online} />
         </View>
       )}
     </View>

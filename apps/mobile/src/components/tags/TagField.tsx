@@ -10,9 +10,10 @@ import type { ChosenTag } from '../../features/tags/domain/split';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../feedback/announcements';
 import { TextBox } from '../inputs/TextBox';
+import { ChipStrip } from '../kit/ChipStrip';
+import type { useSingleTap } from '../kit/double-taps';
 import { Icon } from '../kit/Icon';
 import { TagChip } from './TagChip';
-import type { useSingleTap } from './useSingleTap';
 
 export const TagChips = (props: ViewProps) => <View {...props} style={styles.chips} />;
 
@@ -41,6 +42,16 @@ export function TagField({ transactionId, label, applied, typed, onType, onChoos
     if (online && !checkTagName(typed))
       choose(tagNamed(offered, typed) ?? { name: tidy(typed), color: defaultTagColor(typed) });
   };
+  const offers = offered.map((tag) => (
+    <TagChip
+      key={tag.id}
+      hollow
+      tag={tag}
+      icon="add"
+      aria-label={t('tags.add', { name: tag.name })}
+      onPress={singleTap(() => choose(tag))}
+    />
+  ));
   return (
     <>
       <TextBox
@@ -56,18 +67,10 @@ export function TagField({ transactionId, label, applied, typed, onType, onChoos
         leading={<Icon name="pricetag-outline" size={18} ink="third" />}
       />
       {refusal && <ErrorText>{refusalMessage(refusal)}</ErrorText>}
-      {online && (offered.length > 0 || newName !== undefined) && (
+      {online && !typed && offers.length > 0 && <ChipStrip label={t('tags.suggestions')}>{offers}</ChipStrip>}
+      {online && typed !== '' && (offers.length > 0 || newName !== undefined) && (
         <TagChips role="group" aria-label={t('tags.suggestions')}>
-          {offered.map((tag) => (
-            <TagChip
-              key={tag.id}
-              hollow
-              tag={tag}
-              icon="add"
-              aria-label={t('tags.add', { name: tag.name })}
-              onPress={singleTap(() => choose(tag))}
-            />
-          ))}
+          {offers}
           {newName !== undefined && !refusal && (
             <TagChip
               hollow

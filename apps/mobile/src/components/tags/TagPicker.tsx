@@ -11,8 +11,8 @@ import { NotLoaded } from '../feedback/NotLoaded';
 import { SearchField } from '../inputs/SearchField';
 import { Chip } from '../kit/Chip';
 import { ChipRow } from '../kit/ChipRow';
+import { useSingleTap } from '../kit/double-taps';
 import { Text } from '../kit/Text';
-import { useSingleTap } from './useSingleTap';
 
 interface Props {
   /** By name, since a tag that is yet to be created has no id. */

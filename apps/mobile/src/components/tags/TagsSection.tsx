@@ -10,12 +10,12 @@ import { addTag, removeTag, useShownTags } from '../../features/tags/application
 import { space, TOUCH_TARGET } from '../../theme/tokens';
 import { toast } from '../feedback/toast';
 import { Button } from '../kit/Button';
+import { useSingleTap } from '../kit/double-taps';
 import { SectionCaption } from '../kit/RowGroup';
 import { Text } from '../kit/Text';
 import { DiscardGuard } from '../overlays/DiscardGuard';
 import { TagChip } from './TagChip';
 import { TagChips, TagField } from './TagField';
-import { useSingleTap } from './useSingleTap';
 
 /** The user's latest change. A removed tag's part of a split comes back with it. */
 type Change = Pick<RowTag, 'name' | 'amount'> & { added: boolean };

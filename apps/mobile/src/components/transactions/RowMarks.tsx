@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
 
-/** Says that a row has a note, how many photos, and if it leaves the balance alone. */
+/** Says that a row has a note, and how many photos. */
 export function RowMarks({ row }: { row: Transaction }) {
   const { note, attachmentCount: count } = row;
   const { t } = useTranslation();
@@ -24,11 +24,6 @@ export function RowMarks({ row }: { row: Transaction }) {
             </Text>
           )}
         </View>
-      )}
-      {row.alreadyCounted && (
-        <Text variant="caption" ink="third">
-          {t('accounts.alreadyCounted')}
-        </Text>
       )}
     </>
   );

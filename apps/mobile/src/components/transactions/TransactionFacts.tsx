@@ -44,17 +44,19 @@ export function TransactionFacts({ row }: { row: Transaction }) {
         <Pill label={t(`transactions.statuses.${status}`)} tone={STATUS_TONES[status]} />
         {row.isTransfer && <Pill label={t('movements.kinds.transfer')} tone="purple" />}
         {row.alreadyCounted && <Pill label={t('accounts.alreadyCounted')} />}
-        <Text variant="detail" ink="second">
-          {formatDay(row.postedAt)}
-        </Text>
-        {account && (
-          <Text variant="detail" ink="second" style={styles.account}>
-            {accountTitle(account)}
+        <View style={styles.facts}>
+          <Text variant="detail" ink="second">
+            {formatDay(row.postedAt)}
           </Text>
-        )}
+          {account && (
+            <Text variant="detail" ink="second" style={styles.account}>
+              {accountTitle(account)}
+            </Text>
+          )}
+        </View>
       </View>
       {merchant !== row.description && (
-        <Text variant="detail" ink="second" selectable>
+        <Text variant="caption" ink="third" selectable style={styles.bankText}>
           {row.description}
         </Text>
       )}
@@ -63,9 +65,17 @@ export function TransactionFacts({ row }: { row: Transaction }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.sheet },
+  card: { borderRadius: radius.sheet, gap: space.s },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   words: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: space.xs },
+  facts: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: space.xs,
+  },
+  bankText: { fontWeight: '400' },
   account: { flexShrink: 1 },
 });

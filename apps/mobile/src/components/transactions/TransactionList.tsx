@@ -8,7 +8,12 @@ import { formatDay } from '../../core/i18n/dates';
 import { useAccounts } from '../../features/accounts/application/accounts';
 import { isSelected, type Selection } from '../../features/history/domain/selection';
 import type { TransactionsState } from '../../features/transactions/application/useTransactions';
-import { sectionOf, withHeadings, type ListItem } from '../../features/transactions/domain/sections';
+import {
+  countedFrom,
+  sectionOf,
+  withHeadings,
+  type ListItem,
+} from '../../features/transactions/domain/sections';
 import { radius, space } from '../../theme/tokens';
 import { NotLoaded } from '../feedback/NotLoaded';
 import { usePullToRefresh } from '../feedback/refreshing';
@@ -81,6 +86,8 @@ export function TransactionList({
     [navigation],
   );
   const items = useMemo(() => withHeadings(list.rows ?? []), [list.rows]);
+  // It speaks of an account's balance, so a list of all accounts leaves it out.
+  const runStart = useMemo(() => (filter.accountId ? countedFrom(items) : -1), [filter.accountId, items]);
   const renderItem = useCallback(
     ({ item, index }: { item: ListItem; index: number }) => (
       <CardSlice first={index === 0} last={index === items.length - 1} ruled={!item.row}>
@@ -89,6 +96,7 @@ export function TransactionList({
             row={item.row}
             filter={filter}
             dated={sectionOf(item.row) !== 'day'}
+            counted={index === runStart ? 'fromHere' : index < runStart && item.row.alreadyCounted}
             accountName={accounts?.find(({ id }) => id === item.row.accountId)?.nickname}
             selected={selection && isSelected(selection, item.row)}
             onPress={(selection && onSelect) ?? onChoose ?? open}
@@ -99,7 +107,7 @@ export function TransactionList({
         )}
       </CardSlice>
     ),
-    [items.length, filter, accounts, selection, onSelect, onChoose, open],
+    [items.length, runStart, filter, accounts, selection, onSelect, onChoose, open],
   );
   const reach = list.reachesBackTo
     ? t('transactions.savedReach', { day: formatDay(list.reachesBackTo) })

@@ -26,6 +26,8 @@ interface Props {
   filter?: TransactionFilter;
   /** False under a heading that gives the day. */
   dated?: boolean;
+  /** Says that the account's balance already holds it, or it and every row below. */
+  counted?: boolean | 'fromHere';
   /** Shown in a list that spans accounts. */
   accountName?: string;
   /** Undefined unless the list is selecting rows. */
@@ -39,6 +41,7 @@ export const TransactionRow = memo(function TransactionRow({
   row,
   filter = {},
   dated = true,
+  counted,
   accountName,
   selected,
   onPress,
@@ -55,6 +58,7 @@ export const TransactionRow = memo(function TransactionRow({
     row.partsShrunk && t('transactions.partsShrunk'),
     dated && formatNearDay(row.postedAt, bankToday()),
     accountName,
+    counted && t(counted === true ? 'accounts.alreadyCounted' : 'accounts.countedFromHere'),
   ].filter(Boolean);
   return (
     <Tappable

@@ -38,10 +38,14 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
     );
   return (
     <Screen
-      header={<Header title={t('alerts.title')} actions={<RefreshButton onRefresh={refresh} />} />}
+      header={
+        <>
+          <Header title={t('alerts.title')} actions={<RefreshButton onRefresh={refresh} />} />
+          <OfflineBanner updatedAt={alerts.updatedAt} />
+        </>
+      }
       onRefresh={refresh}
     >
-      <OfflineBanner inset updatedAt={alerts.updatedAt} />
       <NotificationsOffBanner hasAlerts={Boolean(rows?.length)} />
       {!rows || !alerts.items ? (
         <NotLoaded error={alerts.error ?? accounts.error} refresh={refresh} />

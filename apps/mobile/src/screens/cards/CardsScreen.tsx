@@ -28,10 +28,14 @@ export function CardsScreen() {
   const actions = <RefreshButton onRefresh={refreshEverything} />;
   return (
     <Screen
-      header={<Header title={t('common.tabs.Cards')} onBack={null} actions={actions} />}
+      header={
+        <>
+          <Header title={t('common.tabs.Cards')} onBack={null} actions={actions} />
+          <OfflineBanner updatedAt={cards.updatedAt} />
+        </>
+      }
       onRefresh={refreshEverything}
     >
-      <OfflineBanner inset updatedAt={cards.updatedAt} />
       {!cards.items && <NotLoaded {...cards} />}
       {cards.items?.length === 0 && (
         <EmptyState icon="card-outline" title={t('cards.emptyTitle')} body={t('cards.emptyBody')} />

@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { RefreshButton } from '../../components/feedback/refreshing';
 import { SpendingCard } from '../../components/history/SpendingCard';
 import { TagBars } from '../../components/history/TagBars';
-import { Button } from '../../components/kit/Button';
+import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { Text } from '../../components/kit/Text';
 import { Header } from '../../components/layout/Header';
@@ -31,9 +31,13 @@ export function SpendingScreen({ route, navigation }: ScreenProps<'Spending'>) {
   return (
     <Screen
       onRefresh={refresh}
-      header={<Header title={t('history.spending.title')} actions={<RefreshButton onRefresh={refresh} />} />}
+      header={
+        <>
+          <Header title={t('history.spending.title')} actions={<RefreshButton onRefresh={refresh} />} />
+          <OfflineBanner />
+        </>
+      }
     >
-      <OfflineBanner inset />
       <SpendingCard spending={spending} period={period} onPeriod={setPeriod} />
       {totals.fromSaved && <Notice title={t('history.fromSaved')} />}
       {!summary && <NotLoaded {...totals} />}
@@ -47,17 +51,14 @@ export function SpendingScreen({ route, navigation }: ScreenProps<'Spending'>) {
       {summary && summary.byTag.length > 0 && (
         <>
           <TagBars totals={summary.byTag} earlier={spending.earlier?.byTag} onOpen={openTag} />
-          {summary.byTag.some(({ tagId }) => tagId === null) && (
-            <RowGroup>
-              <TagMerchantsRow period={period} />
-            </RowGroup>
-          )}
-          <Button
-            variant="secondary"
-            icon="list-outline"
-            label={t('history.spending.listAll')}
-            onPress={() => navigation.push('Search', { spending: true, period })}
-          />
+          <RowGroup>
+            {summary.byTag.some(({ tagId }) => tagId === null) && <TagMerchantsRow period={period} />}
+            <Row
+              icon="list-outline"
+              title={t('history.spending.listAll')}
+              onPress={() => navigation.push('Search', { spending: true, period })}
+            />
+          </RowGroup>
           <Text variant="detail" ink="second">
             {t('history.spending.method')}
           </Text>

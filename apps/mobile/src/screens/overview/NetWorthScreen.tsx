@@ -27,7 +27,7 @@ const sideOf = ({ currentBalance }: Account) => (toCents(currentBalance) < 0 ? '
 
 export function NetWorthScreen({ navigation }: ScreenProps<'NetWorth'>) {
   const { t } = useTranslation(undefined, { keyPrefix: 'netWorth' });
-  const { items: accounts = NO_ACCOUNTS, updatedAt } = useAccounts();
+  const accounts = useAccounts().items ?? NO_ACCOUNTS;
   const months = useWorthByMonth();
   const outdatedSince = useOutdatedSince(accounts);
   const worth = worthOfAccounts(accounts);
@@ -45,8 +45,15 @@ export function NetWorthScreen({ navigation }: ScreenProps<'NetWorth'>) {
     </View>
   );
   return (
-    <Screen header={<Header title={t('title')} />} onRefresh={refreshEverything}>
-      <OfflineBanner inset updatedAt={updatedAt} />
+    <Screen
+      header={
+        <>
+          <Header title={t('title')} />
+          <OfflineBanner />
+        </>
+      }
+      onRefresh={refreshEverything}
+    >
       <WorthByMonth now={worth} months={months.items ?? []} />
       {!months.items && <NotLoaded {...months} />}
       {(['assets', 'debts'] as const).map((side) => {

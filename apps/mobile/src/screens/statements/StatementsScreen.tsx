@@ -3,13 +3,13 @@ import { formatMoney, magnitude, toCents } from '@bank/contract/money';
 import type { Statement } from '@bank/contract/wire/statements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { accountTitle } from '../../components/accounts/account-looks';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { RefreshButton } from '../../components/feedback/refreshing';
 import { Chip } from '../../components/kit/Chip';
+import { ChipStrip } from '../../components/kit/ChipStrip';
 import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { Header } from '../../components/layout/Header';
@@ -20,7 +20,6 @@ import { useAccounts } from '../../features/accounts/application/accounts';
 import { useStatements } from '../../features/statements/application/statements';
 import { byYear } from '../../features/statements/domain/by-year';
 import type { ScreenProps } from '../../navigation/routes';
-import { space } from '../../theme/tokens';
 
 export function StatementsScreen({ route, navigation }: ScreenProps<'Statements'>) {
   const { t } = useTranslation();
@@ -49,23 +48,21 @@ export function StatementsScreen({ route, navigation }: ScreenProps<'Statements'
   return (
     <Screen header={header} onRefresh={refreshEverything}>
       {account && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-          <View role="radiogroup" aria-label={t('statements.account')} style={styles.chips}>
-            {choices.map((choice) => (
-              <Chip
-                key={choice.id}
-                role="radio"
-                label={
-                  isOpen(choice)
-                    ? accountTitle(choice)
-                    : t('accounts.closedTitle', { title: accountTitle(choice) })
-                }
-                selected={choice === account}
-                onPress={() => choose(choice.id)}
-              />
-            ))}
-          </View>
-        </ScrollView>
+        <ChipStrip role="radiogroup" label={t('statements.account')}>
+          {choices.map((choice) => (
+            <Chip
+              key={choice.id}
+              role="radio"
+              label={
+                isOpen(choice)
+                  ? accountTitle(choice)
+                  : t('accounts.closedTitle', { title: accountTitle(choice) })
+              }
+              selected={choice === account}
+              onPress={() => choose(choice.id)}
+            />
+          ))}
+        </ChipStrip>
       )}
       {missing && <NotLoaded {...missing} />}
       {!missing && years.length === 0 && (
@@ -98,9 +95,3 @@ export function StatementsScreen({ route, navigation }: ScreenProps<'Statements'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // It runs to the screen's edges, so that a chip cut off there shows that it scrolls.
-  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
-  chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.gutter },
-});

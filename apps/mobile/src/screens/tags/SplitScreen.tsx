@@ -9,6 +9,7 @@ import { ErrorNotice, OfflineNotice } from '../../components/feedback/Notice';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { Segmented } from '../../components/inputs/Segmented';
 import { Button } from '../../components/kit/Button';
+import { useSingleTap } from '../../components/kit/double-taps';
 import { Money } from '../../components/kit/Money';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { SideBySide } from '../../components/kit/SideBySide';
@@ -19,7 +20,6 @@ import { DiscardGuard, useFormExit } from '../../components/overlays/DiscardGuar
 import { ShareField, UntaggedShare } from '../../components/splits/ShareField';
 import { SplitBar } from '../../components/splits/SplitBar';
 import { TagField } from '../../components/tags/TagField';
-import { useSingleTap } from '../../components/tags/useSingleTap';
 import { useSplitForm } from '../../features/tags/application/useSplitForm';
 import { useTransaction } from '../../features/transactions/application/useTransaction';
 import type { ScreenProps } from '../../navigation/routes';

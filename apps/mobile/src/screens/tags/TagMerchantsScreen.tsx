@@ -20,8 +20,15 @@ export function TagMerchantsScreen({ route, navigation }: ScreenProps<'TagMercha
   const dates = useMemo(() => rangeOf(period, today), [period, today]);
   const { summary, fromSaved, refresh } = useSummary(dates, { breakdown: true });
   return (
-    <Screen header={<Header title={t('merchants.title')} />} onRefresh={refresh}>
-      <OfflineBanner inset />
+    <Screen
+      header={
+        <>
+          <Header title={t('merchants.title')} />
+          <OfflineBanner />
+        </>
+      }
+      onRefresh={refresh}
+    >
       <Card>
         <TaggedShare summary={fromSaved ? undefined : summary} />
         <ChipRow>

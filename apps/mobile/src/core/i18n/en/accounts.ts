@@ -27,6 +27,7 @@ export const accounts = {
   },
   enteredOn: 'Balance stated {{day}}',
   alreadyCounted: 'Already counted',
+  countedFromHere: 'Already counted, like all below',
   countsFrom: 'This changes the balance on {{day}}.',
   charge: 'Charge',
   payment: 'Payment',

@@ -25,6 +25,7 @@ export const history = {
     hasNote: 'Has note',
     hasPhoto: 'Has photo',
     noPhoto: 'No receipt',
+    active: 'Only: {{names}}',
     clear: 'Clear',
     clearAll: 'Clear filters',
     noMatchBody: 'Nothing passes all of these filters. Try removing one.',

@@ -1,7 +1,7 @@
 export const imports = {
   title: 'Import a file',
   action: 'Import file',
-  offer: 'From the other bank’s download, with no typing',
+  offer: 'The other bank’s download, no typing',
   howTitle: 'Bring in an account from another bank',
   howBody:
     'On the other bank’s site, download the account’s activity as OFX, QFX or CSV. Files may overlap: nothing is added twice.',
@@ -30,7 +30,7 @@ export const imports = {
   replaced_one: '1 takes the place of a transaction that you typed, and keeps its tags, note and photos.',
   replaced_other:
     '{{count, number}} take the place of transactions that you typed, and keep their tags, notes and photos.',
-  balanceAfter: 'Balance afterwards',
+  balanceAfter: 'Balance afterward',
   fileBalance: 'The file gives the balance on {{day}}.',
   olderBalance: 'The balance of {{day}} is no older than the file’s, so it stays in force.',
   noBalance: 'The file gives no balance. Only transactions after {{day}} change yours.',
@@ -55,6 +55,7 @@ export const imports = {
   pastDetail_one: '1 added at {{time}}',
   pastDetail_other: '{{count, number}} added at {{time}}',
   unnamed: 'Unnamed file',
+  noneYet: 'None yet',
   showOlder: 'Show older',
   undoNamed: 'Undo {{name}}',
   undoTitle: 'Undo this import?',

@@ -2,7 +2,7 @@ export const merchants = {
   others: 'Other purchases here',
   othersNotBought: 'Others with this name',
   title: 'Tag by merchant',
-  entry: 'Clear untagged spending, one tap for each merchant',
+  entry: 'Untagged spending, one tap each',
   intro: 'One tap tags a merchant’s purchases in these dates, and all of its future ones.',
   left: 'Left to tag',
   share: '{{percent}}% of spending is tagged',

@@ -13,6 +13,8 @@ export const outlook = {
   overLimit: 'Payments on {{day}} pass the daily limit',
   overLimitDetail: 'Move one to another day, or it will fail',
   due: '{{kind}} on {{day}}',
+  urgent: 'Needs attention',
+  coming: 'Coming up',
   toReview: 'To review',
   actions: { open: 'Transfer, pay and more', transfer: 'Transfer', pay: 'Pay', statements: 'Statements' },
 } as const;

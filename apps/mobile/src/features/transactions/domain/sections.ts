@@ -27,3 +27,13 @@ export function withHeadings(rows: readonly Transaction[]): ListItem[] {
   }
   return items;
 }
+
+/** Up to this many, each row says so itself. */
+const SHORT_RUN = 5;
+
+/** Where the rows that are all already counted begin, as after an import. It is past the end unless they are many. */
+export function countedFrom(items: readonly ListItem[]): number {
+  const counted = items.map(({ row }) => row?.alreadyCounted);
+  const start = counted.indexOf(true, counted.lastIndexOf(false) + 1);
+  return start >= 0 && counted.slice(start).filter(Boolean).length > SHORT_RUN ? start : items.length;
+}

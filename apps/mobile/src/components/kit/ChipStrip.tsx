@@ -4,8 +4,14 @@ import { space } from '../../theme/tokens';
 
 const Reveal = createContext<(right: number) => void>(() => undefined);
 
+interface Props {
+  label: string;
+  role?: 'group' | 'radiogroup';
+  children: ReactNode;
+}
+
 /** One line of chips that scrolls sideways. */
-export function ChipStrip({ label, children }: { label: string; children: ReactNode }) {
+export function ChipStrip({ label, role = 'group', children }: Props) {
   const strip = useRef<ScrollView>(null);
   const seen = useRef({ x: 0, width: Infinity });
   const reveal = useCallback((right: number) => {
@@ -16,7 +22,7 @@ export function ChipStrip({ label, children }: { label: string; children: ReactN
     <ScrollView
       ref={strip}
       horizontal
-      role="group"
+      role={role}
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
