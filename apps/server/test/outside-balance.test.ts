@@ -1,6 +1,7 @@
+import { addDays } from '@bank/contract/days';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { useBank } from './support/bank';
-import { outsideAccount } from './support/outside';
+import { ofxOf, outsideAccount } from './support/outside';
 
 const bank = useBank();
 const TODAY = '2026-11-20';
@@ -67,6 +68,37 @@ test("a row that is moved across the balance's day follows the rule, and otherwi
   expect(await balanceAfter({ postedAt: '2026-12-03' })).toBe('500.00');
   expect(await balanceAfter({ postedAt: TODAY })).toBe('475.00');
 });
+
+test.each([[undefined], [['2026-11-15', '9.00']]])(
+  "typed rows that a file moves around the balance's day follow the rule, and come back as they were (its balance: %j)",
+  async (balance) => {
+    const around = (days) => addDays('2026-11-10', days);
+    const account = await outsideAccount(user);
+    const lines = [];
+    const typeEach = async (fieldsOf) => {
+      for (const typed of [-1, 0, 1]) {
+        for (const filed of [-1, 0, 1]) {
+          const { amount } = await account.type(around(typed), `-${lines.length + 1}`, fieldsOf(typed));
+          lines.push([around(filed), amount, 'POSTED']);
+        }
+      }
+    };
+    await typeEach(() => ({}));
+    await account.edit({ currentBalance: '500.00', balanceAsOf: around(0) });
+    await typeEach(() => ({}));
+    await typeEach((typed) => ({ alreadyCounted: typed >= 0 }));
+    const before = [await account.balance(), await account.rows()];
+
+    const file = ofxOf([...lines, [around(-5), '0.50', 'Interest']], { balance });
+    const { balanceAfter } = await account.preview(file);
+    const { body: imported } = await account.import(file);
+    expect([imported.added, await account.balance()]).toEqual([1, balanceAfter]);
+    for (const row of (await account.rows()).filter(({ amount }) => amount >= -9))
+      expect(row.alreadyCounted, row.amount).toBe(row.postedAt <= (balance?.[0] ?? around(0)));
+    await user.delete(`/imports/${imported.id}`);
+    expect([await account.balance(), await account.rows()]).toEqual(before);
+  },
+);
 
 test('changing the type or the name touches no row', async () => {
   const account = await outsideAccount(user, { type: 'savings' });

@@ -65,6 +65,7 @@ export async function planImport(
   const held = from && to ? await heldRowsAround(db, account.id, from, to) : [];
   const { seen, replacing } = await matchRows(rows, held, layout);
 
+  const inForce = await balanceInForce(db, account.id);
   const plan: Plan = { fresh: [], seen: [], replaced: [] };
   const lacked = new Set(held);
   await inTurns(rows, (row) => {
@@ -72,8 +73,12 @@ export async function planImport(
     if (!before) return void plan.fresh.push(row);
     lacked.delete(before);
     if (seen.has(row)) return void plan.seen.push(before);
-    const sightings = [...(before.sightings ?? [lastSighting(before)]), sightingOf(row, layout)];
-    plan.replaced.push({ before, after: resighted(before, sightings, account.balanceAsOf) });
+    const counted = { balanceSeq: inForce.seq, already: before.alreadyCounted };
+    const sightings = [
+      ...(before.sightings ?? [{ ...lastSighting(before), counted }]),
+      sightingOf(row, layout),
+    ];
+    plan.replaced.push({ before, after: resighted(before, sightings, inForce) });
   });
 
   const balance = balanceOf(statement, today);

@@ -8,6 +8,8 @@ import type { FileRow } from './reading/statement';
 /** A row as one layout of file wrote it. These are its identity, so the user is free to edit the row itself. */
 export interface Sighting extends FileRow {
   layout: string;
+  /** Of a typed row: whether the stated balance of that time held it, for Undo. */
+  counted?: { balanceSeq: number; already: boolean };
 }
 
 /** The layout of what the user typed, which is kept when a file's row takes its place. */
@@ -70,8 +72,19 @@ export async function heldRowsAround(db: Database, accountId: string, from: Day,
   return rows;
 }
 
+interface BalanceInForce {
+  seq: number;
+  day: Day;
+}
+
+function isCountedOn(day: Day, row: HeldRow, { counted }: Sighting, balance: BalanceInForce): boolean {
+  if (day === row.postedAt) return row.alreadyCounted;
+  if (counted?.balanceSeq === balance.seq) return counted.already;
+  return day === balance.day || countedAfterMove(row, day, balance.day);
+}
+
 /** The row with other sightings. It shows the last of them, except where the user has edited it. */
-export function resighted(row: HeldRow, sightings: Sighting[], balanceAsOf: Day): HeldRow {
+export function resighted(row: HeldRow, sightings: Sighting[], balance: BalanceInForce): HeldRow {
   const before = lastSighting(row);
   const after = sightings.at(-1) ?? before;
   const postedAt = row.postedAt === before.day ? after.day : row.postedAt;
@@ -79,7 +92,7 @@ export function resighted(row: HeldRow, sightings: Sighting[], balanceAsOf: Day)
     ...row,
     postedAt,
     description: row.description === before.description ? after.description : row.description,
-    alreadyCounted: countedAfterMove(row, postedAt, balanceAsOf),
+    alreadyCounted: isCountedOn(postedAt, row, after, balance),
     sightings: after.layout === TYPED ? null : sightings,
   };
 }

@@ -1,7 +1,7 @@
 import type { UndoEffect } from '@bank/contract/wire/imports';
 import { sql } from 'kysely';
 import { inTransaction, type Database } from '../../core/database/connection';
-import { lockWholeAccount } from '../accounts/outside-accounts';
+import { balanceInForce, lockWholeAccount } from '../accounts/outside-accounts';
 import { readImport } from './queries';
 import { inBatches, resighted, saveResighted, selectHeldRows } from './sightings';
 
@@ -32,19 +32,22 @@ export const undoEffect = (db: Database, importId: string): Promise<UndoEffect> 
 export function undoImport(db: Database, userId: string, id: string): Promise<void> {
   return inTransaction(db, async (db) => {
     const { accountId, layout } = await readImport(db, userId, id);
-    const { balanceAsOf } = await lockWholeAccount(db, userId, accountId);
-    const released = await releasedBy(id).execute(db);
-    for (const batch of inBatches(released.rows)) {
-      const inBatch = sql<boolean>`id = any(${batch.map((row) => row.id)})`;
+    await lockWholeAccount(db, userId, accountId);
+    const released = (await releasedBy(id).execute(db)).rows.map((row) => row.id);
+    const batches = [...inBatches(released)].map((ids) => sql<boolean>`id = any(${ids})`);
+    for (const inBatch of batches)
       await db.deleteFrom('transactions').where(inBatch).where(hasNoOtherSource).execute();
+    // Its balance goes with it, and the one before comes back into force.
+    await db.deleteFrom('imports').where('id', '=', id).execute();
+
+    const balance = await balanceInForce(db, accountId);
+    for (const inBatch of batches) {
       const kept = await selectHeldRows(db, accountId).where(inBatch).execute();
       const restored = kept.map((row) => {
         const others = row.sightings?.filter((sighting) => sighting.layout !== layout) ?? [];
-        return resighted(row, others, balanceAsOf);
+        return resighted(row, others, balance);
       });
       await saveResighted(db, restored);
     }
-    // Its balance goes with it, and the one before comes back into force.
-    await db.deleteFrom('imports').where('id', '=', id).execute();
   });
 }
