@@ -46,6 +46,68 @@ describe('layouts that leave nothing open', () => {
     expect(asked(await read(file.slice(0, 3), 'checking'))).toEqual(['purchasesArePositive']);
   });
 
+  test('a wallet that tops up for each payment is not taken for a card', async () => {
+    const file = [
+      'Date,Name,Type,Amount',
+      '2026-10-01,A,Payment Sent,-5',
+      '2026-10-01,B,Charge From Debit Card,5',
+    ];
+    expect(asked(await read(file))).toEqual(['purchasesArePositive']);
+    expect((await read(file, 'checking')).rows.map((row) => row.amount)).toEqual([-500, 500]);
+  });
+
+  test('a wallet that has only a note names the other person', async () => {
+    const file = [
+      'Datetime,Type,Note,From,To,Amount (total)',
+      '2026-10-01T10:00:00,Payment,Lunch,Me,Ada,- $5.00',
+      '2026-10-02T10:00:00,Payment,Rent,Ben,Me,+ $6.00',
+      '2026-10-03T10:00:00,Charge,Tickets,Cy,Me,- $7.00',
+      '2026-10-04T10:00:00,Merchant Transaction,,,Zipway,- $8.00',
+    ];
+    expect((await read(file, 'checking')).rows.map((row) => row.description)).toEqual([
+      'Ada for "Lunch"',
+      'Ben for "Rent"',
+      'Cy for "Tickets"',
+      'Zipway',
+    ]);
+  });
+
+  test('a row that the balance counted long ago is kept, although the file still calls it pending', async () => {
+    const file = [
+      'Date,Name,Status,Amount,Balance',
+      '2026-10-01,Shop,Completed,-5,-5',
+      '2026-10-01,Top-up,Pending,5,0',
+      '2026-10-02,Hold,Pending,-9,0',
+      '2026-10-19,Kiosk,Pending,-1,-1',
+      '2026-10-20,Gift,Completed,7,6',
+    ];
+    const { rows, leftOut } = await read(file, 'checking');
+    expect([rows.map((row) => row.description), leftOut.pending]).toEqual([['Shop', 'Top-up', 'Gift'], 2]);
+  });
+
+  test('a description with a comma and no quotes, or quotes of its own, is joined again', async () => {
+    const file = [
+      'Date,Description,Check,Debit,Credit',
+      ...['01', '02', '03'].map((day) => `2026-10-${day},TEA,,1.00,`),
+      '2026-10-04,CITY WATER, SERVICE,,0.9,',
+      '2026-10-05,"From Ada for "rent, June"; Conf 7",,,5',
+    ];
+    expect(linesOf(await read(file, 'checking')).slice(3)).toEqual([
+      '2026-10-04 -90 CITY WATER, SERVICE',
+      '2026-10-05 500 From Ada for "rent, June"; Conf 7',
+    ]);
+  });
+
+  test('a stray comma after one row moves no amount', async () => {
+    const file = ['Date,Name,Kind,Debit,Credit', '2026-10-01,A,Shop,1,', '2026-10-02,B,Pay,,5,'];
+    expect(linesOf(await read(file, 'checking'))).toEqual(['2026-10-01 -100 A', '2026-10-02 500 B']);
+  });
+
+  test('a long file without a header shows its balance as a short one does', async () => {
+    const file = Array.from({ length: 500 }, (_, at) => `2026-10-01,Fare,-1.00,${999 - at}.00`);
+    expect((await read(file, 'checking')).balance.amount).toBe(50000);
+  });
+
   test('a balance on the first row alone does not make the others pending', async () => {
     const later = ['02', '03', '04'].map((day) => `2026-10-${day},B,-1,`);
     expect(
@@ -73,6 +135,7 @@ describe('layouts that leave nothing open', () => {
       'Date,Description,Memo,Check Number,Amount',
       '2026-10-01,Withdrawal POS #12,CORNER SHOP,,-1',
       '2026-10-02,Check,,1042,-1',
+      '2026-10-02,Deposit,Download from lakeside.example.,,1',
       '2026-10-03,OAK &amp; ANVIL,Ref 9,,-1',
       '2026-10-04,"Transfer for "rent"; Conf 7",,,-1',
       `2026-10-05,${'x'.repeat(139)}😀,,,-1`,
@@ -80,6 +143,7 @@ describe('layouts that leave nothing open', () => {
     expect(rows.map((row) => row.description)).toEqual([
       'Withdrawal POS #12 CORNER SHOP',
       'Check 1042',
+      'Deposit',
       'OAK & ANVIL',
       'Transfer for "rent"; Conf 7',
       'x'.repeat(139),

@@ -195,6 +195,48 @@ export const LAYOUTS = [
     ],
   ],
   [
+    'pending rows that say so in their text, outnumber the others and have the other sign',
+    'checking',
+    undefined,
+    [
+      'Date,No.,Description,Debit,Credit',
+      '10/20/2026,,Pending - 10/20 - KIOSK,3,',
+      '10/20/2026,,Pending - 10/19 - BAKERY,4.5,',
+      '10/19/2026,,THANK YOU,,1041.2',
+      '10/2/2026,,CORNER SHOP,-41.2,',
+    ],
+  ],
+  [
+    'a column that says whether a row is pending, and a first row with no posting day',
+    'checking',
+    undefined,
+    [
+      'Posted Date,Pending?,Payee,Amount',
+      ',,BAKERY,4.50',
+      '10/20/2026,true,KIOSK,-3.00',
+      '10/19/2026,false,THANK YOU,1041.20',
+      '10/02/2026,false,CORNER SHOP,-41.20',
+    ],
+  ],
+  [
+    'no header, and days written as in OFX',
+    'checking',
+    undefined,
+    ['CREDIT,20261019120000[0:GMT],"THANK YOU",1041.20', 'DEBIT,20261002120000[0:GMT],"CORNER SHOP",-41.20'],
+  ],
+  [
+    'no header, and a type beside positive purchases',
+    'credit',
+    undefined,
+    ['10/19/2026\t$-1,041.20\tTHANK YOU\tpayment', '10/02/2026\t$41.20\tCORNER SHOP\tpurchase'],
+  ],
+  [
+    'no header, and a balance that tells debits from credits',
+    'checking',
+    BALANCE,
+    ['10/02/2026,0,CORNER SHOP,0,41.20,458.80', '10/19/2026,0,THANK YOU,1041.20,0,1500.00'],
+  ],
+  [
     'a fee in a column of its own',
     'checking',
     BALANCE,

@@ -28,7 +28,8 @@ export function readDay(written: string, order: DateOrder): Day | undefined {
   if (written.length > LONGEST_DATE) return undefined;
   const text = written.normalize('NFKC').toLowerCase().replace(WEEKDAY, '').replace(TIME, '').trim();
   if (/^[2-7]\d{4}(\.\d+)?$/.test(text)) return addDays(SERIAL_START, Math.floor(Number(text)));
-  if (/^\d{8}$/.test(text)) return dayFrom(text.slice(0, 4), text.slice(4, 6), text.slice(6));
+  if (/^\d{8}(\d{6}(\.\d+)?\[.*\])?$/.test(text))
+    return dayFrom(text.slice(0, 4), text.slice(4, 6), text.slice(6, 8));
 
   const parts = text.replace(/(?<=\d)(?:st|nd|rd|th)\b/, '').split(/[-/., ]+/);
   const [first = '', second = '', third = ''] = parts;

@@ -1,3 +1,5 @@
+import { isCashType, type AccountType } from '@bank/contract/accounts';
+import { cents } from '@bank/contract/money';
 import type { ChosenColumns, ImportQuestion } from '@bank/contract/wire/imports';
 import { malformed } from '../../../core/errors';
 import { readAmount } from '../../../core/reading/amounts';
@@ -7,6 +9,8 @@ import { cleanText } from './descriptions';
 import { currencyIn } from './refusals';
 import { balanceSteps } from './running-balance';
 import { meaningOf } from './signs';
+
+const NEIGHBORING_ROWS = 50;
 
 /** Positions from 0. There is an `amount`, or else a `debit`, a `credit` or both. */
 export interface Columns {
@@ -23,6 +27,9 @@ export interface Columns {
   balance?: number;
   fee?: number;
   statuses: number[];
+  isPending?: number;
+  /** From and To, in a file that has only a note to describe a row. */
+  parties?: number[];
   account?: number;
   checkNumber?: number;
   currency?: number;
@@ -61,24 +68,31 @@ function moneyByHeading(table: Table): MoneyColumns | 'unclear' | undefined {
   return payments === undefined ? 'unclear' : { debit: debit ?? payments, credit: credit ?? payments };
 }
 
-function runsWith({ sample }: Table, amount: number, balance: number): boolean {
-  const rows = sample.map((cells) => ({
-    amount: readAmount(cells[amount] ?? '')?.amount,
-    balance: readAmount(cells[balance] ?? '')?.amount,
-  }));
-  return [rows, [...rows].reverse()].some((order) => balanceSteps(order).along * 2 >= order.length);
+/** Whether the balance mostly moves by each row's amount, with the rows listed either way round. */
+function addsUp({ records }: Table, { amount, debit, credit, balance }: MoneyColumns): boolean {
+  const rows = records.slice(0, NEIGHBORING_ROWS).map(({ cells }) => {
+    const centsAt = (at = -1) => readAmount(cells[at] ?? '')?.amount;
+    const net = cents(Math.abs(centsAt(credit) ?? 0) - Math.abs(centsAt(debit) ?? 0));
+    return { amount: centsAt(amount) ?? net, balance: centsAt(balance) };
+  });
+  const moving = rows.filter((row) => row.amount !== 0);
+  const steps = Math.max(...[moving, moving.toReversed()].map((order) => balanceSteps(order).along));
+  return steps > 0 && steps * 2 >= moving.length;
 }
 
-function moneyByContent(table: Table, free: number[]): MoneyColumns | undefined {
+function moneyByContent(table: Table, free: number[], holdsCash: boolean): MoneyColumns | undefined {
   const numbers = free.filter((at) => holds(table, at, isAmountLike));
   // Check and reference numbers have neither cents nor a sign.
   const withCents = numbers.filter((at) => valuesAt(table, at).some((cell) => /\D/.test(cell)));
   const inEveryRow = numbers.filter((at) => valuesAt(table, at).length === table.sample.length);
   const [first, second, third] = withCents.length > 0 ? withCents : inEveryRow;
-  if (first === undefined || third !== undefined) return undefined;
-  if (second === undefined) return { amount: first };
-  if (runsWith(table, first, second)) return { amount: first, balance: second };
-  return runsWith(table, second, first) ? { amount: second, balance: first } : undefined;
+  if (second === undefined) return first === undefined ? undefined : { amount: first };
+  // A card's balance may rise with a debit or with a credit.
+  if (third !== undefined && !holdsCash) return undefined;
+  const reading = (a?: number, b?: number): MoneyColumns =>
+    third === undefined ? { amount: a, balance: b } : { debit: a, credit: b, balance: third };
+  const [money, rival] = [reading(first, second), reading(second, first)].filter((one) => addsUp(table, one));
+  return rival ? undefined : money;
 }
 
 function wordiest(table: Table, free: number[]): number[] {
@@ -95,7 +109,9 @@ function findDirections(table: Table, free: number[]): number[] {
   const isType = (at: number) =>
     /^(?!account|card|rewards?).*\b(type|direction|indicator)\b|^(details|transaction)$/.test(
       headingWords(table.headings[at] ?? ''),
-    );
+    ) ||
+    (table.headings.length === 0 &&
+      holds(table, at, (cell) => /^(purchase|sale|payment|return)$/i.test(cell)));
   const plain = free.filter(
     (at) => holds(table, at, saysSide) && valuesAt(table, at).every((cell) => meaningOf(cell).direction),
   );
@@ -112,7 +128,7 @@ const unnamedCurrency = (table: Table) =>
       table.sample.every((cells) => cells[at]?.length === 3 && currencyIn(cells[at])),
   );
 
-function mainColumns(table: Table) {
+function mainColumns(table: Table, holdsCash: boolean) {
   const date = findDate(table);
   const texts = columnsNamed(table.headings, 'description').flat();
   const taken = [
@@ -123,7 +139,7 @@ function mainColumns(table: Table) {
     ...named(table, 'checkNumber'),
   ];
   const free = positions(table).filter((at) => !taken.includes(at));
-  const money = moneyByHeading(table) ?? moneyByContent(table, free);
+  const money = moneyByHeading(table) ?? moneyByContent(table, free, holdsCash);
   if (date === undefined || money === undefined || money === 'unclear') return undefined;
   const rest = free.filter((at) => !Object.values(money).includes(at));
   return { date, descriptions: texts.length > 0 ? texts : wordiest(table, rest), ...money };
@@ -136,20 +152,30 @@ function chosenColumns(table: Table, { date, description, amount, debit, credit 
 }
 
 /** By the header's words where they say, and otherwise by what the columns hold. Undefined if that leaves it open. */
-export function findColumns(table: Table, chosen: ChosenColumns | undefined): Columns | undefined {
-  const main = chosen ? chosenColumns(table, chosen) : mainColumns(table);
+export function findColumns(table: Table, chosen?: ChosenColumns, type?: AccountType): Columns | undefined {
+  const main = chosen
+    ? chosenColumns(table, chosen)
+    : mainColumns(table, type !== undefined && isCashType(type));
   if (!main) return undefined;
   const { descriptions, ...others } = main;
   const isFree = (at: number) => at !== descriptions[0] && !Object.values(others).includes(at);
   const optional = (role: Role) => named(table, role).find(isFree);
   // Beside a card member's name, the number is of that person's card on the one account.
   const listsCards = table.headings.some((heading) => /card ?(member|holder)/i.test(heading));
+  const parties = [optional('from'), optional('to')].filter((at) => at !== undefined);
+  const hasOnlyNote = /^(note|memo)/i.test(table.headings[descriptions[0] ?? -1] ?? '');
   return {
     directions: findDirections(table, positions(table).filter(isFree)),
     otherDate: columnsNamed(table.headings, 'date').flat().find(isFree),
-    balance: optional('balance'),
+    balance:
+      optional('balance') ??
+      positions(table).find(
+        (at) => !table.headings[at] && isFree(at) && addsUp(table, { ...main, balance: at }),
+      ),
     fee: optional('fee'),
     statuses: columnsNamed(table.headings, 'status').flatMap((group) => group.find(isFree) ?? []),
+    isPending: optional('isPending'),
+    parties: hasOnlyNote && parties.length === 2 ? parties : undefined,
     account: listsCards ? undefined : optional('account'),
     checkNumber: optional('checkNumber'),
     currency: optional('currency') ?? unnamedCurrency(table),

@@ -5,14 +5,17 @@ import type { CsvRecord } from '../../../core/reading/csv';
 import { readDay, type DateOrder } from '../../../core/reading/days';
 import { BadLine } from '../../../core/reading/text';
 import type { Columns } from './csv-columns';
+import { descriptionJoiner } from './csv-split-cells';
 import { filledWidth, SIDE_AFTER_AMOUNT, type Table } from './csv-table';
 import { describe } from './descriptions';
-import { currencyIn, quoted, requireDollars } from './refusals';
+import { currencyIn, isDollars, quoted, requireDollars } from './refusals';
 import { meaningOf, usualSign } from './signs';
 import type { Statement, WrittenRow } from './statement';
 
 const NOT_POSTED =
   /^(pending|processing|authori[sz]|(on )?hold|temporary|unposted|uncleared|scheduled|declined|denied|cancel|void|failed|memo)/i;
+/** How a file without a column for the status says so. */
+const PENDING_TEXT = /^pending ?[-:]/i;
 const BALANCE_LINE =
   /^((beginning|opening|starting|previous|ending|closing) balance( as of .*)?|balance (brought )?forward)$/i;
 const TOTAL_LINE =
@@ -26,6 +29,12 @@ function remembering<Value>(read: (text: string) => Value): (text: string) => Va
   };
 }
 
+/** A wallet names both people beside its note. A request for money comes from the one who is paid. */
+function withOtherParty(note: string, [from, to]: string[], amount: number, kind = ''): string {
+  const other = amount < 0 === /charge|request/i.test(kind) ? from : to;
+  return other && note ? `${other} for "${note}"` : other || note;
+}
+
 /** Makes the function that reads one record, or says why it is left out. */
 export function rowReader(
   table: Table,
@@ -33,7 +42,14 @@ export function rowReader(
   dateOrder: DateOrder,
   type: AccountType | undefined,
 ) {
-  const cellsAt = (at?: number) => table.sample.map((cells) => cells[at ?? -1] ?? '');
+  const statusAt = [columns.date, ...columns.statuses];
+  const isUnposted = (cells: string[]) =>
+    statusAt.some((at) => NOT_POSTED.test(cells[at] ?? '')) ||
+    (columns.isPending !== undefined && /^(true|y|1)/i.test(cells[columns.isPending] ?? '')) ||
+    (columns.statuses.length === 0 && PENDING_TEXT.test(cells[columns.descriptions[0] ?? 0] ?? ''));
+  // A bank may give its pending rows the other sign.
+  const posted = table.sample.filter((cells) => !isUnposted(cells));
+  const cellsAt = (at?: number) => posted.map((cells) => cells[at ?? -1] ?? '');
   const moneyAt = [columns.amount, columns.debit, columns.credit].filter((at) => at !== undefined);
   const decimalMark = decimalMarkOf([...moneyAt, columns.balance].flatMap(cellsAt));
   const centsIn = (cell: string) => readAmount(cell.replace(SIDE_AFTER_AMOUNT, ''), decimalMark)?.amount;
@@ -49,8 +65,14 @@ export function rowReader(
     table.width,
     table.sample.length > 2 ? Math.min(...table.sample.map(filledWidth)) : 0,
   );
+  const rejoined = descriptionJoiner(table, columns.descriptions[0], widest);
+  // Rows that have no posting day yet stand above the others.
+  const firstPostedLine = /post/i.test(table.headings[columns.date] ?? '')
+    ? (table.records.find(({ cells }) => cells[columns.date])?.line ?? 0)
+    : 0;
 
-  return ({ line, cells }: CsvRecord): WrittenRow | keyof Statement['leftOut'] => {
+  return ({ line, cells: written }: CsvRecord): WrittenRow | keyof Statement['leftOut'] => {
+    const cells = rejoined(written);
     const cell = (at?: number) => (at === undefined ? '' : (cells[at] ?? ''));
     const money = (at?: number): Cents | undefined => {
       if (/^\$? *-*$/.test(cell(at))) return undefined;
@@ -62,7 +84,7 @@ export function rowReader(
     const date = cell(columns.date);
     const texts = columns.descriptions.map(cell);
     const [text = ''] = texts;
-    if ([columns.date, ...columns.statuses].some((at) => NOT_POSTED.test(cell(at)))) return 'pending';
+    const isPending = isUnposted(cells);
     if (BALANCE_LINE.test(text)) return 'totals';
 
     const day = dayIn(date);
@@ -72,16 +94,18 @@ export function rowReader(
       if (/total|balance/i.test(date) || (!startsLikeDate && cells.some((any) => TOTAL_LINE.test(any))))
         return 'totals';
       if (date === '' && text === '') return 'totals';
-      if (date === '' && dayIn(cell(columns.otherDate))) return 'pending';
+      if (isPending || (date === '' && (line < firstPostedLine || dayIn(cell(columns.otherDate)))))
+        return 'pending';
       throw new BadLine(line, date ? `${quoted(date)} is not a date` : `${quoted(text)} has no date`);
     }
+    const balance = columns.balance === undefined ? undefined : centsIn(cell(columns.balance));
+    if (isPending && (balance === undefined || !isDollars(cell(columns.currency)))) return 'pending';
     // Such as an amount of 1,041.20 without quotes, which would be read as 1.
     if (cells.length > widest && filledWidth(cells) > widest)
       throw new BadLine(line, `${quoted(cells.slice(widest).join(' '))} lies beyond the last column`);
     requireDollars(cell(columns.currency));
 
     const [amount, debit, credit] = [money(columns.amount), money(columns.debit), money(columns.credit)];
-    const balance = columns.balance === undefined ? undefined : centsIn(cell(columns.balance));
     // A remark, such as of a fee waived, has none. Only a column of balances can show that no amount was lost.
     if ((amount ?? debit ?? credit ?? columns.balance) === undefined)
       throw new BadLine(line, `${quoted(text)} has no amount`);
@@ -89,15 +113,18 @@ export function rowReader(
     const kinds = columns.directions.map(cell);
     const meanings = [side, ...kinds].map(meaningIn);
     const fee = columns.fee === undefined ? undefined : centsIn(cell(columns.fee));
+    const kind = kinds.at(-1);
+    if (columns.parties) texts[0] = withOtherParty(text, columns.parties.map(cell), amount ?? 0, kind);
     return {
       line,
       day,
       amount: amount ?? cents(creditSign * (credit ?? 0) - debitSign * (debit ?? 0)),
-      description: describe(line, texts, { kind: kinds.at(-1), checkNumber: cell(columns.checkNumber) }),
+      description: describe(line, texts, { kind, checkNumber: cell(columns.checkNumber) || kind }),
       direction: meanings.find(({ direction }) => direction)?.direction,
       leaning: meanings.find(({ leaning }) => leaning)?.leaning,
       fee: fee && cents(-feeSign * fee),
       balance,
+      isPending,
     };
   };
 }

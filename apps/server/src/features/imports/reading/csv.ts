@@ -6,7 +6,7 @@ import { settleDateOrder } from './csv-days';
 import { rowReader } from './csv-rows';
 import { isDayLike, readTable, type Table } from './csv-table';
 import { currencyIn, notAStatement, quoted, requireDollars, requireWithinLimit } from './refusals';
-import { addFees, closingBalance, oldestFirst, withoutUnposted } from './running-balance';
+import { addFees, closingBalance, lastWithoutBalance, oldestFirst, stillPending } from './running-balance';
 import { settleSigns } from './signs';
 import { chooseAccount, last4Of, masked, typeNamedIn } from './source-account';
 import { emptyStatement, FIRST_ROWS, type Context, type Statement, type WrittenRow } from './statement';
@@ -40,7 +40,7 @@ export async function readCsv(bytes: Buffer, context: Context): Promise<Statemen
   const { layout, headings } = table;
   if (table.records.length === 0) throw notAStatement('This file has a header and no transactions');
   const choices = await context.choicesFor(layout);
-  const columns = findColumns(table, choices.columns);
+  const columns = findColumns(table, choices.columns, context.accountType);
   if (!columns) return emptyStatement(layout, columnsQuestion(table));
   requireDollars(titled(table, /currency\W+(\w{3})\b/i));
   requireDollars(currencyIn(headings[columns.amount ?? columns.debit ?? -1] ?? ''));
@@ -80,8 +80,10 @@ export async function readCsv(bytes: Buffer, context: Context): Promise<Statemen
   addFees(ordered);
   requireAmounts(ordered);
   const moving = ordered.filter((row) => row.amount !== 0);
-  const rows = columns.statuses.length === 0 ? withoutUnposted(moving) : moving;
-  const unposted = new Set(moving.slice(rows.length));
+  const unposted = new Set(
+    stillPending(moving).concat(columns.statuses.length > 0 ? [] : lastWithoutBalance(moving)),
+  );
+  const rows = moving.filter((row) => !unposted.has(row));
   leftOut.zero += ordered.length - moving.length;
   leftOut.pending += unposted.size;
   const fileType = typeShown ?? (purchasesArePositive ? 'credit' : undefined);

@@ -4,6 +4,8 @@ import { BadLine, isGarbled } from '../../../core/reading/text';
 
 const LONGEST_TEXT = 500;
 
+const SAYS_NOTHING = /^(no description|download from \S+)?$/i;
+
 const BANKING_WORDS =
   /\b(ach|atm|card|check|credit|debit|deposit|draft|electronic|external|of|payment|point|pos|purchase|sale|share|transaction|visa|withdrawal)\b/gi;
 
@@ -39,7 +41,7 @@ export const joined = (first: string, second: string): string =>
  * the same in every download.
  */
 export function describe(line: number, texts: string[], { kind = '', checkNumber = '' }): string {
-  const given = texts.map(unwrapped).filter((text) => !/^(no description)?$/i.test(text));
+  const given = texts.map(unwrapped).filter((text) => !SAYS_NOTHING.test(text));
   const [first = cleanText(kind) || 'No description', ...others] = given;
   const number =
     /^(check|draft)$/i.test(first) && /^\d*[1-9]\d*$/.test(checkNumber) ? checkNumber : undefined;

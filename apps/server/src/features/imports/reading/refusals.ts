@@ -22,8 +22,10 @@ const CURRENCY = new RegExp(
 /** The code or symbol of a currency in a heading or an amount. */
 export const currencyIn = (text: string): string | undefined => CURRENCY.exec(text)?.[0];
 
+export const isDollars = (currency: string): boolean => /^(|usd|(us)?\$|us dollars?|840)$/i.test(currency);
+
 export function requireDollars(currency = ''): void {
-  if (/^(|usd|(us)?\$|us dollars?|840)$/i.test(currency)) return;
+  if (isDollars(currency)) return;
   const message = `This file is in ${quoted(currency)}. Only accounts in US dollars can be imported`;
   throw new HttpError(422, { code: 'import_currency', message, field: 'file' });
 }

@@ -34,15 +34,22 @@ export function oldestFirst(rows: WrittenRow[]): WrittenRow[] {
 }
 
 /** Where all rows but those of the last few days have a balance, those have not posted yet. */
-export function withoutUnposted(rows: WrittenRow[]): WrittenRow[] {
+export function lastWithoutBalance(rows: WrittenRow[]): WrittenRow[] {
   const posted = rows.findIndex((row) => row.balance === undefined);
   const rest = rows.slice(posted);
   // A single balance above many rows is only where the file starts from.
-  if (posted < (rest.length > 2 ? 2 : 1)) return rows;
+  if (posted < (rest.length > 2 ? 2 : 1)) return [];
   const lastPossible = addDays(rest[0]?.day ?? '', MOST_DAYS_PENDING);
-  return rest.every(({ balance, day }) => balance === undefined && day <= lastPossible)
-    ? rows.slice(0, posted)
-    : rows;
+  return rest.every(({ balance, day }) => balance === undefined && day <= lastPossible) ? rest : [];
+}
+
+/** A wallet calls a top-up or a hold pending for good, although its balance has long counted it. */
+export function stillPending(rows: WrittenRow[]): WrittenRow[] {
+  const lastPostedDay = rows.findLast((row) => !row.isPending)?.day ?? '';
+  const isSettled = ({ day, amount, balance }: WrittenRow, at: number) =>
+    (balance ?? NaN) - (rows[at - 1]?.balance ?? NaN) === amount &&
+    addDays(day, MOST_DAYS_PENDING) < lastPostedDay;
+  return rows.filter((row, at) => row.isPending && !isSettled(row, at));
 }
 
 /** Adds each fee to its row's signed amount, in place, unless the amount includes it as far as the balance shows. */

@@ -56,7 +56,9 @@ function shownBy(rows: WrittenRow[], holdsCash: boolean): boolean | undefined {
   const { along, against } = balanceSteps(rows);
   if (holdsCash && along !== against) return against > along;
   const agreeing = rows.reduce((lead, row) => lead + (row.direction ?? 0) * Math.sign(row.amount), 0);
-  return agreeing !== 0 && Math.abs(agreeing) * 2 >= rows.length ? agreeing < 0 : undefined;
+  // Half is too few to turn the signs: a wallet pairs each payment with a top-up "from debit card".
+  if (-agreeing * 2 > rows.length) return true;
+  return agreeing > 0 && agreeing * 2 >= rows.length ? false : undefined;
 }
 
 /** An account that holds cash writes money out with a minus. Cards differ, and a file that is mostly positive may be one. */

@@ -26,6 +26,8 @@ export interface WrittenRow extends FileRow {
   /** From a column of its own, with our sign. The amount may or may not include it. */
   fee?: Cents;
   balance?: Cents;
+  /** By the file's word, which its running balance can overrule. */
+  isPending?: boolean;
 }
 
 export interface FileBalance {
