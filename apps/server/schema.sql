@@ -454,7 +454,7 @@ CREATE FUNCTION chain_named(name text) RETURNS text
     AS $_$
 declare
   -- Without the cast, every call would parse it.
-  chains constant jsonb := $json${"7ELEVEN":"7-Eleven","7ELEVEN*":"7-Eleven","AIRBNB*":"Airbnb","AMZN*":"Amazon","AMAZONMKTPL":"Amazon","AMAZONMKTPLACE":"Amazon","AMAZONMKTP":"Amazon","AMAZONMARK":"Amazon","AMAZONMARKETPLACE":"Amazon","AMAZONRETA":"Amazon","AMAZONRETAIL":"Amazon","AMAZONCOM":"Amazon","AMAZONPRIME":"Amazon Prime","AMAZONPRIME*":"Amazon Prime","AMAZONPRIMEMEMBERSHIP":"Amazon Prime","AMZNPRIME":"Amazon Prime","APL":"Apple","APLITUNES":"Apple","APPLESTORE":"Apple","ATT":"AT&T","ATTBILL":"AT&T","ATTPAYMENT":"AT&T","BARNESNOB*":"Barnes & Noble","BARNESNOBLE":"Barnes & Noble","BARNESNOBLE*":"Barnes & Noble","BESTBUY":"Best Buy","BESTBUYCOM":"Best Buy","CHEVRON*":"Chevron","CHICKFILA*":"Chick-fil-A","CHICKFIL":"Chick-fil-A","CHIPOTLE*":"Chipotle","COSTCOWHSE":"Costco","COSTCOWHOLESALE":"Costco","CVS*":"CVS","DOORDASH*":"DoorDash","DDDOORDASH":"DoorDash","DUNKIN*":"Dunkin'","EBAY*":"eBay","EBAYO":"eBay","EXXON*":"ExxonMobil","EXXONMOBIL*":"ExxonMobil","HOMEDEPOT":"Home Depot","LOWES":"Lowe's","LYFT*":"Lyft","MCDONALDS":"McDonald's","MCDONALDS*":"McDonald's","PAYPAL":"PayPal","SAFEWAYSTORE":"Safeway","SHELLOIL":"Shell","SHELLSERVICE":"Shell","SOUTHWES":"Southwest Airlines","SOUTHWESTAIR":"Southwest Airlines","SPOTIFY*":"Spotify","SPOTIFYUSA":"Spotify","STARBUCKS*":"Starbucks","STARBUCKSSTORE":"Starbucks","TARGETT":"Target","TRADERJOE":"Trader Joe's","TRADERJOES":"Trader Joe's","UBERTRIP":"Uber","UBERTECHNOLOGIES":"Uber","UBR":"Uber","UBEREATS":"Uber Eats","WALGREENS*":"Walgreens","WALMART":"Walmart","WALMART*":"Walmart","WMSUPERCENTER":"Walmart","WMSUPERC":"Walmart","WALWALMART":"Walmart","WHOLEFDS*":"Whole Foods","WHOLEFOODS":"Whole Foods"}$json$::jsonb;
+  chains constant jsonb := $json${"7ELEVEN":"7-Eleven","7ELEVEN*":"7-Eleven","AIRBNB*":"Airbnb","AMZN*":"Amazon","AMAZONMKTPL":"Amazon","AMAZONMKTPLACE":"Amazon","AMAZONMKTP":"Amazon","AMAZONMARK":"Amazon","AMAZONMARKETPLACE":"Amazon","AMAZONMARKEPLACE":"Amazon","AMAZONRET":"Amazon","AMAZONRETA":"Amazon","AMAZONRETAIL":"Amazon","AMAZONCOM":"Amazon","AMAZONPRIME":"Amazon Prime","AMAZONPRIME*":"Amazon Prime","AMAZONPRIMEMEMBERSHIP":"Amazon Prime","AMZNPRIME":"Amazon Prime","APL":"Apple","APLITUNES":"Apple","APPLESTORE":"Apple","ATT":"AT&T","ATTBILL":"AT&T","ATTPAYMENT":"AT&T","BARNESNOB*":"Barnes & Noble","BARNESNOBLE":"Barnes & Noble","BARNESNOBLE*":"Barnes & Noble","BESTBUY":"Best Buy","BESTBUYCOM":"Best Buy","CHEVRON*":"Chevron","CHICKFILA*":"Chick-fil-A","CHICKFIL":"Chick-fil-A","CHIPOTLE*":"Chipotle","COSTCOWHSE":"Costco","COSTCOWHOLESALE":"Costco","CVS*":"CVS","DOORDASH*":"DoorDash","DDDOORDASH":"DoorDash","DUNKIN*":"Dunkin'","EBAY*":"eBay","EBAYO":"eBay","EXXON*":"ExxonMobil","EXXONMOBIL*":"ExxonMobil","HOMEDEPOT":"Home Depot","LOWES":"Lowe's","LYFT*":"Lyft","MCDONALDS":"McDonald's","MCDONALDS*":"McDonald's","PAYPAL":"PayPal","SAFEWAYSTORE":"Safeway","SHELLOIL":"Shell","SHELLSERVICE":"Shell","SOUTHWES":"Southwest Airlines","SOUTHWESTAIR":"Southwest Airlines","SPOTIFY*":"Spotify","SPOTIFYUSA":"Spotify","STARBUCKS*":"Starbucks","STARBUCKSSTORE":"Starbucks","TARGETT":"Target","TRADERJOE":"Trader Joe's","TRADERJOES":"Trader Joe's","UBERTRIP":"Uber","UBERTECHNOLOGIES":"Uber","UBR":"Uber","UBEREATS":"Uber Eats","WALGREENS*":"Walgreens","WALMART":"Walmart","WALMART*":"Walmart","WMSUPERCENTER":"Walmart","WMSUPERC":"Walmart","WALWALMART":"Walmart","WHOLEFDS*":"Whole Foods","WHOLEFOODS":"Whole Foods"}$json$::jsonb;
   words constant text collate "C" := translate(case when name ilike 'the %' then substr(name, 5) else name end, '/-''&.', ' ');
 begin
   return coalesce(chains ->> upper(split_part(words, ' ', 1) || split_part(words, ' ', 2)),
@@ -1219,6 +1219,7 @@ begin
   -- Each check or payment to a friend has a payee of its own, and Uber has two trades, which people tag apart.
   if name like 'VENMO *%' or name like 'CASH APP*%' then name := regexp_replace(name, ' ?\*', ' '); end if;
   if name ilike 'check %' and name ~* '^check [# ]*\d+$' then return in_ordinary_case(name); end if;
+  name := split_part(name, ' for "', 1);
   if name like 'UBER%EATS%' then return 'Uber Eats'; end if;
   if name like 'GRUBHUB%' then return 'Grubhub'; end if;
   -- In what a person typed, such as "Rent for March 2026", only a last number that is no year is a store's.
@@ -1962,13 +1963,17 @@ begin
     if lead_in <> all('{DEBIT CARD,CHECK CARD,CARD PURCHASE,VISA PURCHASE,VISA DEBIT,VISA DDA,PIN PURCHASE,WITH PIN,
         PURCHASE AT,PURCHASE RETURN,PURCHASE INTL,AUTHORIZED ON,RECURRING PAYMENT,POS WITHDRAWAL,POS DEB,POS PURCH,
         ACH WITHDRAWAL,ACH CREDIT,ACH DEPOSIT,ACH PMT,MOBILE PURCHASE,SIGNATURE PURCHASE,ELECTRONIC WITHDRAWAL,
-        EXTERNAL WITHDRAWAL,PREAUTHORIZED DEBIT,DIRECT DEBIT,PMNT SENT,PURCHASE -VISA,REVERSAL ON}') then
-      if lead_in = any('{WITHDRAWAL POS,WITHDRAWAL ACH,WITHDRAWAL DEBIT,DIGITAL CARD,VISA CHECK}')
+        EXTERNAL WITHDRAWAL,PREAUTHORIZED DEBIT,DIRECT DEBIT,PMNT SENT,PURCHASE -VISA,REVERSAL ON,PUR AP,
+        "AUTOMATIC WITHDRAWAL,","AUTOMATIC DEPOSIT,",ELECTRONIC DEPOSIT}') then
+      if lead_in = any('{WITHDRAWAL POS,WITHDRAWAL ACH,WITHDRAWAL DEBIT,DEPOSIT ACH,VISA -,DIGITAL CARD,VISA CHECK}')
           or rtrim(lead_in, '#X0123456789') = any('{"CARD ","VISA "}') then
         lead_in := split_part(lead_in, ' ', 1);
       elsif lead_in = any('{POINT OF,PURCHASE WITH,MONEY TRANSFER}') then
-        lead_in := substring(name from '(?i)^(?:point of sale(?: withdrawal)?|purchase with pin|.* authorized on)');
+        lead_in := substring(name from
+          '(?i)^(?:point of sale(?: withdrawal| purchase)?(?: us [a-z]{2} [^,]+,)?|purchase with pin|.* authorized on)');
         exit when lead_in is null;
+      elsif lead_in like 'DEBIT CARD/%' or lead_in like '#%/POS %' then
+        lead_in := split_part(lead_in, '/', 1) || '/';
       else
         lead_in := split_part(lead_in, ' ', 1);
         exit when lead_in <> all('{POS,ACH,DBT,CRD,DDA,PUR,DEBIT,CHECKCARD,CHKCARD,PURCHASE,RECURRING,APLPAY,GGLPAY,
@@ -1982,11 +1987,11 @@ begin
   if left(name, 1) between 'a' and 'z' and whole !~ ' \d{4} |\d/\d|[A-Z]{2}' then return whole; end if;
   while name like '%*%' and upper(rtrim(split_part(name, '*', 1))) = any('{"",SQ,SQU,TST,SP,PP,PAYPAL,PY,IN,INT,DD,BT,
       IC,FS,FSP,WPY,SUMUP,GOOGLE,ADY,EB,CKO,CKE,CLV,CLOVER,PAR,SPO,UEP,ZTL,IZ,PMT,MED,WL,LS,2CO,DRI,DNH,GDP,ACT,NYX,
-      CTLP,SSP,FH,OLO,TOAST,STRIPE,SQUARE,PADDLE.NET}') loop
-    name := ltrim(substr(name, strpos(name, '*') + 1));
+      CTLP,SSP,FH,OLO,BCS,CPI,ICP,NIC,PPY,SMF,ZAP,SLICE,SNACK,TOAST,STRIPE,SQUARE,PADDLE.NET}') loop
+    name := ltrim(substr(name, strpos(name, '*') + 1), ' -');
   end loop;
   return case when upper(left(name, 3)) = any('{WWW,ORI,PAY,"SP ","SQ ",TST}') then regexp_replace(name,
-    '(?i)^(?:www\.|orig co name: *|paypal +(?:des:)?inst xfer +(?:id:|\d{6} )?(?!web id)|(?:sp|sq|tst) +)', '') else name end;
+    '(?i)^(?:www\.|orig co name: *|paypal +(?:des:)?inst xfer +(?:id:|\d{6} )?(?!web id|\d{6}~)|(?:sp|sq|tst) +)', '') else name end;
 end $$;
 
 CREATE FUNCTION without_town(name text, had_reference boolean) RETURNS text
@@ -1996,13 +2001,14 @@ declare town constant text collate "C" := upper(split_part(name, ' ', -2));
 begin
   if not (right(name, 2) = any('{AK,AL,AR,AZ,CA,CT,DC,DE,FL,GA,IA,IL,KS,KY,LA,MA,MI,MN,MO,MS,MT,NC,ND,NE,NH,NJ,NM,NV,NY,
         OH,OK,OR,RI,SC,SD,TN,TX,UT,VA,VT,WA,WI,WV,WY}')
-      or right(name, 2) = any('{CO,HI,ID,IN,MD,ME,PA,PR}') and (had_reference or town = any(
+      or right(name, 2) = any('{CO,HI,ID,IN,MD,ME,PA,PR}') and (had_reference or name ~ '^[^a-z ]{2}.*[a-z] ..$'
+        or name like '% % % PA' and length(town) > 3 or town = any(
         '{DENVER,BOULDER,HONOLULU,BOISE,INDIANAPOLIS,BALTIMORE,BETHESDA,PORTLAND,PHILADELPHIA,PITTSBURGH}'))) then
     return name;
   end if;
   name := left(name, -4 - length(town));
   if town = any('{CITY,BEACH,PARK,SPRINGS,HILL,HILLS,VALLEY,CREEK,VIEW,GROVE,FALLS,HEIGHTS,RAPIDS,ROUGE,ARBOR,ROCK,VISTA,
-        OAKS,MOINES,CHRISTI,ALTO,RATON}')
+        BCH,BEAC,NECK,MESA,MEADOW,POINT,PINE,PINES,OAKS,MOINES,CHRISTI,ALTO,RATON}')
       or upper(split_part(name, ' ', -1)) = any('{SAN,SANTA,LOS,LAS,LA,EL,NEW,FORT,FT,SAINT,ST,NORTH,SOUTH,EAST,WEST,N}') then
     name := regexp_replace(name, '(?i)(?: salt| new| west| south)? \S+$', '');
   end if;
@@ -2015,21 +2021,29 @@ CREATE FUNCTION without_trailer(whole text) RETURNS text
 declare name text collate "C" := regexp_replace(whole, '(?i)([a-wyz]{3})(\d{4})', '\1 \2');
 begin
   if name like '%:%' or name like '% ID %' then
-    name := regexp_replace(name, '(?i) (?:(?:des|id|indn|type):|(?:ppd|ccd|web|tel|co|orig) (?:id|entry)\M|: ).*', '');
+    name := regexp_replace(name, '(?i)(?:~? |/)(?:(?:des|id|indn|type|tran):|(?:ppd|ccd|web|tel|co|orig) (?:id|entry)\M|: ).*', '');
   end if;
   name := regexp_replace(name,
     '(?xi) (?: [*\#] | \s{3} | \ (?:0\d|[^\ *\#]*\d[-/.a-z]*\d[-/.a-z]*\d|[a-z]+\d+[a-z]) ).*', '');
-  if name like '%.%' then
+  if name like '%.%' or name like '% HTTP%' then
     name := regexp_replace(name,
       '(?i)(?: (?:www\.|http|help\.)| \S+\.(?:com|net|org|co|io)(?:/| ?[a-z]{2}$)|\.(?:com|net|org)\M).*', '');
   end if;
   if right(name, 1) between '0' and '9' then name := regexp_replace(name, '(?i)\d{4,}$|(?<= store) \d+$', ''); end if;
-  name := rtrim(replace(name, '  ', ' '), ' -,:/(');
-  if upper(split_part(name, ' ', -1)) = any('{REF,CONF,CONFIRMATION,TRANSACTION,ON}') or name ilike '% __ card' then
+  name := rtrim(replace(name, '  ', ' '), ' -,;:/(');
+  if upper(split_part(name, ' ', -1)) = any('{REF,CONF,CONFIRMATION,TRANSACTION,ON,DATE,(CASH)}') or name ilike '% __ card' then
     name := regexp_replace(name, '(?i)(?: authorized)? \S+$', '');
   end if;
-  if name like '% % __' then name := without_town(name, substr(whole, length(name) + 1) ~ '^ +[SP]?\d{15}'); end if;
+  if name like '%, __%' then name := regexp_replace(name, ', ([A-Z]{2}),? USA?$', ' \1'); end if;
+  if name like '% % __' then
+    name := without_town(name, substr(whole, length(name) + 1) ~ '^ +[SP]?\d{15}');
+  -- Cards give a town 13 letters, and one that fills them runs into its state. No common word ends in these ways.
+  elsif length(name) > 18 and substr(name, length(name) - 15, 1) = ' ' and right(name, 3) ~
+      '[a-z][A-Z]{2}|.(?:FL|NJ|NM|NV|TX|WV)|[^AEIOU](?:CA|GA|MI|NC|TN|VA|WA|WI)|[^AEIOUN]NY|[^AEIOUSM]PA' then
+    name := left(name, -16);
+  end if;
   name := rtrim(name, ' -,&');
+  if name like '% ___ __' then name := regexp_replace(name, '(?i)(?<=pymt|pmt|payment) [a-z]{3} \d\d$', ''); end if;
   if upper(split_part(name, ' ', -1)) = any('{INC,INC.,LLC,LTD,LTD.}') then
     name := regexp_replace(name, ',? \S+$', '');
   end if;
