@@ -69,7 +69,7 @@ test('the demo user reads and searches accounts, also ones never opened, with th
   await app.sees('Total cash');
   await app.inspect('home');
   await app.tap(/^Everyday Checking/);
-  await expect(app.button(/Pending/).first()).toBeVisible();
+  await expect(app.control('heading', 'Pending')).toBeVisible();
   await app.inspect('account');
   await app.fill({ 'Search transactions': 'CAFE emile' });
   await expect(app.button(/Payroll|Market/)).toHaveCount(0);

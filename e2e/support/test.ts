@@ -20,6 +20,8 @@ export const test = base.extend({
   ],
   app: async ({ page, context, bank }, provide) => {
     const problems = [];
+    // Playwright starts to catch file pickers only some time after the first listener is added.
+    page.on('filechooser', () => {});
     page.on('pageerror', (error) => problems.push(error.stack));
     page.on('console', (message) => {
       if (message.type() === 'error' && !isRequestFailure(message.text())) problems.push(message.text());
