@@ -5,8 +5,9 @@ import { root, run } from './shell.js';
  * Bundles a TypeScript program with the source that it imports, and runs it.
  * @param {string} entry from the root
  * @param {string[]} [args]
+ * @param {string} [node] the Node.js to run it with
  */
-export async function runTypeScript(entry, args = []) {
+export async function runTypeScript(entry, args = [], node = process.execPath) {
   const { build } = await import('esbuild');
   // Two folders down, like the scripts whose idea of the root it shares.
   const outfile = join(root, `.cache/programs/${basename(entry, '.ts')}.js`);
@@ -20,5 +21,5 @@ export async function runTypeScript(entry, args = []) {
     packages: 'external',
     alias: { '@bank/contract': './packages/contract/src' },
   });
-  await run(process.execPath, [outfile, ...args]);
+  await run(node, [outfile, ...args]);
 }
