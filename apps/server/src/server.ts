@@ -7,7 +7,7 @@ import { migrate } from './core/database/migrate';
 import { openFileStore } from './core/files/store';
 import { createApp, type LogStream } from './core/http/app';
 import { mount } from './core/http/mount';
-import { customerTurns } from './core/http/turns';
+import { poolTurns } from './core/http/turns';
 import { JOB_CONCURRENCY, startJobs } from './core/jobs';
 import type { Services } from './core/services';
 import { features } from './features';
@@ -68,7 +68,11 @@ export async function startServer(env: Environment, options: ServerOptions = {})
     };
     const patientServices = { ...services, db: patientDb };
     for (const feature of features) await feature.setUp?.(app, services);
-    const admission = { authenticate: authenticator(services), takeTurn: customerTurns(config) };
+    const admission = {
+      authenticate: authenticator(services),
+      turnToRead: poolTurns(config, 'reads'),
+      turnToChange: poolTurns(config, 'changes'),
+    };
     for (const route of features.flatMap((feature) => feature.routes)) mount(app, route, services, admission);
     await options.beforeListening?.(app, patientServices);
     stopJobs = await startJobs(

@@ -38,10 +38,10 @@ test('requests are counted and timed by route, with no id or made-up path, and o
 });
 
 test('a full pool can be seen while it is full', async () => {
-  const client = clientOf(await bank.customer());
+  const users = await Promise.all([1, 2, 3].map(() => bank.customer()));
   const holder = await bank.pool().connect();
   await holder.query('begin; lock sessions');
-  const stuck = Promise.all([1, 2, 3].map(() => client.get('/me')));
+  const stuck = Promise.all(users.map((user) => clientOf(user).get('/me')));
   await expect.poll(scrape, { timeout: 30_000 }).toMatchObject({
     'bank_database_pool_connections{pool="requests",state="busy"}': 2,
     'bank_database_pool_connections{pool="requests",state="waiting"}': 1,

@@ -2,7 +2,6 @@ import merchantNames from './017-merchant-names';
 
 export default String.raw`
 create extension if not exists pg_trgm;
-create extension if not exists btree_gin;
 
 drop index transactions_by_key;
 drop table search_terms, dropped_terms;
@@ -48,7 +47,7 @@ create trigger name_merchant before update of description, merchant on transacti
   for each row execute function name_merchant();
 
 -- Every search reads the whole pending list, so it is kept short.
-create index transactions_by_text on transactions using gin (user_id, search_letters gin_trgm_ops)
+create index transactions_by_text on transactions using gin ((array[user_id]), search_letters gin_trgm_ops)
   with (gin_pending_list_limit = 256);
 create index transactions_by_amount on transactions (user_id, abs(amount));
 create index transactions_by_merchant on transactions (user_id, merchant_key(merchant), posted_at desc, seq desc);

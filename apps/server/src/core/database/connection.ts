@@ -2,6 +2,7 @@ import type { Day } from '@bank/contract/days';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { namingPrepared } from './prepared';
 import type { DB } from './tables';
 
 /** The pool or an open transaction. */
@@ -76,7 +77,7 @@ export function openDatabase(connectionString: string, poolSize = 2, waits: Wait
       client.query('select set_config(key, value, false) from json_each_text($1)', [settings]),
   });
   const connect = () =>
-    pool.connect().catch((error: unknown) => {
+    pool.connect().then(namingPrepared, (error: unknown) => {
       noteDriverError(error);
       throw error;
     });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { constants } from 'node:zlib';
 import { MAX_JSON_BYTES } from '@bank/contract/limits';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import Fastify, { LogController, type FastifyInstance, type FastifySerializerCompiler } from 'fastify';
+import { ResponseSerializationError, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { z } from 'zod';
 import type { Config } from '../config';
@@ -14,10 +15,22 @@ import { isNearestProxy } from './origin';
 import { problemWords } from './problem-words';
 
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+/** A page of rows is compressed in less time than a worker thread takes to start on it. */
+const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;
 
 export interface LogStream {
   write: (line: string) => void;
 }
+
+/** Checks an answer, and drops what its schema does not name. The stock one cannot use a compiled schema. */
+const serializerCompiler: FastifySerializerCompiler<z.ZodType> = ({ schema, method, url }) => {
+  let compiled: z.ZodType | undefined;
+  return (answer) => {
+    const { data, error } = (compiled ??= z.compile(schema)).safeParse(answer);
+    if (error) throw new ResponseSerializationError(method, url, { cause: error });
+    return JSON.stringify(data);
+  };
+};
 
 /** The HTTP server with everything that all routes share, and none of the routes. */
 export async function createApp(config: Config, logStream?: LogStream): Promise<FastifyInstance> {
@@ -65,7 +78,12 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
   app.addHook('onRoute', (route) => {
     if (route.url.startsWith('/auth/') || route.config?.endpoint?.download) route.compress = false;
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESSED_AT_ONCE_BYTES,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+  });
   await app.register(multipart);
   await serveOpenApi(app);
   return app;

@@ -16,6 +16,12 @@ const STRANGERS = 'strangers';
 
 export type Authenticate = (request: FastifyRequest) => Promise<Caller>;
 
+interface Admission {
+  authenticate: Authenticate;
+  turnToRead: TakeTurn;
+  turnToChange: TakeTurn;
+}
+
 export function clientInfo({ headers }: FastifyRequest): ClientInfo {
   const version = headers['x-app-version'];
   return {
@@ -43,13 +49,14 @@ export function mount(
   app: FastifyInstance,
   route: Route,
   services: Services,
-  { authenticate, takeTurn }: { authenticate: Authenticate; takeTurn: TakeTurn },
+  { authenticate, turnToRead, turnToChange }: Admission,
 ): void {
   const { name, endpoint, handler } = route;
   const [method = '', url = ''] = name.split(' ');
   const isPublic = isPublicEndpoint(name);
   const paramNames = url.match(/(?<=:)\w+/g) ?? [];
   const callers = new WeakMap<FastifyRequest, Caller>();
+  const takeTurn = method === 'GET' ? turnToRead : turnToChange;
 
   async function respond(request: FastifyRequest, reply: FastifyReply) {
     const { params, query } = request;
@@ -74,7 +81,8 @@ export function mount(
         ? createOnce(route, result as Creator<AnyCall, unknown>, call as AnyCall, key)
         : result;
     };
-    const answer = await (caller && method !== 'GET' ? takeTurn(caller.userId, work) : work());
+    // A file waits for its store, not the database, and exports have turns of their own.
+    const answer = await (caller && !endpoint.download ? takeTurn(caller.userId, work) : work());
     if (endpoint.download) return sendDownload(reply, answer as Download);
     return endpoint.response ? reply.code(endpoint.creates ? 201 : 200).send(answer) : reply.code(204).send();
   }

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Config } from '../config';
 import { boundedWaits } from '../database/connection';
@@ -10,18 +11,45 @@ interface TurnLimits {
   inAll?: number;
   /** Work that has waited longer is refused as busy, and never starts. */
   patienceMs: number;
+  /** For work on the server's one thread: a line that does not empty rests between turns while others are calling. */
+  givesWay?: boolean;
 }
 
+interface Line {
+  ownTurn: LimitFunction;
+  length: number;
+  since: number;
+  lastTurnMs: number;
+}
+
+/** Longer than all that a screen of the app asks for. */
+const LASTING_MS = 500;
+const REST = { timesLastTurn: 4, mostMs: 60 };
+
 /** Bounds the work that runs at once. A caller waits in a line of their own first, so none crowds out the others. */
-export function fairTurns({ eachCaller, inAll = Infinity, patienceMs }: TurnLimits): TakeTurn {
+export function fairTurns({ eachCaller, inAll = Infinity, patienceMs, givesWay }: TurnLimits): TakeTurn {
   const sharedTurn = pLimit(inAll);
-  const lines = new Map<string, { ownTurn: LimitFunction; length: number }>();
+  const lines = new Map<string, Line>();
+  let latest = { caller: '', since: 0 };
   return async (caller, work) => {
-    const line = lines.get(caller) ?? { ownTurn: pLimit(eachCaller), length: 0 };
+    if (caller !== latest.caller) latest = { caller, since: performance.now() };
+    const line = lines.get(caller) ?? {
+      ownTurn: pLimit(eachCaller),
+      length: 0,
+      since: performance.now(),
+      lastTurnMs: 0,
+    };
     lines.set(caller, line);
     line.length++;
     const giveUpAt = performance.now() + patienceMs;
-    const unlessLate = () => (performance.now() > giveUpAt ? Promise.reject(bankBusy()) : work());
+    const unlessLate = async () => {
+      if (performance.now() > giveUpAt) throw bankBusy();
+      const lately = performance.now() - LASTING_MS;
+      if (givesWay && line.since < lately && latest.since > lately)
+        await pause(Math.min(line.lastTurnMs * REST.timesLastTurn, REST.mostMs));
+      const started = performance.now();
+      return work().finally(() => (line.lastTurnMs = performance.now() - started));
+    };
     try {
       return await line.ownTurn(() => sharedTurn(unlessLate));
     } finally {
@@ -31,12 +59,19 @@ export function fairTurns({ eachCaller, inAll = Infinity, patienceMs }: TurnLimi
   };
 }
 
-/**
- * Gives one customer's changes half of the pool at most, so that those stuck behind a lock on an account leave
- * connections for everyone else. The rest wait here, as long as they would have waited for a connection.
- */
-export const customerTurns = ({ DATABASE_POOL_SIZE, DATABASE_TIMEOUT_MS }: Config): TakeTurn =>
+const SHARE_OF_POOL = {
+  // A burst of requests would all wait for the same counter.
+  admission: 1 / 10,
+  // A read may keep a core of the database busy, and totals use two connections.
+  reads: 1 / 5,
+  // Those stuck behind a lock on an account must leave room for the customer's other changes.
+  changes: 1 / 2,
+};
+
+/** Holds one caller's work to its share of the pool. The rest waits as long as it would have for a connection. */
+export const poolTurns = (config: Config, work: keyof typeof SHARE_OF_POOL): TakeTurn =>
   fairTurns({
-    eachCaller: Math.floor(DATABASE_POOL_SIZE / 2),
-    patienceMs: boundedWaits(DATABASE_TIMEOUT_MS).connectionTimeoutMillis,
+    eachCaller: Math.max(1, Math.floor(config.DATABASE_POOL_SIZE * SHARE_OF_POOL[work])),
+    patienceMs: boundedWaits(config.DATABASE_TIMEOUT_MS).connectionTimeoutMillis,
+    givesWay: work === 'reads',
   });

@@ -10,7 +10,7 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 const SMALL_BYTES = 2 * 1024 * 1024;
 const PATIENCE_MS = 60_000;
 
-const smallTurn = fairTurns({ eachCaller: 5, patienceMs: PATIENCE_MS });
+const smallTurn = fairTurns({ eachCaller: 5, inAll: 100, patienceMs: PATIENCE_MS });
 const largeTurn = fairTurns({ eachCaller: 2, inAll: 8, patienceMs: PATIENCE_MS });
 
 /** An upload is held in memory until it is answered, so it is not read before its turn. */

@@ -3,6 +3,7 @@ import type { Account } from '@bank/contract/wire/accounts';
 import { sql } from 'kysely';
 import type { DataKey } from '../../core/data-key';
 import type { Database } from '../../core/database/connection';
+import { PREPARED } from '../../core/database/prepared';
 import { notFound } from '../../core/errors';
 
 /** A user's accounts as the API shows them: the bank's first, each side in the order opened. */
@@ -33,6 +34,13 @@ export function readAccount(
     .where('accounts.id', '=', id)
     .$if(lock, (query) => query.forNoKeyUpdate('accounts'))
     .executeTakeFirstOrThrow(() => notFound('Account'));
+}
+
+/** The 404 for an account that is missing, or someone else's. */
+export async function requireAccount(db: Database, userId: string, id: string): Promise<void> {
+  const { rows } =
+    await sql`select from accounts where id = ${id} and user_id = ${userId} ${PREPARED}`.execute(db);
+  if (rows.length === 0) throw notFound('Account');
 }
 
 export async function readNumbers(db: Database, dataKey: DataKey, userId: string, id: string) {

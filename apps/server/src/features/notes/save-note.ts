@@ -1,6 +1,7 @@
 import { checkNote, checkNoteVersion, storedNote } from '@bank/contract/notes';
 import type { Transaction } from '@bank/contract/wire/transactions';
 import type { Database } from '../../core/database/connection';
+import { PREPARED } from '../../core/database/prepared';
 import { enforce, HttpError } from '../../core/errors';
 import { readTransaction, rowColumns } from '../transactions/rows';
 
@@ -23,6 +24,7 @@ export async function saveNote(
     .set({ note: storedNote(note) })
     .where((eb) => eb.and({ id, userId, noteVersion: baseVersion }))
     .returning(rowColumns)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (saved) return saved;
 

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
+import { PREPARED } from '../../core/database/prepared';
 import { clientInfo, type Authenticate } from '../../core/http/mount';
 import { enforceRate } from '../../core/http/rate-limit';
+import { poolTurns } from '../../core/http/turns';
 import type { Services } from '../../core/services';
 import { accessTokenReader, notSignedIn, sessionRevoked } from './tokens';
 
@@ -8,13 +10,15 @@ import { accessTokenReader, notSignedIn, sessionRevoked } from './tokens';
 export function authenticator({ db, config }: Services): Authenticate {
   const readAccessToken = accessTokenReader(config.SIGNING_KEY);
   const limit = config.RATE_LIMIT_PER_MINUTE;
+  const takeTurn = poolTurns(config, 'admission');
   return async (request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw notSignedIn();
     const sessionId = readAccessToken(token);
     const { platform, appVersion } = clientInfo(request);
-    const { rows } = await sql<{ userId: string; requests: number }>`
-      select * from admit_request(${sessionId}, ${platform}, ${appVersion}, ${limit > 0})`.execute(db);
+    const admission = sql<{ userId: string; requests: number }>`
+      select user_id, requests from admit_request(${sessionId}, ${platform}, ${appVersion}, ${limit > 0}) ${PREPARED}`;
+    const { rows } = await takeTurn(sessionId, () => admission.execute(db));
     const admitted = rows[0];
     if (!admitted) throw sessionRevoked();
     enforceRate(admitted.requests, limit);

@@ -15,7 +15,7 @@ import { deleteOwn } from '../../core/database/own-rows';
 import { enforce, HttpError, isUniqueViolation, notFound } from '../../core/errors';
 import { applyChange, inTurn } from '../bulk-tags/changes';
 import { readTag } from '../tags/queries';
-import { amongLinks } from '../transactions/matching';
+import { amongLinks, hasLetters } from '../transactions/matching';
 import { rowColumns } from '../transactions/rows';
 
 const PREVIEWED_ROWS = 3;
@@ -44,7 +44,7 @@ export const readRule = (db: Database, userId: string, id: string): Promise<Save
 const pastMatches = (userId: string, { contains, byMerchant = false }: PreviewQuery) => sql<boolean>`
   user_id = ${userId} and reversal_of is null and (
     merchant_key(merchant) = merchant_key(${contains})
-    or (${!byMerchant} and search_letters like '%' || letters_of(search_fold(${contains})) || '%'
+    or (${!byMerchant} and ${hasLetters(userId, sql`search_fold(${contains})`)}
       and (strpos(lower(description collate "C"), rule_fold(${contains})) > 0
         or strpos(rule_fold(description), rule_fold(${contains})) > 0)))`;
 

@@ -1,7 +1,7 @@
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
-import { readAccount } from '../accounts/queries';
+import { requireAccount } from '../accounts/queries';
 import { allOf, amongLinks, inRange, inScope, passing, soughtWords, type Condition } from './matching';
 
 /** The condition on `transactions` for all of a user's rows that pass a filter. Its twin is `transactionMatcher`. */
@@ -10,12 +10,10 @@ export async function allMatches(
   userId: string,
   filter: TransactionFilter,
 ): Promise<Condition> {
-  if (filter.accountId) await readAccount(db, userId, filter.accountId);
+  if (filter.accountId) await requireAccount(db, userId, filter.accountId);
   const words = await soughtWords(db, userId, filter.q);
   return allOf([
     inScope(userId, filter),
-    // The text index starts with the user.
-    filter.accountId && words.length > 0 ? sql`transactions.user_id = ${userId}` : undefined,
     passing(userId, filter, words, amongLinks(inRange(filter))),
     ...(filter.tagId ?? []).map(whileInUse),
   ]);

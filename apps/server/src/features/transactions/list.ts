@@ -1,11 +1,13 @@
+import { DEFAULT_PAGE_SIZE } from '@bank/contract/limits';
 import { day, type List, type PageQuery } from '@bank/contract/wire/common';
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../core/database/connection';
 import { keysetPage } from '../../core/database/paging';
+import { PREPARED } from '../../core/database/prepared';
 import type { Transactions } from '../../core/database/tables';
-import { readAccount } from '../accounts/queries';
+import { requireAccount } from '../accounts/queries';
 import {
   allOf,
   byLookUp,
@@ -57,10 +59,19 @@ const upTo = (count: Limit) => sql`limit (select (${count})::int)`;
 /** The `(posted_at, seq)` of the rows that may pass a filter, from indexes. Undefined when none narrows it. */
 function candidates({ userId, filter, words, pastCursor }: Search): Rows | undefined {
   const { tagId = [], untagged, hasPhoto, noPhoto, minAmount, maxAmount } = filter;
-  const placesIn = (table: string, ...conditions: Condition[]) =>
-    sql`select posted_at, seq from ${sql.table(table)} where ${allOf([...conditions, pastCursor, inRange(filter)])}`;
-  const holding = (held: SoughtWord[]) =>
-    placesIn('transactions', sql`user_id = ${userId}`, inAmountRange(filter), ...held.map(rowHolds));
+  const inReach = allOf([pastCursor, inRange(filter)]);
+  const placesIn = (table: string, condition: Condition, range = inReach) =>
+    sql`select posted_at, seq from ${sql.table(table)} where ${condition} and ${range}`;
+  const holding = (held: SoughtWord[]) => {
+    const usesAmountIndex = minAmount ?? maxAmount ?? held.find(({ amounts }) => amounts);
+    const holds = allOf([
+      usesAmountIndex && sql`user_id = ${userId}`,
+      inAmountRange(filter),
+      ...held.map((word) => rowHolds(userId, word)),
+    ]);
+    // `is true` keeps the planner off the account's index, which would read its whole history.
+    return placesIn('transactions', holds, sql`${inReach} is true`);
+  };
   const indexed = words.filter(({ text }) => text.length >= TRIGRAM_LENGTH);
   const inNoTag = indexed.filter(({ tagIds }) => tagIds.length === 0);
 
@@ -81,7 +92,7 @@ function firstRows(search: Search, count: number): Rows {
   const latest = (limit: Limit) => sql`(${inView} and ${pastCursor} ${inOrder} ${upTo(limit)})`;
   const passes = passing(userId, filter, words, byLookUp);
   const firstPassing = (rows: Rows, order = inOrder) =>
-    sql`(select transactions.* from ${rows} transactions where ${passes} ${order} limit ${count})`;
+    sql`(select transactions.* from ${rows} transactions where ${passes} ${order} limit ${sql.lit(count)})`;
 
   const places = candidates(search);
   if (!places) return firstPassing(latest(null));
@@ -98,6 +109,16 @@ function firstRows(search: Search, count: number): Rows {
     union all select * from ${named} named where (select count(*) from recent) < ${count})`;
 }
 
+/** A page of the default size, with no filter or one ordinary word. */
+const isUsual = (
+  { limit = DEFAULT_PAGE_SIZE, ...query }: TransactionFilter & PageQuery,
+  words: SoughtWord[],
+) =>
+  limit === DEFAULT_PAGE_SIZE &&
+  Object.keys(query).every((name) => ['accountId', 'q', 'cursor'].includes(name)) &&
+  words.length <= 1 &&
+  words.every(({ tagIds, amounts }) => tagIds.length === 0 && !amounts);
+
 export async function listTransactions(
   db: Database,
   userId: string,
@@ -112,9 +133,10 @@ export async function listTransactions(
       .select(rowColumns)
       .orderBy('postedAt', 'desc')
       .orderBy('seq', 'desc')
+      .$if(isUsual(query, words), (list) => list.modifyEnd(PREPARED))
       .execute();
   });
   // Any row proves that the account is the user's, so only an empty page needs the look-up.
-  if (page.items.length === 0 && query.accountId) await readAccount(db, userId, query.accountId);
+  if (page.items.length === 0 && query.accountId) await requireAccount(db, userId, query.accountId);
   return page;
 }

@@ -4,6 +4,7 @@ import { isShortNumber, searchWords, type SearchWord } from '@bank/contract/sear
 import type { TransactionFilter } from '@bank/contract/wire/transactions';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/connection';
+import { PREPARED } from '../../core/database/prepared';
 
 export type Condition = RawBuilder<boolean>;
 
@@ -72,13 +73,18 @@ export const inAmountRange = ({ minAmount, maxAmount }: TransactionFilter): Cond
     maxAmount && sql`abs(transactions.amount) <= ${maxAmount}`,
   ]);
 
+/** No other index holds the owner as an array, so no plan reads a large history in place of the trigram index. */
+export const hasLetters = (userId: string, folded: string | RawBuilder<unknown>): Condition =>
+  sql`search_letters like (select '%' || letters_of(${folded}) || '%')
+    and array[transactions.user_id] @> array[${userId}::uuid]`;
+
 /** The trigram index finds a word's letters. Most rows then hold it as typed, which spares them the pattern. */
-export function rowHolds({ text, pattern, amounts }: SearchWord): Condition {
+export function rowHolds(userId: string, { text, pattern, amounts }: SearchWord): Condition {
   const [minAmount, maxAmount] = amounts?.map(toDecimal) ?? [];
-  return sql`((search_letters like '%' || letters_of(${text}) || '%'
-      and (${isShortNumber(text) ? false : sql`strpos(transactions.search_text, ${text}) > 0`}
+  return sql`((${hasLetters(userId, text)}
+      and (${isShortNumber(text) ? sql`false` : sql`strpos(transactions.search_text, ${text}) > 0`}
         or regexp_like(transactions.search_text, ${pattern.source})))
-    or ${amounts ? inAmountRange({ minAmount, maxAmount }) : false})`;
+    or ${amounts ? inAmountRange({ minAmount, maxAmount }) : sql`false`})`;
 }
 
 /** A word of a search, with the user's tags whose names hold it. */
@@ -92,6 +98,7 @@ export async function soughtWords(db: Database, userId: string, query = ''): Pro
     .selectFrom('tags')
     .select(['id', 'searchText'])
     .where('userId', '=', userId)
+    .modifyEnd(PREPARED)
     .execute();
   return words.map((word) => ({
     ...word,
@@ -115,7 +122,9 @@ export function passing(
   const withPhoto = seqAmong(sql`select seq from attachments where ${inOwnAccount(userId)}`);
 
   const matchesWord = (word: SoughtWord) =>
-    word.tagIds.length > 0 ? sql`(${rowHolds(word)} or ${hasLink(withTagOf(word))})` : rowHolds(word);
+    word.tagIds.length > 0
+      ? sql`(${rowHolds(userId, word)} or ${hasLink(withTagOf(word))})`
+      : rowHolds(userId, word);
 
   return allOf([
     inAmountRange(filter),

@@ -1,7 +1,12 @@
 import type { Attachment, RowTag, Transaction } from '@bank/contract/wire/transactions';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { notFound } from '../../core/errors';
+
+/** Most rows have nothing in the table, and finding that out is quicker than sorting nothing. */
+const listIfAnyIn = <Item>(table: string, list: RawBuilder<unknown>) => sql<Item[]>`
+  case when (select true from ${sql.raw(table)} where transaction_id = transactions.id limit 1)
+    then (${list}) else '[]' end`;
 
 /** Selects a row of `transactions` as the API shows it. */
 export const rowColumns = [
@@ -24,18 +29,22 @@ export const rowColumns = [
   'transactions.isOpening',
   'transactions.isReversed',
   'transactions.reversalOf',
-  sql<RowTag[]>`(
-    select coalesce(json_agg(json_build_object('id', tags.id, 'name', name, 'color', color, 'amount', part::text)
-      order by tags.search_text, name_key collate "C"), '[]')
-    from transaction_tags join tags on tags.id = tag_id where transaction_id = transactions.id)`.as('tags'),
+  listIfAnyIn<RowTag>(
+    'transaction_tags',
+    sql`select json_agg(json_build_object('id', tags.id, 'name', name, 'color', color, 'amount', part::text)
+      order by tags.search_text, name_key collate "C")
+    from transaction_tags join tags on tags.id = tag_id where transaction_id = transactions.id`,
+  ).as('tags'),
   sql<boolean>`(select count(shrunk_from) > 0 from transaction_tags where transaction_id = transactions.id)`.as(
     'partsShrunk',
   ),
-  sql<Attachment[]>`(
-    select coalesce(json_agg(json_build_object('id', id, 'transactionId', transaction_id, 'kind', kind,
+  listIfAnyIn<Attachment>(
+    'attachments',
+    sql`select json_agg(json_build_object('id', id, 'transactionId', transaction_id, 'kind', kind,
       'pageCount', page_count, 'filedBy', filed_by,
-      'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) order by created_at), '[]')
-    from attachments where transaction_id = transactions.id)`.as('attachments'),
+      'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) order by created_at)
+    from attachments where transaction_id = transactions.id`,
+  ).as('attachments'),
   sql<number>`(select count(*) from attachments where transaction_id = transactions.id)`.as(
     'attachmentCount',
   ),
