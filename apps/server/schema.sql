@@ -1,10 +1,6 @@
 -- The schema as the migrations leave it. Written by `npm run schema`, for reading only.
 SET check_function_bodies = false;
 
-CREATE EXTENSION IF NOT EXISTS btree_gin WITH SCHEMA public;
-
-COMMENT ON EXTENSION btree_gin IS 'support for indexing common datatypes in GIN';
-
 CREATE EXTENSION IF NOT EXISTS pg_trgm WITH SCHEMA public;
 
 COMMENT ON EXTENSION pg_trgm IS 'text similarity measurement and index searching based on trigrams';
@@ -2887,7 +2883,7 @@ CREATE UNIQUE INDEX transactions_by_core_id ON transactions USING btree (account
 
 CREATE INDEX transactions_by_merchant ON transactions USING btree (user_id, merchant_key(merchant), posted_at DESC, seq DESC);
 
-CREATE INDEX transactions_by_text ON transactions USING gin (user_id, search_letters gin_trgm_ops) WITH (gin_pending_list_limit='256');
+CREATE INDEX transactions_by_text ON transactions USING gin ((ARRAY[user_id]), search_letters gin_trgm_ops) WITH (gin_pending_list_limit='256');
 
 CREATE UNIQUE INDEX transactions_by_user ON transactions USING btree (user_id, posted_at DESC, seq DESC) INCLUDE (amount, is_transfer, is_reversed, is_opening, reversal_of);
 
