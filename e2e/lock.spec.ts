@@ -88,7 +88,8 @@ test('a keystore that fails at launch, and an answer that no screen can draw, bo
   bank,
   page,
 }) => {
-  await app.signIn(await bank.customer({ checking: '77.00' }));
+  const user = await bank.customer({ checking: '77.00' });
+  await app.signIn(user);
   await page.addInitScript(() => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = function (key) {
@@ -107,15 +108,15 @@ test('a keystore that fails at launch, and an answer that no screen can draw, bo
 
   // React logs what the crash screen catches.
   await page.evaluate(() => (console.error = () => {}));
-  await page.route('**/accounts', async (route) => {
-    const { items } = await (await route.fetch()).json();
-    await route.fulfill({ json: { items: items.map((account) => ({ ...account, nickname: {} })) } });
+  const accounts = (await user.get('/accounts')).body.items.map((account) => ({ ...account, nickname: {} }));
+  await page.route('**/changes*', async (route) => {
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), accounts } });
   });
   await app.tap('Refresh');
   await app.sees('Something went wrong');
   await app.inspect('crash');
   // The bank is slower than the phone's saved copy of the bad answer.
-  await page.unroute('**/accounts');
+  await page.unroute('**/changes*');
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await page.route('**/accounts', (route) => held.then(() => route.continue()));

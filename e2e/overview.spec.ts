@@ -83,7 +83,7 @@ test('net worth equals its lists, also offline, and an outdated account leads to
     .control('checkbox', /, -\$400\.00$/)
     .first()
     .click();
-  await app.sees('Without 1 account, whose data starts later');
+  await app.sees('Without 2 accounts, whose data starts later');
   await app.restoreApi();
   await app.restart();
   await app.tap('Update Student Loan');

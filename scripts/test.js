@@ -31,6 +31,10 @@ const layers = {
  * @type {typeof layers}
  */
 const releaseLayers = {
+  simulations: () =>
+    run('vitest', ['run', 'lock-model', 'money-simulation', 'two-phones'], {
+      env: { LONG_RUN: '1', SEEDS: '20' },
+    }),
   'several-servers': () =>
     buildServer().then(() => run('vitest', ['run', '--project=server'], { env: { SEVERAL_SERVERS: '1' } })),
   faults: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'faults'])),

@@ -18,7 +18,7 @@ const LAST_DAY = '2031-05-03';
 const CUSTOMERS = 4;
 /** Each customer has this many phones working at once. The seed fixes their choices, not how they interleave. */
 const PHONES = 2;
-const OPERATIONS = 10_000;
+const OPERATIONS = process.env.LONG_RUN ? 10_000 : 2400;
 
 /** Every key that the bank answered, with the one answer that it may ever give for it. */
 const answers = new Map();

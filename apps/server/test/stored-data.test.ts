@@ -9,8 +9,9 @@ import { drawReceipt } from '../src/sandbox/receipts/draw-receipt';
 import { startServer } from '../src/server';
 import { createDatabase, DATA_KEY, filesUnder, useBank } from './support/bank';
 import { customerWithEverything, readAll } from './support/full-customer';
-import { httpClient } from './support/http';
+import { form, httpClient } from './support/http';
 import { operator, PASSWORD } from './support/operator';
+import { ofxOf, statementForm } from './support/outside';
 
 const RELEASES = join(import.meta.dirname, 'releases');
 const bank = useBank({ S3_URL: '' });
@@ -61,14 +62,49 @@ async function expectToOpenWhole(backup) {
   ).toBeLessThan(300);
 }
 
+/** Adds an import, a split, a transfer mark, a linked payee's series and a receipt, and gives the paths that show them. */
+async function importSplitAndRepeat(user) {
+  const { outside, row, payee, checking } = user;
+  const series = {
+    kind: 'payment',
+    amount: '12',
+    scheduledFor: '2027-03-31',
+    memo: 'Apt 4',
+    repeat: { every: 'month' },
+  };
+  const answers = [
+    await user.post(
+      '/receipts',
+      form({ file: (await user.get(`/statements/${user.statement.id}/file`)).bytes }),
+    ),
+    await user.post(
+      `/accounts/${outside.id}/imports`,
+      statementForm(ofxOf([['2027-01-20', '-8.00', 'SQ *KIOSK']])),
+    ),
+    await user.patch(`/transactions/${row.id}/parts`, { parts: [{ name: 'Résumé', amount: '3.00' }] }),
+    await user.patch(`/transactions/${row.id}/transfer`, { isTransfer: true }),
+    await user.patch(`/payees/${payee.id}`, { linkedAccountId: outside.id }),
+    await user.post(
+      '/movements',
+      { ...series, fromAccountId: checking.id, payeeId: payee.id },
+      { 'idempotency-key': 'series' },
+    ),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual([201, 201, 200, 200, 200, 201]);
+  const receipt = `/receipts/${answers[0].body.id}`;
+  await expect.poll(async () => (await user.get(receipt)).body.state, { timeout: 50_000 }).toBe('waiting');
+  return [receipt, `${receipt}/file`, `/accounts/${outside.id}/imports`, '/net-worth'];
+}
+
 test('a backup restores whole, even if a photo is deleted between the dump and the file copy', async () => {
   const user = await customerWithEverything(bank);
+  const laterPaths = await importSplitAndRepeat(user);
   const backup = process.env.KEEP_RELEASE ? join(RELEASES, process.env.KEEP_RELEASE) : scratchFolder();
   fs.mkdirSync(backup, { recursive: true });
   const expected = {
     username: user.username,
     refreshToken: user.refreshToken,
-    answers: await readAll(user, user.paths),
+    answers: await readAll(user, [...user.paths, ...laterPaths]),
   };
   fs.writeFileSync(join(backup, 'expected.json'), JSON.stringify(expected));
   await bank.cli('backup', 'start');

@@ -32,7 +32,6 @@ export function AddPhotoLine({ onPress }: { onPress: () => void }) {
       <Row
         icon="camera-outline"
         title={t('photos.add')}
-        detail={t('photos.addHint')}
         aria-label={t('photos.add')}
         mark={<Icon name="add" ink="accent" />}
         onPress={onPress}

@@ -2,7 +2,6 @@ export const photos = {
   title: 'Photos',
   count: '{{taken}} of {{limit}}',
   add: 'Add photo',
-  addHint: 'A receipt, a check or a PDF',
   full: 'A transaction holds up to {{limit}} photos. Delete one to add another.',
   sourceTitle: 'Add a photo',
   sourceHint: 'It goes only to your bank, without its location, and is not added to your camera roll.',
