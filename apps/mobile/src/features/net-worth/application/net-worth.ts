@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@bank/contract/days';
 import type { Account } from '@bank/contract/wire/accounts';
 import type { MonthWorth } from '@bank/contract/wire/net-worth';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { api } from '../../../core/api/api';
 import { useBankToday } from '../../../core/bank-day';
 import { useCachedList, type CachedList } from '../../../core/query/cached-list';
@@ -15,7 +15,15 @@ const months: CachedList<MonthWorth> = {
   fetch: async (signal) => (await api.call('GET /net-worth', { signal })).byMonth,
 };
 
-export const useWorthByMonth = () => useCachedList(months);
+export function useWorthByMonth() {
+  const list = useCachedList(months);
+  const { items, refresh } = list;
+  const today = useBankToday();
+  const isBehind = !today.startsWith(items?.at(-1)?.month ?? '');
+  // A month can begin with no change for the bank to report.
+  useEffect(() => void (isBehind && refresh()), [isBehind, refresh]);
+  return list;
+}
 
 /** The outside accounts with no balance or transaction from the last month, each with the day of its latest. */
 export function useOutdatedSince(accounts: Account[]): Map<string, Day> {
