@@ -28,7 +28,9 @@ interface Known {
 /** What the tag field offers for the text so far: existing tags, and the name to create if it is new. */
 export function tagOffers(typed: string, { suggested, all, applied }: Known) {
   const name = tidy(typed);
-  const known = [...new Map([...suggested, ...(name ? all : [])].map((tag) => [tag.id, tag])).values()];
+  // One may have been renamed or deleted since it was suggested, and its old name would make it again.
+  const current = suggested.flatMap(({ id }) => all.find((tag) => tag.id === id) ?? []);
+  const known = [...new Set([...current, ...(name ? all : [])])];
   const tags = tagsHolding(known, name)
     .filter((tag) => !tagNamed(applied, tag.name))
     .slice(0, MAX_OFFERS);
