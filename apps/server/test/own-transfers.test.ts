@@ -166,6 +166,11 @@ describe('net worth', () => {
     expect(body).toEqual({ assets: '0.00', debts: '0.00', net: '0.00', byMonth: [] });
   });
 
+  test('can have more digits than one balance', async () => {
+    const user = await bank.customer({ checking: '900000000000', savings: '900000000000' });
+    expect((await user.get('/net-worth')).body.net).toBe('1800000000000.00');
+  });
+
   test('counts by sign, leaves out holds and future rows, and starts each account where its data does', async () => {
     const user = await cardHolder();
     await user.type('2027-01-01', '-5');

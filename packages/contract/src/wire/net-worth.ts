@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { money } from './common';
 import type { EndpointTable } from './endpoint';
+import { total } from './totals';
 
-const worth = z.object({ assets: money, debts: money.describe('Without a sign'), net: money });
+const worth = z.object({ assets: total, debts: total.describe('Without a sign'), net: total });
 export type Worth = z.output<typeof worth>;
 
 const monthWorth = worth.extend({

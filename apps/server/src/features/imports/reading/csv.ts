@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { AccountType } from '@bank/contract/accounts';
 import { BadLine } from '../../../core/reading/text';
 import { inTurns } from '../in-turns';
@@ -74,15 +75,18 @@ export async function readCsv(bytes: Buffer, context: Context): Promise<Statemen
 
   const ordered = oldestFirst(written);
   const withAmount = ordered.filter((row) => row.amount !== 0);
+  await letOthersRun();
   const signs =
     columns.amount === undefined ? undefined : settleSigns(withAmount, type, choices.purchasesArePositive);
   const purchasesArePositive = signs?.purchasesArePositive;
+  await letOthersRun();
   addFees(ordered);
   requireAmounts(ordered);
   const moving = ordered.filter((row) => row.amount !== 0);
   const unposted = new Set(
     stillPending(moving).concat(columns.statuses.length > 0 ? [] : lastWithoutBalance(moving)),
   );
+  await letOthersRun();
   const rows = moving.filter((row) => !unposted.has(row));
   leftOut.zero += ordered.length - moving.length;
   leftOut.pending += unposted.size;
