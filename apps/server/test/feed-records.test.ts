@@ -78,6 +78,9 @@ describe('accounts', () => {
       routingNumber: '990000000',
     });
     expect(JSON.stringify(await bank.sql('select * from accounts'))).not.toContain('00012345678');
+
+    await user.send('accounts', ['@c,@,checking,Checking,****4321,2026-01-01']);
+    expect((await user.get(`/accounts/${user.checking.id}/numbers`)).body.accountNumber).toBeNull();
   });
 
   test('change and close, and an empty cell reopens none', async () => {
@@ -99,12 +102,14 @@ describe('accounts', () => {
   test('are refused for a second owner, an unknown one or another opening balance', async () => {
     const user = await core.member();
     await user.send('customers', ['@2,@2,Partner']);
+    await user.send('accounts', ['@z,@,savings,Zero,4444,2026-01-01,0']);
     const lines = [
       '@s,@2,savings,Joint,1111,2026-01-01',
       '@n,@,savings,New,2222,2026-01-01',
       '@n,@2,savings,New,2222,2026-01-01',
       '@o,@3,savings,Nobody,3333,2026-01-01',
       '@c,@,checking,Checking,00012345678,2026-01-01,1200.00',
+      '@z,@,savings,Zero,4444,2026-01-01,500',
     ];
     expect(await user.attempt('accounts', lines)).toEqual(
       refusing(
@@ -112,9 +117,18 @@ describe('accounts', () => {
         /^line 4: an account has one owner/,
         /^line 5: customer_id "@3" is unknown/,
         /^line 6: .* with 1000.00, which cannot change/,
+        /^line 7: .* with 0.00, which cannot change/,
       ),
     );
   });
+});
+
+test('an older file does not close a card that a newer one calls open', async () => {
+  const user = await core.member();
+  await user.send('cards', ['@k,@c,0042,2030-01,false']);
+  expect(await user.send('cards', ['@k,@c,0042,2030-01,true'], '--as-of', '2020-01-01T00:00Z')).toEqual(
+    counts(0, 0, 1),
+  );
 });
 
 test('the feed adds and closes cards, never switches one on, and brings the replacement itself', async () => {

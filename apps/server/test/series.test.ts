@@ -156,6 +156,14 @@ test.each([
   expect(await pushes(user)).toHaveLength(1);
 });
 
+test('an account that the core has turned into a debt sends nothing more', async () => {
+  const user = await onJanuary1();
+  await user.pay('10', { scheduledFor: '2031-01-02' });
+  await bank.sql("update accounts set type = 'credit' where id = $1", user.checking.id);
+  await goTo('01-02');
+  expect(await history(user)).toEqual(['01-02 failed']);
+});
+
 test('an edit changes one occurrence, or with `andLater` the rest too', async () => {
   const user = await onJanuary1();
   await user.pay('900', { ...from('01-31', 'month'), memo: 'Rent' });

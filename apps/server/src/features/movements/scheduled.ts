@@ -13,7 +13,7 @@ const WHAT_HAPPENED = {
   processing: 'has already been sent',
   completed: 'has already been sent',
   failed: 'has already failed',
-  cancelled: 'has already been cancelled',
+  cancelled: 'has already been canceled',
 };
 
 type TooLate = 'not_cancellable' | 'not_editable';

@@ -37,12 +37,14 @@ const columns = {
 };
 type Line = LineOf<typeof columns>;
 
+const last4Of = (number: string) => number.replace(/\D/g, '').slice(-4);
+
 /** The number is compared open, and sealed as it is written. */
 const valuesOf = ({ type, nickname, number, closedOn }: Line) => ({
   type,
   nickname,
   closedOn,
-  last4: number.replace(/\D/g, '').slice(-4),
+  last4: last4Of(number),
   sealedNumber: MASK.test(number) ? null : number,
 });
 
@@ -89,7 +91,8 @@ export const accounts: FeedKind<typeof columns> = {
         a.opened_on, coalesce(t.amount, 0.00))
       from staged s join accounts a on a.core_id = s.account_id and a.fed_from is null
       left join transactions t on t.account_id = a.id and t.is_opening
-      where s.opened_on <> a.opened_on or s.opening_balance <> t.amount`,
+      where s.opened_on <> a.opened_on
+        or s.opening_balance <> coalesce(t.amount, (select 0 from value_times where row_id = a.id and field = 'opening_balance'))`,
   ],
   rowsPerStep: 200,
   // The app lists accounts in the order added.
@@ -120,8 +123,22 @@ export const accounts: FeedKind<typeof columns> = {
       .flatMap(({ id, line }) => openingRows(id, line.openingBalance ?? '0', line.openedOn));
     if (openings.length > 0) await db.insertInto('transactions').values(openings).execute();
 
-    for (const { id, changes } of pairs)
-      if (changes) await db.updateTable('accounts').set(sealed(changes)).where('id', '=', id).execute();
+    // One of 0.00 has no row to show that it was stated.
+    const stated = pairs.filter(({ line }) => line.openingBalance === '0.00').map(({ id }) => id);
+    await sql`insert into value_times select unnest(${stated}::uuid[]), 'opening_balance', feed_as_of()
+      on conflict do nothing`.execute(db);
+
+    for (const { id, row, changes } of pairs) {
+      if (!changes) continue;
+      const { last4, sealedNumber } = { ...row, ...changes };
+      // A new number that came masked leaves the full one unknown.
+      const outdated = sealedNumber && last4Of(sealedNumber) !== last4 ? { sealedNumber: null } : {};
+      await db
+        .updateTable('accounts')
+        .set({ ...sealed(changes), ...outdated })
+        .where('id', '=', id)
+        .execute();
+    }
     const opened = new Set(openings.map(({ accountId }) => accountId));
     const changed = pairs.filter(({ id, row, changes }) => changes ?? (row && opened.has(id)));
     return { added: added.length, changed: changed.length };

@@ -40,7 +40,7 @@ export const cards: FeedKind<typeof columns> = {
     const { db } = step;
     const known = await db
       .selectFrom('cards')
-      .select(['id', 'coreId', 'last4', 'expiresOn', 'status'])
+      .select(['id', 'coreId', 'last4', 'expiresOn', sql<boolean>`status = 'closed'`.as('closed')])
       .where(
         'coreId',
         'in',
@@ -51,16 +51,17 @@ export const cards: FeedKind<typeof columns> = {
       lines,
       known,
       coreIdOf: ({ cardId }) => cardId,
-      // On and off are the customer's to choose.
-      valuesOf: ({ last4, expiresOn, closed }) => ({
-        last4,
-        expiresOn,
-        status: closed ? ('closed' as const) : null,
-      }),
+      valuesOf: ({ last4, expiresOn, closed }) => ({ last4, expiresOn, closed }),
     });
-    const changed = pairs.filter(({ changes }) => changes);
-    for (const { id, changes = {} } of changed)
-      await db.updateTable('cards').set(changes).where('id', '=', id).execute();
+    const changed = pairs
+      // Nothing reopens a card, and on and off are the customer's to choose.
+      .map(({ id, changes: { closed, ...face } = {} }) => ({
+        id,
+        values: closed ? { ...face, status: 'closed' as const } : face,
+      }))
+      .filter(({ values }) => Object.keys(values).length > 0);
+    for (const { id, values } of changed)
+      await db.updateTable('cards').set(values).where('id', '=', id).execute();
 
     const added = pairs.filter(({ row }) => !row).map(({ id, line }) => ({ id, ...line }));
     await sql`
