@@ -1471,6 +1471,7 @@ declare limits money_limits;
 begin
   perform lock_money(item.user_id);
   if names_closed_account(item, bank_today()) then return 'The account is closed'; end if;
+  if not is_bank_cash_account(item.from_account_id, item.user_id) then return 'The account can no longer send money'; end if;
   if item.amount > (select -available_balance - on_its_way_to(id) from accounts
       where id = item.to_account_id and type = 'loan') then
     return 'It was more than was left to pay on the loan';
