@@ -1,7 +1,7 @@
 import type { FILERS } from '@bank/contract/attachments';
 import { bankToday, inTransaction, type Database } from '../../core/database/connection';
 import { addAttachment } from '../attachments/queries';
-import { accountsEndingIn, chargesFor, cluesOf, recentMerchants } from './ledger';
+import { accountsEndingIn, chargesFor, cluesOf } from './ledger';
 import { factsOf } from './matching/facts';
 import { judge } from './matching/verdict';
 import { missingReceipt } from './queries';
@@ -42,7 +42,6 @@ export function matchReceipt(db: Database, id: string): Promise<void> {
     const clues = cluesOf(facts, today);
     const { sure, ...found } = judge(facts, {
       charges: await chargesFor(db, userId, clues, facts.isRefund),
-      merchants: await recentMerchants(db, userId),
       paidFrom: await accountsEndingIn(db, userId, facts.cardEndings),
       declined,
       today,

@@ -7,7 +7,6 @@ import type { Facts } from './matching/facts';
 import { postingDays, type Charge } from './matching/verdict';
 
 const MAX_CHARGES = 300;
-const RECENT_ROWS = 300;
 /** With no date to go by, the charges of this many days are looked at for their names. */
 const RECENT_DAYS = 5;
 
@@ -44,14 +43,6 @@ export function chargesFor(db: Database, userId: string, clues: Clues, isRefund:
     .orderBy('seq')
     .limit(MAX_CHARGES)
     .execute();
-}
-
-export async function recentMerchants(db: Database, userId: string): Promise<string[]> {
-  const latest = selectRows(db, userId)
-    .select('merchant')
-    .where('amount', '<', '0')
-    .orderBy('postedAt', 'desc');
-  return (await latest.limit(RECENT_ROWS).execute()).map(({ merchant }) => merchant);
 }
 
 /** Digits that the bank does not know, such as a phone wallet's, say nothing. */

@@ -3,7 +3,7 @@ import { isDay, type Day } from '@bank/contract/days';
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
 // Reading often loses the spaces, so a date may run straight into a number or the time.
-const YEAR = String.raw`(?<year>20\d\d(?!:)|\d\d)`;
+const YEAR = String.raw`(?<year>20\d\d|\d\d)(?!:\d)`;
 const DAY = String.raw`(?<day>[0-3]?\d)`;
 const MONTH = String.raw`(?<month>[01]?\d)`;
 const NAME = String.raw`(?<month>${MONTHS.join('|')})[a-z]{0,6}`;
@@ -24,14 +24,11 @@ const SPELLINGS = [
 ].map((spelling) => new RegExp(spelling, 'g'));
 
 const ABOUT_ANOTHER_DAY =
-  /expir|valid|until|policy|warranty|since|(return|exchange|redeem)\D*(by|before|thr)/;
+  /(expir|valid|until|policy|warranty|since|period|next|renew|previous|orig|(return|exchange|redeem)[^\d\n]*(by|before|thr)).*/g;
 
 /** Every day that the purchase may have been on. `03/04/27` gives two. Lines are in lower case. */
 export function datesIn(lines: string[]): Day[] {
-  const text = lines
-    .filter((line) => !ABOUT_ANOTHER_DAY.test(line))
-    .join('\n')
-    .replaceAll('0ct', 'oct');
+  const text = lines.join('\n').replace(ABOUT_ANOTHER_DAY, '').replaceAll('0ct', 'oct');
   const days = SPELLINGS.flatMap((spelling) => [...text.matchAll(spelling)]).map(
     ({ groups: { year = '', month = '', day = '' } = {} }) => {
       const monthNumber = String(MONTHS.indexOf(month) + 1 || month);

@@ -1,79 +1,83 @@
-const plain = (text: string) =>
+/** In lower case and without accents. Initials are one word, however they are spaced. */
+const wordsOf = (text: string): string[] =>
   text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/www\.|\.com\b|(apple|google) ?pay\b/g, ' ')
     .replace(/[\u0300-\u036f'’.]/g, '')
-    .replace(/(?<=[a-z]0?)0(?=0?[a-z])/g, 'o');
-const wordsOf = (text: string) => plain(text).match(/\p{L}+/gu) ?? [];
+    .replace(/(?<=[a-z]0?)0(?=0?[a-z])/g, 'o')
+    .replace(/(?<=\b[a-z]) (?=[a-z]\b)/g, '')
+    .match(/\p{L}+/gu) ?? [];
 
-export const HEAD_LINES = 8;
-const SAYS_NOTHING = new Set(['the', 'and', 'of', 'inc', 'llc', 'ltd', 'co', 'corp', 'com', 'www']);
-/** A bank's description goes on with the town and the branch, which say little. */
-const NAME_WORDS = 3;
+const HEAD_LINES = 8;
+/** A merchant names itself within this many lines of the top or the bottom. */
+const EDGE_LINES = 30;
+/** An item or a sum. Its words, as in Total Wine, do not name the seller. */
+const PRICED = /\d[.,]\d\d\W{0,2}\w{0,3}$/;
+const SAYS_NOTHING = /^(the|and|of|inc|llc|ltd|co|corp|com|to|at|welcome)$/;
+const BANKS_WORD = /^(pos|visa|mastercard|mc|debit|credit|card|checkcard|contactless|purchase|payment|x+)$/;
 const SHORTEST_MISREAD_WORD = 5;
 /** A shorter word is one letter from something on any receipt, so its near misses count only at the head. */
 const SHORTEST_RARE_WORD = 7;
-/** A name this long is still itself with one letter wrong, even in a short word. */
-const SHORTEST_MISREAD_NAME = 10;
-const MISREAD_NAME_SHARE = 0.9;
+/** This many letters make a name, whatever became of its spaces and its end. */
+const TELLING_LETTERS = 14;
 
-/** The word with any one letter wrong, lost or doubled. */
-const misread = (word: string) =>
-  new RegExp(
-    [...word]
-      .map((_, at) => `${word.slice(0, at)}.{${word.length > 5 ? 0 : 1},2}${word.slice(at + 1)}`)
-      .join('|'),
-  );
+/** A pattern for the word with any one letter wrong, lost or doubled, or one in each half of a long one. */
+function misread(word: string): string {
+  const half = word.length >> 1;
+  if (half > SHORTEST_MISREAD_WORD) return misread(word.slice(0, half)) + misread(word.slice(half));
+  const gap = `.{${word.length > SHORTEST_MISREAD_WORD ? 0 : 1},2}`;
+  return `(?:${[...word].map((_, at) => word.slice(0, at) + gap + word.slice(at + 1)).join('|')})`;
+}
 
 /** Banks drop vowels, as in AMZN. */
-const spelledOut = (word: string) => new RegExp([...word].join('[aeiou]{0,2}'));
+const spelledOut = (word: string) => [...word].join('[aeiou]{0,2}');
 
-/** Tells how much of a merchant's name stands in these lines, from 0 to 1. Each word counts twice the next. */
-export function nameFinder(lines: string[]): (merchant: string) => number {
-  const printed = lines.flatMap(wordsOf);
-  const words = new Set(printed);
+const telling = (words: string[]) => words.filter((word) => !SAYS_NOTHING.test(word));
+const shortened = (name: string) => name.slice(0, TELLING_LETTERS);
+
+/** `begun`: only the first word is there. `nameless`: the bank's description names nobody. */
+export type Naming = 'named' | 'begun' | 'nameless' | 'other';
+
+/** Tells whether a receipt names a merchant. Two words decide, since banks cut a name short and add the town. */
+export function nameFinder(allLines: string[]): (merchant: string) => Naming {
+  const lines = allLines
+    .filter((_, index) => index < EDGE_LINES || index >= allLines.length - EDGE_LINES)
+    .map((line, index) => (index > 0 && PRICED.test(line) ? [] : wordsOf(line)));
+  const printed = lines.flat();
   // Reading often loses the spaces.
-  const letters = printed.join('');
-  const head = lines.slice(0, HEAD_LINES).flatMap(wordsOf).join('');
-  const isPrinted = (word: string, index: number, name: string[]) => {
-    if (word.length >= SHORTEST_MISREAD_WORD) {
-      const place = word.length >= SHORTEST_RARE_WORD ? letters : head;
-      return letters.includes(word) || misread(word).test(place) || spelledOut(word).test(place);
-    }
-    if (
-      word.length === SHORTEST_MISREAD_WORD - 1 &&
-      printed.some((one) => one.search(spelledOut(word)) === 0)
-    )
-      return true;
-    const pairs = [name.slice(index, index + 2), name.slice(index - 1, index + 1)].filter(
-      (pair) => pair.length === 2,
-    );
-    return words.has(word) || pairs.some((pair) => letters.includes(pair.join('')));
+  const letters = `${printed.join('')} ${telling(printed).join('')}`;
+  const head = lines.slice(0, HEAD_LINES).map((line) => telling(line).join(''));
+  const startsLine = (pattern: string) => new RegExp(`^${pattern}`, 'm').test(head.join('\n'));
+  const isPrinted = (word: string) => {
+    if (word.length < SHORTEST_MISREAD_WORD - 1) return printed.includes(word);
+    if (word.length < SHORTEST_MISREAD_WORD)
+      return new RegExp(`(^| )${spelledOut(word)}`).test(printed.join(' '));
+    const place = word.length >= SHORTEST_RARE_WORD ? letters : head.join('');
+    return letters.includes(word) || new RegExp(`${misread(word)}|${spelledOut(word)}`).test(place);
   };
-  const weight = (word: string, index: number) => Math.min(word.length, 6) / 2 ** index;
+  const isRunTogether = (run: string) =>
+    letters.includes(run) || (run.length >= SHORTEST_RARE_WORD && startsLine(misread(run)));
 
   return (merchant) => {
-    const name = wordsOf(merchant.replace(/\.(?=com\b)/i, ' '))
-      .filter((word) => !SAYS_NOTHING.has(word))
-      .slice(0, NAME_WORDS);
-    let [found, all] = [0, 0];
-    for (const [index, word] of name.entries()) {
-      all += weight(word, index);
-      if (isPrinted(word, index, name)) found += weight(word, index);
-    }
-    const whole = name.join('');
-    if (whole.length < 2) return 0;
-    const isMisread = found > 0 && whole.length >= SHORTEST_MISREAD_NAME && misread(whole).test(letters);
-    return Math.max(found / all, isMisread ? MISREAD_NAME_SHARE : 0);
+    const name = telling(wordsOf(merchant.replace(/(?<=[a-z]{4})(?=[A-Z])/g, ' '))).filter(
+      (word) => !BANKS_WORD.test(word),
+    );
+    const [first, second] = name.map(shortened);
+    if (!first) return 'nameless';
+    if (second && [first + second, name.join('')].map(shortened).some(isRunTogether)) return 'named';
+    if (!isPrinted(first)) return 'other';
+    if (!second || isPrinted(second) || startsLine(`${spelledOut(first)}$`)) return 'named';
+    return first.length >= SHORTEST_MISREAD_WORD && startsLine(spelledOut(first)) ? 'begun' : 'other';
   };
 }
 
-const NOT_A_NAME = /receipt|invoice|thank|copy|order|^page|^date/i;
+const NOT_A_NAME = /receipt|invoice|thank|copy|order|feedback|survey|^page|^date|^ship|^sold/i;
 
-/** The first line that looks like a name. */
+/** The first line that looks like a name, or else a web address. */
 export function headingOf(lines: string[]): string | undefined {
   const isWordy = (line: string) => line.replace(/\P{L}/gu, '').length >= Math.max(3, line.length / 2);
-  return lines
-    .map((line) => line.replace(/^\W*welcome ?(to)?\W*/i, ''))
-    .find((line) => isWordy(line) && !NOT_A_NAME.test(line));
+  const head = lines.slice(0, HEAD_LINES).map((line) => line.replace(/^\W*welcome ?(to)?\W*/i, ''));
+  const name = head.find((line) => isWordy(line) && !NOT_A_NAME.test(line) && !PRICED.test(line));
+  return name ?? /[\w-]+\.com\b/i.exec(head.join(' '))?.[0];
 }

@@ -5,7 +5,8 @@ const CARD = /visa|master|amex|american ?exp|discover|debit|credit|card|charged|
 const ROLES = [
   ['subtotal', /sub.?t.t|ubtota|excl|before|pretax/],
   ['change', /(?<!ex)chang/],
-  ['aside', /sav(ed|ing)|(?<!after)discount|qty|quantity|items|points|gift|remaining|previous|cashback/],
+  ['cashBack', /cashback/],
+  ['aside', /sav(ed|ing)|(?<!after)discount|coupon|qty|quantity|items|points|gift|remaining|previous/],
   ['total', /^(?=.*(inc|ncl|with|after|plus)).*(t.tal|tot)|payable|rounded/],
   ['tax', /tax|vat|gst/],
   ['tip', /^(\w{0,6}(ed|al))?tip|gratuity/],
@@ -26,6 +27,8 @@ interface Figure {
 
 const AMOUNT =
   /(?<![\d.,])(\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,7}) ?[.,] ?(\d\d)(?![\d%]|[./:]\d)|\$ ?(\d{1,3}(?:,?\d{3})?)(?![.,]? ?\d)/g;
+const CREDIT = /refund(?!able)|(?<!-)-\$?[\d,]+\.\d\d|\.\d\d-$|\(\$?[\d,]+\.\d\d\)$/;
+const REFUND_TITLE = /^\W*((visa|mastercard|debit|credit) ?)?(refund|return)( ?receipt)?[^\w.]*$/;
 /** Cash totals are rounded by less than this. */
 const ROUNDING = 10;
 
@@ -39,6 +42,9 @@ function amountsIn(line: string): number[] {
 /** The last figure of each line, under the label beside or above it. */
 function figuresIn(lines: string[]): Figure[] {
   const offersTips = lines.some((line) => /\btip|gratuity|suggest/.test(line));
+  const suggestionsStart = lines.findIndex((line) =>
+    /suggest.*(tip|gratuity|total)|tip (guide|sugg)/.test(line),
+  );
   return lines.flatMap((line, index): Figure[] => {
     const amounts = amountsIn(line);
     const amount = amounts.at(-1);
@@ -47,11 +53,15 @@ function figuresIn(lines: string[]): Figure[] {
     const isBare = !/[a-z]{4}|tax|tip/.test(line) && amountsIn(above).length === 0;
     const words = isBare ? `${above} ${line}` : line;
     const label = words.replace(/(?<=[a-z])0/g, 'o').replace(/[^a-z]/g, '');
-    const isSuggestion = offersTips && /(?<![\d.])[1-3]\d ?%/.test(words);
+    const role = ROLES.find(([, said]) => said.test(label))?.[0];
+    const isSuggestion =
+      (offersTips && /(?<![\d.])[1-3]\d ?%/.test(words)) ||
+      ((role === 'total' || role === 'tip') && suggestionsStart >= 0 && index >= suggestionsStart);
     // As in a table of taxes, whose last row adds up each column.
     const isTableRow = amounts.some((other) => other > amount * 4);
-    const role = isSuggestion || isTableRow ? 'aside' : ROLES.find(([, said]) => said.test(label))?.[0];
-    return [{ amount, role, isCredit: /refund|(?<!-)-\$?\d+\.\d\d|\.\d\d-$/.test(words) }];
+    // A hotel's bill shows what was paid as a credit, too.
+    const isCredit = CREDIT.test(words) && amounts.length === 1 && !/pa(y|id)|credits/.test(label);
+    return [{ amount, role: isSuggestion || isTableRow ? 'aside' : role, isCredit }];
   });
 }
 
@@ -101,13 +111,26 @@ export function totalsIn(lines: string[]): Totals {
 
   const [best, ...others] = [...weights].sort(([a, x], [b, y]) => y - x || b - a).map(([amount]) => amount);
   if (best === undefined) return { totals: [], isTotalStated: false, isRefund: false };
-  // No tax is half of a sale. Such a figure is a total with tax, whose label was misread.
-  const taxes = having('tax').filter((amount) => amount < best / 2);
-  const parts = new Set([...having('subtotal'), ...taxes, ...having('tip'), ...change]);
+  const beforeTax = having('tax').map((tax) => best - tax);
+  const parts = [...having('subtotal'), ...beforeTax, ...having('tip'), ...change];
+  const notes = tendered.filter((amount) => amount > best && !stated.includes(amount));
+  // A far smaller "total" is that of the taxes, or of one group of items.
+  const mayBePaid = (amount: number) =>
+    byCard.includes(amount) ||
+    (![...parts, ...notes].includes(amount) && (amount > best / 2 || paid.includes(amount)));
+  const withCashBack = having('cashBack').map(
+    (amount) => Math.min(best, ...stated.filter(mayBePaid)) + amount,
+  );
   return {
-    totals: [best, ...others.filter((amount) => !parts.has(amount))],
+    totals: [...new Set([best, ...others.filter(mayBePaid), ...withCashBack])],
     isTotalStated: stated.includes(best) || byCard.includes(best),
-    isRefund: figures.some(({ role, amount, isCredit }) => role === 'total' && amount === best && isCredit),
-    paidBy: byCard.some(Boolean) ? 'card' : change.some(Boolean) ? 'cash' : meansNamedIn(lines),
+    isRefund:
+      lines.some((line) => REFUND_TITLE.test(line)) ||
+      figures.some(({ role, amount, isCredit }) => role === 'total' && amount === best && isCredit),
+    paidBy: [...byCard, ...withCashBack].some(Boolean)
+      ? 'card'
+      : change.some(Boolean)
+        ? 'cash'
+        : meansNamedIn(lines),
   };
 }

@@ -4,10 +4,6 @@ import { DAYS_TO_POST, MAX_CANDIDATES } from '@bank/contract/receipts';
 import type { Facts } from './facts';
 
 const LARGEST_TIP = 0.4;
-/** The share of a merchant's name from which a receipt counts as naming it. */
-const NAMED = 0.6;
-/** By how much another merchant's name must fit better, for the receipt to be that one's. */
-const CLEARLY_BETTER = 0.2;
 
 export interface Charge {
   id: string;
@@ -21,8 +17,6 @@ export interface Charge {
 
 export interface Ledger {
   charges: Charge[];
-  /** Merchants that the customer has paid lately. */
-  merchants: string[];
   /** The customer's accounts whose digits, or whose card's, are on the receipt. */
   paidFrom: string[];
   declined: string[];
@@ -39,17 +33,18 @@ function compare(facts: Facts, { charges, paidFrom }: Ledger) {
   return charges.map((charge) => {
     const paid = toCents(charge.amount) * (facts.isRefund ? 1 : -1);
     const window = windows.find(({ days }) => days.includes(charge.postedAt));
-    const nameShare = facts.names(charge.merchant);
+    const naming = facts.naming(charge.merchant);
     return {
       ...charge,
       paid,
-      nameShare,
-      isNamed: nameShare >= NAMED,
+      naming,
+      isNamed: naming === 'named' || naming === 'begun',
       date: window?.date,
       lag: window?.days.indexOf(charge.postedAt) ?? 0,
       isTotal: paid === total,
       mayBeTotal: facts.totals.includes(paid),
       mayHaveTip: paid > total && paid <= total * (1 + LARGEST_TIP),
+      isItsCard: paidFrom.includes(charge.accountId),
       isOtherCard: paidFrom.length > 0 && !paidFrom.includes(charge.accountId),
     };
   });
@@ -58,37 +53,27 @@ function compare(facts: Facts, { charges, paidFrom }: Ledger) {
 type Match = ReturnType<typeof compare>[number];
 
 /** Zero for a charge that is not worth offering. */
-function likelihood({
-  isNamed,
-  nameShare,
-  date,
-  lag,
-  isTotal,
-  mayBeTotal,
-  mayHaveTip,
-  isOtherCard,
-  isTaken,
-}: Match) {
+function likelihood(match: Match) {
+  const { isNamed, naming, date, lag, isTotal, mayBeTotal, mayHaveTip, isOtherCard, isTaken } = match;
   if (!isTotal && [isNamed, date, mayBeTotal || (isNamed && mayHaveTip)].filter(Boolean).length < 2) return 0;
   const amount = mayBeTotal ? 30 + Number(isTotal) * 5 : Number(mayHaveTip) * 20;
-  const name = isNamed ? 15 + nameShare * 15 : 0;
+  const name = naming === 'named' ? 30 : Number(isNamed) * 22;
   return amount + name + (date ? 25 - lag : 0) - Number(isOtherCard) * 10 - Number(isTaken) * 6;
 }
 
 /** The charges that fit the total, and the merchant or the date, while nothing on the receipt says otherwise. */
-function fitting(facts: Facts, matches: Match[], { merchants }: Ledger): Match[] {
-  const known = new Set([...merchants, ...matches.map(({ merchant }) => merchant)]);
-  const bestKnown = Math.max(0, ...[...known].map(facts.namesAtHead));
-  const fits = matches.filter(({ isNamed, nameShare, date, paid, isTotal, mayBeTotal, isOtherCard }) => {
-    if (isOtherCard || (bestKnown >= NAMED && bestKnown > nameShare + CLEARLY_BETTER)) return false;
-    if (isNamed && date) return mayBeTotal;
-    // One clue alone could be chance: cash leaves no charge, and round sums are common.
-    if (!isTotal || !facts.isTotalStated) return false;
-    if (isNamed) return facts.dates.length === 0 && facts.paidBy !== 'cash';
-    return date && facts.paidBy === 'card' && paid % 100 !== 0;
+function fitting({ dates, paidBy, isTotalStated }: Facts, matches: Match[]): Match[] {
+  const possible = matches.filter(({ mayBeTotal, isOtherCard }) => mayBeTotal && !isOtherCard);
+  const certain = possible.filter(({ naming, date }) => naming === 'named' && date);
+  // Less than that could be chance: cash leaves no charge, and round sums are common.
+  if (certain.length > 0 || !isTotalStated) return certain;
+  const hasLikelier = matches.some(({ isNamed, date, mayHaveTip }) => isNamed && date && mayHaveTip);
+  return possible.filter(({ naming, date, paid, isTotal, isItsCard }) => {
+    if (naming === 'begun') return date;
+    if (!isTotal || paidBy === 'cash') return false;
+    if (naming === 'named') return dates.length === 0;
+    return date && !hasLikelier && paid % 100 !== 0 && (naming === 'nameless' || isItsCard);
   });
-  const named = fits.filter(({ isNamed }) => isNamed);
-  return named.length > 0 ? named : fits;
 }
 
 /** What to show of a receipt. Its likeliest charge settles which figure is the total, and the order of the date. */
@@ -104,7 +89,7 @@ function summary(facts: Facts, today: Day, match: Match | undefined) {
 /** Weighs a receipt against a customer's charges. `sure` is the one to file it on unasked. */
 export function judge(facts: Facts, ledger: Ledger) {
   const matches = compare(facts, ledger);
-  const [only, ...others] = fitting(facts, matches, ledger).filter(({ id }) => !ledger.declined.includes(id));
+  const [only, ...others] = fitting(facts, matches).filter(({ id }) => !ledger.declined.includes(id));
   const sure = others.length === 0 && !only?.isTaken ? only : undefined;
   // While its own charge may be on the way, last week's equal coffee is no offer.
   const isFresh = facts.dates.flatMap(postingDays).includes(ledger.today);
