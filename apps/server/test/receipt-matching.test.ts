@@ -209,12 +209,17 @@ test('any text gives a verdict that can be stored', () => {
     fc.constantFrom('total ', 'cash ', 'change ', 'mar', '\n'),
   );
   const text = fc.array(piece, { size: 'medium' }).map((pieces) => pieces.join(''));
+  const examples = [
+    [`total 1${',000'.repeat(9)}.00`, '('],
+    // A careless pattern would never finish with this one.
+    [`${'a'.repeat(160)}\n`.repeat(60), `${'a'.repeat(40)}bb`],
+  ];
   fc.assert(
     fc.property(text, text, (printed, merchant) => {
       const { total, date } = verdict([printed], [['-1.00', merchant]]);
       expect(total ?? '0.00').toMatch(/^\d{1,12}\.\d\d$/);
       expect(Date.parse(date ?? DAY)).not.toBeNaN();
     }),
-    { seed: 1, numRuns: 300, examples: [[`total 1${',000'.repeat(9)}.00`, '(']] },
+    { seed: 1, numRuns: 300, examples },
   );
 });

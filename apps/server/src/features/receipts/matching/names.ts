@@ -10,6 +10,7 @@ const wordsOf = (text: string): string[] =>
     .match(/\p{L}+/gu) ?? [];
 
 const HEAD_LINES = 8;
+const HEAD_LINE_LETTERS = 40;
 /** A merchant names itself within this many lines of the top or the bottom. */
 const EDGE_LINES = 30;
 /** An item or a sum. Its words, as in Total Wine, do not name the seller. */
@@ -17,8 +18,7 @@ const PRICED = /\d[.,]\d\d\W{0,2}\w{0,3}$/;
 const SAYS_NOTHING = /^(the|and|of|inc|llc|ltd|co|corp|com|to|at|welcome)$/;
 const BANKS_WORD = /^(pos|visa|mastercard|mc|debit|credit|card|checkcard|contactless|purchase|payment|x+)$/;
 const SHORTEST_MISREAD_WORD = 5;
-/** A shorter word is one letter from something on any receipt, so its near misses count only at the head. */
-const SHORTEST_RARE_WORD = 7;
+const SHORTEST_MISREAD_NAME = 7;
 /** This many letters make a name, whatever became of its spaces and its end. */
 const TELLING_LETTERS = 14;
 
@@ -30,8 +30,8 @@ function misread(word: string): string {
   return `(?:${[...word].map((_, at) => word.slice(0, at) + gap + word.slice(at + 1)).join('|')})`;
 }
 
-/** Banks drop vowels, as in AMZN. */
-const spelledOut = (word: string) => [...word].join('[aeiou]{0,2}');
+/** Banks drop vowels, as in AMZN. Only a consonant follows a gap, so that no text makes the search slow. */
+const spelledOut = (word: string) => word.replace(/(?<=.)[^aeiou]/gu, '[aeiou]{0,2}$&');
 
 const telling = (words: string[]) => words.filter((word) => !SAYS_NOTHING.test(word));
 const shortened = (name: string) => name.slice(0, TELLING_LETTERS);
@@ -47,22 +47,23 @@ export function nameFinder(allLines: string[]): (merchant: string) => Naming {
   const printed = lines.flat();
   // Reading often loses the spaces.
   const letters = `${printed.join('')} ${telling(printed).join('')}`;
-  const head = lines.slice(0, HEAD_LINES).map((line) => telling(line).join(''));
-  const startsLine = (pattern: string) => new RegExp(`^${pattern}`, 'm').test(head.join('\n'));
-  const isPrinted = (word: string) => {
-    if (word.length < SHORTEST_MISREAD_WORD - 1) return printed.includes(word);
-    if (word.length < SHORTEST_MISREAD_WORD)
-      return new RegExp(`(^| )${spelledOut(word)}`).test(printed.join(' '));
-    const place = word.length >= SHORTEST_RARE_WORD ? letters : head.join('');
-    return letters.includes(word) || new RegExp(`${misread(word)}|${spelledOut(word)}`).test(place);
-  };
+  // Any word is one letter from something in the small print, so near misses count only at the head.
+  const head = lines
+    .slice(0, HEAD_LINES)
+    .map((line) => telling(line).join('').slice(0, HEAD_LINE_LETTERS))
+    .join('\n');
+  const startsLine = (pattern: string) => new RegExp(`^${pattern}`, 'm').test(head);
+  const isPrinted = (word: string) =>
+    word.length < SHORTEST_MISREAD_WORD
+      ? printed.includes(word) || (word.length > 3 && startsLine(spelledOut(word)))
+      : letters.includes(word) || new RegExp(`${misread(word)}|${spelledOut(word)}`).test(head);
   const isRunTogether = (run: string) =>
-    letters.includes(run) || (run.length >= SHORTEST_RARE_WORD && startsLine(misread(run)));
+    letters.includes(run) || (run.length >= SHORTEST_MISREAD_NAME && startsLine(misread(run)));
 
   return (merchant) => {
-    const name = telling(wordsOf(merchant.replace(/(?<=[a-z]{4})(?=[A-Z])/g, ' '))).filter(
-      (word) => !BANKS_WORD.test(word),
-    );
+    // The pumps of ExxonMobil say Exxon.
+    const spaced = merchant.replace(/(?<=[a-z]{4})(?=[A-Z])/g, ' ');
+    const name = telling(wordsOf(spaced)).filter((word) => !BANKS_WORD.test(word));
     const [first, second] = name.map(shortened);
     if (!first) return 'nameless';
     if (second && [first + second, name.join('')].map(shortened).some(isRunTogether)) return 'named';

@@ -28,7 +28,7 @@ interface Figure {
 const AMOUNT =
   /(?<![\d.,])(\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,7}) ?[.,] ?(\d\d)(?![\d%]|[./:]\d)|\$ ?(\d{1,3}(?:,?\d{3})?)(?![.,]? ?\d)/g;
 const CREDIT = /refund(?!able)|(?<!-)-\$?[\d,]+\.\d\d|\.\d\d-$|\(\$?[\d,]+\.\d\d\)$/;
-const REFUND_TITLE = /^\W*((visa|mastercard|debit|credit) ?)?(refund|return)( ?receipt)?[^\w.]*$/;
+const REFUND_TITLE = /^\W*((visa|mastercard|debit|credit)? ?refund|(refund|return) ?receipt)[^\w.]*$/;
 /** Cash totals are rounded by less than this. */
 const ROUNDING = 10;
 
@@ -118,16 +118,15 @@ export function totalsIn(lines: string[]): Totals {
   const mayBePaid = (amount: number) =>
     byCard.includes(amount) ||
     (![...parts, ...notes].includes(amount) && (amount > best / 2 || paid.includes(amount)));
-  const withCashBack = having('cashBack').map(
-    (amount) => Math.min(best, ...stated.filter(mayBePaid)) + amount,
-  );
+  const cashBack = having('cashBack').filter(Boolean);
+  const withCashBack = cashBack.map((amount) => Math.min(best, ...stated.filter(mayBePaid)) + amount);
   return {
     totals: [...new Set([best, ...others.filter(mayBePaid), ...withCashBack])],
     isTotalStated: stated.includes(best) || byCard.includes(best),
     isRefund:
       lines.some((line) => REFUND_TITLE.test(line)) ||
       figures.some(({ role, amount, isCredit }) => role === 'total' && amount === best && isCredit),
-    paidBy: [...byCard, ...withCashBack].some(Boolean)
+    paidBy: [...byCard, ...cashBack].some(Boolean)
       ? 'card'
       : change.some(Boolean)
         ? 'cash'
