@@ -210,7 +210,7 @@ describe('untagged spending', () => {
     const me = await customer();
     const { id } = await me.spend('Bistro', '-50.00');
     await me.post(`/transactions/${id}/tags`, { name: 'Work', amount: '30.00' });
-    expect(await me.untagged()).toMatchObject([{ count: 1, spent: '20.00' }]);
+    expect(await me.untagged()).toMatchObject([{ count: 1, spent: '20.00', suggestedTag: 'Dining' }]);
     await me.post('/merchants/tag', { merchant: 'Bistro', tag: 'Dining' });
     expect((await me.get(`/transactions/${id}`)).body.tags).toMatchObject([
       { amount: '20.00' },

@@ -14,7 +14,10 @@ import { countsFor } from '../totals/counted';
 import { allMatches } from '../transactions/all-matches';
 import { guessTag } from './guess-tag';
 
-/** Suggests the tag that the merchant's other rows carry most, or else one that its name points to. */
+/**
+ * Suggests the tag that most of the merchant's rows carry whole, or else one that its name points to. The rest of a split
+ * is just what the user kept out of its tags.
+ */
 export async function listUntaggedMerchants(
   db: Database,
   userId: string,
@@ -30,7 +33,7 @@ export async function listUntaggedMerchants(
       select (array_agg(merchant order by count desc, merchant))[1] as merchant, sum(count)::int as count, sum(spent) as spent
       from spellings group by merchant_key(merchant) order by 3 desc, 1 limit ${limit})
     select *, (select name from (${tagsUsedAt(userId, sql`largest.merchant`)}) used join tags on id = tag_id
-      order by uses desc, name_key limit 1) as suggested_tag
+      where whole_uses > 0 order by whole_uses desc, name_key limit 1) as suggested_tag
     from largest order by spent desc, merchant`.execute(db);
   const tags = await db.selectFrom('tags').select('name').where('userId', '=', userId).execute();
   return rows.map((row) => ({ ...row, suggestedTag: row.suggestedTag ?? guessTag(row.merchant, tags) }));

@@ -7,14 +7,14 @@ import { readTransaction } from '../transactions/rows';
 /** How many of a merchant's latest transactions have a say in the suggestions. */
 const MERCHANT_ROWS = 300;
 
-/** A query for the `(tag_id, uses)` of the tags on a merchant's rows, other than one. */
+/** A query for the `(tag_id, uses, whole_uses)` of the tags on a merchant's rows, other than one. */
 export const tagsUsedAt = (userId: string, merchant: string | RawBuilder<unknown>, exceptId?: string) => sql`
-  select tag_id, count(*) as uses
+  select tag_id, count(*) as uses, count(*) - count(part) as whole_uses
   from (select id from transactions
     where user_id = ${userId} and merchant_key(transactions.merchant) = merchant_key(${merchant})
       and id is distinct from ${exceptId ?? null}
     order by posted_at desc, seq desc limit ${MERCHANT_ROWS}) latest,
-    unnest(array(select tag_id from transaction_tags where transaction_id = latest.id)) tag_id
+    lateral (select tag_id, part from transaction_tags where transaction_id = latest.id offset 0) links
   group by tag_id`;
 
 export async function suggestTags(db: Database, userId: string, transactionId: string): Promise<TagLabel[]> {
