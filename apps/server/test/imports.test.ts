@@ -23,6 +23,18 @@ const fare = (day) => [`2026-10-${day}`, '-2.75', 'BUS'];
 const SHOP = ['2026-10-02', '-41.20', 'CORNER SHOP'];
 const PAY = ['2026-10-15', '900.00', 'PAYROLL'];
 
+test('choices may come in a part that is labeled as JSON', async () => {
+  const account = await open({ type: 'credit' });
+  const part = (name, more, content) =>
+    `--x\r\nContent-Disposition: form-data; name="${name}"${more}\r\n\r\n${content}\r\n`;
+  const choices = part('choices', '\r\nContent-Type: application/json', '{"purchasesArePositive":true}');
+  const file = part('file', '; filename="a.csv"', csvOf([['2026-10-02', '4.50', 'TEA']]));
+  await user.post(`/accounts/${account.id}/imports`, `${choices}${file}--x--`, {
+    'content-type': 'multipart/form-data; boundary=x',
+  });
+  expect(await account.lines()).toEqual(['2026-10-02 -4.50 TEA']);
+});
+
 describe('nothing is doubled or dropped', () => {
   test.each([csvOf, ofxOf])('the same file twice, and at the same moment', async (fileOf) => {
     const account = await open();

@@ -237,6 +237,7 @@ describe('questions', () => {
   test('columns that cannot be told are chosen by position', async () => {
     const file = ['2026-10-02,41.20,,CORNER SHOP', '2026-10-19,,1041.20,THANK YOU'];
     expect(asked(await read(file, 'checking'))).toEqual(['columns']);
+    expect(asked(await read(file.slice(1), 'checking', { purchasesArePositive: true }))).toEqual(['columns']);
     const columns = { date: 0, debit: 1, credit: 2, description: 3 };
     expect(linesOf(await read(file, 'checking', { columns, purchasesArePositive: true }))).toEqual(EXPECTED);
   });

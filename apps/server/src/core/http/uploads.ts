@@ -50,7 +50,8 @@ export async function readUploads(request: FastifyRequest, { files = [], body, m
   try {
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') {
-        fields.set(part.fieldname, part.value);
+        // A part that is labeled as JSON arrives parsed.
+        fields.set(part.fieldname, typeof part.value === 'string' ? part.value : JSON.stringify(part.value));
         continue;
       }
       received.set(part.fieldname, await part.toBuffer());

@@ -80,13 +80,19 @@ function addsUp({ records }: Table, { amount, debit, credit, balance }: MoneyCol
   return steps > 0 && steps * 2 >= moving.length;
 }
 
+/** Unsigned amounts beside an empty column may be the debits or the credits, and next month's file may hold the others. */
+const mayBeOneSide = (table: Table, at: number) =>
+  !valuesAt(table, at).some((cell) => (readAmount(cell)?.amount ?? 0) < 0) &&
+  positions(table).some((other) => Math.abs(other - at) === 1 && valuesAt(table, other).length === 0);
+
 function moneyByContent(table: Table, free: number[], holdsCash: boolean): MoneyColumns | undefined {
   const numbers = free.filter((at) => holds(table, at, isAmountLike));
   // Check and reference numbers have neither cents nor a sign.
   const withCents = numbers.filter((at) => valuesAt(table, at).some((cell) => /\D/.test(cell)));
   const inEveryRow = numbers.filter((at) => valuesAt(table, at).length === table.sample.length);
   const [first, second, third] = withCents.length > 0 ? withCents : inEveryRow;
-  if (second === undefined) return first === undefined ? undefined : { amount: first };
+  if (first === undefined) return undefined;
+  if (second === undefined) return mayBeOneSide(table, first) ? undefined : { amount: first };
   // A card's balance may rise with a debit or with a credit.
   if (third !== undefined && !holdsCash) return undefined;
   const reading = (a?: number, b?: number): MoneyColumns =>

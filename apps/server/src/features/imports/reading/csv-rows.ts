@@ -15,7 +15,7 @@ import type { Statement, WrittenRow } from './statement';
 const NOT_POSTED =
   /^(pending|processing|authori[sz]|(on )?hold|temporary|unposted|uncleared|scheduled|declined|denied|cancel|void|failed|memo)/i;
 /** How a file without a column for the status says so. */
-const PENDING_TEXT = /^pending ?[-:]/i;
+const PENDING_TEXT = /^pending ?[-–:]/i;
 const BALANCE_LINE =
   /^((beginning|opening|starting|previous|ending|closing) balance( as of .*)?|balance (brought )?forward)$/i;
 const TOTAL_LINE =
