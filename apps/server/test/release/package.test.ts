@@ -26,7 +26,7 @@ async function tarball(folder) {
 test.each([
   ['a tarball', tarball],
   ['a git URL', () => `git+file://${root}`],
-])('installed from %s, the command runs the product', async (_name, source) => {
+])('installed from %s, the command reads a receipt and imports a file', async (_name, source) => {
   const folder = mkdtempSync(join(tmpdir(), 'bank-install-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   writeFileSync(join(folder, 'package.json'), '{}');
@@ -51,4 +51,9 @@ test.each([
   const app = appDriver(await browser.newPage(), bank);
   await app.signIn({ username: 'demo' });
   await app.sees('Everyday Checking');
+  for (const name of ['Add outside account', /^Import a file/, 'Try a sample file', 'Add account'])
+    await app.tap(name);
+  await expect
+    .poll(() => bank.sql('select from imports where added > 0'), { timeout: 15_000 })
+    .toHaveLength(1);
 });
