@@ -10,11 +10,14 @@ create function mark_upcoming() returns trigger language plpgsql as $$
 begin
   new.is_upcoming := new.posted_at > bank_today();
   -- What the balance could not hold on its day is refused now.
-  perform (current_balance + new.amount)::numeric(14,2) from accounts where id = new.account_id and tg_op = 'INSERT';
+  if new.is_upcoming and tg_op = 'INSERT' then
+    perform (current_balance + new.amount)::numeric(14,2) from accounts where id = new.account_id;
+  end if;
   return new;
 end $$;
+-- No zone is a whole day behind UTC, so older rows are spared the look-up of the bank's.
 create trigger mark_new_upcoming before insert on transactions for each row
-  when (new.is_manual and new.posted_at > bank_today()) execute function mark_upcoming();
+  when (new.is_manual and new.posted_at >= (bank_now() at time zone 'UTC')::date) execute function mark_upcoming();
 create trigger mark_moved_upcoming before update of posted_at on transactions for each row
   when (new.is_manual) execute function mark_upcoming();
 

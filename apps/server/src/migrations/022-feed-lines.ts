@@ -2,7 +2,7 @@
 export default String.raw`
 create type feed_line as (
   line integer, account_id uuid, user_id uuid, fed_from date, core_id text collate "C", day date, amount numeric,
-  description text, status text, pending_id text collate "C", reference text
+  description text, status text, pending_id text collate "C", reference text, merchant text collate "C"
 );
 
 -- Core ids without a ledger row, remembered so that a late or repeated line adds none: a pending line that waits
@@ -159,9 +159,9 @@ begin
   end if;
 end $$;
 
--- A step brings each new row's owner along, which spares a look-up for each row.
+-- The feed and a customer's import bring each new row's owner along, which spares a look-up for each row.
 create or replace trigger admit before insert on transactions for each row
-  when (new.core_as_of is null or new.user_id is null) execute function admit_transaction();
+  when (new.user_id is null or (new.core_as_of is null and new.sightings is null)) execute function admit_transaction();
 
 -- One step of a file: all the lines of some customers. Lines that only add a row go in together, and ahead of the
 -- locks, which are therefore short. Strays are the lines that stand by themselves in spite of a reference.
@@ -205,9 +205,9 @@ begin
     insert into value_times as known select row_id, status, stated from sorted where kind = 'same' and core_as_of < stated
     on conflict (row_id, field) do update set as_of = stated where known.as_of < stated
   ), inserted as (
-    insert into transactions (account_id, user_id, core_id, core_as_of, posted_at, amount, description, status)
-    select account_id, user_id, core_id, stated, day, amount, description, status from sorted where kind = 'new' and not dry_run
-    order by account_id, line returning 1
+    insert into transactions (account_id, user_id, core_id, core_as_of, posted_at, amount, description, merchant, status)
+    select account_id, user_id, core_id, stated, day, amount, description, coalesce(merchant, merchant_of(description)), status
+    from sorted where kind = 'new' and not dry_run order by account_id, line returning 1
   ), locked as materialized (
     -- What lock_money takes and in its order, ahead of the triggers, so that no transfer meets a deadlock.
     select from accounts
@@ -216,8 +216,8 @@ begin
     order by id for no key update
   )
   select count(*) filter (where kind = 'new'), 0, '[]',
-    array_agg((line, account_id, user_id, fed_from, core_id, day, amount, description, status, pending_id, reference)::feed_line
-      order by array_position('{pending, posted, void}', status), line) filter (where kind = 'intricate')
+    array_agg((line, account_id, user_id, fed_from, core_id, day, amount, description, status, pending_id, reference,
+      merchant)::feed_line order by array_position('{pending, posted, void}', status), line) filter (where kind = 'intricate')
   into added, changed, strays, intricate
   from sorted where (select count(*) from locked) >= 0;
 

@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { isStorable } from '@bank/contract/text';
 import { csvBatches, isBlank, type CsvRecord } from '../../core/reading/csv';
 import { BadLine, isGarbled } from '../../core/reading/text';
 import { bad, BadCell, snakeCase, type Column, type Columns, type FeedFile } from './columns';
@@ -55,7 +56,7 @@ function accept({ line, names, columns, missing }: Header): string[] {
 function readCell(cell: string, column: PlacedColumn, file: FeedFile): unknown {
   if (column.isOptional && NO_VALUE.includes(cell)) return null;
   if (cell === '') bad('is empty');
-  if (isGarbled(cell) || cell.includes('\0')) bad('is not UTF-8 text. Save the file as UTF-8');
+  if (isGarbled(cell) || !isStorable(cell)) bad('is not UTF-8 text. Save the file as UTF-8');
   return column.read(cell, file);
 }
 

@@ -55,11 +55,10 @@ export async function stage({ db, file, say, showProgress }: Desk, layout: Colum
     create temporary table staged (${sql.raw(definitions.join())})`.execute(db);
 
   let count = 0;
+  const cells = sql.raw(types.map((type, place) => `(value ->> ${place})::${type}`).join());
   const insert = async ({ lines, problems }: { lines: unknown[][]; problems: Problem[] }) => {
-    const columns = types.map(
-      (type, place) => sql`unnest(${lines.map((values) => values[place])}::${sql.raw(type)}[])`,
-    );
-    await sql`insert into staged select ${sql.join(columns)}`.execute(db);
+    const batch = JSON.stringify(lines);
+    await sql`insert into staged select ${cells} from jsonb_array_elements(${batch})`.execute(db);
     await noteProblems(db, problems);
     count += lines.length;
     showProgress(`Read ${count} lines`);

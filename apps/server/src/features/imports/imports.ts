@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Day } from '@bank/contract/days';
 import { toDecimal } from '@bank/contract/money';
 import type { ImportChoices } from '@bank/contract/wire/imports';
@@ -8,10 +9,15 @@ import { balanceInForce, lockWholeAccount, type OutsideAccount } from '../accoun
 import { balanceOf, daysCovered, planImport } from './plan';
 import { cleanText } from './reading/descriptions';
 import { readStatement } from './reading/read-statement';
-import type { FileBalance, FileRow, Statement } from './reading/statement';
-import { inBatches, saveResighted, sightingOf } from './sightings';
+import type { FileBalance, Statement } from './reading/statement';
+import { inBatches, saveResighted, sightingOf, type Sighting } from './sightings';
 
 const LONGEST_FILE_NAME = 120;
+
+interface NewRow {
+  id: string;
+  seen: Sighting;
+}
 
 /** Reads a file for an account, with the choices that its last file of that layout settled. */
 export function readForAccount(db: Database, account: OutsideAccount, file: Buffer, given?: ImportChoices) {
@@ -33,31 +39,21 @@ export function requireAnswers({ questions }: Statement): void {
     throw new HttpError(422, { code: 'import_ambiguous', message: questions[0].message }, { questions });
 }
 
-async function insertRows(
-  db: Database,
-  accountId: string,
-  rows: FileRow[],
-  layout: string,
-  balanceAsOf: Day,
-) {
-  const ids: string[] = [];
+async function insertRows(db: Database, accountId: string, rows: NewRow[], balanceAsOf: Day) {
   for (const batch of inBatches(rows)) {
-    const sightings = JSON.stringify(batch.map((row) => sightingOf(row, layout)));
-    const added = await sql<{ id: string }>`
+    await sql`
       with given as materialized (
-        select seen, place, (seen ->> 'day')::date as day, seen ->> 'description' as description
-        from jsonb_array_elements(${sightings}) with ordinality as sighting(seen, place)),
+        select *, (seen ->> 'day')::date as day, seen ->> 'description' as description
+        from rows from (jsonb_to_recordset(${JSON.stringify(batch)}) as (id uuid, seen jsonb)) with ordinality),
       merchants as materialized (
         select jsonb_object_agg(description, merchant_of(description)) as named
         from (select distinct description from given) descriptions)
-      insert into transactions (account_id, posted_at, amount, description, merchant, already_counted, sightings)
-      select ${accountId}, day, (seen -> 'amount')::numeric * 0.01, description, (select named from merchants) ->> description,
-        day <= ${balanceAsOf}, jsonb_build_array(seen)
-      from given order by place
-      returning id`.execute(db);
-    ids.push(...added.rows.map(({ id }) => id));
+      insert into transactions
+        (id, account_id, user_id, is_manual, posted_at, amount, description, merchant, already_counted, sightings)
+      select given.id, accounts.id, user_id, is_external, day, (seen -> 'amount')::numeric * 0.01, description,
+        (select named from merchants) ->> description, day <= ${balanceAsOf}, '[]' || seen
+      from given join accounts on accounts.id = ${accountId} order by ordinality`.execute(db);
   }
-  return ids;
 }
 
 /** Kept even if it does not take over, since it will if a later file is undone. SQL decides which one is in force. */
@@ -91,6 +87,8 @@ export async function addImport(
   const today = await bankToday(db);
   const plan = await planImport(db, account, statement, today);
   const replaced = plan.replaced.map(({ after }) => after);
+  const added = plan.fresh.map((row) => ({ id: randomUUID(), seen: sightingOf(row, statement.layout) }));
+  const ids = [...plan.seen, ...replaced, ...added].map((row) => row.id);
   const { from, to } = daysCovered(statement);
   const { id } = await db
     .insertInto('imports')
@@ -102,9 +100,9 @@ export async function addImport(
       last4: statement.account.last4,
       firstDay: from,
       lastDay: to,
-      added: plan.fresh.length,
+      added: added.length,
       duplicates: plan.seen.length + replaced.length,
-      transactionIds: [],
+      transactionIds: sql`string_to_array(${ids.join()}, ',')::uuid[]`,
     })
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -113,19 +111,6 @@ export async function addImport(
   await saveResighted(db, replaced);
   const balance = balanceOf(statement, today);
   if (balance) await stateBalance(db, accountId, id, balance, plan.balance !== undefined);
-  const addedIds = await insertRows(
-    db,
-    accountId,
-    plan.fresh,
-    statement.layout,
-    plan.balance?.day ?? account.balanceAsOf,
-  );
-
-  const ids = [...plan.seen, ...replaced].map((row) => row.id).concat(addedIds);
-  await db
-    .updateTable('imports')
-    .set({ transactionIds: sql`string_to_array(${ids.join()}, ',')::uuid[]` })
-    .where('id', '=', id)
-    .execute();
+  await insertRows(db, accountId, added, plan.balance?.day ?? account.balanceAsOf);
   return id;
 }

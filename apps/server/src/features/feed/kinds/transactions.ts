@@ -7,6 +7,7 @@ import { unknownAccounts } from '../staging';
 const LINES_PER_STEP = 1000;
 /** A line that does more than add a row takes this many times as long, and its step's accounts are locked meanwhile. */
 const CHANGE_WEIGHT = 20;
+const STEPS_AT_ONCE = 4;
 
 /** A core may keep a confirmation code in lower case, or without its hyphens. */
 function readReference(cell: string): string {
@@ -44,7 +45,7 @@ export const transactions: FeedKind<typeof columns, { lines: string }> = {
     sql`
       select line, format('amount %s differs from the %s that "%s" posts with on an earlier line', amount, first, transaction_id)
       from (
-        select *, first_value(amount) over (partition by account_id, transaction_id order by line) as first
+        select *, first_value(amount) over (partition by transaction_id, account_id order by line) as first
         from (select line, account_id, transaction_id, amount from ${postedLines} s) s) repeated
       where amount <> first`,
     sql`
@@ -55,6 +56,7 @@ export const transactions: FeedKind<typeof columns, { lines: string }> = {
       where abs(balance) >= 1e12`,
   ],
   // The ledger holds no row of 0.00: such a hold is left out, and one that posts as 0.00 is void.
+  // A description that comes often gets its merchant once, here. The steps name the others, side by side.
   rows: sql`
     with weights as (
       select a.user_id, sum(case when s.status <> 'posted' or coalesce(pending_id, reference) is not null
@@ -64,14 +66,17 @@ export const transactions: FeedKind<typeof columns, { lines: string }> = {
       left join transactions t on t.account_id = a.id and t.core_id = s.transaction_id group by a.user_id),
     owners as (
       select user_id, (sum(weight) over (order by user_id) - weight)::bigint / ${sql.lit(LINES_PER_STEP)} as step from weights),
-    fed as materialized (select step, core_id, id, user_id, fed_from from owners join accounts using (user_id))
+    fed as materialized (select step, core_id, id, user_id, fed_from from owners join accounts using (user_id)),
+    common as materialized (
+      select description, merchant_of(description) as merchant from staged
+      group by description having count(*) > ${sql.lit(STEPS_AT_ONCE)})
     select array_agg((line, a.id, user_id, fed_from, transaction_id, date, amount, description,
       case when amount = 0 then 'void' else coalesce(status, 'posted') end,
-      nullif(pending_id, transaction_id), reference)::feed_line)::text as lines
-    from staged s join fed a on a.core_id = s.account_id
+      nullif(pending_id, transaction_id), reference, merchant)::feed_line) as lines
+    from staged s join fed a on a.core_id = s.account_id left join common using (description)
     where amount <> 0 or status is distinct from 'pending' group by step`,
   rowsPerStep: 1,
-  stepsAtOnce: 4,
+  stepsAtOnce: STEPS_AT_ONCE,
 
   async apply({ db, asOf, dryRun, report }, [step]) {
     const outcome = sql<
