@@ -15,6 +15,7 @@ import { isNearestProxy } from './origin';
 import { problemWords } from './problem-words';
 
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+const DRAIN_MS = 25_000;
 /** A page of rows is compressed in less time than a worker thread takes to start on it. */
 const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;
 
@@ -71,6 +72,11 @@ export async function createApp(config: Config, logStream?: LogStream): Promise<
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
     // While draining, a proxy's kept-alive connection would otherwise hold the server open.
     if (!app.server.listening) app.server.closeIdleConnections();
+    done();
+  });
+  // A closing server times no request out, so one abandoned upload would hold it open for good.
+  app.addHook('preClose', (done) => {
+    setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
     done();
   });
 
