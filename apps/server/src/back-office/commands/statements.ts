@@ -31,10 +31,7 @@ export const statementCommands: AddCommands = (bank, office) => {
       if (account) await bankAccount(office.db, account);
       const db = openDatabase(office.env.DATABASE_URL ?? '', PUBLISHING_CONNECTIONS);
       await publishMonth({ db, files: office.files }, run).finally(() => db.destroy());
-      await printStream(
-        bank,
-        publishedStatements(office.db, run),
-        (count) => `Statements for ${month.slice(0, 7)}: ${count}`,
-      );
+      const summary = (count: number) => `Statements for ${month.slice(0, 7)}: ${count}`;
+      await office.db.connection().execute((db) => printStream(bank, publishedStatements(db, run), summary));
     });
 };

@@ -1,7 +1,6 @@
 import type { Day } from '@bank/contract/days';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import { namingPrepared } from './prepared';
 import type { DB } from './tables';
 
@@ -82,7 +81,7 @@ export function openDatabase(connectionString: string, poolSize = 2, waits: Wait
       throw error;
     });
   const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() }, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
     log: (event) => (event.level === 'error' ? noteDriverError(event.error) : undefined),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });

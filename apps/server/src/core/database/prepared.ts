@@ -1,6 +1,5 @@
 import { sql, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import type Cursor from 'pg-cursor';
 
 const MARK = '/* prepared */';
 
@@ -21,7 +20,6 @@ function nameOf(text: string): string | undefined {
 /** The driver prepares a statement that has a name, and Kysely gives none. */
 export const namingPrepared = (client: pg.PoolClient) =>
   ({
-    query: (text: string | Cursor, values?: unknown[]) =>
-      typeof text === 'string' ? client.query({ name: nameOf(text), text, values }) : client.query(text),
-    release: (destroy) => client.release(destroy),
-  }) as PostgresPoolClient;
+    query: (text: string, values?: unknown[]) => client.query({ name: nameOf(text), text, values }),
+    release: (destroy?: boolean) => client.release(destroy),
+  }) as unknown as PostgresPoolClient;

@@ -3,12 +3,13 @@ import { sql } from 'kysely';
 import pMap from 'p-map';
 import type { DataKey } from '../../core/data-key';
 import type { Database } from '../../core/database/connection';
+import { fetchInBatches } from '../../core/database/cursor';
 import { errorCode, UsageError } from '../../core/errors';
 import { withStagedFiles } from '../../core/files/staging';
 import type { FileStore } from '../../core/files/store';
 import type { Columns } from './columns';
 import type { FeedKind, Step, Tally } from './kind';
-import { inBatches, oneLineEach, refuseBadLines, stage, type Desk } from './staging';
+import { oneLineEach, refuseBadLines, stage, type Desk } from './staging';
 
 export interface ImportRun extends Desk {
   /** For the steps. */
@@ -93,7 +94,7 @@ export async function importFile<Layout extends Columns, Row>(
     run.showProgress(`Of ${lineCount} lines, ${total.added} added and ${total.changed} changed so far`);
   };
   const rows = kind.rows ?? sql<Row>`select * from staged order by line`;
-  await pMap(inBatches(db, rows, kind.rowsPerStep), load, { concurrency: kind.stepsAtOnce });
+  await pMap(fetchInBatches(db, rows, kind.rowsPerStep), load, { concurrency: kind.stepsAtOnce });
 
   if (!run.dryRun)
     await sql`insert into feed_runs values (${name}, now()) on conflict (kind) do update set finished_at = now()`.execute(

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import pMap from 'p-map';
 import type { Database } from '../../core/database/connection';
+import { fetchInBatches } from '../../core/database/cursor';
 import { UsageError } from '../../core/errors';
 import { BadLine } from '../../core/reading/text';
 import { snakeCase, type Columns, type FeedFile } from './columns';
@@ -21,18 +22,6 @@ export interface Desk {
 export type Check = RawBuilder<unknown>;
 
 const PROBLEMS_AT_ONCE = 1000;
-
-/** A query's rows, `size` at a time, without keeping a snapshot open meanwhile. */
-export async function* inBatches<Row>(
-  db: Database,
-  query: RawBuilder<Row>,
-  size: number,
-): AsyncGenerator<Row[]> {
-  await sql`declare batches no scroll cursor with hold for ${query}`.execute(db);
-  const next = async () => (await sql<Row>`fetch ${sql.lit(size)} from batches`.execute(db)).rows;
-  for (let rows = await next(); rows.length > 0; rows = await next()) yield rows;
-  await sql`close batches`.execute(db);
-}
 
 async function noteProblems(db: Database, problems: Problem[]): Promise<void> {
   if (problems.length === 0) return;
@@ -79,7 +68,7 @@ export async function refuseBadLines({ db, say }: Desk, checks: Check[]): Promis
   for (const check of checks) await sql`insert into problems ${check}`.execute(db);
   const byLine = sql<Problem>`select line, string_agg(distinct cause, '; ') as cause from problems group by line order by line`;
   let count = 0;
-  for await (const problems of inBatches(db, byLine, PROBLEMS_AT_ONCE)) {
+  for await (const problems of fetchInBatches(db, byLine, PROBLEMS_AT_ONCE)) {
     for (const { line, cause } of problems) say(`line ${line}: ${cause}`);
     count += problems.length;
   }

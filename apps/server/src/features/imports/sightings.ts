@@ -2,7 +2,8 @@ import { countedAfterMove } from '@bank/contract/accounts';
 import { addDays, type Day } from '@bank/contract/days';
 import { toCents } from '@bank/contract/money';
 import { sql } from 'kysely';
-import type { Database } from '../../core/database/connection';
+import { inTransaction, type Database } from '../../core/database/connection';
+import { fetchInBatches } from '../../core/database/cursor';
 import type { FileRow } from './reading/statement';
 
 /** A row as one layout of file wrote it. These are its identity, so the user is free to edit the row itself. */
@@ -68,7 +69,9 @@ export async function heldRowsAround(db: Database, accountId: string, from: Day,
     .orderBy('seq');
   const rows: HeldRow[] = [];
   // In pieces, so that other requests run between them.
-  for await (const row of query.stream(ROWS_PER_READ)) rows.push(row);
+  await inTransaction(db, async (db) => {
+    for await (const batch of fetchInBatches(db, query, ROWS_PER_READ)) rows.push(...batch);
+  });
   return rows;
 }
 

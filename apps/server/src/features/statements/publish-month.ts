@@ -3,6 +3,7 @@ import { monthAfter, monthBefore } from '@bank/contract/statements';
 import { sql } from 'kysely';
 import pMap from 'p-map';
 import { bankToday, type Database } from '../../core/database/connection';
+import { fetchInBatches } from '../../core/database/cursor';
 import { UsageError } from '../../core/errors';
 import { withStagedFiles } from '../../core/files/staging';
 import type { FileStore } from '../../core/files/store';
@@ -71,5 +72,7 @@ function statementsOf(db: Database, { month, accountId }: StatementRun) {
   return accountId ? all.where('accountId', '=', accountId) : all;
 }
 
-export const publishedStatements = (db: Database, run: StatementRun) =>
-  statementsOf(db, run).stream(PAGE_SIZE);
+/** `db` must be one connection. */
+export async function* publishedStatements(db: Database, run: StatementRun) {
+  for await (const page of fetchInBatches(db, statementsOf(db, run), PAGE_SIZE)) yield* page;
+}
