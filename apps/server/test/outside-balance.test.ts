@@ -29,6 +29,14 @@ test('a future row counts when its day comes', async () => {
   ]);
 });
 
+test("late in the bank's evening, today's row counts and tomorrow's waits", async () => {
+  await bank.setNow(`${TODAY}T23:30:00-05:00`);
+  const account = await outsideAccount(user);
+  await account.type(TODAY, '1.00');
+  await account.type('2026-11-21', '20.00');
+  expect(await account.balance()).toBe('501.00');
+});
+
 test('a balance stated for last week is followed by the rows since', async () => {
   const account = await outsideAccount(user);
   await account.type('2026-11-19', '-20.00');
