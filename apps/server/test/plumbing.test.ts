@@ -262,17 +262,17 @@ describe('starting and stopping', () => {
   test('a production server names the settings that it lacks', async () => {
     await expect(startServer({})).rejects.toThrow(/DATABASE_URL: is not set[^]*SIGNING_KEY: is not set/);
   });
-});
 
-test('an import that loses its connection while it reads the account is answered, and can be repeated', async () => {
-  const account = await outsideAccount(await bank.customer());
-  const send = () => account.import(csvOf([['2026-10-02', '-1.00', 'Shop']]));
-  const holder = await bank.pool().connect();
-  await holder.query('begin; lock transactions');
-  const sending = send();
-  const cut = `select pg_terminate_backend(pid) from pg_stat_activity
+  test('an import that loses its connection while it reads the account is answered, and can be repeated', async () => {
+    const account = await outsideAccount(await bank.customer());
+    const send = () => account.import(csvOf([['2026-10-02', '-1.00', 'Shop']]));
+    const holder = await bank.pool().connect();
+    await holder.query('begin; lock transactions');
+    const sending = send();
+    const cut = `select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock' and query like '%sightings%'`;
-  await expect.poll(() => bank.sql(cut), { timeout: 20_000 }).not.toEqual([]);
-  await holder.query('commit').then(() => holder.release());
-  expect([(await sending).status, (await send()).status]).toEqual([503, 201]);
+    await expect.poll(() => bank.sql(cut), { timeout: 20_000 }).not.toEqual([]);
+    await holder.query('commit').then(() => holder.release());
+    expect([(await sending).status, (await send()).status]).toEqual([503, 201]);
+  });
 });
