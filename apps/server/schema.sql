@@ -16,7 +16,8 @@ CREATE TYPE feed_line AS (
 	description text,
 	status text,
 	pending_id text COLLATE pg_catalog."C",
-	reference text
+	reference text,
+	merchant text COLLATE pg_catalog."C"
 );
 
 CREATE DOMAIN https_url AS text
@@ -322,9 +323,9 @@ begin
     insert into value_times as known select row_id, status, stated from sorted where kind = 'same' and core_as_of < stated
     on conflict (row_id, field) do update set as_of = stated where known.as_of < stated
   ), inserted as (
-    insert into transactions (account_id, user_id, core_id, core_as_of, posted_at, amount, description, status)
-    select account_id, user_id, core_id, stated, day, amount, description, status from sorted where kind = 'new' and not dry_run
-    order by account_id, line returning 1
+    insert into transactions (account_id, user_id, core_id, core_as_of, posted_at, amount, description, merchant, status)
+    select account_id, user_id, core_id, stated, day, amount, description, coalesce(merchant, merchant_of(description)), status
+    from sorted where kind = 'new' and not dry_run order by account_id, line returning 1
   ), locked as materialized (
     -- What lock_money takes and in its order, ahead of the triggers, so that no transfer meets a deadlock.
     select from accounts
@@ -333,8 +334,8 @@ begin
     order by id for no key update
   )
   select count(*) filter (where kind = 'new'), 0, '[]',
-    array_agg((line, account_id, user_id, fed_from, core_id, day, amount, description, status, pending_id, reference)::feed_line
-      order by array_position('{pending, posted, void}', status), line) filter (where kind = 'intricate')
+    array_agg((line, account_id, user_id, fed_from, core_id, day, amount, description, status, pending_id, reference,
+      merchant)::feed_line order by array_position('{pending, posted, void}', status), line) filter (where kind = 'intricate')
   into added, changed, strays, intricate
   from sorted where (select count(*) from locked) >= 0;
 
@@ -1197,7 +1198,9 @@ CREATE FUNCTION mark_upcoming() RETURNS trigger
 begin
   new.is_upcoming := new.posted_at > bank_today();
   -- What the balance could not hold on its day is refused now.
-  perform (current_balance + new.amount)::numeric(14,2) from accounts where id = new.account_id and tg_op = 'INSERT';
+  if new.is_upcoming and tg_op = 'INSERT' then
+    perform (current_balance + new.amount)::numeric(14,2) from accounts where id = new.account_id;
+  end if;
   return new;
 end $$;
 
@@ -2912,7 +2915,7 @@ CREATE TRIGGER admit BEFORE INSERT ON deposits FOR EACH ROW EXECUTE FUNCTION adm
 
 CREATE TRIGGER admit BEFORE INSERT ON money_movements FOR EACH ROW WHEN (((new.series_id IS NULL) OR (pg_trigger_depth() = 0))) EXECUTE FUNCTION admit_movement();
 
-CREATE TRIGGER admit BEFORE INSERT ON transactions FOR EACH ROW WHEN (((new.core_as_of IS NULL) OR (new.user_id IS NULL))) EXECUTE FUNCTION admit_transaction();
+CREATE TRIGGER admit BEFORE INSERT ON transactions FOR EACH ROW WHEN (((new.user_id IS NULL) OR ((new.core_as_of IS NULL) AND (new.sightings IS NULL)))) EXECUTE FUNCTION admit_transaction();
 
 CREATE TRIGGER advance BEFORE DELETE OR UPDATE ON card_orders FOR EACH ROW EXECUTE FUNCTION advance_card_order();
 
@@ -3058,7 +3061,7 @@ CREATE TRIGGER log_update_old AFTER UPDATE ON transaction_tags REFERENCING OLD T
 
 CREATE TRIGGER mark_moved_upcoming BEFORE UPDATE OF posted_at ON transactions FOR EACH ROW WHEN (new.is_manual) EXECUTE FUNCTION mark_upcoming();
 
-CREATE TRIGGER mark_new_upcoming BEFORE INSERT ON transactions FOR EACH ROW WHEN ((new.is_manual AND (new.posted_at > bank_today()))) EXECUTE FUNCTION mark_upcoming();
+CREATE TRIGGER mark_new_upcoming BEFORE INSERT ON transactions FOR EACH ROW WHEN ((new.is_manual AND (new.posted_at >= ((bank_now() AT TIME ZONE 'UTC'::text))::date))) EXECUTE FUNCTION mark_upcoming();
 
 CREATE TRIGGER mark_payee_changed BEFORE UPDATE ON payees FOR EACH ROW WHEN ((((((new.kind IS DISTINCT FROM old.kind) OR (new.name IS DISTINCT FROM old.name)) OR (new.account_ref IS DISTINCT FROM old.account_ref)) OR (new.phone IS DISTINCT FROM old.phone)) OR (new.email IS DISTINCT FROM old.email))) EXECUTE FUNCTION mark_payee_changed();
 
