@@ -24,6 +24,7 @@ import {
 } from '../support/app';
 import { PASSCODE, unlock } from '../support/lock';
 import { setOffline } from '../support/network';
+import { leaveTransferUnconfirmed } from '../support/transfer';
 
 const ios = Platform.OS === 'ios';
 const STORE_BUTTON = ios ? 'Update in the App Store' : 'Update in Google Play';
@@ -297,12 +298,9 @@ describe('with a sign-in', () => {
   }
 
   test('the block comes before Unlock, keeps an unconfirmed payment, and outlives the wipe', async () => {
-    await tab('Move money');
-    await fill({ Amount: '20' });
-    await tap('Review');
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled());
+    await leaveTransferUnconfirmed(api);
     api.failNext('POST /movements', 426, REFUSAL);
-    await tap('Confirm');
+    await tap('Retry');
     await sees('Update required');
     await launch(api);
     expect(shown('Enter your passcode')).toBe(false);

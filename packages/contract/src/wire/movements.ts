@@ -61,7 +61,10 @@ const movementEdits = z.object({
   amount: money.optional(),
   scheduledFor: day.optional(),
   memo,
-  andLater: z.boolean().optional().describe('Make the same changes to the rest of its series'),
+  andLater: z
+    .boolean()
+    .optional()
+    .describe("The rest of its series takes the same changes, and this one's memo"),
 });
 export type MovementEdits = z.output<typeof movementEdits>;
 

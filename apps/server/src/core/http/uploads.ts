@@ -70,7 +70,7 @@ export async function readUploads(request: FastifyRequest, { files = [], body, m
     if (!bytes)
       throw new HttpError(422, {
         code: `${kind}_missing`,
-        message: `${maxFileBytes ? 'A file' : `The ${field} image`} is required`,
+        message: `${field === 'file' ? 'A file' : `The ${field} image`} is required`,
         field,
       });
     return [field, bytes] as const;

@@ -76,7 +76,7 @@ export const editMovement = (db: Database, userId: string, id: string, edits: Mo
     await lockMoney(db, userId);
     const before = await lockScheduled(db, userId, id, 'not_editable');
     const { amount = before.amount, scheduledFor = before.scheduledFor, andLater = false } = edits;
-    const memo = edits.memo === undefined ? undefined : tidyMemo(edits.memo);
+    const memo = edits.memo === undefined ? before.memo : tidyMemo(edits.memo);
     const after = { ...before, amount, scheduledFor };
     const isMoved = scheduledFor !== before.scheduledFor;
 

@@ -40,7 +40,7 @@ export function useEditForm(movement: Movement, onSaved: (saved: Movement) => vo
     // An untouched amount goes only if it is to leave now as shown, or an earlier edit gave it to this one alone.
     if (fields.scheduledFor === known.today || (andLater && amount !== movement.repeat?.nextAmount))
       edits.amount = fields.amount;
-    onSaved(await editMovement(movement.id, andLater ? { ...edits, memo: fields.memo, andLater } : edits));
+    onSaved(await editMovement(movement.id, andLater ? { ...edits, andLater } : edits));
   });
   return { form, submit, today: known.today };
 }
