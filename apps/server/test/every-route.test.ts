@@ -27,6 +27,7 @@ const SELECTS_NOTHING = [
 
 /** Ids that the caller makes up for a new row, with the kind of row. They have a test of their own. */
 const CHOSEN_IDS = [
+  ['POST /merchants/tag', 'body.undoId', 'undo'],
   ['POST /receipts', 'body.id', 'photo'],
   ['POST /transactions/{id}/attachments', 'body.id', 'photo'],
   ['POST /transactions/bulk-tags', 'body.undoId', 'undo'],

@@ -106,7 +106,10 @@ export function examplesFor({ ids, username, password, spare }, [image, otherIma
     'PATCH /transactions/{id}': at(ids.manualRow, { amount: '-2' }),
     'PATCH /transactions/{id}/note': at(ids.row, { note: 'Changed' }),
     'GET /transactions/{id}/tag-suggestions': at(ids.row),
-    'POST /transactions/{id}/tags': at(ids.row, { name: 'Added' }),
+    'POST /transactions/{id}/tags': [
+      ...at(ids.row, { name: 'Added' }),
+      ...at(ids.manualRow, { name: 'Any', tagId: ids.tag }),
+    ],
     'PATCH /transactions/{id}/parts': at(ids.row, {
       parts: [{ name: 'Kept', tagId: ids.tag, amount: '0.01' }],
     }),
