@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
 import { openPool } from './database/connection';
 import { loggable } from './errors';
 import type { Services } from './services';
@@ -18,6 +18,7 @@ export const silentQueueLogger = new Logger(() => () => undefined);
 
 export const JOB_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
+const LAST_BATCH_MS = 2000;
 
 function oneAtATime(name: string, task: Task): Task {
   let isRunning = false;
@@ -61,6 +62,16 @@ function runnerOptions(jobs: Record<string, Job>, services: Services, stopping: 
   };
 }
 
+/** Once two batches of completions have failed, a runner drains but never settles its promises. */
+function watched(runner: Runner) {
+  const drained = new Promise((resolve) => {
+    runner.events.once('pool:gracefulShutdown:complete', resolve);
+    runner.events.once('pool:gracefulShutdown:error', resolve);
+  }).then(() => pause(LAST_BATCH_MS, undefined, { ref: false }));
+  const stop = () => void runner.stop().catch(() => undefined);
+  return { stop, ended: Promise.race([runner.promise, drained]).then(stop, stop) };
+}
+
 /** Starts working the queue, and returns the function that drains and stops it. */
 export async function startJobs(jobs: Record<string, Job>, services: Services): Promise<() => Promise<void>> {
   const pgPool = openPool({ connectionString: services.config.DATABASE_URL, max: JOB_CONCURRENCY });
@@ -70,25 +81,25 @@ export async function startJobs(jobs: Record<string, Job>, services: Services): 
     for (const [name, { schedule }] of Object.entries(jobs)) {
       if (schedule) await pgPool.query('select graphile_worker.add_job($1, job_key := $1)', [name]);
     }
-    return run({ ...runnerOptions(jobs, services, stopping), pgPool });
+    return watched(await run({ ...runnerOptions(jobs, services, stopping), pgPool }));
   };
   let runner = await start();
 
   // The runner gives up when it loses the database at a bad moment, and the jobs must outlive that.
   const supervised = (async () => {
     for (;;) {
-      await runner.promise.catch(() => undefined);
+      await runner.ended;
       if (stopping.aborted) return;
       services.log.warn('restarting the job runner');
       await pause(RESTART_DELAY_MS);
       runner = await start().catch(() => runner);
-      if (stopping.aborted) await runner.stop().catch(() => undefined);
+      if (stopping.aborted) runner.stop();
     }
   })();
 
   return async () => {
     stopper.abort();
-    await runner.stop().catch(() => undefined);
+    runner.stop();
     await supervised;
     await pgPool.end();
   };
