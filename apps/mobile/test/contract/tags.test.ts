@@ -54,7 +54,7 @@ test('a rename and a color reach the rows and search; a name in use is refused w
   expect(await edit({ name: 'Food' })).toMatchObject({ name: 'Food', color: food.color, count: 1 });
   await edit({ name: 'Meals' });
   await edit({ color: 'grey' });
-  expect(await tagsOn(row)).toEqual([home, { id: food.id, name: 'Meals', color: 'grey' }]);
+  expect(await tagsOn(row)).toEqual([home, { id: food.id, name: 'Meals', color: 'grey', amount: null }]);
   const matches = async (q) => (await api.call('GET /transactions', { query: { q } })).items.length;
   expect([await matches('meals'), await matches('food')]).toEqual([1, 0]);
 });
@@ -67,7 +67,7 @@ test('a merge moves every row once, and a delete removes only the links', async 
   const merge = (intoTagId) =>
     api.call('POST /tags/:id/merge', { params: { id: food.id }, body: { intoTagId } });
   await expect(merge(food.id)).rejects.toMatchObject(refused(422, { code: 'same_tag' }));
-  expect(await merge(groceries.id)).toEqual({ ...groceries, count: 2 });
+  expect(await merge(groceries.id)).toEqual({ ...groceries, amount: undefined, count: 2 });
   expect(await tagsOn(both)).toEqual([groceries]);
   await api.call('DELETE /tags/:id', { params: { id: groceries.id } });
   expect(await counts()).toEqual(['Other 1']);

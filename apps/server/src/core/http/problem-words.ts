@@ -24,5 +24,6 @@ export const problemWords: z.core.$ZodErrorMap = (issue) => {
   if (issue.code === 'too_small') return bound('least', issue.origin, issue.minimum);
   if (issue.code === 'invalid_value') return `must be one of: ${issue.values.join(', ')}`;
   if (issue.code === 'invalid_type' && issue.expected in KINDS) return `must be ${KINDS[issue.expected]}`;
+  if (issue.code === 'unrecognized_keys') return `has no field named ${issue.keys[0]?.slice(0, 60)}`;
   return 'is not valid';
 };
