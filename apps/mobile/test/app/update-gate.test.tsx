@@ -298,7 +298,9 @@ describe('with a sign-in', () => {
   }
 
   test('the block comes before Unlock, keeps an unconfirmed payment, and outlives the wipe', async () => {
+    policy({ minVersion: '0.0.0' });
     await leaveTransferUnconfirmed(api);
+    policy({ minVersion: '3.37.0' });
     api.failNext('POST /movements', 426, REFUSAL);
     await tap('Retry');
     await sees('Update required');
