@@ -1,4 +1,4 @@
-import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { answerError } from '../../src/core/api/api-error';
 import { fakeAnswers } from '../../src/core/api/fake/fake-answers';
@@ -10,7 +10,6 @@ import {
   addFakeAccount,
   addFakeTransaction,
   fill,
-  tab,
   appModule,
   appState,
   button,

@@ -2,11 +2,11 @@ import type { Day } from '@bank/contract/days';
 import type { SampleFile } from '@bank/contract/wire/imports';
 import type { DemoUser } from '@bank/contract/wire/session';
 import type { FastifyBaseLogger } from 'fastify';
-import type { CheckPassword } from '../features/session/passwords';
 import type { Config, Environment } from './config';
 import type { DataKey } from './data-key';
 import type { Database } from './database/connection';
 import type { FileStore } from './files/store';
+import type { CheckPassword } from './password-check';
 
 /** What routes and jobs work with. */
 export interface Services {

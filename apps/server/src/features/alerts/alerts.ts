@@ -27,22 +27,19 @@ export const readAlert = (db: Database, userId: string, id: string): Promise<Bal
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('Alert'));
 
-/** Checks an account and threshold, and gives the user's alerts with the first that already has them. */
+/** Checks an account and threshold, and gives the user's first alert that already has them. */
 async function checkAmongAlerts(db: Database, userId: string, { accountId, threshold }: AlertFields) {
   await lockUserList(db, 'alerts', userId);
   // The account is locked before the alert, in the order that a balance change takes them.
   const { type } = await readAccount(db, userId, accountId, { lock: true });
   enforce(checkThreshold(toCents(threshold), type));
   const alerts = await selectAlerts(db, userId).execute();
-  return {
-    alerts,
-    twin: alerts.find((alert) => alert.accountId === accountId && alert.threshold === threshold),
-  };
+  return alerts.find((alert) => alert.accountId === accountId && alert.threshold === threshold);
 }
 
 /** `db` must be a transaction. */
 export async function addAlert(db: Database, userId: string, fields: AlertFields): Promise<string> {
-  const { alerts, twin } = await checkAmongAlerts(db, userId, fields);
+  const twin = await checkAmongAlerts(db, userId, fields);
   if (twin) return (await editAlert(db, userId, twin.id, { enabled: fields.enabled ?? true })).id;
   return (await db.insertInto('balanceAlerts').values(fields).returning('id').executeTakeFirstOrThrow()).id;
 }
@@ -52,7 +49,7 @@ export const editAlert = (db: Database, userId: string, id: string, changes: Par
     const alert = await readAlert(db, userId, id);
     const { accountId = alert.accountId, threshold = alert.threshold } = changes;
     if (changes.accountId !== undefined || changes.threshold !== undefined) {
-      const { twin } = await checkAmongAlerts(db, userId, { accountId, threshold });
+      const twin = await checkAmongAlerts(db, userId, { accountId, threshold });
       if (twin && twin.id !== id)
         throw conflict('alert_exists', 'You already have this alert', { existingId: twin.id });
     }

@@ -15,8 +15,6 @@ export const findCredentials = (db: Database, username: string) =>
     .where('usernameKey', '=', sql<string>`name_key(${tidy(username)})`)
     .executeTakeFirst();
 
-export type Credentials = NonNullable<Awaited<ReturnType<typeof findCredentials>>>;
-
 interface NewUser {
   username: string;
   /** None when the bank's directory checks passwords. */

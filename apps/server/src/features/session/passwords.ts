@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { readIfAnySet, type Config, type Environment } from '../../core/config';
 import { selectValue, type Database } from '../../core/database/connection';
 import { fairTurns } from '../../core/http/turns';
+import type { CheckPassword } from '../../core/password-check';
 import { findCredentials } from './credentials';
 import { directoryPasswords, directorySettings } from './directory';
 import { countTry, uncountTry } from './lockout';
@@ -45,7 +46,7 @@ function storedHashes(db: Database, config: Config): PasswordSource {
 }
 
 /** Returns the function that checks a password in its turn, and counts a wrong one towards the lockout. */
-export function passwordChecker(db: Database, config: Config, env: Environment) {
+export function passwordChecker(db: Database, config: Config, env: Environment): CheckPassword {
   const directory = readIfAnySet(directorySettings, env);
   const source = directory ? directoryPasswords(directory) : storedHashes(db, config);
   const takeTurn = fairTurns({ eachCaller: source.atOnce, inAll: source.atOnce, patienceMs: PATIENCE_MS });
@@ -63,12 +64,10 @@ export function passwordChecker(db: Database, config: Config, env: Environment) 
     }
   }
 
-  return async (origin: string, { username, password }: { username: string; password: string }) => {
+  return async (origin, { username, password }) => {
     const { started, ...verdict } = await takeTurn(origin, () => check(tidy(username), password));
     if (verdict.isWrong && source.refusalMs)
       await pause(Math.max(0, started + source.refusalMs() - performance.now()));
     return verdict;
   };
 }
-
-export type CheckPassword = ReturnType<typeof passwordChecker>;

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { bankNow, inTransaction, type Database } from '../../core/database/connection';
 import { HttpError } from '../../core/errors';
+import type { Credentials, PasswordVerdict } from '../../core/password-check';
 import type { Services } from '../../core/services';
-import { selectCredentials, type Credentials } from './credentials';
+import { selectCredentials } from './credentials';
 import { accountLocked, clearFailures, countTry } from './lockout';
 import { stepOfCode } from './one-time-codes';
-import type { CheckPassword } from './passwords';
 import { openSession, type SessionCall } from './sessions';
 
 const MAX_CODE_TRIES = 5;
@@ -43,10 +43,7 @@ async function issueTokens(call: SessionCall, credentials: Credentials) {
   return openSession(call, credentials);
 }
 
-export async function signIn(
-  call: SessionCall,
-  { isWrong, credentials }: Awaited<ReturnType<CheckPassword>>,
-) {
+export async function signIn(call: SessionCall, { isWrong, credentials }: PasswordVerdict) {
   if (isWrong) throw incorrectCredentials();
   // The directory knows people who are no customers here.
   if (!credentials) throw notEnrolled();
