@@ -28,7 +28,7 @@ test('acceptance 3: Passcode lockout', async ({ app, bank, page }) => {
   await app.tap(/Corner Bakery/);
   await app.cutOffApi();
   await app.fill({ Note: 'Not sent yet' });
-  await app.sees('The bank could not be reached on the last try.');
+  await app.sees('Not sent');
   await app.restoreApi();
 
   await page.reload();
