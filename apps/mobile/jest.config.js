@@ -22,10 +22,4 @@ const phone = (platform) => ({
   ],
 });
 
-// These reach no code that is only for iOS.
-const ios = {
-  ...phone('ios'),
-  testPathIgnorePatterns: ['/(base|one-copy|outside-accounts|submission|tags)\\.test'],
-};
-
-module.exports = { projects: [ios, phone('android')], testTimeout: 90_000, maxWorkers: 2 };
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 90_000, maxWorkers: 2 };
