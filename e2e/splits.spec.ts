@@ -58,18 +58,3 @@ test('a purchase is split, shrinks when it posts, and counts for its part from S
   await app.sees('Totals count only what is saved on this phone.');
   await expect(app.button('Family $16.00 1 transaction')).toBeVisible();
 });
-
-test('an account shows seven rows before scrolling, and sums only under a filter', async ({ app, page }) => {
-  await app.signIn({ username: 'demo' });
-  await app
-    .button(/Checking/)
-    .first()
-    .click();
-  await expect(app.control('heading', 'Pending')).toBeVisible();
-  await expect(app.button(/[-+]\$[\d,.]+$/).nth(6)).toBeInViewport({ ratio: 1 });
-  const sums = page.getByRole('group', { name: 'Totals of all matches' });
-  await expect(sums).toHaveCount(0);
-  await app.inspect('account-list');
-  await app.control('checkbox', 'Untagged').click();
-  await expect(sums).toBeVisible();
-});

@@ -17,7 +17,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: deviceFakes,
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@noble|@scure))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@noble|@scure))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });

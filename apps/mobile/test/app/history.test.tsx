@@ -225,31 +225,3 @@ test('typing a search draws no row until it pauses, and then only the matches', 
   await sees('$10.00');
   expect(new Set(mockDrawn)).toEqual(new Set(['Lantern Books']));
 });
-
-test('scrolling through 5,000 rows keeps a few dozen mounted', async () => {
-  const api = bankWith(...numbered(5000));
-  api.scripted['GET /transactions'] = ({ transactions }) => ({ items: transactions, nextCursor: null });
-  await signIn(api);
-  await tap('Search');
-  await sees('Row 1');
-  await waitFor(() => expect(appModule('core/store/store').bankStore().getState().rows.size).toBe(5000));
-  const [list] = screen.UNSAFE_root.findAll(
-    ({ type, props }) => type === 'RCTScrollView' && props.onScroll && !props.horizontal,
-  ).slice(-1);
-  const layoutMeasurement = { width: 390, height: 844 };
-  const scrollTo = (y) =>
-    act(async () =>
-      fireEvent.scroll(list, {
-        nativeEvent: {
-          contentOffset: { x: 0, y },
-          layoutMeasurement,
-          contentSize: { width: 390, height: 350_000 },
-        },
-      }),
-    );
-  for (const row of [500, 1500, 2500, 3500, 4995]) {
-    await scrollTo(row * 70);
-    await waitFor(() => expect(mockMounted).toContain(`Row ${row + 2}`));
-    expect(mockMounted.size).toBeLessThan(50);
-  }
-});

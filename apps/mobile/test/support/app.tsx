@@ -31,12 +31,7 @@ const KEPT = [
     'react-native-screens',
     'react-native-safe-area-context',
   ],
-  ...[
-    '@react-navigation/native',
-    '@react-navigation/native-stack',
-    '@react-navigation/bottom-tabs',
-    '@shopify/flash-list',
-  ],
+  ...['@react-navigation/native', '@react-navigation/native-stack', '@react-navigation/bottom-tabs'],
   ...['@tanstack/react-query', 'i18next', 'intl-pluralrules', '../../src/core/api/api-error'],
 ];
 const kept = new Map(KEPT.map((name) => [name, require(name)])).set(

@@ -1,6 +1,5 @@
 import type { Transaction, TransactionFilter } from '@bank/contract/wire/transactions';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +15,10 @@ import {
 } from '../../features/transactions/domain/sections';
 import { radius, space } from '../../theme/tokens';
 import { NotLoaded } from '../feedback/NotLoaded';
-import { usePullToRefresh } from '../feedback/refreshing';
 import { Skeleton } from '../feedback/Skeleton';
 import { useSurface } from '../kit/Card';
 import { Text } from '../kit/Text';
-import { useBottomClearance } from '../layout/Screen';
+import { LongList } from '../layout/LongList';
 import { ListHeading } from './ListHeading';
 import { TransactionRow } from './TransactionRow';
 
@@ -38,15 +36,6 @@ interface Props {
   children: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
-
-const keyOf = ({ key }: ListItem) => key;
-const typeOf = ({ row }: ListItem) => (row ? 'row' : 'heading');
-
-// Otherwise the list holds on to the old first row, and new rows arrive out of sight above it.
-const NEW_ROWS_SHOW = { disabled: true };
-
-// By default the first screenful is drawn and measured two items at a time.
-const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** The list is one card, of which each item draws its own slice. */
 function CardSlice({
@@ -113,21 +102,12 @@ export function TransactionList({
     ? t('transactions.savedReach', { day: formatDay(list.reachesBackTo) })
     : t('transactions.savedWhole');
   return (
-    <FlashList
+    <LongList
       data={items}
       renderItem={renderItem}
-      getItemType={typeOf}
-      keyExtractor={keyOf}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={NEW_ROWS_SHOW}
-      overrideProps={FIRST_DRAW}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerStyle={{
-        paddingHorizontal: space.gutter,
-        paddingBottom: space.gutter + useBottomClearance(),
-      }}
+      onRefresh={onRefresh}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}

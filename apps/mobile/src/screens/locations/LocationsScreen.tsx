@@ -1,5 +1,4 @@
 import { nearestFirst } from '@bank/contract/locations';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,8 @@ import { Segmented } from '../../components/inputs/Segmented';
 import { SectionCaption } from '../../components/kit/RowGroup';
 import { Text } from '../../components/kit/Text';
 import { Header } from '../../components/layout/Header';
-import { Screen, useBottomClearance } from '../../components/layout/Screen';
+import { LongList } from '../../components/layout/LongList';
+import { Screen } from '../../components/layout/Screen';
 import { LocationRow } from '../../components/locations/LocationRow';
 import { LocationsMap } from '../../components/locations/LocationsMap';
 import { PlaceSearch } from '../../components/locations/PlaceSearch';
@@ -70,15 +70,11 @@ export function LocationsScreen() {
   return (
     <Screen scrolls={false} header={<Header title={t('locations.title')} />}>
       <OfflineBanner updatedAt={found?.savedAt} />
-      <FlashList
+      <LongList
         data={rows}
         keyExtractor={({ place }) => place.id}
         renderItem={({ item }) => <LocationRow {...item} />}
-        // Otherwise a new order would scroll to wherever the top row went.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ padding: space.gutter, paddingBottom: space.gutter + useBottomClearance() }}
         ListHeaderComponent={top}
         ListEmptyComponent={<NoRows nearby={nearby} filter={filter} />}
         ListFooterComponent={
@@ -91,4 +87,4 @@ export function LocationsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ top: { gap: space.m, marginBottom: space.m } });
+const styles = StyleSheet.create({ top: { gap: space.m, marginTop: space.gutter, marginBottom: space.m } });

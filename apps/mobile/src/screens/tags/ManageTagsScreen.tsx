@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotLoaded } from '../../components/feedback/NotLoaded';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
-import { usePullToRefresh } from '../../components/feedback/refreshing';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
 import { Header } from '../../components/layout/Header';
-import { Screen, useBottomClearance } from '../../components/layout/Screen';
+import { LongList } from '../../components/layout/LongList';
+import { Screen } from '../../components/layout/Screen';
 import { TagMerchantsRow } from '../../components/merchants/TagMerchantsRow';
 import { ManagedTagRow } from '../../components/tags/ManagedTagRow';
 import { useTags } from '../../features/tags/application/tags';
@@ -59,7 +58,7 @@ export function ManageTagsScreen({ navigation }: ScreenProps<'ManageTags'>) {
   return (
     <Screen scrolls={false} header={<Header title={t('tags.manage')} />}>
       <OfflineBanner updatedAt={tags.updatedAt} />
-      <FlashList
+      <LongList
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -69,13 +68,7 @@ export function ManageTagsScreen({ navigation }: ScreenProps<'ManageTags'>) {
             onEdit={() => navigation.navigate('TagForm', { tagId: item.id })}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh(tags.refresh)}
-        contentContainerStyle={{
-          paddingHorizontal: space.gutter,
-          paddingBottom: space.gutter + useBottomClearance(),
-        }}
+        onRefresh={tags.refresh}
         ListHeaderComponent={top}
         ListEmptyComponent={shown ? nothing : <NotLoaded {...tags} />}
       />
