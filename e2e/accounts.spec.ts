@@ -83,8 +83,10 @@ test('the demo user reads and searches accounts, also ones never opened, with th
     page.evaluate(async () => {
       const result = (request) =>
         new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const files = (await result(indexedDB.open('user-files'))).transaction('files').objectStore('files');
-      return (await result(files.getAllKeys())).filter((name) => name.startsWith('cache:rows:')).length;
+      const database = await result(indexedDB.open('user-files'));
+      const names = await result(database.transaction('files').objectStore('files').getAllKeys());
+      database.close();
+      return names.filter((name) => name.startsWith('cache:rows:')).length;
     });
   await expect.poll(savedAccounts).toBe(5);
   await app.cutOffApi();

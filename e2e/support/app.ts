@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { inspect } from './inspect';
 import { finishFirstSignIn, unlock } from './lock';
+import { copiesSaved, watchStorage } from './storage';
 
 const isApiCall = (url) => !/^\/($|_expo\/|assets\/|favicon)/.test(url.pathname);
 
@@ -19,7 +20,10 @@ export function appDriver(page, bank) {
     async fill(fields) {
       for (const [name, value] of Object.entries(fields)) await app.field(name).fill(value);
     },
-    open: () => page.goto(bank.url),
+    async open() {
+      await page.addInitScript(watchStorage);
+      await page.goto(bank.url);
+    },
     async submitCredentials({ username, password = 'demo-password' }) {
       await app.fill({ Username: username, Password: password });
       await app.tap('Sign in');
@@ -38,7 +42,10 @@ export function appDriver(page, bank) {
       await expect(control('tab', 'Home')).toBeVisible();
     },
     /** The page still loads, as an installed app would, but the API does not answer. */
-    cutOffApi: () => page.route(isApiCall, (route) => route.abort()),
+    async cutOffApi() {
+      await page.route(isApiCall, (route) => route.abort());
+      await copiesSaved(page);
+    },
     restoreApi: () => page.unroute(isApiCall),
     /** Checks what is on screen for access and fit, and photographs it under this name if SCREENSHOTS names a folder. */
     inspect: (name) => inspect(page, name),
