@@ -143,6 +143,18 @@ describe('nothing is doubled or dropped', () => {
     ]);
   });
 
+  test.each([
+    ['another merchant', [['2026-10-30', '-2.75', 'POS PURCHASE PHARMACY']], 'POS PURCHASE SHELL'],
+    ['a daily fare', [fare('29'), fare('30'), fare('31')], 'BUS'],
+  ])(
+    "next month's file in the other format drops no row for the same amount at %s",
+    async (_, october, name) => {
+      const account = await open();
+      await account.import(csvOf(october));
+      expect(await counts(account.import(ofxOf([['2026-11-02', '-2.75', name]])))).toEqual([1, 0]);
+    },
+  );
+
   test('random overlapping downloads give back the history in any order, and undoing them all gives back nothing', async () => {
     const row = fc.tuple(fc.nat(11), fc.constantFrom(-275, -275, -999, 5000), fc.constantFrom('BUS', 'SHOP'));
     const download = fc.record({
@@ -240,6 +252,14 @@ describe("a file's balance", () => {
     expect(await account.balance()).toBe('94.50');
   });
 
+  test("may return to the morning's figure after a refund", async () => {
+    const account = await open();
+    const rows = [fare('05'), ['2026-10-05', '-10.00', 'KIOSK'], ['2026-10-05', '10.00', 'KIOSK']];
+    for (const [at, amount] of ['100.00', '90.00', '100.00'].entries())
+      await account.import(ofxOf(rows.slice(0, at + 1), { balance: ['2026-10-05', amount] }));
+    expect(await account.balance()).toBe('100.00');
+  });
+
   test("is undone to the earlier one with the user's overrides, unless one was stated since", async () => {
     const account = await open();
     await account.type('2026-09-01', '-30.00', { alreadyCounted: false });
@@ -334,4 +354,15 @@ test('tag rules apply to imported rows, and our own export reads back', async ()
   expect((await account.rows()).map((row) => row.tags.length)).toEqual([0, 0, 1]);
   await copy.import((await user.get(`/transactions/export?format=csv&accountId=${account.id}`)).bytes);
   expect(await copy.lines()).toEqual(await account.lines());
+});
+
+test('our own export brings no voided pair, and a note added since doubles no row', async () => {
+  const [other, copy] = [await bank.customer({ checking: '0' }), await open()];
+  const row = await bank.post(other.checking, '-60.00', 'ATM withdrawal');
+  await bank.cli('settle', (await bank.post(other.checking, '-9.00', 'Hold', '--pending')).id, '--void');
+  for (const note of [null, 'Plumber']) {
+    await other.patch(`/transactions/${row.id}/note`, { note });
+    await copy.import((await other.get('/transactions/export?format=csv')).bytes);
+  }
+  expect(await copy.lines()).toEqual([`${TODAY} -60.00 ATM withdrawal`]);
 });

@@ -108,6 +108,15 @@ describe('layouts that leave nothing open', () => {
     expect((await read(file, 'checking')).balance.amount).toBe(50000);
   });
 
+  test("a long file's only credit is money in, wherever it stands", async () => {
+    const purchases = Array(999).fill('2026-10-02,CORNER SHOP,41.20,');
+    for (const at of [1, 502, 999]) {
+      const rows = purchases.toSpliced(at, 0, '2026-10-02,THANK YOU,,-1041.20');
+      const statement = await read(['Date,Description,Debit,Credit', ...rows], 'credit');
+      expect(linesOf(statement)).toContain('2026-10-02 104120 THANK YOU');
+    }
+  });
+
   test('a balance on the first row alone does not make the others pending', async () => {
     const later = ['02', '03', '04'].map((day) => `2026-10-${day},B,-1,`);
     expect(
@@ -234,6 +243,13 @@ describe('questions', () => {
     expect((await on('13/04/2026', { dateOrder: 'mdy' })).rows[0].day).toBe('2026-04-13');
   });
 
+  test('without a header, a last column that few rows fill can be chosen', async () => {
+    const file = ['2026-10-01,KIOSK,1.00,', '2026-10-02,CORNER SHOP,41.20,', '2026-10-19,THANK YOU,,1041.20'];
+    expect(asked(await read(file, 'checking'))).toEqual(['columns']);
+    const columns = { date: 0, description: 1, debit: 2, credit: 3 };
+    expect(linesOf(await read(file, 'checking', { columns })).slice(1)).toEqual(EXPECTED);
+  });
+
   test('columns that cannot be told are chosen by position', async () => {
     const file = ['2026-10-02,41.20,,CORNER SHOP', '2026-10-19,,1041.20,THANK YOU'];
     expect(asked(await read(file, 'checking'))).toEqual(['columns']);
@@ -304,6 +320,14 @@ describe('OFX', () => {
     expect(await figures(typed(['POS', '1'], ['DEBIT', '2'], ['INT', '3']))).toEqual([-1, -2, 3, 70]);
     const card = typed(['DEBIT', '1'], ['DEBIT', '2'], ['PAYMENT', '-3']).replaceAll('STMTRS', 'CCSTMTRS');
     expect(await figures(card)).toEqual([-1, -2, 3, -70]);
+  });
+
+  test('a decimal comma holds for an amount with three decimals too', async () => {
+    const file = ofxOf([
+      ['2026-10-02', '-41,195', 'CORNER SHOP'],
+      ['2026-10-19', '1041,20', 'THANK YOU'],
+    ]);
+    expect(linesOf(await read(file))).toEqual(EXPECTED);
   });
 
   test('a bare < stays in the name', async () => {

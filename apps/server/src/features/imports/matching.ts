@@ -1,5 +1,6 @@
 import type { Day } from '@bank/contract/days';
 import { inTurns } from './in-turns';
+import { namingWords } from './reading/descriptions';
 import { byDay, type FileRow } from './reading/statement';
 import { lastSighting, TYPED, type HeldRow, type Sighting } from './sightings';
 
@@ -13,6 +14,8 @@ interface Candidate extends Sighting {
   held: HeldRow;
 }
 type Pairs = Map<FileRow, Candidate>;
+/** Whether the file ought to hold a candidate. */
+type IsExpected = (candidate: Candidate) => boolean;
 
 const dayNumber = (day: Day) => Date.parse(day) / 86_400_000;
 
@@ -55,17 +58,17 @@ async function pairSameLayout(rows: FileRow[], candidates: Candidate[]): Promise
   return pairs;
 }
 
-function shareAWord(a: FileRow, b: FileRow): boolean {
+function readAlike(a: FileRow, b: FileRow): boolean {
   const other = b.description.toLowerCase();
-  return (a.description.toLowerCase().match(/\p{L}{4,}/gu) ?? []).some((word) => other.includes(word));
+  return [a.description.toLowerCase(), ...namingWords(a.description)].some((words) => other.includes(words));
 }
 
-/** Rows that read alike go first, so that a note follows its own merchant. */
-async function pairNearest(rows: FileRow[], candidates: Candidate[]): Promise<Pairs> {
+/** Rows that read alike go first, so that a note follows its own merchant. Outside the file's days, no others pair. */
+async function pairNearest(rows: FileRow[], candidates: Candidate[], isExpected: IsExpected): Promise<Pairs> {
   const pairs: Pairs = new Map();
   const stacks = await stacked(candidates, ({ day }) => dayNumber(day));
   let open = rows;
-  for (const fits of [shareAWord, () => true]) {
+  for (const fits of [readAlike, isExpected]) {
     for (const shift of DAY_SHIFTS) {
       if (pairs.size === Math.min(rows.length, candidates.length)) return pairs;
       await inTurns(open, (row) => {
@@ -101,15 +104,12 @@ const recursWithinDays = (rows: FileRow[]) =>
     return gap > 0 && gap <= MOST_DAYS_APART;
   });
 
-/** For the rows and candidates of one amount. `isExpected` says whether the file ought to hold a candidate. */
-async function pairAcrossLayouts(
-  rows: FileRow[],
-  all: Candidate[],
-  isExpected: (candidate: Candidate) => boolean,
-) {
+/** For the rows and candidates of one amount. */
+async function pairAcrossLayouts(rows: FileRow[], all: Candidate[], isExpected: IsExpected) {
   // The last fare of one month's CSV is not the first fare of the next month's OFX.
-  const candidates = recursWithinDays(rows) ? all.filter(isExpected) : all;
-  const nearest = await pairNearest(rows, candidates);
+  const recurs = [rows, all.toSorted(byDay)].some(recursWithinDays);
+  const candidates = recurs ? all.filter(isExpected) : all;
+  const nearest = await pairNearest(rows, candidates, isExpected);
   if (nearest.size === Math.min(rows.length, candidates.length)) return nearest;
   const paired = new Set(nearest.values());
   const inOrder = pairInOrder(

@@ -35,12 +35,12 @@ export function balanceOf({ balance, rows }: Statement, today: Day): FileBalance
   };
 }
 
-/** Of two balances for one day, the file's is the later unless it was imported before, or lacks a row of that day. */
+/** Of two balances for one day, the file's is the later unless it brings nothing new, or lacks a row of that day. */
 async function isLatest(
   db: Database,
   account: OutsideAccount,
   { day, amount }: FileBalance,
-  lacked: HeldRow[],
+  { fresh, lacked }: { fresh: FileRow[]; lacked: HeldRow[] },
 ) {
   if (day !== account.balanceAsOf) return day > account.balanceAsOf;
   const importedBefore = await db
@@ -49,7 +49,7 @@ async function isLatest(
     .where((eb) => eb.and({ accountId: account.id, day, amount: toDecimal(amount) }))
     .where('importId', 'is not', null)
     .executeTakeFirst();
-  if (importedBefore) return false;
+  if (importedBefore && !fresh.some((row) => row.day === day)) return false;
   const { importId } = await balanceInForce(db, account.id);
   return importId === null || !lacked.some((row) => row.sightings && lastSighting(row).day === day);
 }
@@ -82,6 +82,7 @@ export async function planImport(
   });
 
   const balance = balanceOf(statement, today);
-  if (balance && (await isLatest(db, account, balance, [...lacked]))) plan.balance = balance;
+  if (balance && (await isLatest(db, account, balance, { fresh: plan.fresh, lacked: [...lacked] })))
+    plan.balance = balance;
   return plan;
 }

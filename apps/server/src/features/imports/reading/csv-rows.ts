@@ -21,6 +21,8 @@ const BALANCE_LINE =
 const TOTAL_LINE =
   /^((grand |sub-?)?totals?|sum|net|balance)( (of )?(debits|credits|deposits|withdrawals|payments|charges))?:?$/i;
 
+const OWN_EXPORT = 'Note,Status,Transfer,Photos,ID';
+
 function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
   const known = new Map<string, Value>();
   return (text) => {
@@ -66,6 +68,9 @@ export function rowReader(
     table.sample.length > 2 ? Math.min(...table.sample.map(filledWidth)) : 0,
   );
   const rejoined = descriptionJoiner(table, columns.descriptions[0], widest);
+  // In our own export a note can change, and a void is a pair of rows that cancel out.
+  const isOwnExport = table.headings.join().includes(OWN_EXPORT);
+  const textsAt = isOwnExport ? columns.descriptions.slice(0, 1) : columns.descriptions;
   // Rows that have no posting day yet stand above the others.
   const firstPostedLine = /post/i.test(table.headings[columns.date] ?? '')
     ? (table.records.find(({ cells }) => cells[columns.date])?.line ?? 0)
@@ -82,10 +87,11 @@ export function rowReader(
       throw new BadLine(line, `${quoted(cell(at))} is not an amount`);
     };
     const date = cell(columns.date);
-    const texts = columns.descriptions.map(cell);
+    const texts = textsAt.map(cell);
     const [text = ''] = texts;
     const isPending = isUnposted(cells);
     if (BALANCE_LINE.test(text)) return 'totals';
+    if (isOwnExport && cell(columns.statuses[0]).startsWith('revers')) return 'zero';
 
     const day = dayIn(date);
     if (!day) {

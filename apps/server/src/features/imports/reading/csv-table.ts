@@ -3,13 +3,14 @@ import { Readable } from 'node:stream';
 import { readAmount } from '../../../core/reading/amounts';
 import { csvBatches, isBlank, type CsvRecord } from '../../../core/reading/csv';
 import { readDay } from '../../../core/reading/days';
-import { inChunks } from '../in-turns';
+import { inChunks, inTurns } from '../in-turns';
 import { headingWords, rolesNamedIn } from './csv-headings';
 import { notAStatement, requireWithinLimit } from './refusals';
 
 const MOST_COLUMNS = 100;
 const MOST_TITLE_LINES = 50;
 const SAMPLE_ROWS = 200;
+const VALUES_OF_EACH_COLUMN = 25;
 
 export interface Table {
   /** The lines above the header. */
@@ -58,6 +59,34 @@ function findStart(top: CsvRecord[]): { header?: CsvRecord; start: number } {
   return { start: top.findIndex((_, at) => at === start || (scores[at] === -1 && isFull(at))) };
 }
 
+/** Evenly spaced rows, and more for a column that few rows fill, such as a card's credits. */
+async function sampleOf(records: CsvRecord[]): Promise<string[][]> {
+  const step = Math.ceil(records.length / SAMPLE_ROWS);
+  const taken = new Array<number>(MOST_COLUMNS).fill(0);
+  const spread: CsvRecord[] = [];
+  await inTurns(records.entries(), ([place, record]) => {
+    let isWanted = place % step === 0;
+    record.cells.forEach((cell, at) => {
+      const count = taken[at] ?? 0;
+      if (count === VALUES_OF_EACH_COLUMN || !/[1-9\p{L}]/u.test(cell)) return;
+      taken[at] = count + 1;
+      isWanted = true;
+    });
+    if (isWanted) spread.push(record);
+  });
+  return (spread.some(looksLikeRow) ? spread.filter(looksLikeRow) : spread).map(({ cells }) => cells);
+}
+
+/** A row may fill a later column in place of an earlier one. One that fills more than the others is damaged. */
+function widthOf(sample: string[][]): number {
+  const usual = (measure: (cells: string[]) => number) =>
+    sample.map(measure).sort((a, b) => a - b)[Math.floor(sample.length / 2)] ?? 0;
+  const filled = (cells: string[]) => cells.filter(Boolean).length;
+  const [length, mostFilled] = [usual((cells) => cells.length), usual(filled)];
+  const sound = sample.filter((cells) => cells.length === length && filled(cells) <= mostFilled);
+  return Math.max(usual(filledWidth), ...sound.map(filledWidth));
+}
+
 export async function readTable(bytes: Buffer): Promise<Table> {
   const lines: CsvRecord[] = [];
   let blankLines = 0;
@@ -73,12 +102,9 @@ export async function readTable(bytes: Buffer): Promise<Table> {
 
   const { header, start } = findStart(lines.slice(0, MOST_TITLE_LINES));
   const records = lines.slice(start);
-  const step = Math.ceil(records.length / SAMPLE_ROWS);
-  const spread = records.filter((_, at) => at % step === 0);
-  const sample = (spread.some(looksLikeRow) ? spread.filter(looksLikeRow) : spread).map(({ cells }) => cells);
+  const sample = await sampleOf(records);
   const headings = header?.cells.slice(0, filledWidth(header.cells)) ?? [];
-  const widths = sample.map(filledWidth).sort((a, b) => a - b);
-  const width = headings.length || (widths[Math.floor(widths.length / 2)] ?? 0);
+  const width = headings.length || widthOf(sample);
   const shape = header ? headings.map(headingWords).join() : String(width);
   return {
     titles: lines.slice(0, header ? start - 1 : start).map(({ cells }) => cells.join(' ').trim()),

@@ -12,6 +12,13 @@ const BANKING_WORDS =
 /** False for such as `Withdrawal POS #4411`, which names nobody. */
 const namesSomeone = (text: string) => /\p{L}/u.test(text.replace(BANKING_WORDS, ''));
 
+/** In lower case, the words that could tell one merchant from another. */
+export const namingWords = (text: string): string[] =>
+  text
+    .toLowerCase()
+    .replace(BANKING_WORDS, '')
+    .match(/\p{L}{3,}/gu) ?? [];
+
 /** Cut short first, since the time to normalize accents grows with the square of their number. */
 export const cleanText = (text: string): string =>
   tidy(text.slice(0, LONGEST_TEXT).replace(/[\p{Cc}\p{Cs}]/gu, ' ')).normalize();

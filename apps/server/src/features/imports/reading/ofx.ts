@@ -1,6 +1,6 @@
 import { isCashType, type AccountType } from '@bank/contract/accounts';
 import { magnitude, negate, type Cents } from '@bank/contract/money';
-import { readAmount } from '../../../core/reading/amounts';
+import { decimalMarkOf, readAmount, type DecimalMark } from '../../../core/reading/amounts';
 import { readDay } from '../../../core/reading/days';
 import { BadLine } from '../../../core/reading/text';
 import { inTurns } from '../in-turns';
@@ -80,21 +80,21 @@ function dayIn({ line, values }: Aggregate, tag: string) {
   throw new BadLine(line, written ? `${quoted(written)} is not a date` : 'the date is missing');
 }
 
-function amountIn({ line, values }: Aggregate, tag: string): Cents {
+function amountIn({ line, values }: Aggregate, tag: string, mark: DecimalMark): Cents {
   const written = values[tag] ?? '';
-  const read = readAmount(written);
+  const read = readAmount(written, mark);
   if (read) return read.amount;
   throw new BadLine(line, written ? `${quoted(written)} is not an amount` : 'the amount is missing');
 }
 
-function readEntry(entry: Aggregate, type: AccountType | undefined): WrittenRow {
+function readEntry(entry: Aggregate, type: AccountType | undefined, mark: DecimalMark): WrittenRow {
   const { NAME = '', MEMO = '', TRNTYPE = '', CHECKNUM, FITID, CURSYM } = entry.values;
   requireDollars(CURSYM);
   const name = NAME.length === LONGEST_NAME && MEMO ? joined(NAME, MEMO) : NAME;
   return {
     line: entry.line,
     day: dayIn(entry, 'DTPOSTED'),
-    amount: amountIn(entry, 'TRNAMT'),
+    amount: amountIn(entry, 'TRNAMT', mark),
     description: describe(entry.line, [name, MEMO], { kind: TRNTYPE, checkNumber: CHECKNUM }),
     ...meaningOf(TRNTYPE, type),
     sourceId: FITID && cleanText(FITID.slice(0, 255)),
@@ -128,10 +128,15 @@ export async function readOfx(text: string, { accountType, choicesFor }: Context
     if (part.hasInvestments)
       throw unreadable('This is an investment account. Only bank, card and loan accounts can be imported');
     requireDollars(part.values.CURDEF);
-    await inTurns(part.entries, (entry) => rows.push(readEntry(entry, type)));
+    const amounts = part.entries.map(({ values }) => values.TRNAMT ?? '');
+    const mark = decimalMarkOf([...amounts, part.balance?.values.BALAMT ?? '']);
+    await inTurns(part.entries, (entry) => rows.push(readEntry(entry, type, mark)));
     statement.leftOut.pending += part.pending;
     if (part.balance?.values.BALAMT && part.balance.values.DTASOF)
-      statement.balance = { day: dayIn(part.balance, 'DTASOF'), amount: amountIn(part.balance, 'BALAMT') };
+      statement.balance = {
+        day: dayIn(part.balance, 'DTASOF'),
+        amount: amountIn(part.balance, 'BALAMT', mark),
+      };
   }
   const moving = rows.filter((row) => row.amount !== 0);
   statement.leftOut.zero = rows.length - moving.length;
