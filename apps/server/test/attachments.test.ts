@@ -36,7 +36,7 @@ beforeAll(async () => {
 
 const purchase = (...flags) => bank.post(user.checking, '-1.00', 'Corner Pantry', ...flags);
 const upload = (row, file = jpeg, headers = {}) =>
-  user.post(`/transactions/${row.id}/attachments`, form({ file, kind: 'receipt' }), headers);
+  user.post(`/transactions/${row.id}/attachments`, form({ file, kind: 'check' }), headers);
 const fileOf = async (photo, query = '') => (await user.get(`/attachments/${photo.id}/file${query}`)).bytes;
 const detail = async (row) => (await user.get(`/transactions/${row.id}`)).body;
 const storedFiles = async () => (await bank.storedFiles()).sort();
@@ -214,7 +214,7 @@ test('only the owner can fetch, mark, delete or add a photo', async () => {
     stranger.post(`/transactions/${row.id}/attachments`, form({ file: jpeg })),
   ]);
   expect(answers.map(({ status }) => status)).toEqual([401, 404, 404, 404, 404, 404, 404]);
-  expect((await detail(row)).attachments).toMatchObject([{ kind: 'receipt' }]);
+  expect((await detail(row)).attachments).toMatchObject([{ kind: 'check' }]);
 });
 
 test('a pending 50.00 that posts as 60.00 keeps its tag, note and photo', async () => {

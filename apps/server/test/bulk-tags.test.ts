@@ -132,15 +132,7 @@ describe('rules', () => {
     await deleting.query('begin');
     await deleting.query('delete from tags where id = $1', [tag.id]);
     const posting = me.spend('Northway Fuel');
-    await expect
-      .poll(
-        () =>
-          bank.sql(
-            `select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()`,
-          ),
-        { timeout: 20_000 },
-      )
-      .toHaveLength(1);
+    await bank.untilWaiting(1);
     await deleting.query('commit');
     deleting.release();
     expect(await me.tagsOn(await posting)).toEqual([]);

@@ -46,6 +46,18 @@ test('closing fails the scheduled items from and to the account, with a reason',
   ]);
 });
 
+test('a transfer or check that was on its way cannot be completed into the closed account, only returned', async () => {
+  const user = await moneyCustomer(bank, '500.00', '100.00');
+  const back = { fromAccountId: user.savings.id, toAccountId: user.checking.id };
+  const [{ body: transfer }, { body: check }] = [await user.transfer('10', back), await user.deposit('20')];
+  await bank.cli('account', 'close', user.checking.id);
+  await expect(bank.cli('movement', transfer.id, 'completed')).rejects.toThrow('has closed');
+  await bank.cli('deposit', check.id, 'under_review');
+  await expect(bank.cli('deposit', check.id, 'accepted')).rejects.toThrow('has closed');
+  await bank.cli('movement', transfer.id, 'failed');
+  expect(await user.balances()).toEqual(['500.00/500.00', '100.00/100.00']);
+});
+
 test('an edit that meets the closing of its account is told that it is too late', async () => {
   const user = await moneyCustomer(bank);
   const { id } = (await user.transfer('1', { scheduledFor: '2026-05-20' })).body;

@@ -158,6 +158,22 @@ describe('a line with a reference', () => {
   );
 
   test.each([
+    ['posted', ['d,@c,2026-03-10,-150.00,XFER OUT'], 'completed'],
+    ['posted under a new id', ['e,@c,2026-03-10,-150.00,XFER OUT,,d'], 'completed'],
+    ['void', ['d,@c,2026-03-10,-150.00,XFER OUT,void'], 'failed'],
+    ['posted and void', ['d,@c,2026-03-10,-150.00,XFER OUT', 'd,@c,2026-03-10,-150.00,X,void'], 'failed'],
+  ])(
+    'that comes after its transaction was %s without it still settles the item',
+    async (_, newer, status) => {
+      const { user, id, debit } = await withTransfer();
+      for (const line of [...newer, debit('pending')]) await user.feed([line]);
+      expect(await user.feed([debit('pending'), ...newer])).toEqual(counts(0, 0, newer.length + 1));
+      expect(await user.movement(id)).toMatchObject({ status });
+      expect((await user.balances())[0]).toBe(status === 'failed' ? '1000.00/1000.00' : '850.00/850.00');
+    },
+  );
+
+  test.each([
     ['only its pending line', (code) => [code, '']],
     ['only its posted line', (code) => ['', code]],
   ])('is reported for a failed item when %s has the reference', async (_, references) => {

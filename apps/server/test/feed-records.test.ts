@@ -41,6 +41,11 @@ describe('customers', () => {
     expect(await signIn(prefix, 'by hand')).toBe(200);
   });
 
+  test('are refused in a file from the future, which would outrank every later one', async () => {
+    const sending = core.branch().send('customers', ['@,@,Ana'], '--as-of', '2172-01-09');
+    await expect(sending).rejects.toThrow('is in the future');
+  });
+
   test('are refused for a taken username, a repeated id or an unsound hash, which is never quoted', async () => {
     const { send, attempt } = core.branch();
     await send('customers', ['@1,@ana,Ana']);
@@ -140,11 +145,15 @@ test('the feed adds and closes cards, never switches one on, and brings the repl
   await user.patch(`/cards/${card.id}`, { status: 'off' });
   expect(await user.send('cards', ['@1,@c,0042,2030-03-31,false'])).toEqual(counts(0, 1, 0));
   expect(await cards()).toMatchObject([{ status: 'off', expiresOn: '2030-03-31' }]);
+  const stopped = async () =>
+    (await bank.cli('card', 'stopped')).filter(({ coreCardId }) => coreCardId?.startsWith(user.prefix));
+  expect(await stopped()).toMatchObject([{ coreCardId: `${user.prefix}1`, status: 'off' }]);
 
   const order = (await user.post(`/cards/${card.id}/reorder`, { reason: 'lost' })).body;
   await bank.cli('card-order', order.id, 'mailed');
   await user.send('cards', ['@1,@c,0042,2030-03,false', '@2,@c,7777,2030-03']);
   expect(await cards()).toMatchObject([{ last4: '7777', status: 'active' }, { status: 'closed' }]);
+  expect(await stopped()).toMatchObject([{ last4: '0042', status: 'closed' }]);
   await user.send('cards', ['@2,@c,7777,2030-03,true']);
   expect(await cards()).toMatchObject([{ status: 'closed' }, { status: 'closed' }]);
   expect(await user.attempt('cards', ['@2,@s,7777,2030-03'])).toEqual(refusing(/belongs to another account/));
@@ -218,6 +227,10 @@ describe('linking', () => {
       expect(
         await send('transactions', ['1,@,2026-03-04,-10.00,Loaded by SQL', '2,@,2026-03-05,-1.00,New']),
       ).toEqual(counts(1, 0, 1));
+      expect(await attempt('transactions', ['1,@,2026-03-06,-10.00,Loaded by SQL,void'])).toEqual({
+        code: 0,
+        said: [expect.stringMatching(/^line 2: this may void transaction .* before the account was linked/)],
+      });
       expect((await user.get('/accounts')).body.items).toMatchObject([
         { nickname: 'Main', currentBalance: '89.00' },
       ]);

@@ -169,24 +169,6 @@ describe('a stuck transaction', () => {
     expect(await outcome(user.transfer('1'))).toBe('processing');
   });
 
-  test.each([
-    ['slow reads', 'lock transactions'],
-    ['requests to be counted', 'select from sessions where user_id = $1 for update'],
-  ])("leaves others a connection, behind one customer's %s", async (_, lock) => {
-    const [user, other] = [await bank.customer(), await bank.customer()];
-    const holder = await bank.pool().connect();
-    await holder.query('begin');
-    await holder.query(lock, lock.includes('$1') ? [user.userId] : []);
-    let answered = 0;
-    const read = () => user.get('/transactions', { 'x-app-version': '9.0.0' }).then(() => answered++);
-    const stuck = Promise.all(Array.from({ length: 10 }, read));
-    await bank.untilWaiting(1);
-    expect([(await other.get('/me')).status, answered]).toEqual([200, 0]);
-    await holder.query('commit');
-    holder.release();
-    await stuck;
-  });
-
   test('is waited out by an export, a job, a command and a migration', async () => {
     const user = await bank.customer({ checking: '5.00' });
     await bank.jobsDone();
@@ -230,6 +212,28 @@ describe('a stuck transaction', () => {
   test("by default, a connection and a statement together take less than the app's 15 s", () => {
     const waits = boundedWaits(readConfig({ ...bank.env(), DATABASE_TIMEOUT_MS: '' }).DATABASE_TIMEOUT_MS);
     expect(waits.connectionTimeoutMillis + waits.statement_timeout).toBeLessThan(15_000);
+  });
+});
+
+describe('a small pool', () => {
+  const bank = useBank({ DATABASE_POOL_SIZE: '2' });
+
+  test.each([
+    ['slow reads', 'lock transactions'],
+    ['requests to be counted', 'select from sessions where user_id = $1 for update'],
+  ])("leaves others a connection, behind one customer's %s", async (_, lock) => {
+    const [user, other] = [await bank.customer(), await bank.customer()];
+    const holder = await bank.pool().connect();
+    await holder.query('begin');
+    await holder.query(lock, lock.includes('$1') ? [user.userId] : []);
+    let answered = 0;
+    const read = () => user.get('/transactions', { 'x-app-version': '9.0.0' }).then(() => answered++);
+    const stuck = Promise.all(Array.from({ length: 10 }, read));
+    await bank.untilWaiting(1);
+    expect([(await other.get('/me')).status, answered]).toEqual([200, 0]);
+    await holder.query('commit');
+    holder.release();
+    await stuck;
   });
 });
 

@@ -275,7 +275,7 @@ test('a repeated upload adds one receipt, the list has pages, and at most 500 wa
   });
 });
 
-describe('search', () => {
+describe('search', READING, () => {
   test("a receipt's text follows it from one charge to another, and goes when it is taken back", async () => {
     const user = await shopper();
     const long = [...Array(400).fill(hardware).flat().slice(0, 2000), 'Extended warranty'];
@@ -303,7 +303,7 @@ describe('search', () => {
   });
 });
 
-describe('PDFs', () => {
+describe('PDFs', READING, () => {
   test('an invoice is attached, shown by its first page, and given back and exported unchanged', async () => {
     const user = await shopper();
     const pdf = await pdfOf([hardware, ...Array(19).fill(hardware.slice(0, 3))]);

@@ -163,7 +163,8 @@ begin
     return case when name = upper(name collate "und-x-icu") then initcap(name collate "und-x-icu") else name end;
   end if;
   name := replace(initcap(name), chr(96), '''') || ' ';
-  name := rtrim(replace(replace(replace(replace(name, '''S ', '''s '), ' Of ', ' of '), ' And ', ' and '), ' Atm ', ' ATM '));
+  name := replace(replace(replace(name, '''S ', '''s '), ' Of ', ' of '), ' And ', ' and ');
+  name := rtrim(replace(replace(replace(name, ' Atm ', ' ATM '), ' Cu ', ' CU '), ' Fcu ', ' FCU '));
   if name like '%___ S' then name := left(name, -2) || '''s'; end if;
   if name like 'Mc___%' then return overlay(name placing upper(substr(name, 3, 1)) from 3); end if;
   if length(first_word) <= 4 and first_word <> all('{ST,DR,MR,MRS,MT}') and (first_word ~ '&|^[^AEIOUY.'']+$'

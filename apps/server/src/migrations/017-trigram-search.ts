@@ -119,6 +119,20 @@ begin
 end $$;
 create trigger undo_rule after update of undone_by on tag_changes for each row execute function undo_rule();
 
+create or replace function merge_tag_rules(from_id uuid, into_id uuid) returns void language plpgsql as $$
+begin
+  -- Of two rules with the same words, the broader one stays.
+  update tag_rules set by_merchant = false
+  where tag_id = into_id and phrase in (select phrase from tag_rules where tag_id = from_id and not by_merchant);
+  update tag_rules set tag_id = into_id
+  where tag_id = from_id and phrase not in (select phrase from tag_rules where tag_id = into_id);
+  insert into declined_tags select transaction_id, into_id from declined_tags where tag_id = from_id
+  on conflict do nothing;
+  -- The two tags' links can no longer be told apart, so undoing a change to either could take the other's.
+  delete from tag_changes where (user_id, id) in (
+    select user_id, change_id from tag_change_parts where tag_id in (from_id, into_id));
+end $$;
+
 -- Names that look alike are one tag. The twin of tagKey in the contract.
 create function tag_key(name text) returns text language sql immutable parallel safe
   return name_key(regexp_replace(regexp_replace(

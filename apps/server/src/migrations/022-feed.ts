@@ -181,6 +181,9 @@ begin
       end if;
     when 'processing to completed' then
       perform lock_money(new.user_id);
+      if feed_as_of() is null and is_closed(new.to_account_id) then
+        perform refuse(409, 'account_closed', 'The receiving account has closed. Fail the transfer to return the money');
+      end if;
       update transactions set status = 'posted' where id = new.debit_id;
       if new.kind = 'transfer' then
         insert into transactions (account_id, amount, description, is_transfer)
@@ -222,6 +225,9 @@ begin
   end if;
   if new.status = 'accepted' and old.status <> 'accepted' then
     perform lock_money(new.user_id);
+    if feed_as_of() is null and is_closed(new.account_id) then
+      perform refuse(409, 'account_closed', 'The account has closed. Reject the check');
+    end if;
     insert into transactions (account_id, amount, description) values (new.account_id, new.amount, 'Check deposit')
     returning id into new.credit_id;
   end if;

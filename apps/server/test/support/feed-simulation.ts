@@ -17,7 +17,9 @@ function simulatedCore(random, accountIds) {
 
   const report = (row, changes, pendingId = '') => {
     Object.assign(row, changes);
-    const { id, accountId, date, cents, description, status, reference = '' } = row;
+    const { id, accountId, date, cents, description, status } = row;
+    // A core may give the reference only on a transaction's first line.
+    const reference = row.reference && (!changes || random.chance(50)) ? row.reference : '';
     lines.push([id, accountId, date, toDecimal(cents), description, status, pendingId, reference].join());
   };
   const add = (fields) => {

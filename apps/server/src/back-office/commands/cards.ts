@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { selectValue } from '../../core/database/connection';
+import { bankToday, selectValue } from '../../core/database/connection';
 import { UsageError } from '../../core/errors';
 import { readCard, selectCards } from '../../features/cards/queries';
 import { readTransaction } from '../../features/transactions/rows';
@@ -22,6 +22,20 @@ export const cardCommands: AddCommands = (bank, office) => {
     .description("list a user's cards")
     .action(async (name: string) => {
       office.print(await selectCards(office.db, (await userNamed(office.db, name)).userId).execute());
+    });
+  card
+    .command('stopped')
+    .description('list the unexpired cards whose charges the core must decline')
+    .action(async () => {
+      office.print(
+        await office.db
+          .selectFrom('cards')
+          .select(['id', 'coreId as coreCardId', 'last4', 'status'])
+          .where('status', '<>', 'active')
+          .where('expiresOn', '>=', await bankToday(office.db))
+          .orderBy('seq')
+          .execute(),
+      );
     });
   card
     .command('charge')

@@ -27,6 +27,8 @@ const KINDS = Object.keys(IMPORTERS) as Kind[];
 /** A step holds one, and storing its file takes another for a moment. */
 const STEP_CONNECTIONS = 6;
 
+const CLOCK_SKEW_MS = 5 * 60_000;
+
 interface ImportOptions {
   dryRun?: boolean;
   asOf?: string;
@@ -46,6 +48,9 @@ export const feedCommands: AddCommands = (bank, office) => {
         const pool = openDatabase(office.env.DATABASE_URL ?? '', STEP_CONNECTIONS);
         const counts = await withFeedFile(office, command, path, async (desk, modifiedAt) => {
           const asOf = typed ? await instantAtBank(desk.db, typed) : modifiedAt;
+          // Its values would outrank every later file's.
+          if (Date.parse(asOf) > Date.now() + CLOCK_SKEW_MS)
+            throw new UsageError(`The file's time, ${asOf}, is in the future. Give the right one in --as-of`);
           return IMPORTERS[kind]({ ...desk, pool, files, dataKey, asOf, dryRun });
         }).finally(() => pool.destroy());
         const summary = `${counts.added} added, ${counts.changed} changed, ${counts.unchanged} unchanged`;

@@ -73,6 +73,9 @@ async function startNow(
 
 export const editMovement = (db: Database, userId: string, id: string, edits: MovementEdits) =>
   inTransaction(db, async (db): Promise<Movement> => {
+    // In the order of a new payment, since starting this one checks its payee again.
+    const { payeeId } = await readMovement(db, userId, id);
+    await db.selectFrom('payees').select('id').where('id', '=', payeeId).forKeyShare().execute();
     await lockMoney(db, userId);
     const before = await lockScheduled(db, userId, id, 'not_editable');
     const { amount = before.amount, scheduledFor = before.scheduledFor, andLater = false } = edits;

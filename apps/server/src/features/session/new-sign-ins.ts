@@ -1,4 +1,5 @@
 import type { Platform } from '@bank/contract/access';
+import { sql } from 'kysely';
 import type { Database } from '../../core/database/connection';
 import { activeSignIns, DEVICE_COLUMNS, sessionIsActive } from './devices';
 
@@ -30,8 +31,7 @@ export async function announceSignIn(db: Database, { id, userId, platform }: New
     .values(others.map(({ sessionId }) => ({ sessionId, newSessionId: id })))
     .execute();
 
-  const phones = others.flatMap(({ sessionId, platform }) => (platform ? [{ sessionId, platform }] : []));
-  if (phones.length === 0) return;
+  if (!others.some((other) => other.platform)) return;
   const place = platform ? PLACES[platform] : 'on another device';
   const body = `Someone signed in to your account ${place}. If this wasn't you, open the app now.`;
   const push = await db
@@ -39,10 +39,7 @@ export async function announceSignIn(db: Database, { id, userId, platform }: New
     .values({ userId, title: 'New sign-in', body })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await db
-    .insertInto('pushDeliveries')
-    .values(phones.map((phone) => ({ ...phone, pushId: push.id })))
-    .execute();
+  await sql`select send_to_phones(${push.id}, ${userId})`.execute(db);
 }
 
 /** Newest first. One that has ended stays, since an intruder may sign out again. */

@@ -52,7 +52,8 @@ export const customers: FeedKind<typeof columns> = {
     where u.core_id is null and not exists (select from users where core_id = s.customer_id)`,
   checks: (asOf) => [
     sql`
-      select line, format('username "%s" is another customer''s', s.username) from staged s
+      select line, format('username "%s" is another customer''s. To pass it on, first send a file that renames them',
+        s.username) from staged s
       join credentials c on c.username_key = name_key(s.username) collate "default" join users holder on holder.id = c.user_id
       left join users own on own.core_id = s.customer_id
       where coalesce(own.id <> holder.id, holder.core_id is not null)

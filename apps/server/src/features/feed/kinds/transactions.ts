@@ -79,17 +79,12 @@ export const transactions: FeedKind<typeof columns, { lines: string }> = {
   stepsAtOnce: STEPS_AT_ONCE,
 
   async apply({ db, asOf, dryRun, report }, [step]) {
-    const outcome = sql<
-      Tally & { strays: { line: number; reference: string }[] }
-    >`apply_feed_lines(${step?.lines}, ${asOf}, ${dryRun})`;
-    const { strays, ...tally } = await db
+    const outcome = sql<Tally & { remarks: string[] }>`apply_feed_lines(${step?.lines}, ${asOf}, ${dryRun})`;
+    const { remarks, ...tally } = await db
       .selectFrom(outcome.as('outcome'))
       .selectAll()
       .executeTakeFirstOrThrow();
-    for (const { line, reference } of strays)
-      report(
-        `line ${line}: reference "${reference}" matches no live movement or deposit of that account and amount, so it stands by itself`,
-      );
+    for (const remark of remarks) report(remark);
     return tally;
   },
 };
