@@ -1,5 +1,6 @@
 import { memo, type ComponentType } from 'react';
 import { HardwareKeys } from '../components/lock/HardwareKeys';
+import { isLocked } from '../features/lock/application/app-hidden';
 import { useLock } from '../features/lock/application/lock';
 import type { LockState } from '../features/lock/domain/lock';
 import { useSession } from '../features/session/application/session';
@@ -31,7 +32,7 @@ function LockGate() {
   const blocked = useVerdict() === 'blocked';
   const front = LOCK_SCREENS[phase];
   return (
-    <Gate open={phase === 'open'} front={front && blocked ? KeyboardTrap : front}>
+    <Gate open={!useLock(isLocked)} front={front && blocked ? KeyboardTrap : front}>
       <KeptApp />
     </Gate>
   );

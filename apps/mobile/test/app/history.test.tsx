@@ -225,3 +225,12 @@ test('typing a search draws no row until it pauses, and then only the matches', 
   await sees('$10.00');
   expect(new Set(mockDrawn)).toEqual(new Set(['Lantern Books']));
 });
+
+test('the chart claims no figure for a month until the bank has given it', async () => {
+  const api = bankWith(...numbered(501));
+  api.scripted['GET /transactions/summary'] = () => new Promise(() => {});
+  await signIn(api);
+  await tab('More');
+  await tap('Spending by tag');
+  expect(await screen.findByLabelText(/^January 2027/)).toHaveAccessibleName('January 2027');
+});

@@ -30,8 +30,8 @@ import { setOffline } from '../support/network';
 function bankWithAccounts() {
   const api = createFakeApi();
   const checking = addFakeAccount(api.bank, '2000.00');
-  addFakeAccount(api.bank, '0.00', { type: 'savings', nickname: 'Savings', last4: '7305' });
-  return { api, checking };
+  const savings = addFakeAccount(api.bank, '0.00', { type: 'savings', nickname: 'Savings', last4: '7305' });
+  return { api, checking, savings };
 }
 
 const callsTo = (api, endpoint) =>
@@ -230,6 +230,36 @@ describe('moving money', () => {
     await tab('Deposit');
     await sees("You're offline");
     expect(await button('Continue')).toBeDisabled();
+  });
+
+  test('a scheduled transfer that is sent now, with no answer, is never shown as unsent or repeated unwarned', async () => {
+    const { api, checking, savings } = bankWithAccounts();
+    const accounts = { fromAccountId: checking.id, toAccountId: savings.id };
+    const item = addFakeMovement(api.bank, {
+      kind: 'transfer',
+      ...accounts,
+      amount: '7.00',
+      scheduledFor: '2027-01-22',
+    });
+    api.scripted['PATCH /movements/:id'] = (_, { body }) =>
+      Object.assign(item, body, { status: 'processing' });
+    api.scripted['GET /movements'] = (_, { query }) => ({
+      items: query.withinHours || query.status ? [] : [item],
+      nextCursor: null,
+    });
+    await signIn(api);
+    await tab('Move money');
+    await tap(/^Edit \$7\.00/);
+    await tap('Date');
+    await act(async () => pickDay(2027, 1, 15));
+    api.loseNextAnswer('PATCH /movements/:id');
+    await tap('Send now');
+    await sees(/it may have been sent/);
+    await setOffline(api, false);
+    await waitFor(() => expect(screen.queryByText(/it may have been sent/)).toBeNull());
+
+    await reviewTransfer('7');
+    await sees('This may be a repeat');
   });
 
   test('a person is picked from contacts, and becomes the chosen payee', async () => {

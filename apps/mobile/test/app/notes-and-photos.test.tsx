@@ -254,6 +254,7 @@ test('a kill, a failed conversion or a failed upload keeps the photo, sends no o
   await tap('Retry');
   await sees(/could not be reached/);
 
+  api.offline = false;
   await restart(api);
   await tapUntil('Send now', 'Sent to the bank');
   expect(row.attachmentCount).toBe(1);

@@ -64,6 +64,7 @@ test('receipts added offline outlast a restart, and reach the bank once each, a 
   api.loseNextAnswer('POST /receipts');
   fireEvent.press(await button('Send now'));
   await sees(/could not be sent/);
+  api.offline = false;
   await restart(api);
   await sees('1 item not sent');
   fireEvent.press(await button('Send now'));

@@ -11,8 +11,8 @@ const LEAST_BAR = 3;
 
 interface Props {
   label: string;
-  /** At most twelve, oldest first. A month is `YYYY-MM`. */
-  months: { month: string; amount: Cents }[];
+  /** At most twelve, oldest first. A month is `YYYY-MM`, and has no amount until that is known. */
+  months: { month: string; amount?: Cents }[];
   tone?: Tone;
   isSelected: (month: string) => boolean;
   onSelect: (month: string) => void;
@@ -21,13 +21,14 @@ interface Props {
 /** A bar for each month. Negative amounts hang below the others' foot. */
 export function MonthChart({ label, months, tone, isSelected, onSelect }: Props) {
   const { accent, tones, outline } = useColors();
-  const amounts = months.map(({ amount }) => amount);
+  const amounts = months.map(({ amount }) => amount ?? 0);
   const lowest = Math.min(0, ...amounts);
   const pointsPerCent = HEIGHT / (Math.max(1, ...amounts) - lowest);
   const color = tone ? tones[tone].text : accent;
   return (
     <View role="group" aria-label={label} style={styles.chart}>
-      {months.map(({ month, amount }, index) => {
+      {months.map(({ month, amount: known }, index) => {
+        const amount = known ?? 0;
         const selected = isSelected(month);
         const name = formatMonth(month);
         const bar = {
@@ -41,13 +42,11 @@ export function MonthChart({ label, months, tone, isSelected, onSelect }: Props)
             key={month}
             role="checkbox"
             aria-checked={selected}
-            aria-label={`${name}, ${formatMoney(amount)}`}
+            aria-label={known === undefined ? name : `${name}, ${formatMoney(known)}`}
             onPress={() => onSelect(month)}
             style={styles.month}
           >
-            <View style={styles.plot}>
-              <View style={[styles.bar, bar]} />
-            </View>
+            <View style={styles.plot}>{known !== undefined && <View style={[styles.bar, bar]} />}</View>
             <View aria-hidden style={styles.name}>
               <Text variant="tiny" centered maxFontSizeMultiplier={1.3} ink={selected ? 'main' : 'third'}>
                 {name[0]}

@@ -21,7 +21,7 @@ export function EditMovementScreen({ route }: ScreenProps<'EditMovement'>) {
   const { movement } = route.params;
   const { kind, repeat } = movement;
   const { finish, screensToLeave } = useFormExit();
-  const { form, submit, today } = useEditForm(movement, ({ status }) =>
+  const { form, submit, today } = useEditForm(movement, (status) =>
     finish(status === 'scheduled' ? t('edit.saved') : t(`headlines.${status}`, { kind: t(`kinds.${kind}`) })),
   );
   const { control, formState } = form;

@@ -73,6 +73,7 @@ export const movements = {
     scopes: { one: 'Only this one', later: 'This and later ones' },
     save: 'Save',
     sendNow: 'Send now',
+    unknown: 'No answer came, so it may have been sent. Sending again is safe: it cannot go through twice.',
     saved: 'Changes saved',
   },
   series: {

@@ -3,10 +3,12 @@ import type { CurrentNote } from '@bank/contract/notes';
 import type { Transaction } from '@bank/contract/wire/transactions';
 
 /** Enough of a transaction to say what a draft belongs to, even when the row is gone. */
-export type Subject = Pick<Transaction, 'id' | 'description' | 'merchant' | 'amount' | 'postedAt'>;
+export type Subject = Pick<Transaction, 'id' | 'description' | 'merchant' | 'amount' | 'postedAt'> &
+  Partial<Pick<Transaction, 'accountId'>>;
 
-export const subjectOf = ({ id, description, merchant, amount, postedAt }: Subject): Subject => ({
+export const subjectOf = ({ id, accountId, description, merchant, amount, postedAt }: Subject): Subject => ({
   id,
+  accountId,
   description,
   merchant,
   amount,

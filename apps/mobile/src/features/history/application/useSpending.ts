@@ -39,7 +39,7 @@ export function useSpending(period: Period, tagId?: string) {
         : undefined,
     months: charted.names.map((month) => {
       const total = byMonth?.find((one) => one.month === month);
-      return { month, amount: total ? spentIn(total) : cents(0) };
+      return { month, amount: byMonth && (total ? spentIn(total) : cents(0)) };
     }),
   };
 }

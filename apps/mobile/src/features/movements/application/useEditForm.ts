@@ -2,12 +2,15 @@ import { toDecimal } from '@bank/contract/money';
 import { tidyMemo } from '@bank/contract/movements';
 import type { Movement, MovementEdits } from '@bank/contract/wire/movements';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { lazy, object, string } from 'yup';
+import { ApiError, isGateRefusal } from '../../../core/api/api-error';
 import { useEdits } from '../../../core/api/useEdits';
 import { submitter, validAmount } from '../../../core/forms';
+import { i18n } from '../../../core/i18n/i18n';
 import { sharedRules, useKnown, useRecheck } from './form-rules';
-import { editMovement } from './movements';
+import { editMovement, useMovement } from './movements';
 import { usePayeeApproval } from './usePayeeApproval';
 
 export const EDIT_SCOPES = ['one', 'later'] as const;
@@ -15,7 +18,13 @@ export const EDIT_SCOPES = ['one', 'later'] as const;
 type Fields = Pick<Movement, 'amount' | 'scheduledFor' | 'memo'>;
 type Values = Record<keyof Fields | 'scope', string>;
 
-export function useEditForm(movement: Movement, onSaved: (saved: Movement) => void) {
+/** It also ends when the item leaves the schedule without an answer here: by another phone, or after a lost one. */
+export function useEditForm(movement: Movement, onEnd: (status: Movement['status']) => void) {
+  const { status } = useMovement(movement);
+  const end = useEffectEvent(onEnd);
+  useEffect(() => {
+    if (status !== 'scheduled') end(status);
+  }, [status]);
   const known = useKnown(movement.id);
   const schema = lazy(({ scheduledFor }: Values) =>
     object({ ...sharedRules({ ...movement, scheduledFor }, known), scope: string().defined() }),
@@ -37,10 +46,17 @@ export function useEditForm(movement: Movement, onSaved: (saved: Movement) => vo
     if (!(await approvePayee({ ...movement, ...fields }))) return;
     const edits: MovementEdits = editsOf(fields);
     const andLater = values.scope === 'later';
+    const sendsNow = fields.scheduledFor === known.today;
     // An untouched amount goes only if it is to leave now as shown, or an earlier edit gave it to this one alone.
-    if (fields.scheduledFor === known.today || (andLater && amount !== movement.repeat?.nextAmount))
-      edits.amount = fields.amount;
-    onSaved(await editMovement(movement.id, andLater ? { ...edits, andLater } : edits));
+    if (sendsNow || (andLater && amount !== movement.repeat?.nextAmount)) edits.amount = fields.amount;
+    try {
+      const saved = await editMovement(movement.id, andLater ? { ...edits, andLater } : edits);
+      if (saved.status === 'scheduled') onEnd(saved.status);
+    } catch (error) {
+      if (!sendsNow || !(error instanceof ApiError && error.outcomeUnknown) || isGateRefusal(error))
+        throw error;
+      form.setError('root', { message: i18n.t('movements.edit.unknown') });
+    }
   });
   return { form, submit, today: known.today };
 }

@@ -4,7 +4,7 @@ import { useRepeatCheck } from '../../submissions/application/useRepeatCheck';
 import { bankToday } from '../../../core/bank-day';
 import { checkPolicy } from '../../update-gate/application/policy';
 import { draftOn, isRepeatOf, type MovementDraft } from '../domain/draft';
-import { movementSubmission } from './movements';
+import { movementSubmission, useMovements } from './movements';
 import { usePayeeApproval } from './usePayeeApproval';
 
 /** Confirm sends only what was reviewed. If the bank's day has turned, "scheduled" may now mean "sent now". */
@@ -15,10 +15,13 @@ export function useMovementReview(entered: MovementDraft) {
   });
   const draft = draftOn(entered, reviewed.today);
   const approvePayee = usePayeeApproval();
+  // One that leaves today may have been scheduled long before.
+  const dueToday = useMovements().items?.filter(({ scheduledFor }) => scheduledFor === reviewed.today) ?? [];
   const repeat = useRepeatCheck(
     'movement',
     (query) => api.call('GET /movements', { query }),
-    (items) => items.find((earlier) => isRepeatOf(earlier, draft, reviewed.today))?.createdAt,
+    (items) =>
+      [...items, ...dueToday].find((earlier) => isRepeatOf(earlier, draft, reviewed.today))?.createdAt,
   );
 
   async function hasDayChanged(): Promise<boolean> {

@@ -12,11 +12,12 @@ import { deletePhoto } from './attachments';
 
 /** A photo that the user removed after an upload whose outcome is not known. */
 interface Removal extends PhotoRef {
-  triesLeft: number;
+  /** In milliseconds. The first delete after this is the last. */
+  until: number;
 }
 
 // An upload that the phone gave up on may still be in line at the bank, so one delete is not enough.
-const TRIES = 4;
+const TRY_FOR_MS = 3 * 60_000;
 const TRY_EVERY_MS = 60_000;
 
 const saved = userEntry<Removal[]>(PHOTO_REMOVALS);
@@ -40,7 +41,11 @@ function change(next: (removals: Removal[]) => Removal[]): Promise<Removal[]> {
 /** Discards a draft at the user's wish, and sees to it that the bank does not keep its photo either. */
 export async function discardDraft(draft: Draft): Promise<void> {
   if (draft.type === 'photo' && !draft.untried && !draft.unfit) {
-    const removal = { id: draft.id, transactionId: draft.subject?.id ?? null, triesLeft: TRIES };
+    const removal = {
+      id: draft.id,
+      transactionId: draft.subject?.id ?? null,
+      until: Date.now() + TRY_FOR_MS,
+    };
     await change((removals) => [...removals, removal]);
   }
   await dropDraft(draft);
@@ -49,9 +54,9 @@ export async function discardDraft(draft: Draft): Promise<void> {
 async function finishRemovals(online: boolean): Promise<null> {
   const waiting = await change((removals) => removals);
   for (const removal of online ? waiting : []) {
+    const isLastTry = Date.now() > removal.until;
     await deletePhoto(removal);
-    const again = removal.triesLeft > 1 ? { ...removal, triesLeft: removal.triesLeft - 1 } : [];
-    await change((removals) => removals.flatMap((other) => (other.id === removal.id ? again : other)));
+    if (isLastTry) await change((removals) => removals.filter(({ id }) => id !== removal.id));
   }
   return null;
 }
