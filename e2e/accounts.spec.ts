@@ -1,3 +1,4 @@
+import { storedNames } from './support/storage';
 import { expect, test } from './support/test';
 
 test('acceptance 4: Outside account total', async ({ app, bank }) => {
@@ -79,16 +80,9 @@ test('the demo user reads and searches accounts, also ones never opened, with th
     .click();
   await app.inspect('transaction');
 
-  const savedAccounts = () =>
-    page.evaluate(async () => {
-      const result = (request) =>
-        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const database = await result(indexedDB.open('user-files'));
-      const names = await result(database.transaction('files').objectStore('files').getAllKeys());
-      database.close();
-      return names.filter((name) => name.startsWith('cache:rows:')).length;
-    });
-  await expect.poll(savedAccounts).toBe(5);
+  const savedAccounts = async () =>
+    (await storedNames(page)).filter((name) => name.startsWith('cache:rows:'));
+  await expect.poll(savedAccounts).toHaveLength(5);
   await app.cutOffApi();
   await app.restart();
   await app.sees(/^Offline – last updated at \d/);

@@ -1,5 +1,6 @@
 import { appDriver } from './support/app';
-import { finishFirstSignIn, storedNames } from './support/lock';
+import { finishFirstSignIn } from './support/lock';
+import { storedNames } from './support/storage';
 import { expect, test } from './support/test';
 
 test('two phones left on Home each hear of the other within 30 seconds', async ({
@@ -76,8 +77,9 @@ test('a note and a photo added offline outlive a change of password', async ({ a
   await app.tap('Add photo');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(/^Library/)]);
   await chooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() });
-  const drafts = async () => (await storedNames(page)).filter((name) => name.startsWith('user:draft.'));
-  await expect.poll(drafts).toHaveLength(2);
+  const drafts = async () => (await storedNames(page)).filter((name) => /^(user:)?draft/.test(name));
+  // The photo has an entry and a file.
+  await expect.poll(drafts).toHaveLength(3);
 
   await bank.cli('user', 'set', user.username, '--password', 'new horse');
   await app.restoreApi();

@@ -1,11 +1,5 @@
-import {
-  confirmWithPasscode,
-  finishFirstSignIn,
-  PASSCODE,
-  storedNames,
-  tapPasscode,
-  unlock,
-} from './support/lock';
+import { confirmWithPasscode, finishFirstSignIn, PASSCODE, tapPasscode, unlock } from './support/lock';
+import { storedNames } from './support/storage';
 import { expect, test } from './support/test';
 
 /** React Native's browser build takes a hidden page for the background. */
@@ -29,6 +23,7 @@ test('acceptance 3: Passcode lockout', async ({ app, bank, page }) => {
   await app.cutOffApi();
   await app.fill({ Note: 'Not sent yet' });
   await app.sees('Not sent');
+  await expect.poll(() => storedNames(page)).toContainEqual(expect.stringMatching(/^user:draft\./));
   await app.restoreApi();
 
   await page.reload();

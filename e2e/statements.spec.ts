@@ -28,6 +28,7 @@ test('acceptance 11: Statement save', async ({ app, bank, page }) => {
   expect(await inkOn(firstPage)).toBeGreaterThan(0.004);
 
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Save')]);
+  await app.sees('Statement saved');
   expect(download.suggestedFilename()).toBe(`statement-${user.checking.last4}-${lastMonth.slice(0, 7)}.pdf`);
   expect((await pdfLines(readFileSync(await download.path()))).filter((line) => line.includes('$'))).toEqual([
     'Opening balance $1,200.00',
@@ -36,7 +37,6 @@ test('acceptance 11: Statement save', async ({ app, bank, page }) => {
     'Closing balance $1,169.75',
     expect.stringMatching(/ Café Zoë -\$30\.25 \$1,169\.75$/),
   ]);
-  await app.sees('Statement saved');
 });
 
 test('the demo has a year of statements, listed after an offline restart too', async ({ app, page }) => {

@@ -14,7 +14,7 @@ async function statusBecomes(bank, status) {
   await expect.poll(async () => (await asOldApp()).status, { intervals: [100] }).toBe(status);
 }
 
-test('raising the minimum blocks an open app at its next request, offline too, until it is lowered', async ({
+test('acceptance 1: Update required, offline too, until the minimum is lowered', async ({
   app,
   bank,
   page,

@@ -26,6 +26,3 @@ export const unlock = (page) => answer(page, 'Enter your passcode');
 
 /** Approves the action with this title, such as a first payment. */
 export const confirmWithPasscode = answer;
-
-export const storedNames = (page) =>
-  page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('device:')));

@@ -22,3 +22,16 @@ export function watchStorage() {
 
 /** The app shows an answer first, and saves its copy a few milliseconds later. */
 export const copiesSaved = (page) => page.waitForFunction(() => !window.storageSteps);
+
+/** Of every entry and file that the app keeps for a user. */
+export const storedNames = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const names = Object.keys(localStorage).filter((key) => !key.startsWith('device:'));
+    for (const { name } of await indexedDB.databases()) {
+      const database = await result(indexedDB.open(name));
+      names.push(...(await result(database.transaction('files').objectStore('files').getAllKeys())));
+      database.close();
+    }
+    return names;
+  });
