@@ -17,6 +17,10 @@ alter trigger follow_inserts on transactions rename to zz_follow_inserts;
 create function letters_of(folded text) returns text language sql immutable parallel safe
   return regexp_replace(replace(folded, ' ', '') collate "C", '[^a-z0-9\u0370-\u1fff\u3040-\ud7ff]+', '', 'g');
 
+-- Numbers of one or two digits, each between spaces, which gives them trigrams of their own.
+create function short_numbers_of(folded text) returns text language sql immutable parallel safe
+  return regexp_replace((' ' || folded || ' ') collate "C", '(?:[0-9]{3,}|[^0-9])+', ' ', 'g');
+
 ${merchantNames}
 
 create function searched_text(description text, merchant text, note text, receipt_text text) returns text
@@ -33,7 +37,8 @@ alter table transactions
   add search_text text collate "C" not null
     generated always as (searched_text(description, merchant, note, receipt_text)) stored,
   add search_letters text collate "C" not null
-    generated always as (letters_of(searched_text(description, merchant, note, receipt_text))) stored;
+    generated always as (letters_of(searched_text(description, merchant, note, receipt_text))
+      || short_numbers_of(searched_text(description, merchant, note, receipt_text))) stored;
 
 create function name_merchant() returns trigger language plpgsql as $$
 begin

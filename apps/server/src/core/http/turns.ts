@@ -30,9 +30,10 @@ const REST = { timesLastTurn: 4, mostMs: 60 };
 export function fairTurns({ eachCaller, inAll = Infinity, patienceMs, givesWay }: TurnLimits): TakeTurn {
   const sharedTurn = pLimit(inAll);
   const lines = new Map<string, Line>();
-  let latest = { caller: '', since: 0 };
+  let latest = { caller: '', at: 0, anotherAt: 0 };
+  const lastCallBesides = (caller: string) => (caller === latest.caller ? latest.anotherAt : latest.at);
   return async (caller, work) => {
-    if (caller !== latest.caller) latest = { caller, since: performance.now() };
+    latest = { caller, at: performance.now(), anotherAt: lastCallBesides(caller) };
     const line = lines.get(caller) ?? {
       ownTurn: pLimit(eachCaller),
       length: 0,
@@ -45,7 +46,7 @@ export function fairTurns({ eachCaller, inAll = Infinity, patienceMs, givesWay }
     const unlessLate = async () => {
       if (performance.now() > giveUpAt) throw bankBusy();
       const lately = performance.now() - LASTING_MS;
-      if (givesWay && line.since < lately && latest.since > lately)
+      if (givesWay && line.since < lately && lastCallBesides(caller) > lately)
         await pause(Math.min(line.lastTurnMs * REST.timesLastTurn, REST.mostMs));
       const started = performance.now();
       return work().finally(() => (line.lastTurnMs = performance.now() - started));
@@ -73,5 +74,5 @@ export const poolTurns = (config: Config, work: keyof typeof SHARE_OF_POOL): Tak
   fairTurns({
     eachCaller: Math.max(1, Math.floor(config.DATABASE_POOL_SIZE * SHARE_OF_POOL[work])),
     patienceMs: boundedWaits(config.DATABASE_TIMEOUT_MS).connectionTimeoutMillis,
-    givesWay: work === 'reads',
+    givesWay: work !== 'changes',
   });

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MAX_IMAGE_BYTES } from '@bank/contract/limits';
 import type { Endpoint } from '@bank/contract/wire/endpoint';
 import type { FastifyRequest } from 'fastify';
@@ -21,6 +22,16 @@ export function inUploadTurn<Result>(
 ) {
   const takeTurn = Number(headers['content-length']) <= SMALL_BYTES ? smallTurn : largeTurn;
   return takeTurn(userId, work);
+}
+
+/** Node would otherwise take megabytes of a fast upload before it turned to another request. */
+async function readInTurns(file: AsyncIterable<Buffer>): Promise<Buffer> {
+  const chunks = [];
+  for await (const chunk of file) {
+    chunks.push(chunk);
+    await letOthersRun();
+  }
+  return Buffer.concat(chunks);
 }
 
 /**
@@ -54,7 +65,7 @@ export async function readUploads(request: FastifyRequest, { files = [], body, m
         fields.set(part.fieldname, typeof part.value === 'string' ? part.value : JSON.stringify(part.value));
         continue;
       }
-      received.set(part.fieldname, await part.toBuffer());
+      received.set(part.fieldname, await readInTurns(part.file));
       if (!fields.has('fileName')) fields.set('fileName', part.filename);
     }
   } catch (error) {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Day } from '@bank/contract/days';
 import { toDecimal } from '@bank/contract/money';
 import type { ImportChoices } from '@bank/contract/wire/imports';
@@ -9,15 +8,10 @@ import { balanceInForce, lockWholeAccount, type OutsideAccount } from '../accoun
 import { balanceOf, daysCovered, planImport } from './plan';
 import { cleanText } from './reading/descriptions';
 import { readStatement } from './reading/read-statement';
-import type { FileBalance, Statement } from './reading/statement';
-import { inBatches, saveResighted, sightingOf, type Sighting } from './sightings';
+import type { FileBalance, FileRow, Statement } from './reading/statement';
+import { inBatches, saveResighted, sightingOf } from './sightings';
 
 const LONGEST_FILE_NAME = 120;
-
-interface NewRow {
-  id: string;
-  seen: Sighting;
-}
 
 /** Reads a file for an account, with the choices that its last file of that layout settled. */
 export function readForAccount(db: Database, account: OutsideAccount, file: Buffer, given?: ImportChoices) {
@@ -39,21 +33,30 @@ export function requireAnswers({ questions }: Statement): void {
     throw new HttpError(422, { code: 'import_ambiguous', message: questions[0].message }, { questions });
 }
 
-async function insertRows(db: Database, accountId: string, rows: NewRow[], balanceAsOf: Day) {
-  for (const batch of inBatches(rows)) {
-    await sql`
-      with given as materialized (
-        select *, (seen ->> 'day')::date as day, seen ->> 'description' as description
-        from rows from (jsonb_to_recordset(${JSON.stringify(batch)}) as (id uuid, seen jsonb)) with ordinality),
-      merchants as materialized (
-        select jsonb_object_agg(description, merchant_of(description)) as named
-        from (select distinct description from given) descriptions)
+interface Target {
+  accountId: string;
+  layout: string;
+  balanceAsOf: Day;
+}
+
+/** Returns the new rows' ids, with commas between them. */
+async function insertRows(db: Database, rows: FileRow[], { accountId, layout, balanceAsOf }: Target) {
+  const sightings = JSON.stringify(rows.map((row) => sightingOf(row, layout)));
+  const inserted = await sql<{ ids: string }>`
+    with given as materialized (
+      select *, (seen ->> 'day')::date as day, seen ->> 'description' as description
+      from jsonb_array_elements(${sightings}) with ordinality as listed (seen)),
+    merchants as materialized (
+      select jsonb_object_agg(description, merchant_of(description)) as named
+      from (select distinct description from given) descriptions),
+    added as (
       insert into transactions
-        (id, account_id, user_id, is_manual, posted_at, amount, description, merchant, already_counted, sightings)
-      select given.id, accounts.id, user_id, is_external, day, (seen -> 'amount')::numeric * 0.01, description,
+        (account_id, user_id, is_manual, posted_at, amount, description, merchant, already_counted, sightings)
+      select accounts.id, user_id, is_external, day, (seen -> 'amount')::numeric * 0.01, description,
         (select named from merchants) ->> description, day <= ${balanceAsOf}, '[]' || seen
-      from given join accounts on accounts.id = ${accountId} order by ordinality`.execute(db);
-  }
+      from given join accounts on accounts.id = ${accountId} order by ordinality returning id)
+    select string_agg(id::text, ',') as ids from added`.execute(db);
+  return inserted.rows.map(({ ids }) => ids).join();
 }
 
 /** Kept even if it does not take over, since it will if a later file is undone. SQL decides which one is in force. */
@@ -87,8 +90,6 @@ export async function addImport(
   const today = await bankToday(db);
   const plan = await planImport(db, account, statement, today);
   const replaced = plan.replaced.map(({ after }) => after);
-  const added = plan.fresh.map((row) => ({ id: randomUUID(), seen: sightingOf(row, statement.layout) }));
-  const ids = [...plan.seen, ...replaced, ...added].map((row) => row.id);
   const { from, to } = daysCovered(statement);
   const { id } = await db
     .insertInto('imports')
@@ -100,9 +101,9 @@ export async function addImport(
       last4: statement.account.last4,
       firstDay: from,
       lastDay: to,
-      added: added.length,
+      added: plan.fresh.length,
       duplicates: plan.seen.length + replaced.length,
-      transactionIds: sql`string_to_array(${ids.join()}, ',')::uuid[]`,
+      transactionIds: [],
     })
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -111,6 +112,13 @@ export async function addImport(
   await saveResighted(db, replaced);
   const balance = balanceOf(statement, today);
   if (balance) await stateBalance(db, accountId, id, balance, plan.balance !== undefined);
-  await insertRows(db, accountId, added, plan.balance?.day ?? account.balanceAsOf);
+  const ids = [...plan.seen, ...replaced].map((row) => row.id);
+  const target = {
+    accountId,
+    layout: statement.layout,
+    balanceAsOf: plan.balance?.day ?? account.balanceAsOf,
+  };
+  for (const batch of inBatches(plan.fresh)) ids.push(await insertRows(db, batch, target));
+  await sql`update imports set transaction_ids = ${`{${ids.join()}}`} where id = ${id}`.execute(db);
   return id;
 }

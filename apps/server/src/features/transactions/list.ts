@@ -15,6 +15,7 @@ import {
   inOwnAccount,
   inRange,
   inScope,
+  isIndexed,
   passing,
   rowHolds,
   soughtWords,
@@ -41,7 +42,6 @@ interface Search {
  */
 const LATEST = { sample: 5, read: 80 };
 const FEW_MATCHES = 3;
-const TRIGRAM_LENGTH = 3;
 
 const newestFirst = {
   key: z.tuple([day, z.int()]),
@@ -63,16 +63,15 @@ function candidates({ userId, filter, words, pastCursor }: Search): Rows | undef
   const placesIn = (table: string, condition: Condition, range = inReach) =>
     sql`select posted_at, seq from ${sql.table(table)} where ${condition} and ${range}`;
   const holding = (held: SoughtWord[]) => {
-    const usesAmountIndex = minAmount ?? maxAmount ?? held.find(({ amounts }) => amounts);
     const holds = allOf([
-      usesAmountIndex && sql`user_id = ${userId}`,
+      (minAmount ?? maxAmount) && sql`user_id = ${userId}`,
       inAmountRange(filter),
       ...held.map((word) => rowHolds(userId, word)),
     ]);
     // `is true` keeps the planner off the account's index, which would read its whole history.
     return placesIn('transactions', holds, sql`${inReach} is true`);
   };
-  const indexed = words.filter(({ text }) => text.length >= TRIGRAM_LENGTH);
+  const indexed = words.filter(isIndexed);
   const inNoTag = indexed.filter(({ tagIds }) => tagIds.length === 0);
 
   const sets = tagId.map((id) => placesIn('transaction_tags', sql`tag_id = ${id}`));
@@ -109,15 +108,14 @@ function firstRows(search: Search, count: number): Rows {
     union all select * from ${named} named where (select count(*) from recent) < ${count})`;
 }
 
-/** A page of the default size, with no filter or one ordinary word. */
+/** A page of the default size, with no filter, and with one word of any kind or two ordinary ones. */
 const isUsual = (
   { limit = DEFAULT_PAGE_SIZE, ...query }: TransactionFilter & PageQuery,
   words: SoughtWord[],
 ) =>
   limit === DEFAULT_PAGE_SIZE &&
   Object.keys(query).every((name) => ['accountId', 'q', 'cursor'].includes(name)) &&
-  words.length <= 1 &&
-  words.every(({ tagIds, amounts }) => tagIds.length === 0 && !amounts);
+  words.length <= (words.some(({ tagIds, amounts }) => tagIds.length > 0 || amounts) ? 1 : 2);
 
 export async function listTransactions(
   db: Database,

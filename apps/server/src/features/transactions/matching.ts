@@ -74,17 +74,25 @@ export const inAmountRange = ({ minAmount, maxAmount }: TransactionFilter): Cond
   ]);
 
 /** No other index holds the owner as an array, so no plan reads a large history in place of the trigram index. */
+const hasIndexed = (userId: string, piece: RawBuilder<unknown>): Condition =>
+  sql`search_letters like (select '%' || ${piece} || '%') and array[transactions.user_id] @> array[${userId}::uuid]`;
+
 export const hasLetters = (userId: string, folded: string | RawBuilder<unknown>): Condition =>
-  sql`search_letters like (select '%' || letters_of(${folded}) || '%')
-    and array[transactions.user_id] @> array[${userId}::uuid]`;
+  hasIndexed(userId, sql`letters_of(${folded})`);
+
+const TRIGRAM_LENGTH = 3;
+
+export const isIndexed = ({ text }: SearchWord): boolean =>
+  text.length >= TRIGRAM_LENGTH || isShortNumber(text);
 
 /** The trigram index finds a word's letters. Most rows then hold it as typed, which spares them the pattern. */
 export function rowHolds(userId: string, { text, pattern, amounts }: SearchWord): Condition {
   const [minAmount, maxAmount] = amounts?.map(toDecimal) ?? [];
-  return sql`((${hasLetters(userId, text)}
+  const standsAlone = isShortNumber(text) && text.length < TRIGRAM_LENGTH;
+  return sql`((${standsAlone ? hasIndexed(userId, sql`short_numbers_of(${text})`) : hasLetters(userId, text)}
       and (${isShortNumber(text) ? sql`false` : sql`strpos(transactions.search_text, ${text}) > 0`}
         or regexp_like(transactions.search_text, ${pattern.source})))
-    or ${amounts ? inAmountRange({ minAmount, maxAmount }) : sql`false`})`;
+    or ${amounts ? sql`transactions.user_id = ${userId} and ${inAmountRange({ minAmount, maxAmount })}` : sql`false`})`;
 }
 
 /** A word of a search, with the user's tags whose names hold it. */
