@@ -27,7 +27,7 @@ const layers = {
   types: () =>
     Promise.all([run('tsc', ['-p', '.'], compiling), run('tsc', ['-p', 'apps/mobile'], compiling)]),
   schema: () => run(process.execPath, ['scripts/schema.js', '--check']),
-  server: () => run('vitest', ['run', '--project=rules', '--project=server']),
+  server: () => run('vitest', ['run', '--project=rules', '--project=server*']),
   app: () => underPreset('android'),
   native: () => run('vitest', ['run', '--project=native']),
   acceptance: () => inBrowser('--grep=acceptance'),
@@ -45,7 +45,7 @@ const releaseLayers = {
       env: { LONG_RUN: '1', SEEDS: '20' },
     }),
   'several-servers': () =>
-    buildServer().then(() => run('vitest', ['run', '--project=server'], { env: { SEVERAL_SERVERS: '1' } })),
+    buildServer().then(() => run('vitest', ['run', '--project=server*'], { env: { SEVERAL_SERVERS: '1' } })),
   faults: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'faults'])),
   feed: () => buildServer().then(() => run('vitest', ['run', '--project=release', 'release/feed'])),
   'old-app': () => buildServer().then(testOldApp),

@@ -32,8 +32,13 @@ function explain(error: unknown): string {
   throw error;
 }
 
-/** Runs one back-office command and returns its exit code. */
-export async function runBank(args: string[], env: Environment, output = terminal): Promise<number> {
+/** Runs one back-office command and returns its exit code. It opens the database itself, unless it is lent one. */
+export async function runBank(
+  args: string[],
+  env: Environment,
+  output = terminal,
+  lent?: Database,
+): Promise<number> {
   const bank = new Command('bank')
     .description('The back office. Uses DATABASE_URL if set, else the running sandbox under DATA_DIR.')
     .option('--json', 'print the affected row or list as JSON')
@@ -46,7 +51,7 @@ export async function runBank(args: string[], env: Environment, output = termina
       return env.DATABASE_URL ? env : { ...env, ...runningSandboxSettings(env) };
     },
     get db() {
-      return (db ??= openDatabase(this.env.DATABASE_URL ?? ''));
+      return lent ?? (db ??= openDatabase(this.env.DATABASE_URL ?? ''));
     },
     get files() {
       return openFileStore(this.env);

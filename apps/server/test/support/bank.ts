@@ -46,7 +46,7 @@ export const filesUnder = (folder) =>
  */
 export function useBank(settings = {}) {
   const logs = [];
-  let env, pool, server, scratch;
+  let env, pool, db, server, scratch;
   const start = async () => {
     const write = (line) => logs.push(line);
     server = await (inject('cluster').bucket
@@ -69,19 +69,19 @@ export function useBank(settings = {}) {
       ...(typeof settings === 'function' ? await settings() : settings),
     };
     pool = openPool({ connectionString: env.DATABASE_URL, max: 5 });
-    const db = openDatabase(env.DATABASE_URL);
+    db = openDatabase(env.DATABASE_URL, 20);
     await markAsSandbox(db);
-    await db.destroy();
     await start();
   });
   afterAll(async () => {
     await server?.stop();
     await pool?.end();
+    await db?.destroy();
     rmSync(scratch, { recursive: true, force: true });
   });
 
   const parts = { url: () => server.url, env: () => env, pool: () => pool };
-  const bank = operator(parts);
+  const bank = operator({ ...parts, db: () => db });
   return {
     ...parts,
     ...bank,

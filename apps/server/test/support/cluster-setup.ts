@@ -22,6 +22,9 @@ export default async function setup(project) {
   try {
     const admin = new pg.Client(cluster.url);
     await admin.connect();
+    // It does not outlive the run.
+    await admin.query('alter system set fsync = off');
+    await admin.query('select pg_reload_conf()');
     await admin.query('create database migrated');
     await admin.end();
     await migrate(cluster.url.replace(/postgres$/, 'migrated'));

@@ -4,15 +4,19 @@ import { httpClient } from './http';
 
 export const PASSWORD = 'correct horse';
 
+/** Tests run these by the thousand, and a new connection costs ten times what one of them does. */
+const EVERYDAY_COMMANDS = ['user', 'account', 'post', 'settle', 'movement', 'deposit', 'card', 'queue'];
+
 /** The bank's side of a running server, for every test layer and the benchmarks. */
-export function operator({ url, env, pool }) {
+export function operator({ url, env, pool, db }) {
   const run = async (...args) => {
     const printed = { stdout: '', stderr: '' };
     const output = {
       writeOut: (text) => (printed.stdout += text),
       writeErr: (text) => (printed.stderr += text),
     };
-    return { code: await runBank(args.map(String), env(), output), ...printed };
+    const lent = EVERYDAY_COMMANDS.includes(args[1]) ? db?.() : undefined;
+    return { code: await runBank(args.map(String), env(), output, lent), ...printed };
   };
   const cli = async (...args) => {
     const { code, stdout, stderr } = await run('--json', ...args);
