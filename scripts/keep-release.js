@@ -10,4 +10,5 @@ const env = { KEEP_RELEASE: version };
 await main(async () => {
   await run('vitest', ['run', '--project=server', 'stored-data'], { env });
   await run('jest', ['--selectProjects=android', '--testPathPattern=stored-data'], { cwd: mobileDir, env });
+  await run('prettier', ['--write', `apps/*/test/releases/${version}{,/*}.json`]);
 });
