@@ -1,3 +1,4 @@
+import { outsideAccount } from '../apps/server/test/support/outside';
 import { expect, test } from './support/test';
 
 const ROW = /[-+]\$[\d,.]+$/;
@@ -15,6 +16,18 @@ test('an account shows seven rows before scrolling, and sums only under a filter
   await app.inspect('account-list');
   await app.control('checkbox', 'Untagged').click();
   await expect(sums).toBeVisible();
+});
+
+test('so does an outside account, under its buttons and with a heading for each row', async ({
+  app,
+  bank,
+}) => {
+  const user = await bank.customer();
+  const account = await outsideAccount(user);
+  for (const day of '1234567') await account.type(`2026-01-0${day}`, '-5.00');
+  await app.signIn(user);
+  await app.tap(/^Fund/);
+  await expect(app.button(ROW).nth(6)).toBeInViewport({ ratio: 1 });
 });
 
 test('a list scrolls past the saved rows to its oldest with a few dozen mounted', async ({

@@ -1,6 +1,6 @@
 /** Runs in the page. Counts the steps under way in the app's storage, each of which starts as the last one ends. */
 export function watchStorage() {
-  if ('storageSteps' in window) return;
+  if (!isSecureContext || 'storageSteps' in window) return;
   window.storageSteps = 0;
   const around = ({ prototype }, name, watch) => {
     const original = prototype[name];

@@ -28,4 +28,4 @@ export function ListHeading({ heading }: { heading: Heading }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingHorizontal: 14, paddingTop: 10, fontWeight: '700' } });
+const styles = StyleSheet.create({ heading: { paddingHorizontal: 14, paddingTop: 7, fontWeight: '700' } });
