@@ -1792,8 +1792,10 @@ begin
   select ids.core_id, is_void into line.core_id, was_void from ids_of_line(line) ids
   left join rowless_lines known on known.account_id = line.account_id and known.core_id = ids.core_id where replaced_by is null;
   select * into own from transactions where account_id = line.account_id and core_id = line.core_id;
-  if belongs_to_item(own.id) or (own.id is null and was_void is not true) then return null; end if;
-  if was_void or own.is_reversed then line.status := 'void';
+  if belongs_to_item(own.id) then return null;
+  elsif was_void then line.status := 'void';
+  -- A row that the back office reversed says nothing of what the core did.
+  elsif own.id is null or own.is_reversed then return null;
   else
     select own.status, own.posted_at, own.amount, own.description into line.status, line.day, line.amount, line.description;
   end if;
@@ -1877,6 +1879,7 @@ begin
       posted_at = case when status = 'pending' then line.day else posted_at end
     where id = taken returning greatest(posted_at, line.day) into line.day;
     update transactions set posted_at = line.day where reversal_of = taken;
+    perform remember_line(line);
   else
     update transactions set core_id = line.core_id, core_as_of = as_of, status = line.status, posted_at = line.day,
       amount = line.amount, description = line.description

@@ -173,6 +173,15 @@ describe('a line with a reference', () => {
     },
   );
 
+  test('fails no item for a duplicate that the back office voided by hand', async () => {
+    const { user, id, debit } = await withTransfer();
+    await user.feed(['d,@c,2026-03-10,-150.00,XFER OUT,pending']);
+    await bank.cli('settle', (await user.rows())[0].id, '--void');
+    await bank.cli('movement', id, 'completed');
+    await user.feed([debit()]);
+    expect(await user.balances()).toEqual(['850.00/850.00', '150.00/150.00']);
+  });
+
   test.each([
     ['only its pending line', (code) => [code, '']],
     ['only its posted line', (code) => ['', code]],

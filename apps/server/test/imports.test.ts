@@ -1,27 +1,10 @@
-import { addDays } from '@bank/contract/days';
-import fc from 'fast-check';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { useBank } from './support/bank';
-import { csvOf, ofxOf, outsideAccount, statementForm } from './support/outside';
+import { fare, PAY, SHOP, TODAY, useImporter } from './support/importing';
+import { csvOf, ofxOf, statementForm } from './support/outside';
 
 const bank = useBank();
-const TODAY = '2026-11-20';
-let user;
-
-beforeAll(async () => {
-  await bank.setNow(`${TODAY}T17:00:00Z`);
-  user = await bank.customer({ checking: '100.00' });
-});
-
-const open = (fields?) => outsideAccount(user, { balanceAsOf: '2026-09-30', ...fields });
-const counts = async (answer) => {
-  const { added, duplicates } = (await answer).body;
-  return [added, duplicates];
-};
-const undo = ({ body }) => user.delete(`/imports/${body.id}`);
-const fare = (day) => [`2026-10-${day}`, '-2.75', 'BUS'];
-const SHOP = ['2026-10-02', '-41.20', 'CORNER SHOP'];
-const PAY = ['2026-10-15', '900.00', 'PAYROLL'];
+const { user, open, undo } = useImporter(bank);
 
 test('choices may come in a part that is labeled as JSON', async () => {
   const account = await open({ type: 'credit' });
@@ -33,178 +16,6 @@ test('choices may come in a part that is labeled as JSON', async () => {
     'content-type': 'multipart/form-data; boundary=x',
   });
   expect(await account.lines()).toEqual(['2026-10-02 -4.50 TEA']);
-});
-
-describe('nothing is doubled or dropped', () => {
-  test.each([csvOf, ofxOf])('the same file twice, and at the same moment', async (fileOf) => {
-    const account = await open();
-    const answers = await Promise.all([1, 2, 3].map(() => counts(account.import(fileOf([SHOP, PAY])))));
-    expect(answers.sort()).toEqual([
-      [0, 2],
-      [0, 2],
-      [2, 0],
-    ]);
-    expect(await account.balance()).toBe('1358.80');
-  });
-
-  test('overlapping files of both formats at the same moment, and then all undone at once', async () => {
-    const account = await open();
-    const history = [SHOP, fare('05'), fare('05'), PAY, fare('20')];
-    const files = [history.slice(0, 3), history.slice(1, 4), history.slice(3)].flatMap((rows) => [
-      csvOf(rows),
-      ofxOf(rows),
-    ]);
-    const done = await Promise.all(files.map((file) => account.import(file)));
-    expect(await account.lines()).toEqual(history.map((row) => row.join(' ')));
-    expect(await account.balance()).toBe('1350.55');
-    await Promise.all(done.map(undo));
-    expect([await account.lines(), await account.balance()]).toEqual([[], '500.00']);
-  });
-
-  test('equal rows are counted, and a late posting inside the overlap is added', async () => {
-    const account = await open();
-    expect(await counts(account.import(csvOf([fare('05'), fare('05'), PAY])))).toEqual([3, 0]);
-    expect(
-      await counts(account.import(csvOf([fare('05'), fare('05'), fare('05'), fare('06'), PAY]))),
-    ).toEqual([2, 3]);
-  });
-
-  test('an OFX id helps, and is not trusted alone', async () => {
-    const [account, other] = [await open(), await open()];
-    const file = ofxOf([
-      [...SHOP, 'X1'],
-      ['2026-10-02', '-1.24', 'FOREIGN FEE', 'X1'],
-    ]);
-    expect([await counts(account.import(file)), await counts(other.import(file))]).toEqual([
-      [2, 0],
-      [2, 0],
-    ]);
-    expect(await counts(account.import(file.replaceAll('X1', 'Y2')))).toEqual([0, 2]);
-    expect(await counts(account.import(file.replace('CORNER SHOP', 'CORNER SHOP 0412')))).toEqual([0, 2]);
-  });
-
-  test('a row that the user edited is still known', async () => {
-    const account = await open();
-    await account.import(csvOf([SHOP]));
-    const [row] = await account.rows();
-    await user.patch(`/transactions/${row.id}`, {
-      postedAt: '2025-01-01',
-      amount: '-40',
-      description: 'Mine',
-    });
-    expect(await counts(account.import(csvOf([SHOP])))).toEqual([0, 1]);
-    expect(await counts(account.import(ofxOf([SHOP])))).toEqual([0, 1]);
-    expect(await account.lines()).toEqual(['2025-01-01 -40.00 Mine']);
-  });
-
-  test("a file's row takes the place of a typed one, with the user's work, until it is undone", async () => {
-    const account = await open();
-    const typed = await account.type('2026-10-01', '-9.99', { description: 'Filmhouse' });
-    await user.post(`/transactions/${typed.id}/tags`, { name: 'Fun' });
-    await user.patch(`/transactions/${typed.id}/note`, { note: 'Cancel in May' });
-    const file = csvOf([
-      ['2026-10-01', '-9.99', 'TUNEBOX'],
-      ['2026-10-04', '-9.99', 'FILMHOUSE.COM'],
-    ]);
-    expect(await account.preview(file)).toMatchObject({
-      added: 1,
-      duplicates: 1,
-      replaced: 1,
-      balanceAfter: '480.02',
-    });
-    const done = await account.import(file);
-    const work = { id: typed.id, note: 'Cancel in May', tags: [{ name: 'Fun' }] };
-    expect(await account.rows()).toMatchObject([
-      { ...work, postedAt: '2026-10-04', description: 'FILMHOUSE.COM', isImported: true },
-      { description: 'TUNEBOX' },
-    ]);
-    await undo(done);
-    expect(await account.rows()).toMatchObject([
-      { ...work, postedAt: '2026-10-01', description: 'Filmhouse', isImported: false },
-    ]);
-    expect(await account.balance()).toBe('490.01');
-  });
-
-  test('typed rows pair up one for one, within 3 days', async () => {
-    const account = await open();
-    for (const day of ['01', '03', '20']) await account.type(`2026-10-${day}`, '-2.75');
-    expect(await counts(account.import(csvOf([fare('03'), fare('05'), fare('24')])))).toEqual([1, 2]);
-  });
-
-  test("the other format matches across days, but not one month's daily fare with the next month's", async () => {
-    const account = await open();
-    const first = csvOf([fare('01'), fare('02'), SHOP]);
-    await account.import(first);
-    const second = ofxOf([['2026-10-03', '-41.20', 'CORNER'], fare('03'), fare('04')]);
-    expect(await counts(account.import(second))).toEqual([2, 1]);
-    expect([await counts(account.import(first)), await counts(account.import(second))]).toEqual([
-      [0, 3],
-      [0, 3],
-    ]);
-  });
-
-  test.each([
-    ['another merchant', [['2026-10-30', '-2.75', 'POS PURCHASE PHARMACY']], 'POS PURCHASE SHELL'],
-    ['a daily fare', [fare('29'), fare('30'), fare('31')], 'BUS'],
-  ])(
-    "next month's file in the other format drops no row for the same amount at %s",
-    async (_, october, name) => {
-      const account = await open();
-      await account.import(csvOf(october));
-      expect(await counts(account.import(ofxOf([['2026-11-02', '-2.75', name]])))).toEqual([1, 0]);
-    },
-  );
-
-  test('random overlapping downloads give back the history in any order, and undoing them all gives back nothing', async () => {
-    const row = fc.tuple(fc.nat(11), fc.constantFrom(-275, -275, -999, 5000), fc.constantFrom('BUS', 'SHOP'));
-    const download = fc.record({
-      from: fc.nat(11),
-      length: fc.nat(11),
-      asOfx: fc.boolean(),
-      order: fc.nat(),
-      undoOrder: fc.nat(),
-    });
-    const property = fc.asyncProperty(
-      fc.array(row, { minLength: 5, maxLength: 30 }),
-      fc.array(download, { minLength: 2, maxLength: 5 }),
-      fc.constantFrom('csv', 'ofx', 'both'),
-      async (drawn, downloads, formats) => {
-        const dayOf = (offset) => addDays('2026-10-01', offset);
-        let balance = 50000;
-        const history = drawn
-          .sort((a, b) => a[0] - b[0])
-          .map(([offset, drawnAmount, name], at) => {
-            // Between two formats, equal amounts a day apart cannot be told from one row that moved.
-            const amount = formats === 'both' ? drawnAmount + offset : drawnAmount;
-            balance += amount;
-            return [dayOf(offset), (amount / 100).toFixed(2), name, `id${at}`, (balance / 100).toFixed(2)];
-          });
-        const account = await open();
-        const [covered, done] = [new Set(), []];
-        for (const { from, length, asOfx, undoOrder } of downloads.sort((a, b) => a.order - b.order)) {
-          const rows = history.filter(([day]) => day >= dayOf(from) && day <= dayOf(from + length));
-          if (rows.length === 0) continue;
-          const file = (formats === 'both' ? asOfx : formats === 'ofx')
-            ? ofxOf(rows, { balance: [rows.at(-1)[0], rows.at(-1)[4]] })
-            : ['Date,Amount,Description,Reference,Balance', ...rows.map(String).reverse()].join('\n');
-          const { added, balanceAfter } = await account.preview(file, { purchasesArePositive: false });
-          const answer = await account.import(file, { purchasesArePositive: false });
-          expect([answer.body.added, await account.balance()]).toEqual([added, balanceAfter]);
-          rows.forEach((one) => covered.add(one));
-          done.push({ ...answer, undoOrder });
-        }
-        const expected = history.filter((one) => covered.has(one));
-        expect((await account.lines()).sort()).toEqual(
-          expected.map((one) => one.slice(0, 3).join(' ')).sort(),
-        );
-        expect(await account.balance()).toBe(expected.at(-1)?.[4] ?? '500.00');
-        for (const answer of done.sort((a, b) => a.undoOrder - b.undoOrder)) await undo(answer);
-        expect([await account.lines(), await account.balance()]).toEqual([[], '500.00']);
-        await user.delete(`/accounts/${account.id}`);
-      },
-    );
-    await fc.assert(property, { seed: 13, numRuns: Number(process.env.IMPORT_RUNS ?? 25) });
-  });
 });
 
 describe("a file's balance", () => {
@@ -258,6 +69,16 @@ describe("a file's balance", () => {
     for (const [at, amount] of ['100.00', '90.00', '100.00'].entries())
       await account.import(ofxOf(rows.slice(0, at + 1), { balance: ['2026-10-05', amount] }));
     expect(await account.balance()).toBe('100.00');
+  });
+
+  test('does not replace one typed since, when its file brings back a deleted row', async () => {
+    const account = await open();
+    const file = ofxOf([[TODAY, '-2.75', 'BUS']], { balance: [TODAY, '100.00'] });
+    await account.import(file);
+    await user.delete(`/transactions/${(await account.rows())[0].id}`);
+    await account.edit({ currentBalance: '80.00' });
+    await account.import(file);
+    expect(await account.balance()).toBe('80.00');
   });
 
   test("is undone to the earlier one with the user's overrides, unless one was stated since", async () => {

@@ -5,8 +5,8 @@ create type feed_line as (
   description text, status text, pending_id text collate "C", reference text, merchant text collate "C"
 );
 
--- Core ids without a ledger row, remembered so that a late or repeated line adds none: a pending line that waits
--- for its item, one that another id has replaced, or one that was void before it was ever seen.
+-- Core ids without a live ledger row, remembered so that a late or repeated line adds none: a pending line that waits
+-- for its item, one that another id has replaced, or one that the core has voided.
 create table rowless_lines (
   account_id uuid references accounts,
   core_id text collate "C",
@@ -34,6 +34,7 @@ begin
       posted_at = case when status = 'pending' then line.day else posted_at end
     where id = taken returning greatest(posted_at, line.day) into line.day;
     update transactions set posted_at = line.day where reversal_of = taken;
+    perform remember_line(line);
   else
     update transactions set core_id = line.core_id, core_as_of = as_of, status = line.status, posted_at = line.day,
       amount = line.amount, description = line.description
@@ -131,8 +132,10 @@ begin
   select ids.core_id, is_void into line.core_id, was_void from ids_of_line(line) ids
   left join rowless_lines known on known.account_id = line.account_id and known.core_id = ids.core_id where replaced_by is null;
   select * into own from transactions where account_id = line.account_id and core_id = line.core_id;
-  if belongs_to_item(own.id) or (own.id is null and was_void is not true) then return null; end if;
-  if was_void or own.is_reversed then line.status := 'void';
+  if belongs_to_item(own.id) then return null;
+  elsif was_void then line.status := 'void';
+  -- A row that the back office reversed says nothing of what the core did.
+  elsif own.id is null or own.is_reversed then return null;
   else
     select own.status, own.posted_at, own.amount, own.description into line.status, line.day, line.amount, line.description;
   end if;

@@ -58,17 +58,18 @@ async function pairSameLayout(rows: FileRow[], candidates: Candidate[]): Promise
   return pairs;
 }
 
-function readAlike(a: FileRow, b: FileRow): boolean {
-  const other = b.description.toLowerCase();
-  return [a.description.toLowerCase(), ...namingWords(a.description)].some((words) => other.includes(words));
-}
+const shareAWord = (shortest: number) => (a: FileRow, b: FileRow) =>
+  [a.description.toLowerCase(), ...namingWords(a.description)].some(
+    (word) => word.length >= shortest && b.description.toLowerCase().includes(word),
+  );
 
 /** Rows that read alike go first, so that a note follows its own merchant. Outside the file's days, no others pair. */
 async function pairNearest(rows: FileRow[], candidates: Candidate[], isExpected: IsExpected): Promise<Pairs> {
   const pairs: Pairs = new Map();
   const stacks = await stacked(candidates, ({ day }) => dayNumber(day));
   let open = rows;
-  for (const fits of [readAlike, isExpected]) {
+  // Three letters may be CVS, but also COM or INC.
+  for (const fits of [shareAWord(4), shareAWord(1), isExpected]) {
     for (const shift of DAY_SHIFTS) {
       if (pairs.size === Math.min(rows.length, candidates.length)) return pairs;
       await inTurns(open, (row) => {
@@ -104,11 +105,21 @@ const recursWithinDays = (rows: FileRow[]) =>
     return gap > 0 && gap <= MOST_DAYS_APART;
   });
 
+/** Without those that the file need not hold, if their merchant charges this amount every few days. */
+async function withoutRegulars(all: Candidate[], isExpected: IsExpected): Promise<Candidate[]> {
+  if (all.every(isExpected)) return all;
+  const visit = ({ day, description }: FileRow, shift = 0) =>
+    [dayNumber(day) + shift, ...namingWords(description)].join();
+  const visits = await grouped(all, visit);
+  const isRegular = (row: FileRow) =>
+    DAY_SHIFTS.some((shift) => shift !== 0 && visits.has(visit(row, shift)));
+  return (await grouped(all, (candidate) => isExpected(candidate) || !isRegular(candidate))).get(true) ?? [];
+}
+
 /** For the rows and candidates of one amount. */
 async function pairAcrossLayouts(rows: FileRow[], all: Candidate[], isExpected: IsExpected) {
   // The last fare of one month's CSV is not the first fare of the next month's OFX.
-  const recurs = [rows, all.toSorted(byDay)].some(recursWithinDays);
-  const candidates = recurs ? all.filter(isExpected) : all;
+  const candidates = recursWithinDays(rows) ? all.filter(isExpected) : await withoutRegulars(all, isExpected);
   const nearest = await pairNearest(rows, candidates, isExpected);
   if (nearest.size === Math.min(rows.length, candidates.length)) return nearest;
   const paired = new Set(nearest.values());

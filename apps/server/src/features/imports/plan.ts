@@ -49,9 +49,10 @@ async function isLatest(
     .where((eb) => eb.and({ accountId: account.id, day, amount: toDecimal(amount) }))
     .where('importId', 'is not', null)
     .executeTakeFirst();
-  if (importedBefore && !fresh.some((row) => row.day === day)) return false;
   const { importId } = await balanceInForce(db, account.id);
-  return importId === null || !lacked.some((row) => row.sightings && lastSighting(row).day === day);
+  if (importId === null) return !importedBefore;
+  if (importedBefore && !fresh.some((row) => row.day === day)) return false;
+  return !lacked.some((row) => row.sightings && lastSighting(row).day === day);
 }
 
 export async function planImport(

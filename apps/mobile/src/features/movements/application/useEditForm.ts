@@ -2,6 +2,7 @@ import { toDecimal } from '@bank/contract/money';
 import { tidyMemo } from '@bank/contract/movements';
 import type { Movement, MovementEdits } from '@bank/contract/wire/movements';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { lazy, object, string } from 'yup';
@@ -21,10 +22,11 @@ type Values = Record<keyof Fields | 'scope', string>;
 /** It also ends when the item leaves the schedule without an answer here: by another phone, or after a lost one. */
 export function useEditForm(movement: Movement, onEnd: (status: Movement['status']) => void) {
   const { status } = useMovement(movement);
+  const isFocused = useIsFocused();
   const end = useEffectEvent(onEnd);
   useEffect(() => {
-    if (status !== 'scheduled') end(status);
-  }, [status]);
+    if (isFocused && status !== 'scheduled') end(status);
+  }, [isFocused, status]);
   const known = useKnown(movement.id);
   const schema = lazy(({ scheduledFor }: Values) =>
     object({ ...sharedRules({ ...movement, scheduledFor }, known), scope: string().defined() }),

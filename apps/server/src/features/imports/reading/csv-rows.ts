@@ -64,7 +64,7 @@ export function rowReader(
   const dayIn = remembering((cell) => readDay(cell, dateOrder));
   const meaningIn = remembering((cell) => meaningOf(cell, type));
   const widest = Math.max(
-    table.width,
+    table.lastFilled,
     table.sample.length > 2 ? Math.min(...table.sample.map(filledWidth)) : 0,
   );
   const rejoined = descriptionJoiner(table, columns.descriptions[0], widest);

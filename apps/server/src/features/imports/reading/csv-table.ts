@@ -18,6 +18,8 @@ export interface Table {
   /** As written. Empty for a file without a header. */
   headings: string[];
   width: number;
+  /** No sound row has a value further along. */
+  lastFilled: number;
   records: CsvRecord[];
   /** Cells of rows from all over the file, to tell the columns by. */
   sample: string[][];
@@ -78,13 +80,14 @@ async function sampleOf(records: CsvRecord[]): Promise<string[][]> {
 }
 
 /** A row may fill a later column in place of an earlier one. One that fills more than the others is damaged. */
-function widthOf(sample: string[][]): number {
+function widthsOf(headings: string[], sample: string[][]): Pick<Table, 'width' | 'lastFilled'> {
+  if (headings.length > 0) return { width: headings.length, lastFilled: headings.length };
   const usual = (measure: (cells: string[]) => number) =>
     sample.map(measure).sort((a, b) => a - b)[Math.floor(sample.length / 2)] ?? 0;
   const filled = (cells: string[]) => cells.filter(Boolean).length;
-  const [length, mostFilled] = [usual((cells) => cells.length), usual(filled)];
-  const sound = sample.filter((cells) => cells.length === length && filled(cells) <= mostFilled);
-  return Math.max(usual(filledWidth), ...sound.map(filledWidth));
+  const [width, mostFilled] = [usual((cells) => cells.length), usual(filled)];
+  const sound = sample.filter((cells) => cells.length === width && filled(cells) <= mostFilled);
+  return { width, lastFilled: Math.max(usual(filledWidth), ...sound.map(filledWidth)) };
 }
 
 export async function readTable(bytes: Buffer): Promise<Table> {
@@ -104,12 +107,13 @@ export async function readTable(bytes: Buffer): Promise<Table> {
   const records = lines.slice(start);
   const sample = await sampleOf(records);
   const headings = header?.cells.slice(0, filledWidth(header.cells)) ?? [];
-  const width = headings.length || widthOf(sample);
+  const { width, lastFilled } = widthsOf(headings, sample);
   const shape = header ? headings.map(headingWords).join() : String(width);
   return {
     titles: lines.slice(0, header ? start - 1 : start).map(({ cells }) => cells.join(' ').trim()),
     headings,
     width,
+    lastFilled,
     records,
     sample,
     blankLines,
