@@ -4,7 +4,7 @@ import { httpClient } from './http';
 
 export const PASSWORD = 'correct horse';
 
-/** Tests run these by the thousand, and a new connection costs ten times what one of them does. */
+/** Tests run these by the thousand, and a new connection costs more than one of them does. */
 const EVERYDAY_COMMANDS = ['user', 'account', 'post', 'settle', 'movement', 'deposit', 'card', 'queue'];
 
 /** The bank's side of a running server, for every test layer and the benchmarks. */

@@ -58,10 +58,11 @@ async function pairSameLayout(rows: FileRow[], candidates: Candidate[]): Promise
   return pairs;
 }
 
-const shareAWord = (shortest: number) => (a: FileRow, b: FileRow) =>
-  [a.description.toLowerCase(), ...namingWords(a.description)].some(
-    (word) => word.length >= shortest && b.description.toLowerCase().includes(word),
-  );
+const shareAWord = (shortest: number) => (a: FileRow, b: FileRow) => {
+  const other = b.description.toLowerCase();
+  const words = [a.description.toLowerCase(), ...namingWords(a.description)];
+  return words.some((word) => word.length >= shortest && other.includes(word));
+};
 
 /** Rows that read alike go first, so that a note follows its own merchant. Outside the file's days, no others pair. */
 async function pairNearest(rows: FileRow[], candidates: Candidate[], isExpected: IsExpected): Promise<Pairs> {
